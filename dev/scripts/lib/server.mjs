@@ -1,0 +1,127 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { addCleanup } from './command.mjs';
+import { DATA_DIRECTORY, SERVER_DIRECTORY } from './paths.mjs';
+import { runProcess, startService, waitUntilReady } from './processes.mjs';
+import {
+  checkPythonPackages,
+  PYTHON_PATH,
+  runPythonModule,
+} from './python.mjs';
+import { prepareDatabase, prepareRedisIndex } from './stores.mjs';
+
+/** Each command has its own database, Redis index and state directory. */
+const PROFILES = {
+  development: { redisIndex: 10, isTemporary: false },
+  test: { redisIndex: 11, isTemporary: true },
+  e2e: { redisIndex: 12, isTemporary: true },
+  screenshots: { redisIndex: 13, isTemporary: true },
+  schema: { redisIndex: 14, isTemporary: true },
+};
+
+const FLASK_ARGUMENTS = ['flask', '--app', 'shapeshore'];
+const CELERY_ARGUMENTS = ['celery', '--quiet', '--app', 'shapeshore.worker'];
+
+/** The development API listens on the LAN, so its secret is random and never committed. */
+async function loadSecretKey(stateDirectory) {
+  const secretPath = path.join(stateDirectory, 'secret-key');
+  if (!existsSync(secretPath)) {
+    await writeFile(secretPath, randomBytes(32).toString('hex'), {
+      mode: 0o600,
+    });
+  }
+  return readFile(secretPath, 'utf8');
+}
+
+/**
+ * Checks the server's prerequisites and creates the profile's stores. The database is not migrated.
+ * @param {keyof typeof PROFILES} profileName
+ * @returns {Promise<{ env: Record<string, string>, stateDirectory: string }>}
+ */
+export async function prepareServer(profileName, { corsOrigins = [] } = {}) {
+  const { redisIndex, isTemporary } = PROFILES[profileName];
+  const instanceName = isTemporary
+    ? `${profileName}_${process.pid}`
+    : profileName;
+  await checkPythonPackages();
+  const databaseUrl = await prepareDatabase(`shapeshore_${instanceName}`, {
+    isTemporary,
+  });
+  const redisUrl = await prepareRedisIndex(redisIndex, { isTemporary });
+
+  const stateDirectory = path.join(DATA_DIRECTORY, instanceName);
+  const mediaDirectory = path.join(stateDirectory, 'media');
+  await mkdir(mediaDirectory, { recursive: true });
+  if (isTemporary) {
+    addCleanup(() => rm(stateDirectory, { recursive: true, force: true }));
+  }
+
+  const env = {
+    CORS_ORIGINS: corsOrigins.join(','),
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+    PYTHONUNBUFFERED: '1',
+    REDIS_URL: redisUrl,
+    SECRET_KEY: await loadSecretKey(stateDirectory),
+  };
+  return { env, stateDirectory };
+}
+
+export function runFlask(server, args) {
+  return runPythonModule([...FLASK_ARGUMENTS, ...args], { env: server.env });
+}
+
+export async function migrateDatabase(server) {
+  await runFlask(server, ['db', 'upgrade']);
+}
+
+export async function seedDatabase(server) {
+  await runProcess(PYTHON_PATH, ['dev/seed/seed_database.py'], {
+    env: { ...server.env, PYTHONPATH: SERVER_DIRECTORY },
+  });
+}
+
+function startPythonService(name, server, args, options) {
+  return startService(name, PYTHON_PATH, ['-m', ...args], {
+    cwd: SERVER_DIRECTORY,
+    env: server.env,
+    ...options,
+  });
+}
+
+/** Starts the API and waits until it answers. The debugger stays off: it can execute code. */
+export async function startApi(
+  server,
+  { host, port, shouldReload = false, logPath },
+) {
+  const reloadFlag = shouldReload ? '--reload' : '--no-reload';
+  const args = [
+    'run',
+    `--host=${host}`,
+    `--port=${port}`,
+    '--no-debugger',
+    reloadFlag,
+  ];
+  const service = startPythonService(
+    'api',
+    server,
+    [...FLASK_ARGUMENTS, ...args],
+    { logPath },
+  );
+  await waitUntilReady(service, `http://127.0.0.1:${port}/health`);
+  return service;
+}
+
+export function startWorker(server, { logPath } = {}) {
+  const args = [...CELERY_ARGUMENTS, 'worker', '--pool=solo'];
+  return startPythonService('worker', server, args, { logPath });
+}
+
+export function startBeat(server) {
+  const schedulePath = path.join(server.stateDirectory, 'beat-schedule');
+  const args = [...CELERY_ARGUMENTS, 'beat', `--schedule=${schedulePath}`];
+  return startPythonService('beat', server, args);
+}

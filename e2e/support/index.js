@@ -1,0 +1,12 @@
+export { createAccount, createCredentials, requestApi } from './api';
+export { goOffline, goOnline, openApp, openAppSignedIn } from './app';
+export { API_URL } from './environment';
+export { expect, test } from './fixtures';
+export { captureScreenshot } from './screenshots';
+export {
+  dragFinger,
+  dragTwoFingers,
+  getPoint,
+  pinchFingers,
+  tapPoint,
+} from './touch';
