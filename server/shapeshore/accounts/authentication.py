@@ -1,0 +1,40 @@
+"""Connects Flask-JWT-Extended to login sessions."""
+
+from typing import Any, cast
+from uuid import UUID
+
+import flask_jwt_extended
+from flask import Response
+
+from shapeshore.accounts import sessions
+from shapeshore.accounts.models import LoginSession, User
+from shapeshore.api.error_handlers import build_error_response
+from shapeshore.errors import ApiError
+from shapeshore.extensions import jwt
+
+
+def get_current_session() -> LoginSession:
+    """Return the session of a request that passed `jwt_required`."""
+    return cast(LoginSession, flask_jwt_extended.get_current_user())
+
+
+def get_current_user() -> User:
+    return get_current_session().user
+
+
+@jwt.user_lookup_loader
+def _load_session(header: dict[str, Any], claims: dict[str, Any]) -> LoginSession | None:
+    session_id = claims.get(sessions.SESSION_ID_CLAIM)
+    return sessions.resume_session(UUID(session_id)) if session_id else None
+
+
+@jwt.unauthorized_loader
+@jwt.invalid_token_loader
+@jwt.expired_token_loader
+@jwt.user_lookup_error_loader
+def _build_unauthorized_response(*details: object) -> Response:
+    return build_error_response(
+        ApiError(
+            401, "unauthorized", "Please sign in again.", headers={"WWW-Authenticate": "Bearer"}
+        )
+    )

@@ -1,0 +1,61 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from shapeshore.clock import get_current_time, get_local_date
+from shapeshore.database import Model
+from shapeshore.xp.levels import LevelProgress, compute_level_progress
+
+DEFAULT_HERO_COUNT = 6
+
+
+class Role(StrEnum):
+    MAKER = "maker"
+    TEACHER = "teacher"
+    MODERATOR = "moderator"
+
+
+class User(Model):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    display_name: Mapped[str]
+    role: Mapped[Role]
+    birth_year: Mapped[int]
+    # The first date on which the user is known to be at least 13.
+    minor_until: Mapped[date]
+    time_zone: Mapped[str]
+    default_hero_index: Mapped[int]
+    friend_code: Mapped[str] = mapped_column(unique=True)
+    # The sum of the user's ledger entries, maintained by xp.service.award_xp.
+    xp: Mapped[int] = mapped_column(default=0)
+    # The sequence number of the user's latest design change; see designs.changes.
+    design_change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    failed_login_count: Mapped[int] = mapped_column(default=0)
+    login_delayed_until: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def is_minor(self) -> bool:
+        return get_local_date(self.time_zone) < self.minor_until
+
+    @property
+    def level_progress(self) -> LevelProgress:
+        return compute_level_progress(self.xp)
+
+
+class LoginSession(Model):
+    """One signed-in device. A token is valid only while its row exists and has not expired."""
+
+    __tablename__ = "login_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

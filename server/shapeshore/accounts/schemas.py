@@ -1,0 +1,97 @@
+import unicodedata
+import zoneinfo
+from functools import cache
+from typing import Any
+
+from marshmallow import ValidationError, fields, post_load, validate
+
+from shapeshore.accounts.models import DEFAULT_HERO_COUNT, Role
+from shapeshore.accounts.service import Registration
+from shapeshore.api.fields import StrictBoolean, Text, Timestamp, build_error_messages
+from shapeshore.api.schemas import CamelCaseSchema
+
+_BIRTH_YEAR_MESSAGE = "Please choose the year you were born."
+_HERO_INDEX_RANGE = validate.Range(0, DEFAULT_HERO_COUNT - 1)
+
+
+class EmailAddress(Text):
+    def __init__(self, **kwargs: Any) -> None:
+        message = "That doesn't look like an email address."
+        super().__init__(3, 254, message=message, metadata={"format": "email"}, **kwargs)
+        self.validators.append(validate.Email(error=message))
+
+    def normalize_text(self, text: str) -> str:
+        return super().normalize_text(text).lower()
+
+
+class Password(Text):
+    def normalize_text(self, text: str) -> str:
+        """Keep surrounding spaces, which are part of a password."""
+        return unicodedata.normalize("NFC", text)
+
+
+@cache
+def _load_time_zone_names() -> set[str]:
+    return zoneinfo.available_timezones() - {"localtime"}
+
+
+def _validate_time_zone(name: str) -> None:
+    if name not in _load_time_zone_names():
+        raise ValidationError("We couldn't work out your time zone. Please check your settings.")
+
+
+class SignUpRequestSchema(CamelCaseSchema):
+    email = EmailAddress(required=True)
+    password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
+    display_name = Text(2, 24, required=True, message="Your name needs 2 to 24 characters.")
+    birth_year = fields.Integer(
+        required=True,
+        strict=True,
+        validate=validate.Range(min=1900, error=_BIRTH_YEAR_MESSAGE),
+        error_messages=build_error_messages(_BIRTH_YEAR_MESSAGE),
+    )
+    has_had_birthday = StrictBoolean(
+        allow_none=True,
+        metadata={"description": "Required in the year the user turns 13, or a teacher 18."},
+    )
+    role = fields.String(required=True, validate=validate.OneOf([Role.MAKER, Role.TEACHER]))
+    time_zone = fields.String(
+        required=True, validate=_validate_time_zone, metadata={"description": "IANA name."}
+    )
+
+    @post_load
+    def build_registration(self, values: dict[str, Any], **kwargs: Any) -> Registration:
+        return Registration(role=Role(values.pop("role")), **values)
+
+
+class LoginRequestSchema(CamelCaseSchema):
+    email = EmailAddress(required=True)
+    password = Password(1, 128, required=True, message="Please check your password.")
+
+
+class UpdateUserRequestSchema(CamelCaseSchema):
+    default_hero_index = fields.Integer(required=True, strict=True, validate=_HERO_INDEX_RANGE)
+
+
+class UserSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    display_name = fields.String(required=True)
+    email = fields.String(required=True)
+    role = fields.Enum(Role, by_value=fields.String, required=True)
+    is_minor = fields.Boolean(required=True)
+    level = fields.Integer(required=True, attribute="level_progress.level")
+    xp = fields.Integer(required=True)
+    xp_into_level = fields.Integer(required=True, attribute="level_progress.xp_into_level")
+    xp_for_next_level = fields.Integer(
+        required=True,
+        attribute="level_progress.xp_for_next_level",
+        metadata={"description": "The whole cost of the current level, not the remainder."},
+    )
+    default_hero_index = fields.Integer(required=True, validate=_HERO_INDEX_RANGE)
+    friend_code = fields.String(required=True)
+    created_at = Timestamp(required=True)
+
+
+class AuthResponseSchema(CamelCaseSchema):
+    token = fields.String(required=True)
+    user = fields.Nested(UserSchema, required=True)

@@ -1,0 +1,1 @@
+"""HTTP conventions shared by every feature: blueprints, schemas and error responses."""

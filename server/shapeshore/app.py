@@ -1,0 +1,56 @@
+"""Application factory."""
+
+import os
+from collections.abc import Mapping
+from pathlib import Path
+
+from flask import Flask, Response
+from flask_cors import CORS
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from shapeshore.accounts import routes as account_routes
+from shapeshore.api.error_handlers import register_error_handlers
+from shapeshore.api.openapi import create_api
+from shapeshore.config import load_config
+from shapeshore.database import db
+from shapeshore.designs import routes as design_routes
+from shapeshore.extensions import jwt, limiter, migrate
+from shapeshore.health import routes as health_routes
+from shapeshore.media import routes as media_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+BLUEPRINTS = (
+    health_routes.blueprint,
+    account_routes.blueprint,
+    media_routes.blueprint,
+    design_routes.blueprint,
+)
+
+
+def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
+    """Build the application from environment variables, without opening a connection."""
+    app = Flask("shapeshore", static_folder=None)
+    app.config.update(load_config(environment))
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt.init_app(app)
+    limiter.init_app(app)
+    if app.config["CORS_ORIGINS"]:
+        CORS(app)
+    if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    api = create_api(app)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    # Must follow create_api, whose HTTPException handler it replaces.
+    register_error_handlers(app)
+    app.after_request(_add_default_headers)
+    return app
+
+
+def _add_default_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

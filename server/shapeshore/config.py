@@ -1,0 +1,71 @@
+"""Flask configuration, read from environment variables."""
+
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+
+class ConfigurationError(SystemExit):
+    """A missing or malformed setting. As a SystemExit it prints one line and no traceback."""
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_names:
+        raise ConfigurationError(
+            f"Missing required environment variables: {', '.join(missing_names)}."
+        )
+
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "REDIS_URL": environment["REDIS_URL"],
+        "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
+        "TRUSTED_PROXY_COUNT": _parse_proxy_count(environment.get("TRUSTED_PROXY_COUNT") or "0"),
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "PROPAGATE_EXCEPTIONS": False,
+        "CORS_ORIGINS": _parse_list(environment.get("CORS_ORIGINS", "")),
+        "CORS_EXPOSE_HEADERS": ["ETag", "Retry-After"],
+        "CORS_MAX_AGE": 7200,
+        "SQLALCHEMY_DATABASE_URI": _parse_database_url(environment["DATABASE_URL"]),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c statement_timeout=10s"},
+        },
+        # Expiry is stored on the session row, so that it can slide without a new token.
+        "JWT_ACCESS_TOKEN_EXPIRES": False,
+        "JWT_DECODE_LEEWAY": 60,
+        # A Redis outage degrades rate limits to per-process counters; it never fails a request.
+        "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 0.5, "socket_timeout": 0.5},
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "RATELIMIT_SWALLOW_ERRORS": True,
+    }
+
+
+def _parse_database_url(value: str) -> URL:
+    # The value is omitted from the message because it can contain a password.
+    error = ConfigurationError("DATABASE_URL must have the form postgresql://user@host/database.")
+    try:
+        url = make_url(value)
+    except (ArgumentError, ValueError):
+        raise error from None
+    if url.get_backend_name() not in {"postgres", "postgresql"}:
+        raise error
+    return url.set(drivername="postgresql+psycopg")
+
+
+def _parse_proxy_count(value: str) -> int:
+    if not value.isdecimal():
+        raise ConfigurationError(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {value!r}.")
+    return int(value)
+
+
+def _parse_list(value: str) -> list[str]:
+    return [item.strip() for item in value.split(",") if item.strip()]

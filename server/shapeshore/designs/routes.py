@@ -1,0 +1,59 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response, jsonify
+from flask_jwt_extended import jwt_required
+
+from shapeshore.accounts.authentication import get_current_user
+from shapeshore.api.blueprint import Blueprint
+from shapeshore.designs import changes, service
+from shapeshore.designs.schemas import (
+    DeleteDesignQuerySchema,
+    DeleteDesignResponseSchema,
+    DesignChangesQuerySchema,
+    DesignChangesResponseSchema,
+    SaveDesignRequestSchema,
+    SaveDesignResponseSchema,
+)
+from shapeshore.designs.types import ChangePage, SaveRequest
+
+blueprint = Blueprint("designs", __name__, description="The current user's designs.")
+
+
+@blueprint.get("/designs/changes")
+@jwt_required()
+@blueprint.operation("listDesignChanges", errors={422: "validation_failed"})
+@blueprint.arguments(DesignChangesQuerySchema, location="query")
+@blueprint.response(200, DesignChangesResponseSchema)
+def list_design_changes(query: dict[str, Any]) -> ChangePage:
+    """List the designs changed or deleted after a cursor, in commit order."""
+    return changes.list_changes(get_current_user(), **query)
+
+
+@blueprint.put("/designs/<uuid:id>")
+@jwt_required()
+@blueprint.operation(
+    "saveDesign",
+    errors={
+        404: "not_found",
+        409: "design_limit_reached, mutation_id_reused",
+        422: "validation_failed, media_not_found",
+    },
+)
+@blueprint.arguments(SaveDesignRequestSchema)
+@blueprint.response(200, SaveDesignResponseSchema)
+def save_design(save_request: SaveRequest, id: UUID) -> Response:
+    """Create or update a design. A repeated mutationId returns the first response."""
+    return jsonify(service.save_design(get_current_user(), id, save_request))
+
+
+@blueprint.delete("/designs/<uuid:id>")
+@jwt_required()
+@blueprint.operation(
+    "deleteDesign", errors={404: "not_found", 409: "mutation_id_reused", 422: "validation_failed"}
+)
+@blueprint.arguments(DeleteDesignQuerySchema, location="query")
+@blueprint.response(200, DeleteDesignResponseSchema)
+def delete_design(query: dict[str, Any], id: UUID) -> Response:
+    """Delete a design, unless it has changed since baseRevision."""
+    return jsonify(service.delete_design(get_current_user(), id, **query))

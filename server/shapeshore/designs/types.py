@@ -1,0 +1,58 @@
+"""Inputs and results of the design operations."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from shapeshore.accounts.models import User
+from shapeshore.designs.models import Design
+from shapeshore.scenes.types import Module
+
+
+class SaveOutcome(StrEnum):
+    SAVED = "saved"
+    CONFLICT_WON = "conflict_won"
+    CONFLICT_LOST = "conflict_lost"
+    SAVED_AS_COPY = "saved_as_copy"
+
+
+class DeleteOutcome(StrEnum):
+    DELETED = "deleted"
+    IGNORED = "ignored"
+
+
+@dataclass(frozen=True)
+class SaveRequest:
+    mutation_id: UUID
+    base_revision: int
+    module: Module
+    title: str
+    scene_file_key: str
+    bounds_mm: dict[str, float]
+    updated_at: datetime
+    thumbnail_key: str | None = None
+    is_duplicate: bool = False
+
+
+@dataclass(frozen=True)
+class SaveResult:
+    outcome: SaveOutcome
+    user: User
+    design: Design | None
+    conflict_copy: Design | None = None
+    xp_awarded: int = 0
+
+
+@dataclass(frozen=True)
+class DeleteResult:
+    outcome: DeleteOutcome
+    design: Design | None = None
+
+
+@dataclass(frozen=True)
+class ChangePage:
+    designs: list[Design]
+    deleted_ids: list[UUID]
+    next_cursor: str
+    has_more: bool

@@ -1,0 +1,129 @@
+"""The content of a design at one moment, and the ways to store it."""
+
+from dataclasses import dataclass, replace
+from datetime import UTC, datetime
+from typing import Self
+from uuid import UUID, uuid4
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError
+
+from shapeshore.accounts.models import User
+from shapeshore.clock import get_current_time
+from shapeshore.database import db
+from shapeshore.designs.changes import allocate_change_sequence
+from shapeshore.designs.models import MAX_TITLE_LENGTH, Design
+from shapeshore.designs.types import SaveRequest
+from shapeshore.errors import InvalidRequestError, NotFoundError
+from shapeshore.media.models import Media, MediaKind
+from shapeshore.media.retention import release_media
+from shapeshore.media.service import lock_owned_media
+from shapeshore.scenes.types import Module
+
+COPY_SUFFIX = " copy"
+_UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+@dataclass(frozen=True)
+class DesignVersion:
+    module: Module
+    title: str
+    scene: Media
+    thumbnail_key: str | None
+    bounds_mm: dict[str, float]
+    updated_at: datetime
+
+    @classmethod
+    def from_request(cls, owner: User, request: SaveRequest) -> Self:
+        scene = lock_owned_media(owner, MediaKind.SCENE, request.scene_file_key)
+        if scene.scene_module is not request.module:
+            raise InvalidRequestError({"module": f"Must be {scene.scene_module}, as in the scene."})
+        if request.thumbnail_key:
+            lock_owned_media(owner, MediaKind.THUMBNAIL, request.thumbnail_key)
+        return cls(
+            module=request.module,
+            title=request.title,
+            scene=scene,
+            thumbnail_key=request.thumbnail_key,
+            bounds_mm=request.bounds_mm,
+            updated_at=max(_UNIX_EPOCH, min(request.updated_at, get_current_time())).astimezone(
+                UTC
+            ),
+        )
+
+    @classmethod
+    def from_design(cls, design: Design) -> Self:
+        return cls(
+            module=design.module,
+            title=design.title,
+            scene=design.scene,
+            thumbnail_key=design.thumbnail_key,
+            bounds_mm=design.bounds_mm,
+            updated_at=design.updated_at,
+        )
+
+    def has_same_scene(self, design: Design) -> bool:
+        return self.scene.content_hash == design.scene.content_hash
+
+    def has_same_content(self, design: Design) -> bool:
+        return self.title == design.title and self.has_same_scene(design)
+
+
+def insert_design(
+    owner: User,
+    design_id: UUID,
+    version: DesignVersion,
+    *,
+    is_xp_eligible: bool,
+    is_conflict_copy: bool = False,
+) -> Design:
+    design = Design(
+        id=design_id,
+        owner_id=owner.id,
+        module=version.module,
+        title=version.title,
+        revision=1,
+        change_sequence=allocate_change_sequence(owner),
+        scene=version.scene,
+        thumbnail_key=version.thumbnail_key,
+        bounds_mm=version.bounds_mm,
+        is_conflict_copy=is_conflict_copy,
+        is_first_save_xp_pending=is_xp_eligible,
+        created_at=version.updated_at,
+        updated_at=version.updated_at,
+    )
+    db.session.add(design)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        if (
+            isinstance(error.orig, UniqueViolation)
+            and error.orig.diag.constraint_name == "pk_designs"
+        ):
+            # Another user inserted the same id concurrently.
+            raise NotFoundError from error
+        raise
+    return design
+
+
+def insert_conflict_copy(owner: User, version: DesignVersion) -> Design:
+    title = version.title[: MAX_TITLE_LENGTH - len(COPY_SUFFIX)].rstrip() + COPY_SUFFIX
+    return insert_design(
+        owner, uuid4(), replace(version, title=title), is_xp_eligible=False, is_conflict_copy=True
+    )
+
+
+def update_design(owner: User, design: Design, version: DesignVersion) -> None:
+    previous_media_keys = design.media_keys
+    if not version.has_same_content(design):
+        design.revision += 1
+        design.updated_at = version.updated_at
+    design.module = version.module
+    design.title = version.title
+    design.scene = version.scene
+    design.thumbnail_key = version.thumbnail_key or design.thumbnail_key
+    design.bounds_mm = version.bounds_mm
+    if db.session.is_modified(design):
+        design.change_sequence = allocate_change_sequence(owner)
+        db.session.flush()
+        release_media(previous_media_keys - design.media_keys)

@@ -1,0 +1,1 @@
+"""Immutable uploaded files: scenes and thumbnails."""

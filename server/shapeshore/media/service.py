@@ -1,0 +1,104 @@
+"""Media uploads and access."""
+
+import hashlib
+import re
+import secrets
+
+from flask import current_app
+from sqlalchemy import select
+from werkzeug.utils import secure_filename
+
+from shapeshore.accounts.models import User
+from shapeshore.database import db
+from shapeshore.errors import ApiError, NotFoundError
+from shapeshore.media import storage
+from shapeshore.media.models import Media, MediaKind
+from shapeshore.media.thumbnails import InvalidThumbnailError, normalize_thumbnail
+from shapeshore.scenes.types import InvalidSceneError, SceneSummary, UnsupportedSceneVersionError
+from shapeshore.scenes.validation import validate_scene
+
+MAX_FILE_BYTES = 5 * 1024 * 1024
+MAX_FILENAME_LENGTH = 100
+_KEY_PATTERN = re.compile(r"[0-9a-f]{32}")
+
+
+class SceneTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            413, "scene_too_large", "This design is too big to upload. The limit is 5 MB."
+        )
+
+
+def create_media(owner: User, kind: MediaKind, content: bytes, filename: str) -> Media:
+    media = Media(
+        key=secrets.token_hex(16),
+        owner_id=owner.id,
+        kind=kind,
+        filename=secure_filename(filename)[-MAX_FILENAME_LENGTH:] or kind.value,
+    )
+    if kind is MediaKind.SCENE:
+        summary = _inspect_scene(content)
+        media.scene_module, media.is_scene_empty = summary.module, summary.is_empty
+    else:
+        content = _prepare_thumbnail(content)
+    media.content_hash = hashlib.sha256(content).hexdigest()
+
+    # The file precedes the commit, so that a committed row always has its file.
+    db.session.add(media)
+    db.session.flush()
+    try:
+        storage.write_file(media.key, content)
+    except OSError:
+        storage.delete_files([media.key])
+        raise
+    db.session.commit()
+    return media
+
+
+def get_readable_media(user: User, key: str) -> Media:
+    media = db.session.get(Media, key) if _KEY_PATTERN.fullmatch(key) else None
+    if media is None or media.owner_id != user.id:
+        raise NotFoundError
+    return media
+
+
+def lock_owned_media(owner: User, kind: MediaKind, key: str) -> Media:
+    """Return media that a row is about to reference, locked against concurrent deletion."""
+    media = db.session.scalar(
+        select(Media)
+        .filter_by(key=key, owner_id=owner.id, kind=kind)
+        .with_for_update(read=True, key_share=True)
+    )
+    if media is None:
+        raise ApiError(
+            422, "media_not_found", "Part of this design didn't upload. Please try again."
+        )
+    return media
+
+
+def _inspect_scene(content: bytes) -> SceneSummary:
+    if len(content) > MAX_FILE_BYTES:
+        raise SceneTooLargeError
+    try:
+        return validate_scene(content)
+    except UnsupportedSceneVersionError as error:
+        raise ApiError(
+            422,
+            "scene_version_unsupported",
+            "This design was made with a newer Shapeshore. Please update the app.",
+        ) from error
+    except InvalidSceneError as error:
+        current_app.logger.warning("Rejected scene: %s", error)
+        raise ApiError(
+            422, "scene_invalid", "We couldn't read this design. Your last saved copy is safe."
+        ) from error
+
+
+def _prepare_thumbnail(content: bytes) -> bytes:
+    try:
+        return normalize_thumbnail(content)
+    except InvalidThumbnailError as error:
+        current_app.logger.warning("Rejected thumbnail: %s", error)
+        raise ApiError(
+            422, "thumbnail_invalid", "We couldn't use the picture of this design."
+        ) from error

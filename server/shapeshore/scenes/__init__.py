@@ -1,0 +1,1 @@
+"""Scene file validation. This package uses neither Flask nor the database."""

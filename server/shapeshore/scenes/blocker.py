@@ -1,0 +1,54 @@
+"""Validator for Blocker scenes: a palette and a run-length encoded voxel grid."""
+
+import re
+import reprlib
+from typing import Any
+
+from shapeshore.scenes.types import InvalidSceneError, Module, SceneSummary
+
+CELL_COUNT = 64**3
+PALETTE_SIZE = 16
+_HEX_COLOR = re.compile(r"#[0-9A-Fa-f]{6}")
+
+
+def validate_blocker_scene(scene: dict[str, Any]) -> SceneSummary:
+    _check_palette(scene.get("palette"))
+    return SceneSummary(Module.BLOCKER, is_empty=_count_voxels(scene.get("voxelRuns")) == 0)
+
+
+def _check_palette(palette: object) -> None:
+    if not isinstance(palette, list) or len(palette) != PALETTE_SIZE:
+        raise InvalidSceneError(
+            f"palette must be an array of {PALETTE_SIZE} colors, got {reprlib.repr(palette)}"
+        )
+    for color in palette:
+        if not isinstance(color, str) or not _HEX_COLOR.fullmatch(color):
+            raise InvalidSceneError(f"palette color must be #RRGGBB, got {reprlib.repr(color)}")
+
+
+def _count_voxels(runs: object) -> int:
+    """Validate `runs` and return the number of non-empty cells."""
+    if not isinstance(runs, list):
+        raise InvalidSceneError(f"voxelRuns must be an array, got {reprlib.repr(runs)}")
+
+    cell_count = voxel_count = 0
+    for run in runs:
+        if not isinstance(run, list) or len(run) != 2:
+            raise InvalidSceneError(f"run must be [colorIndex, length], got {reprlib.repr(run)}")
+        color_index, length = run
+        # type() rather than isinstance(), because bool is a subclass of int.
+        if type(color_index) is not int or not 0 <= color_index <= PALETTE_SIZE:
+            raise InvalidSceneError(
+                f"colorIndex must be in [0, {PALETTE_SIZE}], got {reprlib.repr(color_index)}"
+            )
+        if type(length) is not int or not 1 <= length <= CELL_COUNT:
+            raise InvalidSceneError(
+                f"run length must be in [1, {CELL_COUNT}], got {reprlib.repr(length)}"
+            )
+        cell_count += length
+        if color_index:
+            voxel_count += length
+
+    if cell_count > CELL_COUNT:
+        raise InvalidSceneError(f"run lengths must total at most {CELL_COUNT}, got {cell_count}")
+    return voxel_count

@@ -1,0 +1,22 @@
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+class Module(StrEnum):
+    BLOCKER = "blocker"
+    SHAPER = "shaper"
+    CHARACTER = "character"
+
+
+@dataclass(frozen=True)
+class SceneSummary:
+    module: Module
+    is_empty: bool
+
+
+class InvalidSceneError(ValueError):
+    """The file does not conform to the scene format."""
+
+
+class UnsupportedSceneVersionError(ValueError):
+    """The file's formatVersion is newer than this server reads."""

@@ -1,0 +1,41 @@
+"""Celery entry point: `celery --app shapeshore.worker worker` and `... beat`."""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.schedules import crontab
+from flask import Flask
+
+from shapeshore.accounts.tasks import purge_expired_sessions
+from shapeshore.app import create_app
+from shapeshore.designs.tasks import purge_expired_mutations
+from shapeshore.media.tasks import purge_unreferenced_media
+
+PERIODIC_TASKS = (
+    (purge_expired_sessions, crontab(hour=3, minute=0)),
+    (purge_expired_mutations, crontab(hour=3, minute=10)),
+    (purge_unreferenced_media, crontab(minute=20)),
+)
+
+
+def create_celery_app(flask_app: Flask) -> Celery:
+    class AppContextTask(Task):
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with flask_app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery_app = Celery(flask_app.name, task_cls=AppContextTask)
+    celery_app.conf.update(
+        broker_url=flask_app.config["REDIS_URL"],
+        broker_connection_retry_on_startup=True,
+        task_ignore_result=True,
+        timezone="UTC",
+    )
+    celery_app.set_default()
+    celery_app.conf.beat_schedule = {
+        task.name: {"task": task.name, "schedule": schedule} for task, schedule in PERIODIC_TASKS
+    }
+    return celery_app
+
+
+app = create_celery_app(create_app())

@@ -1,0 +1,1 @@
+"""The XP ledger and the level curve."""

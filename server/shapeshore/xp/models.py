@@ -1,0 +1,31 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shapeshore.clock import get_current_time
+from shapeshore.database import Model
+
+
+class XpReason(StrEnum):
+    FIRST_SAVE = "first_save"
+
+
+class XpEntry(Model):
+    """One award in the append-only ledger. The primary key prevents paying twice."""
+
+    __tablename__ = "xp_entries"
+    __table_args__ = (Index(None, "user_id", "earned_on"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    reason: Mapped[XpReason] = mapped_column(primary_key=True)
+    # Not a foreign key: the entry outlives its source.
+    source_id: Mapped[UUID] = mapped_column(primary_key=True)
+    amount: Mapped[int]
+    # The date in the user's time zone, which daily caps count by.
+    earned_on: Mapped[date]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
