@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+/** react-native-linear-gradient's props, drawn as a CSS gradient. */
+export function BrowserLinearGradient({
+  colors,
+  locations,
+  start = { x: 0.5, y: 0 },
+  end = { x: 0.5, y: 1 },
+  style,
+  ...viewProps
+}) {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const stops = colors.map((color, index) =>
+    locations ? `${color} ${locations[index] * 100}%` : color,
+  );
+  const backgroundImage = `linear-gradient(${angle}rad, ${stops.join(', ')})`;
+  return <View style={[style, { backgroundImage }]} {...viewProps} />;
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { v4 as createUuid } from 'uuid';
+import { strings } from '../translations';
+import { useDesigns } from './useDesigns';
+
+/** The first of "My design 1", "My design 2", … that no design has as its title. */
+function findUnusedTitle(designs) {
+  const titles = new Set(designs.map(design => design.title));
+  let number = 1;
+  while (titles.has(strings.workshop.defaultTitle(number))) {
+    number += 1;
+  }
+  return strings.workshop.defaultTitle(number);
+}
+
+/** Opens the editor above the Workshop, so that closing it shows the saved design. */
+export function useEditorNavigation() {
+  const navigation = useNavigation();
+  const { designs } = useDesigns();
+
+  function openEditor(params) {
+    navigation.navigate('Workshop');
+    navigation.navigate('Editor', params);
+  }
+
+  return {
+    startDesign: module =>
+      openEditor({
+        designId: createUuid(),
+        module,
+        isNew: true,
+        title: findUnusedTitle(designs),
+      }),
+    openDesign: design =>
+      openEditor({ designId: design.id, module: design.module, isNew: false }),
+  };
+}

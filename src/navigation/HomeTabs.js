@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { IslandTabBar } from './IslandTabBar';
+
+const Tab = createBottomTabNavigator();
+
+function renderTabBar(tabBarProps) {
+  return <IslandTabBar {...tabBarProps} />;
+}
+
+export function HomeTabs() {
+  return (
+    <Tab.Navigator
+      initialRouteName="World"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+    >
+      <Tab.Screen
+        name="Workshop"
+        getComponent={() => require('../screens/WorkshopScreen').WorkshopScreen}
+      />
+      <Tab.Screen
+        name="World"
+        getComponent={() => require('../screens/WorldScreen').WorldScreen}
+      />
+      <Tab.Screen
+        name="Account"
+        getComponent={() => require('../screens/AccountScreen').AccountScreen}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useXpToasts } from '../hooks/useXpToasts';
+import { colors } from '../theme';
+import { HomeTabs } from './HomeTabs';
+
+const Stack = createNativeStackNavigator();
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.background,
+    primary: colors.primary,
+    text: colors.text,
+  },
+};
+
+SplashScreen.preventAutoHideAsync();
+
+/** Screens load through inline `require`, so start-up evaluates only the first one. */
+export function RootStack() {
+  const user = useCurrentUser();
+  useXpToasts();
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={SplashScreen.hide}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {user ? (
+          <Stack.Group navigationKey={user.id}>
+            <Stack.Screen name="Tabs" component={HomeTabs} />
+            <Stack.Screen
+              name="Editor"
+              getComponent={() =>
+                require('../screens/EditorScreen').EditorScreen
+              }
+            />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen
+              name="Welcome"
+              getComponent={() =>
+                require('../screens/WelcomeScreen').WelcomeScreen
+              }
+            />
+            <Stack.Screen
+              name="SignUp"
+              getComponent={() =>
+                require('../screens/SignUpScreen').SignUpScreen
+              }
+            />
+            <Stack.Screen
+              name="SignIn"
+              getComponent={() =>
+                require('../screens/SignInScreen').SignInScreen
+              }
+            />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

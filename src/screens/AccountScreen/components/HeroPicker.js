@@ -1,0 +1,79 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '../../../assets';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { PressableScale } from '../../../components/PressableScale';
+import { showToast } from '../../../components/toast';
+import { useSession } from '../../../hooks/useSession';
+import { colors, radii, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+
+const text = strings.account;
+const TINTS = Object.values(colors.tints);
+
+export function HeroPicker({ selectedIndex }) {
+  const { updateProfile } = useSession();
+
+  async function selectHero(defaultHeroIndex) {
+    try {
+      await updateProfile({ defaultHeroIndex });
+    } catch (error) {
+      showToast({ type: 'error', message: error.userMessage });
+    }
+  }
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {text.chooseHero}
+      </AppText>
+      <View role="radiogroup" aria-label={text.chooseHero} style={styles.tiles}>
+        {images.heroPortraits.map((portrait, index) => (
+          <PressableScale
+            key={index}
+            role="radio"
+            label={text.hero(index + 1)}
+            aria-checked={index === selectedIndex}
+            onPress={() => selectHero(index)}
+            style={[
+              styles.tile,
+              { backgroundColor: TINTS[index % TINTS.length] },
+            ]}
+          >
+            <Image
+              source={portrait}
+              resizeMode="contain"
+              style={styles.portrait}
+            />
+            {index === selectedIndex && (
+              <View style={styles.selection}>
+                <Icon name="check-circle" size={24} color={colors.primary} />
+              </View>
+            )}
+          </PressableScale>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    height: 96,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  portrait: { width: '100%', height: '100%' },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    padding: 2,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: radii.card,
+  },
+});

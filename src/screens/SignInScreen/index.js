@@ -1,0 +1,46 @@
+import { images } from '../../assets';
+import { AuthFormLayout } from '../../components/AuthFormLayout';
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useSession } from '../../hooks/useSession';
+import { strings } from '../../translations';
+import { signInSchema } from '../../validation/accountSchemas';
+
+export function SignInScreen() {
+  const { signIn } = useSession();
+  const { control, formState, setFocus, submitForm, submitError } = useApiForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    sendValues: signIn,
+  });
+
+  return (
+    <AuthFormLayout
+      title={strings.auth.signInTitle}
+      introduction={strings.auth.signInIntroduction}
+      heroImage={images.heroPortraits[1]}
+    >
+      <EmailField
+        control={control}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        autoComplete="current-password"
+        onSubmitEditing={submitForm}
+      />
+      {submitError && (
+        <Notice tone="error" icon="alert-circle" message={submitError} />
+      )}
+      <Button
+        label={strings.auth.signIn}
+        icon="login"
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthFormLayout>
+  );
+}

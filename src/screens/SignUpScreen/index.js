@@ -1,0 +1,122 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { images } from '../../assets';
+import { AuthFormLayout } from '../../components/AuthFormLayout';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ControlledTextField } from '../../components/ControlledTextField';
+import { EmailField } from '../../components/EmailField';
+import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useSession } from '../../hooks/useSession';
+import { strings } from '../../translations';
+import {
+  isBoundaryBirthYear,
+  MIN_PASSWORD_LENGTH,
+  signUpSchema,
+} from '../../validation/accountSchemas';
+import { ChoiceField } from './components/ChoiceField';
+
+const text = strings.auth;
+
+const DEFAULT_VALUES = {
+  role: 'maker',
+  displayName: '',
+  birthYear: '',
+  hasHadBirthday: undefined,
+  email: '',
+  password: '',
+};
+const ROLE_OPTIONS = [
+  { value: 'maker', label: text.role.maker, icon: 'cube-outline' },
+  { value: 'teacher', label: text.role.teacher, icon: 'school' },
+];
+const BIRTHDAY_OPTIONS = [
+  { value: true, label: text.birthday.yes, icon: 'cake-variant' },
+  { value: false, label: text.birthday.no, icon: 'calendar-clock' },
+];
+
+export function SignUpScreen({ navigation }) {
+  const { signUp } = useSession();
+  const { control, formState, setFocus, submitForm, submitError, watch } =
+    useApiForm({
+      schema: signUpSchema,
+      defaultValues: DEFAULT_VALUES,
+      sendValues: signUp,
+    });
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(formState.isDirty, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  return (
+    <AuthFormLayout
+      title={text.signUpTitle}
+      introduction={text.signUpIntroduction}
+      heroImage={images.heroPortraits[0]}
+    >
+      <ChoiceField
+        control={control}
+        name="role"
+        label={text.role.label}
+        options={ROLE_OPTIONS}
+      />
+      <ControlledTextField
+        control={control}
+        name="displayName"
+        label={text.displayName.label}
+        hint={text.displayName.hint}
+        icon="emoticon-happy-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('birthYear')}
+      />
+      <ControlledTextField
+        control={control}
+        name="birthYear"
+        label={text.birthYear.label}
+        icon="cake-variant-outline"
+        inputMode="numeric"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      {isBoundaryBirthYear(watch('birthYear'), watch('role')) && (
+        <ChoiceField
+          control={control}
+          name="hasHadBirthday"
+          label={text.birthday.label}
+          options={BIRTHDAY_OPTIONS}
+        />
+      )}
+      <EmailField
+        control={control}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        hint={text.password.hint(MIN_PASSWORD_LENGTH)}
+        autoComplete="new-password"
+        onSubmitEditing={submitForm}
+      />
+      {submitError && (
+        <Notice tone="error" icon="alert-circle" message={submitError} />
+      )}
+      <Button
+        label={text.createAccount}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+      <ConfirmSheet
+        isVisible={blockedAction !== null}
+        text={text.discard}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </AuthFormLayout>
+  );
+}

@@ -1,0 +1,81 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { images } from '../../assets';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Gradient } from '../../components/Gradient';
+import { Notice } from '../../components/Notice';
+import { useSession } from '../../hooks/useSession';
+import { colors, gradients, radii, sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { Cloud } from './components/Cloud';
+
+export function WelcomeScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
+  const { wasSessionExpired } = useSession();
+
+  return (
+    <Gradient
+      colors={gradients.skyToSea}
+      direction="vertical"
+      style={styles.screen}
+    >
+      <Cloud width={92} style={styles.leftCloud} />
+      <Cloud width={68} style={styles.rightCloud} />
+      <View style={[styles.titles, { marginTop: insets.top }]}>
+        <AppText
+          role="heading"
+          variant="display"
+          color={colors.wordmark}
+          allowFontScaling={false}
+        >
+          {strings.common.appName}
+        </AppText>
+        <AppText variant="subheading">{strings.auth.tagline}</AppText>
+      </View>
+      <View style={styles.pictureArea}>
+        <Image
+          source={images.welcomeIsland}
+          resizeMode="contain"
+          style={styles.picture}
+        />
+      </View>
+      <View
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {wasSessionExpired && (
+          <Notice icon="shield-check" message={strings.auth.sessionExpired} />
+        )}
+        <Button
+          label={strings.auth.startMaking}
+          icon="cube-outline"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant="secondary"
+          label={strings.auth.signIn}
+          icon="login"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center' },
+  leftCloud: { position: 'absolute', top: '25%', left: '4%' },
+  rightCloud: { position: 'absolute', top: '22%', right: '7%' },
+  titles: { alignItems: 'center', paddingTop: spacing.xxl },
+  pictureArea: { flex: 1, width: '100%', maxWidth: 760, padding: spacing.xs },
+  picture: { width: '100%', height: '100%' },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.panelMaxWidth,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+});

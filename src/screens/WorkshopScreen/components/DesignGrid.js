@@ -1,0 +1,87 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { DesignCard, DesignCardSkeleton } from './DesignCard';
+
+const MIN_COLUMN_WIDTH = 190;
+const CELL_PADDING = 6;
+const SKELETON_ROW_COUNT = 3;
+
+function useColumnCount() {
+  const { width } = useWindowDimensions();
+  return Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+}
+
+export function DesignGrid({ designs, onOpen, onShowOptions, onRefresh }) {
+  const listRef = useRef(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useScrollToTop(listRef);
+
+  async function refreshDesigns() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={designs}
+      numColumns={useColumnCount()}
+      keyExtractor={design => design.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <DesignCard
+            design={item}
+            onOpen={onOpen}
+            onShowOptions={onShowOptions}
+          />
+        </View>
+      )}
+      // A design that was just saved moves to the top and must stay in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refreshDesigns}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function DesignGridSkeleton() {
+  const columnCount = useColumnCount();
+  return (
+    <View
+      role="progressbar"
+      aria-label={strings.common.loading}
+      style={[styles.content, styles.skeletonGrid]}
+    >
+      {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+        >
+          <DesignCardSkeleton />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg - CELL_PADDING,
+    paddingTop: spacing.lg - CELL_PADDING,
+    // Lets the last row scroll clear of the floating button.
+    paddingBottom: sizes.buttonHeight + spacing.xxl,
+  },
+  cell: { padding: CELL_PADDING },
+  skeletonGrid: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+  },
+});

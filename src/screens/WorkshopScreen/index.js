@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { images } from '../../assets';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { MessageState } from '../../components/MessageState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useDesigns } from '../../hooks/useDesigns';
+import { useEditorNavigation } from '../../hooks/useEditorNavigation';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { DesignGrid, DesignGridSkeleton } from './components/DesignGrid';
+import { DesignSheets } from './components/DesignSheets';
+import { ThumbnailRenderer } from './components/ThumbnailRenderer';
+
+const text = strings.workshop;
+
+export function WorkshopScreen() {
+  const { designs, isLoading, error, refresh } = useDesigns();
+  const { isOffline } = useSyncStatus();
+  const { startDesign, openDesign } = useEditorNavigation();
+  const [selectedDesign, setSelectedDesign] = useState(null);
+  const startBlockerDesign = () => startDesign('blocker');
+
+  function renderContent() {
+    if (designs.length > 0) {
+      return (
+        <>
+          <DesignGrid
+            designs={designs}
+            onOpen={openDesign}
+            onShowOptions={setSelectedDesign}
+            onRefresh={refresh}
+          />
+          <Button
+            label={text.newDesign}
+            icon="plus"
+            onPress={startBlockerDesign}
+            style={styles.newButton}
+          />
+        </>
+      );
+    }
+    if (isLoading) {
+      return <DesignGridSkeleton />;
+    }
+    if (error) {
+      return (
+        <MessageState
+          image={isOffline ? images.offlineState : images.errorState}
+          tint={colors.tints.orange}
+          title={text.error.title}
+          message={text.error.message}
+        >
+          <Button
+            label={strings.common.tryAgain}
+            icon="refresh"
+            onPress={refresh}
+          />
+          <Button
+            variant="secondary"
+            label={text.newDesign}
+            icon="plus"
+            onPress={startBlockerDesign}
+          />
+        </MessageState>
+      );
+    }
+    return (
+      <MessageState
+        image={images.emptyWorkshop}
+        title={text.empty.title}
+        message={text.empty.message}
+      >
+        <Button
+          label={text.empty.action}
+          icon="cube-outline"
+          onPress={startBlockerDesign}
+        />
+      </MessageState>
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ThumbnailRenderer designs={designs} />
+      <View style={styles.opaqueLayer}>
+        <ScreenHeader title={text.title}>
+          {designs.length > 0 && (
+            <Chip tone="plain" label={text.designCount(designs.length)} />
+          )}
+        </ScreenHeader>
+        {isOffline && <OfflineBanner style={styles.banner} />}
+        {renderContent()}
+      </View>
+      {selectedDesign && (
+        <DesignSheets
+          design={selectedDesign}
+          onOpen={openDesign}
+          onFinish={() => setSelectedDesign(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  // Covers the ThumbnailRenderer, which must be on screen to be captured.
+  opaqueLayer: { flex: 1, backgroundColor: colors.background },
+  banner: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  newButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.xl + spacing.xs,
+  },
+});

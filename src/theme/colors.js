@@ -1,0 +1,48 @@
+export const colors = {
+  text: '#1F2340',
+  textSecondary: '#5B6078',
+  textInverse: '#FFFFFF',
+
+  background: '#F8F7F6',
+  card: '#FFFFFF',
+  inset: '#F1F2F8',
+  border: '#E6E7F0',
+  backdrop: '#1F2340',
+
+  primary: '#0277B6',
+  primaryEdge: '#2B4180',
+  secondaryEdge: '#C9D3EA',
+  accent: '#F8732B',
+  accentText: '#BF4A08',
+  warningText: '#A83F04',
+  wordmark: '#27337F',
+
+  xp: '#FFC233',
+  success: '#0A7263',
+  danger: '#C92A3F',
+  dangerEdge: '#8E1B2B',
+  like: '#C2277F',
+
+  modules: { blocker: '#0277B6', shaper: '#7A4BD1', character: '#0B7D6C' },
+  viewCube: { vertical: '#2B7D32', depth: '#0277B6', horizontal: '#C92A3F' },
+  buildPlate: {
+    surface: '#FBFAF6',
+    line: '#C5CAE0',
+    edge: '#AEB6D6',
+    shadow: '#5F679B',
+  },
+  tints: {
+    blue: '#DDF1FB',
+    violet: '#ECEAFB',
+    yellow: '#FFF1D0',
+    green: '#E0F6EC',
+    orange: '#FFE9DB',
+  },
+};
+
+export const gradients = {
+  primary: ['#6462AC', '#0277B6'],
+  accent: ['#FF8F45', '#EE6418'],
+  editorSky: ['#CBE9FC', '#EAF2FD'],
+  skyToSea: ['#BDE8FF', '#7FD4F5', '#35B4E6'],
+};

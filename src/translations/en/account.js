@@ -1,0 +1,27 @@
+export const account = {
+  title: 'Me',
+  roles: {
+    maker: 'Maker',
+    teacher: 'Teacher or parent',
+    moderator: 'Moderator',
+  },
+  xpToNextLevel: (xp, level) => `${xp} XP to level ${level}`,
+  pendingXp: xp => `+${xp} XP on its way`,
+  chooseHero: 'Choose your hero',
+  hero: number => `Hero ${number}`,
+  uploaded: 'All your designs are backed up.',
+  notUploaded: count =>
+    count === 1
+      ? '1 design is waiting to upload.'
+      : `${count} designs are waiting to upload.`,
+  signedInAs: email => `Signed in as ${email}`,
+  signOut: 'Sign out',
+  signOutFailed: "You couldn't be signed out. Please try again.",
+  confirmSignOut: {
+    title: 'Only on this device',
+    message:
+      "These designs haven't uploaded yet. They will stay safe here, and upload when you next sign in on this device.",
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+};

@@ -1,0 +1,20 @@
+import { account } from './en/account';
+import { auth } from './en/auth';
+import { common } from './en/common';
+import { editor } from './en/editor';
+import { exportSheet } from './en/export';
+import { sync } from './en/sync';
+import { workshop } from './en/workshop';
+import { world } from './en/world';
+
+/** Every text that users see. An entry that takes values is a function. */
+export const strings = {
+  account,
+  auth,
+  common,
+  editor,
+  exportSheet,
+  sync,
+  workshop,
+  world,
+};

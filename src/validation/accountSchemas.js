@@ -1,0 +1,70 @@
+import dayjs from 'dayjs';
+import Joi from 'joi';
+import { strings } from '../translations';
+import { createTextSchema, limitCodePointCount } from './createTextSchema';
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+const MIN_DISPLAY_NAME_LENGTH = 2;
+const MAX_DISPLAY_NAME_LENGTH = 24;
+const MIN_BIRTH_YEAR = 1900;
+const EMAIL_ACCOUNT_MIN_AGE = 13;
+const TEACHER_MIN_AGE = 18;
+
+const text = strings.auth;
+
+/** Whether the year alone leaves it open if the user is old enough for `role`. */
+export function isBoundaryBirthYear(birthYear, role) {
+  const ageAtYearEnd = dayjs().year() - Number(birthYear);
+  return (
+    ageAtYearEnd === EMAIL_ACCOUNT_MIN_AGE ||
+    (role === 'teacher' && ageAtYearEnd === TEACHER_MIN_AGE)
+  );
+}
+
+const emailSchema = Joi.string()
+  .trim()
+  .email({ tlds: false })
+  .required()
+  .messages({ 'string.empty': text.email.empty, '*': text.email.invalid });
+
+export const signInSchema = Joi.object({
+  email: emailSchema,
+  password: Joi.string().required().messages({ '*': text.password.empty }),
+});
+
+export const signUpSchema = Joi.object({
+  role: Joi.valid('maker', 'teacher').required(),
+  displayName: createTextSchema({
+    minLength: MIN_DISPLAY_NAME_LENGTH,
+    maxLength: MAX_DISPLAY_NAME_LENGTH,
+    tooShortMessage: text.displayName.tooShort(MIN_DISPLAY_NAME_LENGTH),
+    tooLongMessage: text.displayName.tooLong(MAX_DISPLAY_NAME_LENGTH),
+  }),
+  birthYear: Joi.number()
+    .integer()
+    .min(MIN_BIRTH_YEAR)
+    .custom((year, helpers) =>
+      year > dayjs().year() ? helpers.error('any.invalid') : year,
+    )
+    .required()
+    .messages({ '*': text.birthYear.invalid }),
+  hasHadBirthday: Joi.boolean()
+    .when(
+      Joi.expression('{isBoundary(birthYear, role)}', {
+        functions: { isBoundary: isBoundaryBirthYear },
+      }),
+      {
+        then: Joi.required(),
+        otherwise: Joi.strip(),
+      },
+    )
+    .messages({ '*': text.birthday.required }),
+  email: emailSchema,
+  password: limitCodePointCount(Joi.string(), {
+    minLength: MIN_PASSWORD_LENGTH,
+    maxLength: MAX_PASSWORD_LENGTH,
+    tooShortMessage: text.password.tooShort(MIN_PASSWORD_LENGTH),
+    tooLongMessage: text.password.tooLong(MAX_PASSWORD_LENGTH),
+  }),
+});
