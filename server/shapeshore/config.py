@@ -21,6 +21,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigurationError(
             f"Missing required environment variables: {', '.join(missing_names)}."
         )
+    if not environment["REDIS_URL"].startswith(("redis://", "rediss://")):
+        raise ConfigurationError("REDIS_URL must have the form redis://host:port/database.")
 
     return {
         "SECRET_KEY": environment["SECRET_KEY"],

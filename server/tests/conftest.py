@@ -1,0 +1,98 @@
+"""Fixtures. DATABASE_URL must name a disposable database: every test empties its tables."""
+
+import os
+import shutil
+from datetime import UTC, datetime
+from itertools import count
+from uuid import uuid4
+
+import flask_migrate
+import pytest
+import time_machine
+from sqlalchemy import event
+
+from shapeshore import create_app
+from shapeshore.database import db
+from tests.support import Account, build_sign_up_body
+
+START_TIME = datetime(2030, 6, 15, 12, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def environment(tmp_path_factory):
+    return {
+        "DATABASE_URL": os.environ.get("DATABASE_URL", ""),
+        "REDIS_URL": os.environ.get("REDIS_URL", ""),
+        "SECRET_KEY": "a-test-secret-that-is-at-least-32-bytes",
+        "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+    }
+
+
+@pytest.fixture(scope="session")
+def app(environment):
+    app = create_app(environment)
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Freeze time at START_TIME; tests advance it with `shift` or `move_to`."""
+    with time_machine.travel(START_TIME, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def client(app):
+    """A client of an empty server, with its own address so that rate limits never carry over."""
+    with app.app_context():
+        for table in reversed(db.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+    shutil.rmtree(app.config["MEDIA_DIRECTORY"], ignore_errors=True)
+    client = app.test_client(use_cookies=False)
+    client.environ_base["REMOTE_ADDR"] = uuid4().hex
+    return client
+
+
+@pytest.fixture
+def create_account(client):
+    indices = count()
+
+    def create(**overrides):
+        body = build_sign_up_body(email=f"maker{next(indices)}@example.com", **overrides)
+        response = client.post("/auth/signup", json=body)
+        assert response.status_code == 201, response.json
+        return Account(client, response.json["token"], response.json["user"])
+
+    return create
+
+
+@pytest.fixture
+def account(create_account):
+    return create_account()
+
+
+@pytest.fixture
+def other_account(create_account):
+    return create_account()
+
+
+@pytest.fixture
+def engine(app):
+    with app.app_context():
+        return db.engine
+
+
+@pytest.fixture
+def statements(engine):
+    """The SQL statements executed during the test, in order."""
+    recorded = []
+
+    def record_statement(connection, cursor, statement, *args):
+        recorded.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield recorded
+    event.remove(engine, "before_cursor_execute", record_statement)
