@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { colors, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+
+const text = strings.exportSheet;
+
+/** Replaces the export button, at the same height, while the file is being made. */
+export function ExportProgress({ progress, onCancel }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.status}>
+        <AppText variant="bodyBold">{text.exporting}</AppText>
+        <ProgressBar
+          progress={progress}
+          label={text.exporting}
+          color={colors.primary}
+        />
+      </View>
+      <Button
+        label={strings.common.cancel}
+        variant="secondary"
+        onPress={onCancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  status: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,60 @@
+/** The range that can be typed for the longest side. The slider covers part of it. */
+export const MIN_SIZE_MM = 1;
+export const MAX_SIZE_MM = 1000;
+
+/** Steps widen with the size, so small prints get most of the slider's travel. */
+const SLIDER_SEGMENTS = [
+  { lastMm: 20, stepMm: 1 },
+  { lastMm: 50, stepMm: 2 },
+  { lastMm: 120, stepMm: 5 },
+  { lastMm: 300, stepMm: 10 },
+];
+
+const SIZE_PATTERN = /^(\d+[.,]?\d{0,2}|[.,]\d{1,2}|\d+\.\d+)\s*(mm|cm)?$/i;
+
+function createSliderSizes() {
+  const sizesMm = [MIN_SIZE_MM];
+  for (const { lastMm, stepMm } of SLIDER_SEGMENTS) {
+    for (
+      let sizeMm = sizesMm[sizesMm.length - 1] + stepMm;
+      sizeMm <= lastMm;
+      sizeMm += stepMm
+    ) {
+      sizesMm.push(sizeMm);
+    }
+  }
+  return sizesMm;
+}
+
+/** The longest side at each slider position, ascending. */
+export const SLIDER_SIZES_MM = createSliderSizes();
+
+/** Returns the index of the slider position that is nearest to `sizeMm`. */
+export function findSliderIndex(sizeMm) {
+  const distances = SLIDER_SIZES_MM.map(sliderSizeMm =>
+    Math.abs(sliderSizeMm - sizeMm),
+  );
+  return distances.indexOf(Math.min(...distances));
+}
+
+/**
+ * Parses a typed size, with a decimal point or comma and an optional unit. A comma before three
+ * digits is refused, because "1,000" means 1 in some countries and 1000 in others.
+ * @returns {number | null} Millimetres, or null unless in [MIN_SIZE_MM, MAX_SIZE_MM].
+ */
+export function parseSizeMm(text) {
+  const match = SIZE_PATTERN.exec(text.trim());
+  if (!match) {
+    return null;
+  }
+  const [, digits, unit = 'mm'] = match;
+  const sizeMm = roundSizeMm(
+    Number(digits.replace(',', '.')) * (unit.toLowerCase() === 'cm' ? 10 : 1),
+  );
+  return sizeMm >= MIN_SIZE_MM && sizeMm <= MAX_SIZE_MM ? sizeMm : null;
+}
+
+/** Rounds to 0.01 mm, which also removes the floating-point error of a scale factor. */
+export function roundSizeMm(sizeMm) {
+  return Math.round(sizeMm * 100) / 100;
+}

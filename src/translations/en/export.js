@@ -1,0 +1,53 @@
+export const exportSheet = {
+  title: 'Export for printing',
+  unit: 'mm',
+  axes: { width: 'Width', height: 'Height', depth: 'Depth' },
+  axisSize: (axis, size) => `${axis} ${size} mm`,
+  longestSide: 'Longest side',
+  slider: 'Print size',
+  sliderValue: size => `${size} mm`,
+  invalidSize: (min, max) => `Type a size from ${min} to ${max} mm, like 45.`,
+  ready: 'Ready to print',
+  comparisons: {
+    pea: 'About as small as a pea.',
+    coin: 'About as big as a coin.',
+    egg: 'About as big as an egg.',
+    apple: 'About as big as an apple.',
+    pencil: 'About as long as a pencil.',
+    football: 'About as big as a football.',
+  },
+  warnings: {
+    too_small: {
+      title: 'Very thin',
+      message: 'One side is under 2 mm, so it may snap.',
+    },
+    too_large: {
+      title: 'Very big',
+      message: 'Over 250 mm may not fit your printer.',
+    },
+    loose_parts: {
+      title: 'Loose parts',
+      message: "The glowing blocks aren't joined on, so they will fall off.",
+    },
+  },
+  export: 'Export STL',
+  exporting: 'Making your file…',
+  shareAgain: 'Share again',
+  shared: 'Your print file is ready!',
+  emptyTitle: 'Nothing to print yet',
+  emptyMessage:
+    'Add some blocks first. Then you can turn them into a print file.',
+  keepBuilding: 'Keep building',
+  errors: {
+    too_many_triangles:
+      'This design has more than 1,000,000 triangles. Fill in some gaps, then try again.',
+    write_failed:
+      "The file couldn't be saved. This device may be full. Free up some space and try again.",
+    permission_denied:
+      "Shapeshore isn't allowed to save there. Tap Share again and pick another place.",
+    share_failed:
+      "The file couldn't be shared. Tap Share again to have another go.",
+    unknown:
+      "The file couldn't be made. Your design is safe. Please try again.",
+  },
+};
