@@ -1,2 +1,3 @@
 /** In Unicode code points. */
 export const MAX_TITLE_LENGTH = 40;
+export const MAX_DESIGN_COUNT = 2000;

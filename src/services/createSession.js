@@ -1,0 +1,180 @@
+import { ApiError } from '../api/ApiError';
+import { postLogin, postLogout, postSignUp } from '../api/auth';
+import { createApiClient } from '../api/client';
+import { getMeQueryKey, patchMe } from '../api/me';
+import {
+  progressReceived,
+  selectCurrentUser,
+  sessionEnded,
+  sessionStarted,
+  userReceived,
+} from '../state/currentUserSlice';
+import { syncStatusChanged } from '../state/syncStatusSlice';
+import {
+  clearCredentials,
+  readTokenOfUser,
+  writeCredentials,
+} from '../storage/credentials';
+import { createKeyedLock } from '../storage/keyedLock';
+import { strings } from '../translations';
+import { createUserServices } from './createUserServices';
+
+function getTimeZone() {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone || 'UTC';
+}
+
+/** Signs users in and out, and connects the signed-in user's services and no one else's. */
+export function createSession({ platform, store, persistor, queryClient }) {
+  const anonymousClient = createApiClient({ platform });
+  // One instance per user for the life of the process, so that two never write the same files.
+  const servicesByUserId = new Map();
+  const xpAwardListeners = new Set();
+  const runExclusive = createKeyedLock();
+  const runTransition = task => runExclusive('session', task);
+  let active = null;
+
+  function handleProgress(userId, { xpAwarded, user }) {
+    const previousUser = selectCurrentUser(store.getState());
+    if (previousUser?.id !== userId) {
+      return;
+    }
+    store.dispatch(progressReceived(user));
+    if (xpAwarded > 0) {
+      // GET /me may have delivered this XP already, so the level follows from the reply alone.
+      const previousLevel =
+        user.xpIntoLevel < xpAwarded ? user.level - 1 : user.level;
+      const award = {
+        xpAwarded,
+        previousLevel,
+        user: selectCurrentUser(store.getState()),
+      };
+      xpAwardListeners.forEach(listener => listener(award));
+    }
+  }
+
+  function getUserServices(userId) {
+    if (!servicesByUserId.has(userId)) {
+      const services = createUserServices({
+        platform,
+        userId,
+        onUnauthorized: token => endSession(token, { wasExpired: true }),
+        onProgress: progress => handleProgress(userId, progress),
+      });
+      servicesByUserId.set(userId, services);
+    }
+    return servicesByUserId.get(userId);
+  }
+
+  function deactivate() {
+    active?.unsubscribe();
+    active?.services.disconnect();
+    active = null;
+    queryClient.clear();
+  }
+
+  function activate(user, token) {
+    deactivate();
+    const services = getUserServices(user.id);
+    function publishSyncStatus() {
+      const status = services.getSyncStatus();
+      const { syncStatus } = store.getState();
+      if (Object.keys(status).some(name => status[name] !== syncStatus[name])) {
+        store.dispatch(syncStatusChanged(status));
+      }
+    }
+    active = {
+      token,
+      services,
+      unsubscribe: services.subscribe(publishSyncStatus),
+    };
+    services.connect(token);
+    store.dispatch(sessionStarted(user));
+    publishSyncStatus();
+  }
+
+  /** Ends the session of `token` only: a late 401 must not end a later session. */
+  function endSession(token, { wasExpired }) {
+    return runTransition(async () => {
+      if (active?.token === token) {
+        deactivate();
+        store.dispatch(sessionEnded({ wasExpired }));
+        await clearCredentials(platform);
+        await persistor.flush();
+      }
+    });
+  }
+
+  function startSession({ token, user }) {
+    return runTransition(async () => {
+      try {
+        await writeCredentials(platform, { userId: user.id, token });
+      } catch {
+        const userMessage = strings.sync.sessionNotStored;
+        throw new ApiError({ code: 'session_not_stored', userMessage });
+      }
+      activate(user, token);
+      await persistor.flush();
+      return user;
+    });
+  }
+
+  /** Resumes the stored session without the network. Call after the store has rehydrated. */
+  function restoreSession() {
+    return runTransition(async () => {
+      const user = selectCurrentUser(store.getState());
+      const token = await readTokenOfUser(platform, user?.id).catch(() => null);
+      if (token) {
+        activate(user, token);
+      } else if (user) {
+        store.dispatch(sessionEnded({ wasExpired: true }));
+      }
+    });
+  }
+
+  async function signOut() {
+    if (active) {
+      const { token } = active;
+      await endSession(token, { wasExpired: false });
+      // Revocation must not delay or fail a sign-out. Offline, the discarded token just expires.
+      postLogout(createApiClient({ platform, getToken: () => token })).catch(
+        () => {},
+      );
+    }
+  }
+
+  async function updateProfile(changes) {
+    if (!active) {
+      throw new ApiError({
+        code: 'signed_out',
+        userMessage: strings.sync.signedOut,
+      });
+    }
+    const { client, userId } = active.services;
+    const user = await patchMe(client, changes);
+    // A GET /me that started before the change would undo it on screen.
+    await queryClient.cancelQueries({ queryKey: getMeQueryKey(userId) });
+    store.dispatch(userReceived(user));
+    return user;
+  }
+
+  return {
+    getUserServices,
+    restoreSession,
+    signUp: async body =>
+      startSession(
+        await postSignUp(anonymousClient, { timeZone: getTimeZone(), ...body }),
+      ),
+    signIn: async ({ email, password }) =>
+      startSession(await postLogin(anonymousClient, { email, password })),
+    signOut,
+    updateProfile,
+    listUnsentTitles: async () => active?.services.listUnsentTitles() ?? [],
+    synchronize: () => active?.services.synchronize(),
+    /** Stops all network use and keeps the stored session. */
+    suspend: () => runTransition(deactivate),
+    subscribeToXpAwards(listener) {
+      xpAwardListeners.add(listener);
+      return () => xpAwardListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { isRefusal } from '../../api/ApiError';
+import { fetchDesignChanges } from '../../api/designs';
+import { downloadMediaText } from '../../api/media';
+import {
+  hasUnsentEdits,
+  mergeServerDesign,
+  selectLaterChange,
+} from './designRecord';
+
+/** Pulls the server's changes into the index. Scenes and pictures follow in `designMedia`. */
+export function createDesignChanges({ client, repository, queue }) {
+  const isInUse = record =>
+    repository.isOpen(record.id) ||
+    record.isDeleted ||
+    hasUnsentEdits(record) ||
+    queue.listMutations(record.id).length > 0;
+
+  async function applyChange(record, { design }) {
+    if (design) {
+      await repository.putRecord({
+        ...mergeServerDesign(record, design),
+        deferredChange: null,
+      });
+    } else if (record) {
+      await repository.removeDesign(record.id);
+    }
+  }
+
+  function receiveChange(id, change) {
+    return repository.withDesign(id, async record => {
+      // A page that was fetched before a local deletion finished may still list the design.
+      if (
+        record
+          ? change.design?.revision < record.revision
+          : repository.wasRemoved(id)
+      ) {
+        return;
+      }
+      const isOwnWrite = record && change.design?.revision === record.revision;
+      if (isOwnWrite && !record.deferredChange) {
+        const { status, thumbnailKey } = change.design;
+        if (status !== record.status || thumbnailKey !== record.thumbnailKey) {
+          await repository.updateRecord(record, { status, thumbnailKey });
+        }
+      } else if (record && (isInUse(record) || record.deferredChange)) {
+        const deferredChange = selectLaterChange(record.deferredChange, change);
+        await repository.updateRecord(record, { deferredChange });
+      } else {
+        await applyChange(record, change);
+      }
+    });
+  }
+
+  async function fetchPage(cursor) {
+    try {
+      return await fetchDesignChanges(client, cursor);
+    } catch (error) {
+      if (cursor !== null && isRefusal(error)) {
+        return fetchDesignChanges(client, null);
+      }
+      throw error;
+    }
+  }
+
+  /** Gives a recovered design its title back, and its revision too if the scenes are equal. */
+  async function reconcileRecoveredDesign({ id, deferredChange }) {
+    const design = deferredChange?.design;
+    const serverText =
+      design &&
+      (await downloadMediaText(client, design.sceneFileKey).catch(error => {
+        if (!isRefusal(error)) {
+          throw error;
+        }
+      }));
+    await repository.withDesign(id, async record => {
+      if (!record?.isRecovered) {
+        return;
+      }
+      const { text } = await repository.files.readLatestScene(id);
+      const changes = serverText === text &&
+        design && {
+          ...mergeServerDesign(record, design),
+          sceneRevision: design.revision,
+          uploadedSequence: record.sequence,
+          uploadedEditCount: record.editCount,
+        };
+      const title = design?.title ?? record.title;
+      await repository.updateRecord(record, {
+        ...changes,
+        title,
+        isRecovered: false,
+      });
+    });
+  }
+
+  /** Resolves with whether it left recovered designs to upload. */
+  async function pullChanges() {
+    let page = { nextCursor: await repository.readCursor(), hasMore: true };
+    while (page.hasMore) {
+      const cursor = page.nextCursor;
+      page = await fetchPage(cursor);
+      await Promise.all([
+        ...page.designs.map(design => receiveChange(design.id, { design })),
+        ...page.deletedIds.map(id => receiveChange(id, { design: null })),
+      ]);
+      if (page.nextCursor !== cursor) {
+        await repository.writeCursor(page.nextCursor);
+      }
+    }
+    const recoveredRecords = repository
+      .listRecords()
+      .filter(record => record.isRecovered);
+    for (const record of recoveredRecords) {
+      await reconcileRecoveredDesign(record);
+    }
+    return recoveredRecords.length > 0;
+  }
+
+  /** The records whose deferred change is no longer held back. */
+  function listReleasedRecords() {
+    return repository
+      .listRecords()
+      .filter(record => record.deferredChange && !isInUse(record));
+  }
+
+  async function applyDeferredChanges(records) {
+    for (const { id, editCount } of records) {
+      await repository.withDesign(id, async record => {
+        if (
+          record?.deferredChange &&
+          record.editCount === editCount &&
+          !isInUse(record)
+        ) {
+          await applyChange(record, record.deferredChange);
+        }
+      });
+    }
+  }
+
+  return { pullChanges, listReleasedRecords, applyDeferredChanges };
+}

@@ -1,0 +1,225 @@
+import { deleteDesign, putDesign } from '../../api/designs';
+import { uploadMedia } from '../../api/media';
+import { SceneError } from '../../modeling/scene';
+import { isNewerVersionError } from '../../storage/designFiles';
+import { strings } from '../../translations';
+import { MutationError } from '../sync/syncQueue';
+import {
+  hasUnsentEdits,
+  hasUnsentScene,
+  hasVolume,
+  mergeServerDesign,
+  selectLaterChange,
+} from './designRecord';
+
+export const SAVE_DESIGN = 'saveDesign';
+export const DELETE_DESIGN = 'deleteDesign';
+
+function getSaveReplyChanges(
+  record,
+  { body, editCount, sequence },
+  { outcome, design },
+) {
+  const changes = {
+    uploadedEditCount: Math.max(record.uploadedEditCount, editCount),
+    uploadedSequence: Math.max(record.uploadedSequence, sequence ?? 0),
+    isXpSettled: record.isXpSettled || hasVolume(body.boundsMm),
+  };
+  if (outcome === 'conflict_lost' || outcome === 'saved_as_copy') {
+    // The server keeps the local version as a copy. The record stays at its stale revision until
+    // that copy has been pulled, so that an edit in the meantime conflicts and overwrites nothing.
+    return {
+      ...changes,
+      deferredChange: selectLaterChange(record.deferredChange, { design }),
+    };
+  }
+  const isDeferredChangeObsolete =
+    record.deferredChange?.design?.revision < design.revision;
+  return {
+    ...changes,
+    status: design.status,
+    revision: design.revision,
+    sceneFileKey: design.sceneFileKey,
+    thumbnailKey: design.thumbnailKey,
+    ...(sequence !== null && { sceneRevision: design.revision }),
+    ...(isDeferredChangeObsolete && { deferredChange: null }),
+  };
+}
+
+/** @returns {import('../sync/syncQueue').MutationHandler} */
+export function createSaveHandler({ client, repository, onSaveReply }) {
+  async function readUnsentState(storedRecord) {
+    if (
+      !storedRecord ||
+      storedRecord.isDeleted ||
+      !hasUnsentEdits(storedRecord)
+    ) {
+      return null;
+    }
+    if (!hasUnsentScene(storedRecord) && storedRecord.sceneFileKey) {
+      return { record: storedRecord };
+    }
+    const { record, text } = await repository.readCurrentScene(storedRecord);
+    if (!hasUnsentScene(record) && record.sceneFileKey) {
+      return { record };
+    }
+    if (!text) {
+      throw new MutationError('scene_invalid', strings.sync.sceneUnreadable);
+    }
+    const filePart = await repository.files.createScenePart(
+      record.id,
+      record.sequence,
+    );
+    return {
+      record,
+      upload: { kind: 'scene', filePart, byteCount: text.length },
+    };
+  }
+
+  async function prepareRequest({ entityId }) {
+    const state = await repository
+      .withDesign(entityId, readUnsentState)
+      .catch(error => {
+        if (error instanceof SceneError) {
+          const { appUpdateRequired, sceneUnreadable } = strings.sync;
+          const userMessage = isNewerVersionError(error)
+            ? appUpdateRequired
+            : sceneUnreadable;
+          throw new MutationError(error.code, userMessage);
+        }
+        throw error;
+      });
+    if (!state) {
+      return null;
+    }
+    const { record, upload } = state;
+    // A rename of a design whose scene is not downloaded yet refers to the server's scene.
+    const isLocalScene =
+      Boolean(upload) || record.sceneRevision === record.revision;
+    return {
+      editCount: record.editCount,
+      sequence: isLocalScene ? record.sequence : null,
+      body: {
+        baseRevision: isLocalScene ? record.sceneRevision : record.revision,
+        module: record.module,
+        title: record.title,
+        sceneFileKey: upload
+          ? await uploadMedia(client, upload)
+          : record.sceneFileKey,
+        boundsMm: record.boundsMm,
+        updatedAt: record.updatedAt,
+        isDuplicate: record.isDuplicate,
+      },
+    };
+  }
+
+  return {
+    isCoalesced: true,
+    prepareRequest,
+
+    sendRequest: ({ entityId, request }) =>
+      putDesign(client, entityId, {
+        mutationId: request.mutationId,
+        ...request.content.body,
+      }),
+
+    async applyReply({ entityId, request }, reply) {
+      await repository.withDesign(entityId, async record => {
+        if (record) {
+          const changes = getSaveReplyChanges(record, request.content, reply);
+          await repository.updateRecord(record, changes);
+        }
+      });
+      await onSaveReply(reply);
+    },
+
+    async recoverFromRefusal({ entityId }, error) {
+      if (error.code !== 'media_not_found') {
+        return false;
+      }
+      await repository.withDesign(entityId, async record => {
+        if (record?.sequence > 0) {
+          await repository.updateRecord(record, { sceneFileKey: null });
+        }
+      });
+      return true;
+    },
+  };
+}
+
+/** @returns {import('../sync/syncQueue').MutationHandler} */
+export function createDeleteHandler({ client, repository, onDesignRestored }) {
+  /** `serverDesign` is the version that outlives the deletion, if any. */
+  async function finishDeletion(record, serverDesign) {
+    if (!serverDesign) {
+      await repository.removeDesign(record.id);
+      return;
+    }
+    await repository.files.removeDesign(record.id);
+    const { deferredChange } = record;
+    await repository.putRecord({
+      ...mergeServerDesign(undefined, serverDesign),
+      deferredChange,
+    });
+    onDesignRestored();
+  }
+
+  return {
+    isCoalesced: true,
+
+    prepareRequest: ({ entityId }) =>
+      repository.withDesign(entityId, async record => {
+        if (!record?.isDeleted) {
+          return null;
+        }
+        if (record.revision > 0) {
+          return { baseRevision: record.revision };
+        }
+        await finishDeletion(record, record.deferredChange?.design);
+        return null;
+      }),
+
+    sendRequest: ({ entityId, request }) =>
+      deleteDesign(client, entityId, {
+        mutationId: request.mutationId,
+        ...request.content,
+      }),
+
+    applyReply: ({ entityId }, { outcome, design }) =>
+      repository.withDesign(entityId, async record => {
+        if (record?.isDeleted) {
+          await finishDeletion(record, outcome === 'ignored' ? design : null);
+        }
+      }),
+  };
+}
+
+/** Queues the designs whose upload or deletion an autosave, a kill or a corrupt entry left out. */
+export async function enqueueUnsentDesigns({ repository, queue }) {
+  const records = repository
+    .listRecords()
+    .filter(
+      record =>
+        record.isDeleted ||
+        (hasUnsentEdits(record) &&
+          !record.isRecovered &&
+          !repository.isOpen(record.id)),
+    )
+    .sort(
+      (first, second) =>
+        Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+    );
+  for (const { id, isDeleted } of records) {
+    const type = isDeleted ? DELETE_DESIGN : SAVE_DESIGN;
+    const { editCount } = repository.getRecord(id) ?? {};
+    const coversRecord = ({ request, ...mutation }) =>
+      mutation.type === type &&
+      (isDeleted || !request || request.content.editCount === editCount);
+    if (!queue.listMutations(id).some(coversRecord)) {
+      if (isDeleted) {
+        await queue.discardUnsentMutations(id);
+      }
+      await queue.enqueueMutation({ type, entityId: id });
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import {
+  PERSIST,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+} from 'redux-persist';
+
+import { currentUserSlice } from './currentUserSlice';
+import { settingsSlice } from './settingsSlice';
+import { syncStatusSlice } from './syncStatusSlice';
+
+/** Creates the Redux store. `rehydration` resolves once the persisted state has been read. */
+export function createStore(keyValueStore) {
+  const persistConfig = {
+    key: 'root',
+    version: 1,
+    storage: keyValueStore,
+    whitelist: [currentUserSlice.name, settingsSlice.name],
+    // By default, a read that takes 5 s is abandoned and the stored state overwritten.
+    timeout: 0,
+  };
+  const store = configureStore({
+    reducer: persistReducer(
+      persistConfig,
+      combineSlices(currentUserSlice, settingsSlice, syncStatusSlice),
+    ),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] },
+      }),
+  });
+  let persistor;
+  const rehydration = new Promise(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return { store, persistor, rehydration };
+}

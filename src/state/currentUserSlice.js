@@ -1,0 +1,40 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// XP is never taken back, so a lower figure comes from a late or repeated reply.
+function selectLatestProgress(storedUser, receivedUser) {
+  const { xp, level, xpIntoLevel, xpForNextLevel } =
+    receivedUser.xp >= storedUser.xp ? receivedUser : storedUser;
+  return { xp, level, xpIntoLevel, xpForNextLevel };
+}
+
+export const currentUserSlice = createSlice({
+  name: 'currentUser',
+  initialState: { user: null, wasSessionExpired: false },
+  reducers: {
+    sessionStarted: (state, { payload: user }) => ({
+      user,
+      wasSessionExpired: false,
+    }),
+    sessionEnded: (state, { payload }) => ({
+      user: null,
+      wasSessionExpired: payload.wasExpired,
+    }),
+    userReceived(state, { payload: user }) {
+      if (state.user?.id === user.id) {
+        Object.assign(state.user, user, selectLatestProgress(state.user, user));
+      }
+    },
+    progressReceived(state, { payload: user }) {
+      if (state.user?.id === user.id) {
+        Object.assign(state.user, selectLatestProgress(state.user, user));
+      }
+    },
+  },
+});
+
+export const { sessionStarted, sessionEnded, userReceived, progressReceived } =
+  currentUserSlice.actions;
+
+export const selectCurrentUser = state => state.currentUser.user ?? null;
+export const selectWasSessionExpired = state =>
+  state.currentUser.wasSessionExpired;
