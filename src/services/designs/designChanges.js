@@ -17,10 +17,13 @@ export function createDesignChanges({ client, repository, queue }) {
 
   async function applyChange(record, { design }) {
     if (design) {
-      await repository.putRecord({
+      const merged = {
         ...mergeServerDesign(record, design),
         deferredChange: null,
-      });
+      };
+      if (JSON.stringify(merged) !== JSON.stringify(record)) {
+        await repository.putRecord(merged);
+      }
     } else if (record) {
       await repository.removeDesign(record.id);
     }
@@ -36,17 +39,19 @@ export function createDesignChanges({ client, repository, queue }) {
       ) {
         return;
       }
-      const isOwnWrite = record && change.design?.revision === record.revision;
-      if (isOwnWrite && !record.deferredChange) {
-        const { status, thumbnailKey } = change.design;
-        if (status !== record.status || thumbnailKey !== record.thumbnailKey) {
-          await repository.updateRecord(record, { status, thumbnailKey });
-        }
-      } else if (record && (isInUse(record) || record.deferredChange)) {
+      if (!record || !(isInUse(record) || record.deferredChange)) {
+        await applyChange(record, change);
+      } else if (change.design?.revision === record.revision) {
+        // The same revision has the same scene and title, so there is nothing to hold back.
+        const { status, sceneFileKey, thumbnailKey } = change.design;
+        await repository.updateRecord(record, {
+          status,
+          sceneFileKey,
+          thumbnailKey,
+        });
+      } else {
         const deferredChange = selectLaterChange(record.deferredChange, change);
         await repository.updateRecord(record, { deferredChange });
-      } else {
-        await applyChange(record, change);
       }
     });
   }

@@ -8,6 +8,7 @@ import {
   hasUnsentEdits,
   hasUnsentScene,
   hasVolume,
+  isSceneOutdated,
   mergeServerDesign,
   selectLaterChange,
 } from './designRecord';
@@ -138,8 +139,12 @@ export function createSaveHandler({ client, repository, onSaveReply }) {
         return false;
       }
       await repository.withDesign(entityId, async record => {
-        if (record?.sequence > 0) {
-          await repository.updateRecord(record, { sceneFileKey: null });
+        if (record) {
+          // A rename of a scene that neither side still has is dropped. A pull brings its successor.
+          const changes = isSceneOutdated(record)
+            ? { uploadedEditCount: record.editCount }
+            : { sceneFileKey: null };
+          await repository.updateRecord(record, changes);
         }
       });
       return true;
