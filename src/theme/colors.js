@@ -31,6 +31,8 @@ export const colors = {
     edge: '#AEB6D6',
     shadow: '#5F679B',
   },
+  mirrorPlane: '#7A4BD1',
+  looseParts: '#FF2D8A',
   tints: {
     blue: '#DDF1FB',
     violet: '#ECEAFB',

@@ -1,0 +1,127 @@
+import { expect } from '@playwright/test';
+
+import {
+  framePose,
+  projectPoint,
+  THREE_QUARTER_ANGLES,
+} from '../../src/modeling/camera/orbitCamera';
+import { FACE_NAMES, projectFace } from '../../src/modeling/camera/viewCube';
+import { getFramingBounds } from '../../src/screens/EditorScreen/blocker/blockerCamera';
+import { dragFinger, getPoint, tapPoint } from './touch';
+
+const CUBE_HALF_EDGE = 29;
+
+/** Ten floor cells `[x, y, z]` that form one piece, ordered so that none hides a later one. */
+export const TEN_CELLS = [31, 32].flatMap(z =>
+  [29, 30, 31, 32, 33].map(x => [x, 0, z]),
+);
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getViewCube(page) {
+  return page.getByLabel('View cube', { exact: true });
+}
+
+export function getSaveStatus(page) {
+  return page.getByTestId('save-status');
+}
+
+/** The size chip, which reads "width × depth × height mm". */
+export function getSizeChip(page) {
+  return page.getByTestId('editor-work-area').getByText(/ mm$/);
+}
+
+/** Waits for the editor, and skips the first-use guide if it is shown. */
+export async function waitForEditor(page, { shouldSkipGuide = true } = {}) {
+  await page.getByTestId('editor-viewport').locator('canvas').waitFor();
+  if (shouldSkipGuide && (await getButton(page, 'Skip').isVisible())) {
+    await getButton(page, 'Skip').tap();
+    await expect(getButton(page, 'Skip')).toBeHidden();
+  }
+}
+
+export async function openWorkshop(page) {
+  await page.getByRole('tab', { name: 'Workshop' }).tap();
+}
+
+/** Starts a Blocker design from any tab. Takes `waitForEditor`'s options. */
+export async function startNewDesign(page, options) {
+  await openWorkshop(page);
+  await page
+    .getByRole('button', { name: /^(Start building|New design)$/ })
+    .first()
+    .tap();
+  await waitForEditor(page, options);
+}
+
+/** Opens a design by its title, from any tab. */
+export async function openDesign(page, title) {
+  await openWorkshop(page);
+  await getButton(page, `Open ${title}`).tap();
+  await waitForEditor(page);
+}
+
+/**
+ * Returns a function from a cell to the page point at the centre of its lower face.
+ * It holds for the view in which a new design opens, until the camera moves.
+ */
+export async function createCellLocator(page) {
+  const viewport = await page.getByTestId('editor-viewport').boundingBox();
+  const workArea = await page.getByTestId('editor-work-area').boundingBox();
+  const top = workArea.y - viewport.y;
+  const insets = { top, bottom: viewport.height - top - workArea.height };
+  const bounds = getFramingBounds({ getBounds: () => null });
+  const pose = framePose(THREE_QUARTER_ANGLES, viewport, insets, bounds);
+  return ([x, y, z]) => {
+    const point = projectPoint(pose, viewport, [x + 0.5, y, z + 0.5]);
+    return { x: viewport.x + point.x, y: viewport.y + point.y };
+  };
+}
+
+/**
+ * Taps the lower face of each cell in a new design, which places a block there. Each cell must be
+ * on the floor (x and z in 28..35) or on a block, with nothing in front of it: go from low z and
+ * low x to high, and from the floor up. To tap a block's top, name the cell above it.
+ */
+export async function placeBlocks(page, cells = TEN_CELLS) {
+  const getCellPoint = await createCellLocator(page);
+  for (const cell of cells) {
+    await tapPoint(page, getCellPoint(cell));
+  }
+}
+
+/** Drags between the lower faces of two cells. Takes `dragFinger`'s options. */
+export async function drawStroke(page, fromCell, toCell, options) {
+  const getCellPoint = await createCellLocator(page);
+  await dragFinger(page, getCellPoint(fromCell), getCellPoint(toCell), options);
+}
+
+/** Selects a tool ("Remove") or a colour ("Sky blue") by its name. */
+export async function selectOption(page, name) {
+  const option = page.getByRole('radio', { name, exact: true });
+  await option.tap();
+  await expect(option).toBeChecked();
+}
+
+export async function saveDesign(page) {
+  await getButton(page, 'Save').tap();
+  await expect(getSaveStatus(page)).toHaveText(/^Saved/);
+}
+
+export async function closeEditor(page) {
+  await getButton(page, 'Back').tap();
+  await expect(page.getByTestId('editor-viewport')).toBeHidden();
+}
+
+/** Taps 'top', 'front' or 'right' on the view cube, from the initial three-quarter view. */
+export async function tapCubeFace(page, faceName) {
+  expect(FACE_NAMES).toContain(faceName);
+  const center = await getPoint(getViewCube(page));
+  const [x, y] = projectFace(faceName, THREE_QUARTER_ANGLES).matrix.slice(4);
+  await tapPoint(page, {
+    x: center.x + x * CUBE_HALF_EDGE,
+    y: center.y + y * CUBE_HALF_EDGE,
+  });
+}

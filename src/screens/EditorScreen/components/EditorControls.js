@@ -1,0 +1,53 @@
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { ZoomControls } from '../../../components/viewport/ZoomControls';
+import { colors, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+
+const text = strings.editor;
+
+/** History, guide and camera buttons, in a row above the toolbar. */
+export function EditorControls({ document, camera, onFrame, onOpenGuide }) {
+  const canUndo = useSyncExternalStore(document.subscribe, () =>
+    document.canUndo(),
+  );
+  const canRedo = useSyncExternalStore(document.subscribe, () =>
+    document.canRedo(),
+  );
+
+  return (
+    <View pointerEvents="box-none" style={styles.row}>
+      <IconButton
+        icon="undo"
+        label={text.undo}
+        isDisabled={!canUndo}
+        onPress={() => document.undo()}
+      />
+      <IconButton
+        icon="redo"
+        label={text.redo}
+        isDisabled={!canRedo}
+        onPress={() => document.redo()}
+      />
+      <IconButton
+        icon="help"
+        label={text.guide.open}
+        color={colors.primary}
+        onPress={onOpenGuide}
+        style={styles.guideButton}
+      />
+      <ZoomControls camera={camera} onFrame={onFrame} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  guideButton: { marginLeft: 'auto' },
+});

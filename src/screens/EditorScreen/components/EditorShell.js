@@ -1,0 +1,150 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CameraRig } from '../../../components/viewport/CameraRig';
+import { TouchSurface } from '../../../components/viewport/TouchSurface';
+import { ViewCube } from '../../../components/viewport/ViewCube';
+import { Viewport } from '../../../components/viewport/Viewport';
+import { useSetting } from '../../../hooks/useSetting';
+import { GestureArbiter } from '../../../modeling/camera/GestureArbiter';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { ExportSheet } from '../export/ExportSheet';
+import { getMaxUndoSteps } from '../getMaxUndoSteps';
+import { EditorGuide } from '../guide/EditorGuide';
+import { useDesignSaver } from '../hooks/useDesignSaver';
+import { useEditorCamera } from '../hooks/useEditorCamera';
+import { useHint } from '../hooks/useHint';
+import { EditorControls } from './EditorControls';
+import { EditorHeader } from './EditorHeader';
+import { EditorNotices } from './EditorNotices';
+import { HintBubble } from './HintBubble';
+import { LeaveGuard } from './LeaveGuard';
+import { StatusChips } from './StatusChips';
+import { ToolbarPanel } from './ToolbarPanel';
+
+/**
+ * Everything that the editors share, around one open design.
+ *
+ * @param {object} props
+ * @param {import('../editorModules').EditorModule} props.editorModule
+ * @param {{ id: string, module: string, title: string, isNew: boolean }} props.design
+ */
+export function EditorShell({ editorModule, design, scene, wasRecovered }) {
+  const { SceneContent, Toolbar, useTools, guide } = editorModule;
+  const { device } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const [document] = useState(() =>
+    editorModule.createDocument(scene, {
+      maxUndoSteps: getMaxUndoSteps(device.totalMemoryBytes),
+    }),
+  );
+  const saver = useDesignSaver(design, document);
+  const tools = useTools(document);
+  const [hint, showHint] = useHint();
+  const [hasSeenGuide, setHasSeenGuide] = useSetting(guide.settingName);
+  const [isGuideVisible, setIsGuideVisible] = useState(!hasSeenGuide);
+
+  const [isExporting, setIsExporting] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [looseParts, setLooseParts] = useState(null);
+  const { camera, frameModel, onViewportLayout, onWorkAreaLayout } =
+    useEditorCamera(editorModule, document, isExporting ? sheetHeight : 0);
+
+  const arbiter = useMemo(() => new GestureArbiter(camera), [camera]);
+  useEffect(
+    () => arbiter.setTool(tools.activeTool),
+    [arbiter, tools.activeTool],
+  );
+
+  function closeGuide() {
+    setHasSeenGuide(true);
+    setIsGuideVisible(false);
+  }
+
+  return (
+    <View
+      testID="editor-viewport"
+      onLayout={onViewportLayout}
+      style={styles.screen}
+    >
+      <Viewport>
+        <CameraRig camera={camera} />
+        <SceneContent
+          document={document}
+          tools={tools}
+          looseParts={looseParts}
+        />
+      </Viewport>
+      <TouchSurface arbiter={arbiter} aria-label={strings.editor.workArea} />
+      <View
+        aria-hidden={isGuideVisible || isExporting}
+        pointerEvents="box-none"
+        style={[
+          styles.screen,
+          isExporting && styles.hidden,
+          {
+            paddingTop: insets.top + spacing.sm,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <EditorHeader
+          saver={saver}
+          onExport={() => setIsExporting(true)}
+          onHint={showHint}
+        />
+        <View
+          testID="editor-work-area"
+          pointerEvents="box-none"
+          onLayout={onWorkAreaLayout}
+          style={styles.workArea}
+        >
+          <ViewCube camera={camera} style={styles.viewCube} />
+          <View pointerEvents="box-none" style={styles.messages}>
+            {hint && <HintBubble {...hint} />}
+            <EditorNotices saver={saver} wasRecovered={wasRecovered} />
+            <StatusChips document={document} />
+          </View>
+        </View>
+        <EditorControls
+          document={document}
+          camera={camera}
+          onFrame={frameModel}
+          onOpenGuide={() => setIsGuideVisible(true)}
+        />
+        <ToolbarPanel>
+          <Toolbar document={document} tools={tools} onHint={showHint} />
+        </ToolbarPanel>
+      </View>
+      {isGuideVisible && (
+        <EditorGuide steps={guide.steps} onClose={closeGuide} />
+      )}
+      <ExportSheet
+        isVisible={isExporting}
+        document={document}
+        title={saver.getTitle()}
+        onClose={() => setIsExporting(false)}
+        onLoosePartsChange={setLooseParts}
+        onHeightChange={setSheetHeight}
+      />
+      <LeaveGuard saver={saver} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  hidden: { opacity: 0 },
+  workArea: { flex: 1 },
+  viewCube: { position: 'absolute', top: 0, right: -spacing.sm },
+  messages: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.sm,
+    left: spacing.md,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,19 @@
+import { blockerModule } from './blocker/blockerModule';
+
+/**
+ * What a design module gives to the editor shell.
+ *
+ * @typedef {object} EditorModule
+ * @property {(scene: object, options: { maxUndoSteps: number }) => object} createDocument
+ *   Returns a DesignDocument.
+ * @property {{ sceneBounds: object, minDistance: number, maxDistance: number }} cameraLimits
+ * @property {(document: object) => object} getFramingBounds The box that the camera frames.
+ * @property {(document: object) => { activeTool: object }} useTools
+ *   Holds the tool selection. Its result reaches `SceneContent` and `Toolbar` as `tools`.
+ * @property {import('react').ComponentType} SceneContent Takes `document`, `tools`, `looseParts`.
+ * @property {import('react').ComponentType} Toolbar Takes `document`, `tools`, `onHint`.
+ * @property {{ settingName: string, steps: object[] }} guide
+ */
+
+/** @type {Record<string, EditorModule>} */
+export const EDITOR_MODULES = { blocker: blockerModule };

@@ -1,0 +1,83 @@
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOrbitCamera } from '../../../components/viewport/useOrbitCamera';
+import { sizes, spacing } from '../../../theme';
+
+/** A phone's sheet is attached to the bottom edge; a tablet's is centred. */
+function getCoveredHeight(size, sheetHeight) {
+  return size.width < sizes.tabletMinWidth
+    ? sheetHeight
+    : (size.height + sheetHeight) / 2;
+}
+
+/**
+ * The editor's camera. The viewport fills the screen, and the model is framed in
+ * the part that no control covers: the work area, or the space above a sheet.
+ *
+ * @param {number} sheetHeight The height of the open sheet in points, or 0.
+ */
+export function useEditorCamera(editorModule, document, sheetHeight) {
+  const camera = useOrbitCamera(editorModule.cameraLimits);
+  const safeAreaTop = useSafeAreaInsets().top;
+  const [size, setSize] = useState(null);
+  const [workArea, setWorkArea] = useState(null);
+  const framedSize = useRef(null);
+  const poseBeforeSheet = useRef(null);
+
+  const frameModel = useCallback(
+    options => {
+      const insets = {
+        top: workArea.y,
+        bottom: size.height - workArea.y - workArea.height,
+      };
+      camera.frameBounds(
+        editorModule.getFramingBounds(document),
+        insets,
+        options,
+      );
+    },
+    [camera, document, editorModule, size, workArea],
+  );
+
+  // Android shrinks the window for the keyboard, so only a new width frames the model again.
+  useLayoutEffect(() => {
+    if (!size || !workArea) {
+      return;
+    }
+    camera.setSize(size);
+    if (framedSize.current?.width !== size.width) {
+      framedSize.current = size;
+      frameModel({ isAnimated: false });
+    }
+  }, [camera, frameModel, size, workArea]);
+
+  useEffect(() => {
+    if (sheetHeight > 0) {
+      poseBeforeSheet.current ??= camera.getDestinationPose();
+      camera.frameBounds(
+        document.getBounds() ?? editorModule.getFramingBounds(document),
+        {
+          top: safeAreaTop + spacing.sm,
+          bottom: getCoveredHeight(camera.size, sheetHeight) + spacing.sm,
+        },
+      );
+    } else if (poseBeforeSheet.current) {
+      camera.animateTo(poseBeforeSheet.current);
+      poseBeforeSheet.current = null;
+    }
+  }, [camera, document, editorModule, safeAreaTop, sheetHeight]);
+
+  return {
+    camera,
+    frameModel: () => frameModel(),
+    onViewportLayout: ({ nativeEvent: { layout } }) =>
+      setSize({ width: layout.width, height: layout.height }),
+    onWorkAreaLayout: event => setWorkArea(event.nativeEvent.layout),
+  };
+}
