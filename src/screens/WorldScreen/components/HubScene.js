@@ -1,0 +1,39 @@
+import { useFrame, useThree } from '@react-three/fiber';
+import { useEffect, useLayoutEffect } from 'react';
+import { getHubScene } from '../scene/getHubScene';
+
+/** The motion is slow, so half the display's frame rate is enough and saves battery. */
+const FRAME_INTERVAL_MS = 1000 / 30;
+
+/** Frees GPU buffers and the renderer's listeners; the vertex arrays stay for the next mount. */
+function releaseGpuResources(root) {
+  root.traverse(({ geometry, material }) => {
+    geometry?.dispose();
+    material?.dispose();
+  });
+}
+
+/** The island with the default hero `heroIndex`, seen through `camera`. */
+export function HubScene({ heroIndex, camera, isAnimated }) {
+  const { root, update } = getHubScene(heroIndex);
+  const setRootState = useThree(state => state.set);
+  const invalidate = useThree(state => state.invalidate);
+
+  useLayoutEffect(() => {
+    setRootState({ camera });
+    invalidate();
+  }, [camera, invalidate, setRootState]);
+
+  useEffect(() => () => releaseGpuResources(root), [root]);
+
+  useEffect(() => {
+    if (isAnimated) {
+      const intervalId = setInterval(() => invalidate(), FRAME_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    }
+  }, [invalidate, isAnimated]);
+
+  useFrame(({ clock }) => update(isAnimated ? clock.elapsedTime : 0));
+
+  return <primitive object={root} />;
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Viewport } from '../../../components/viewport/Viewport';
+import { strings } from '../../../translations';
+import { createHubCamera, projectZone } from '../scene/hubCamera';
+import { ZONES } from '../zones';
+import { HubScene } from './HubScene';
+import { ZoneButton } from './ZoneButton';
+
+const ROUTED_ZONES = Object.entries(ZONES).filter(([, zone]) => zone.route);
+
+/** Draws the World over all of `viewport`, with the island and its buttons inside `frame`. */
+export function Island({ heroIndex, viewport, frame }) {
+  const navigation = useNavigation();
+  const isMotionReduced = useReducedMotion();
+  const camera = useMemo(
+    () => createHubCamera(viewport, frame),
+    [viewport, frame],
+  );
+
+  return (
+    <>
+      <Viewport>
+        <HubScene
+          heroIndex={heroIndex}
+          camera={camera}
+          isAnimated={!isMotionReduced}
+        />
+      </Viewport>
+      {ROUTED_ZONES.map(([zoneId, zone]) => (
+        <ZoneButton
+          key={zoneId}
+          name={strings.world.zones[zoneId]}
+          icon={zone.icon}
+          bounds={projectZone(camera, viewport, zone)}
+          onPress={() => navigation.navigate(zone.route)}
+        />
+      ))}
+    </>
+  );
+}

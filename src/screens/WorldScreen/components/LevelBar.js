@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { HeroAvatar } from '../../../components/HeroAvatar';
+import { PressableScale } from '../../../components/PressableScale';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { XpRing } from '../../../components/XpRing';
+import { colors, radii, shadows, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+
+/** The user's hero, level and confirmed XP. */
+export function LevelBar({ user, onPress }) {
+  const progress = user.xpIntoLevel / user.xpForNextLevel;
+  const levelText = strings.common.level(user.level);
+  const xpText = strings.common.xpProgress(
+    user.xpIntoLevel,
+    user.xpForNextLevel,
+  );
+
+  return (
+    <PressableScale
+      label={strings.world.openProfile(levelText, xpText)}
+      pressedScale={0.97}
+      onPress={onPress}
+      style={styles.bar}
+    >
+      <XpRing size={56} progress={progress}>
+        <HeroAvatar heroIndex={user.defaultHeroIndex} size={45} />
+      </XpRing>
+      <View style={styles.details}>
+        <View style={styles.textRow}>
+          <AppText variant="subheading">{levelText}</AppText>
+          <AppText variant="captionBold" color={colors.textSecondary}>
+            {xpText}
+          </AppText>
+        </View>
+        <ProgressBar progress={progress} label={xpText} />
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingRight: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+  details: { flex: 1, gap: spacing.xs, paddingBottom: spacing.xs },
+  textRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
