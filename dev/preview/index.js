@@ -13,11 +13,18 @@ import { SignInAndReload } from './SignInAndReload';
 // The status bar and home indicator that the frame page draws over the app.
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
-const platform = createBrowserPlatform({
-  apiBaseUrl:
-    new URLSearchParams(location.search).get('apiUrl') ??
-    process.env.EXPO_PUBLIC_API_URL,
-});
+/** The configured address is the LAN one, for phones; the browser uses the page's own host. */
+function getApiBaseUrl() {
+  const explicitUrl = new URLSearchParams(location.search).get('apiUrl');
+  if (explicitUrl) {
+    return explicitUrl;
+  }
+  const url = new URL(process.env.EXPO_PUBLIC_API_URL);
+  url.hostname = location.hostname;
+  return url.origin;
+}
+
+const platform = createBrowserPlatform({ apiBaseUrl: getApiBaseUrl() });
 
 function PreviewRoot() {
   // The native projects link this font; a browser has to load it.

@@ -1,5 +1,6 @@
 export { createAccount, createCredentials, requestApi } from './api';
 export { goOffline, goOnline, openApp, openAppSignedIn } from './app';
+export { uploadDesign } from './designs';
 export { API_URL } from './environment';
 export { expect, test } from './fixtures';
 export { captureScreenshot } from './screenshots';
@@ -10,3 +11,18 @@ export {
   pinchFingers,
   tapPoint,
 } from './touch';
+export {
+  listServerDesigns,
+  listServerTitles,
+  refuseDesignSaves,
+  uploadSampleDesign,
+} from './designs';
+export {
+  fillSignUpForm,
+  getButton,
+  getField,
+  renameDesign,
+  selectDesignOption,
+  selectTab,
+  submitSignInForm,
+} from './screens';

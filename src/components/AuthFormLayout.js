@@ -42,6 +42,7 @@ export function AuthFormLayout({ title, introduction, heroImage, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: {
+    flexGrow: 1,
     width: '100%',
     maxWidth: sizes.panelMaxWidth,
     alignSelf: 'center',

@@ -49,17 +49,8 @@ export const signUpSchema = Joi.object({
     )
     .required()
     .messages({ '*': text.birthYear.invalid }),
-  hasHadBirthday: Joi.boolean()
-    .when(
-      Joi.expression('{isBoundary(birthYear, role)}', {
-        functions: { isBoundary: isBoundaryBirthYear },
-      }),
-      {
-        then: Joi.required(),
-        otherwise: Joi.strip(),
-      },
-    )
-    .messages({ '*': text.birthday.required }),
+  // The server requires it in a boundary year, and names the field if it is missing.
+  hasHadBirthday: Joi.boolean(),
   email: emailSchema,
   password: limitCodePointCount(Joi.string(), {
     minLength: MIN_PASSWORD_LENGTH,

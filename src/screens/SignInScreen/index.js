@@ -1,3 +1,4 @@
+import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../assets';
 import { AuthFormLayout } from '../../components/AuthFormLayout';
 import { Button } from '../../components/Button';
@@ -41,6 +42,19 @@ export function SignInScreen() {
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
+      <View style={styles.pictureArea}>
+        <Image
+          source={images.welcomeIsland}
+          resizeMode="contain"
+          style={styles.picture}
+        />
+      </View>
     </AuthFormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes only the height that the form and the keyboard leave free.
+  pictureArea: { flexGrow: 1, maxHeight: 480 },
+  picture: { position: 'absolute', width: '100%', height: '100%' },
+});

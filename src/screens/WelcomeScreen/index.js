@@ -20,8 +20,6 @@ export function WelcomeScreen({ navigation }) {
       direction="vertical"
       style={styles.screen}
     >
-      <Cloud width={92} style={styles.leftCloud} />
-      <Cloud width={68} style={styles.rightCloud} />
       <View style={[styles.titles, { marginTop: insets.top }]}>
         <AppText
           role="heading"
@@ -34,6 +32,8 @@ export function WelcomeScreen({ navigation }) {
         <AppText variant="subheading">{strings.auth.tagline}</AppText>
       </View>
       <View style={styles.pictureArea}>
+        <Cloud width={92} style={styles.leftCloud} />
+        <Cloud width={68} style={styles.rightCloud} />
         <Image
           source={images.welcomeIsland}
           resizeMode="contain"
@@ -64,8 +64,8 @@ export function WelcomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  leftCloud: { position: 'absolute', top: '25%', left: '4%' },
-  rightCloud: { position: 'absolute', top: '22%', right: '7%' },
+  leftCloud: { position: 'absolute', top: '10%', left: '4%' },
+  rightCloud: { position: 'absolute', top: '4%', right: '7%' },
   titles: { alignItems: 'center', paddingTop: spacing.xxl },
   pictureArea: { flex: 1, width: '100%', maxWidth: 760, padding: spacing.xs },
   picture: { width: '100%', height: '100%' },

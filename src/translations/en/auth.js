@@ -34,7 +34,6 @@ export const auth = {
     label: 'Have you had your birthday this year?',
     yes: 'Yes',
     no: 'Not yet',
-    required: 'Choose one to carry on.',
   },
   role: {
     label: 'I am a…',

@@ -47,7 +47,13 @@ export function HeroPicker({ selectedIndex }) {
             />
             {index === selectedIndex && (
               <View style={styles.selection}>
-                <Icon name="check-circle" size={24} color={colors.primary} />
+                <View style={styles.checkBadge}>
+                  <Icon
+                    name="check-bold"
+                    size={16}
+                    color={colors.textInverse}
+                  />
+                </View>
               </View>
             )}
           </PressableScale>
@@ -67,11 +73,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   portrait: { width: '100%', height: '100%' },
+  checkBadge: {
+    padding: spacing.xs,
+    borderTopRightRadius: radii.control,
+    borderBottomLeftRadius: radii.control,
+    backgroundColor: colors.primary,
+  },
   selection: {
     position: 'absolute',
     inset: 0,
     alignItems: 'flex-end',
-    padding: 2,
     borderWidth: 3,
     borderColor: colors.primary,
     borderRadius: radii.card,
