@@ -7,13 +7,14 @@ import { API_URL } from './environment';
  * Throws unless the status is 2xx.
  */
 export async function requestApi(method, route, { account, body } = {}) {
+  const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(`${API_URL}${route}`, {
     method,
     headers: {
-      ...(body && { 'Content-Type': 'application/json' }),
+      ...(isJson && { 'Content-Type': 'application/json' }),
       ...(account && { Authorization: `Bearer ${account.token}` }),
     },
-    body: body && JSON.stringify(body),
+    body: isJson ? JSON.stringify(body) : body,
   });
   const text = await response.text();
   if (!response.ok) {

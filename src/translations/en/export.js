@@ -23,11 +23,11 @@ export const exportSheet = {
     },
     too_large: {
       title: 'Very big',
-      message: 'Over 250 mm may not fit your printer.',
+      message: 'Anything over 250 mm may not fit in your printer.',
     },
     loose_parts: {
       title: 'Loose parts',
-      message: "The glowing blocks aren't joined on, so they will fall off.",
+      message: "The bright pink blocks aren't joined to the rest.",
     },
   },
   export: 'Export STL',
@@ -35,14 +35,13 @@ export const exportSheet = {
   shareAgain: 'Share again',
   shared: 'Your print file is ready!',
   emptyTitle: 'Nothing to print yet',
-  emptyMessage:
-    'Add some blocks first. Then you can turn them into a print file.',
+  emptyMessage: 'Add some blocks first, then come back to print them.',
   keepBuilding: 'Keep building',
   errors: {
     too_many_triangles:
       'This design has more than 1,000,000 triangles. Fill in some gaps, then try again.',
     write_failed:
-      "The file couldn't be saved. This device may be full. Free up some space and try again.",
+      'This device may be full. Free up some space, then try again.',
     permission_denied:
       "Shapeshore isn't allowed to save there. Tap Share again and pick another place.",
     share_failed:

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, textStyles } from '../../../theme';
 import { strings } from '../../../translations';
 
 const text = strings.exportSheet;
@@ -19,20 +19,27 @@ function formatSize(sizeMm) {
 
 /** One tile per axis, tinted like the faces of the view cube. */
 export function BoundingSize({ sizeMm }) {
+  const values = sizeMm.map(formatSize);
+  const hasLongValue = values.some(value => value.length > 3);
   return (
     <View style={styles.row}>
       {AXES.map(({ label, tint }, axis) => (
         <View
           key={label}
           accessible
-          aria-label={text.axisSize(label, formatSize(sizeMm[axis]))}
+          aria-label={text.axisSize(label, values[axis])}
           style={[styles.tile, { backgroundColor: tint }]}
         >
           <AppText variant="captionBold" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </AppText>
-          <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {formatSize(sizeMm[axis])}
+          <AppText
+            variant={hasLongValue ? 'subheading' : 'heading'}
+            style={styles.value}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {values[axis]}
           </AppText>
           <AppText
             variant="caption"
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  value: { lineHeight: textStyles.heading.lineHeight },
   unit: { marginTop: -spacing.xs },
 });
