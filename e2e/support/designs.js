@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import { getSceneBoundsMm, serializeScene } from '../../src/modeling/scene';
 import { requestApi } from './api';
+
+const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/seed/designs');
 
 /** Stores a design on the server, as if `account` had saved it on another device. */
 export async function uploadDesign(account, title, scene) {
@@ -21,9 +25,39 @@ export async function uploadDesign(account, title, scene) {
       module: scene.module,
       title,
       sceneFileKey: media.key,
-      thumbnailKey: null,
       boundsMm: getSceneBoundsMm(scene),
       updatedAt: new Date().toISOString(),
     },
   });
+}
+
+export async function uploadSampleDesign(account, sampleName, title) {
+  const scenePath = path.join(SAMPLE_DIRECTORY, `${sampleName}.json`);
+  await uploadDesign(account, title, JSON.parse(await readFile(scenePath)));
+}
+
+export async function listServerDesigns(account) {
+  const { designs } = await requestApi('GET', '/designs/changes', { account });
+  return designs;
+}
+
+export async function listServerTitles(account) {
+  const designs = await listServerDesigns(account);
+  return designs.map(design => design.title).sort();
+}
+
+/** Answers this page's design saves with a 4xx. Returns a function that lets them through again. */
+export async function refuseDesignSaves(page) {
+  const saveUrlPattern = /\/designs\/[0-9a-f-]{36}$/;
+  await page.route(saveUrlPattern, route =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        code: 'design_limit_reached',
+        message: 'Your Workshop is full. Delete a design first.',
+      },
+    }),
+  );
+  return () => page.unroute(saveUrlPattern);
 }

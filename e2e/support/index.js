@@ -1,6 +1,5 @@
 export { createAccount, createCredentials, requestApi } from './api';
 export { goOffline, goOnline, openApp, openAppSignedIn } from './app';
-export { uploadDesign } from './designs';
 export { API_URL } from './environment';
 export { expect, test } from './fixtures';
 export { captureScreenshot } from './screenshots';
@@ -15,6 +14,7 @@ export {
   listServerDesigns,
   listServerTitles,
   refuseDesignSaves,
+  uploadDesign,
   uploadSampleDesign,
 } from './designs';
 export {
