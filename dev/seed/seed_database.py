@@ -17,7 +17,7 @@ from shapeshore.accounts.service import Registration, create_user, find_user_by_
 from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignTombstone
-from shapeshore.designs.service import save_design
+from shapeshore.designs.service import save_design, save_thumbnail
 from shapeshore.designs.types import SaveRequest
 from shapeshore.media.models import MediaKind
 from shapeshore.media.service import create_media
@@ -69,10 +69,6 @@ def seed_design(owner: User, scene_path: Path) -> None:
         return
 
     scene_file_key = upload_file(owner, MediaKind.SCENE, scene_path)
-    thumbnail_path = scene_path.with_suffix(".png")
-    thumbnail_key = None
-    if thumbnail_path.exists():
-        thumbnail_key = upload_file(owner, MediaKind.THUMBNAIL, thumbnail_path)
     scene = json.loads(scene_path.read_bytes())
     request = SaveRequest(
         mutation_id=uuid4(),
@@ -80,13 +76,17 @@ def seed_design(owner: User, scene_path: Path) -> None:
         module=Module(scene["module"]),
         title=scene_path.stem.replace("-", " ").replace("_", " ").capitalize(),
         scene_file_key=scene_file_key,
-        thumbnail_key=thumbnail_key,
         bounds_mm=compute_voxel_bounds(scene["voxelRuns"]),
         updated_at=get_current_time(),
         # Earns no XP, so that the account's total is the one in accounts.json.
         is_duplicate=True,
     )
     save_design(owner, design_id, request)
+
+    thumbnail_path = scene_path.with_suffix(".png")
+    if thumbnail_path.exists():
+        thumbnail_key = upload_file(owner, MediaKind.THUMBNAIL, thumbnail_path)
+        save_thumbnail(owner, design_id, revision=1, thumbnail_key=thumbnail_key)
 
 
 def upload_file(owner: User, kind: MediaKind, path: Path) -> str:

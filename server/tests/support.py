@@ -114,7 +114,6 @@ class Account:
             "baseRevision": 0,
             "module": "blocker",
             "title": "Rocket",
-            "thumbnailKey": None,
             "boundsMm": {"x": 10, "y": 1, "z": 1},
             "updatedAt": format_past_time(minutes=10),
             "isDuplicate": False,
@@ -128,6 +127,15 @@ class Account:
 
     def create_design(self, **overrides):
         return self.save_design(**overrides).json["design"]
+
+    def put_thumbnail(self, design_id, revision, key):
+        body = {"revision": revision, "thumbnailKey": key}
+        return self.send_request("PUT", f"/designs/{design_id}/thumbnail", json=body)
+
+    def add_thumbnail(self, design):
+        key = self.upload_thumbnail()
+        self.put_thumbnail(design["id"], design["revision"], key)
+        return design | {"thumbnailKey": key}
 
     def delete_design(self, design_id, base_revision=1, mutation_id=None):
         query = {"mutationId": mutation_id or uuid4(), "baseRevision": base_revision}

@@ -48,9 +48,7 @@ def test_thumbnail_only_change_is_listed(account):
     design = account.create_design()
     cursor = account.list_changes().json["nextCursor"]
     key = account.upload_thumbnail()
-    account.save_design(
-        design["id"], baseRevision=1, sceneFileKey=design["sceneFileKey"], thumbnailKey=key
-    )
+    account.put_thumbnail(design["id"], 1, key)
 
     assert account.list_changes(cursor=cursor).json["designs"] == [design | {"thumbnailKey": key}]
 

@@ -7,13 +7,13 @@ from tests.support import format_past_time, run_concurrently
 def design(account):
     """A design at revision 2, edited 5 minutes ago."""
     design_id = account.create_design()["id"]
-    return account.save_design(
+    response = account.save_design(
         design_id,
         baseRevision=1,
         voxel_count=20,
-        thumbnailKey=account.upload_thumbnail(),
         updatedAt=format_past_time(minutes=5),
-    ).json["design"]
+    )
+    return account.add_thumbnail(response.json["design"])
 
 
 def save_stale_edit(account, design, *, minutes_ago, **overrides):

@@ -1,15 +1,24 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from shapeshore.database import db
+from shapeshore.designs.models import DesignMutation
 from shapeshore.media.models import Media
-from tests.support import assert_error, assert_field_error, count_rows, list_stored_keys
+from tests.support import (
+    assert_error,
+    assert_field_error,
+    count_rows,
+    format_past_time,
+    list_stored_keys,
+)
 
 DELETED = {"outcome": "deleted", "design": None}
 
 
 def test_delete_leaves_only_a_tombstone(app, account):
-    design = account.create_design(thumbnailKey=account.upload_thumbnail())
+    design = account.add_thumbnail(account.create_design())
 
     assert account.delete_design(design["id"]).json == DELETED
 
@@ -19,12 +28,45 @@ def test_delete_leaves_only_a_tombstone(app, account):
 
 
 def test_media_that_another_design_references_is_kept(app, account):
-    design = account.create_design(thumbnailKey=account.upload_thumbnail())
+    design = account.add_thumbnail(account.create_design())
     account.create_design(sceneFileKey=design["sceneFileKey"], isDuplicate=True)
 
     account.delete_design(design["id"])
 
     assert list_stored_keys(app) == {design["sceneFileKey"]}
+
+
+def test_delete_removes_the_files_of_earlier_versions(app, account):
+    design = account.add_thumbnail(account.create_design())
+    account.save_design(design["id"], baseRevision=1, voxel_count=11)
+
+    account.delete_design(design["id"], 2)
+
+    assert (count_rows(app, Media), list_stored_keys(app)) == (0, set())
+
+
+def test_earlier_version_that_became_a_conflict_copy_is_kept(app, account):
+    design = account.create_design()
+    account.save_design(design["id"], voxel_count=11, updatedAt=format_past_time(minutes=1))
+
+    account.delete_design(design["id"], 2)
+
+    assert list_stored_keys(app) == {design["sceneFileKey"]}
+
+
+def test_delete_erases_the_title_from_stored_responses(app, account):
+    design_id = account.create_design(title="Secret")["id"]
+    account.delete_design(design_id, 0)
+    edit = {"title": "Secret 2", "updatedAt": format_past_time(minutes=20)}
+    copy = account.save_design(design_id, **edit).json["conflictCopy"]
+    account.create_design(title="Kept")
+
+    account.delete_design(design_id)
+    account.delete_design(copy["id"])
+
+    with app.app_context():
+        stored_text = str(db.session.scalars(select(DesignMutation.response_body)).all())
+    assert ("Secret" in stored_text, "Kept" in stored_text) == (False, True)
 
 
 def test_stale_delete_is_ignored(account):

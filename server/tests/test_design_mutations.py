@@ -20,7 +20,9 @@ def test_repeated_save_does_not_restore_a_deleted_design(account):
     first_response = account.put_design(design_id, body)
     account.delete_design(design_id)
 
-    assert account.put_design(design_id, body).json == first_response.json
+    erased_design = first_response.json["design"] | {"title": ""}
+    expected = first_response.json | {"design": erased_design}
+    assert account.put_design(design_id, body).json == expected
     assert account.list_designs() == []
 
 
@@ -36,7 +38,7 @@ def test_concurrent_repeats_apply_once(account):
 def test_repeated_delete_returns_the_first_response(account):
     design_id, mutation_id = account.create_design()["id"], uuid4()
     first_response = account.delete_design(design_id, 0, mutation_id)
-    account.delete_design(design_id)
+    account.save_design(design_id, baseRevision=1, title="Boat")
 
     assert account.delete_design(design_id, 0, mutation_id).json == first_response.json
     assert first_response.json["outcome"] == "ignored"

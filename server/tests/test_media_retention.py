@@ -33,7 +33,7 @@ def test_expired_media_is_deleted_across_batches(app, account, clock, monkeypatc
 
 
 def test_referenced_media_is_never_deleted(app, account, clock):
-    design = account.create_design(thumbnailKey=account.upload_thumbnail())
+    design = account.add_thumbnail(account.create_design())
     clock.shift(timedelta(days=365))
 
     purge_media(app)

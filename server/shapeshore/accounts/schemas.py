@@ -1,12 +1,11 @@
 import unicodedata
-import zoneinfo
-from functools import cache
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, validate
+from marshmallow import fields, post_load, validate
 
 from shapeshore.accounts.models import DEFAULT_HERO_COUNT, Role
 from shapeshore.accounts.service import Registration
+from shapeshore.accounts.time_zones import resolve_time_zone
 from shapeshore.api.fields import StrictBoolean, Text, Timestamp, build_error_messages
 from shapeshore.api.schemas import CamelCaseSchema
 
@@ -30,16 +29,6 @@ class Password(Text):
         return unicodedata.normalize("NFC", text)
 
 
-@cache
-def _load_time_zone_names() -> set[str]:
-    return zoneinfo.available_timezones() - {"localtime"}
-
-
-def _validate_time_zone(name: str) -> None:
-    if name not in _load_time_zone_names():
-        raise ValidationError("We couldn't work out your time zone. Please check your settings.")
-
-
 class SignUpRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
     password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
@@ -56,11 +45,13 @@ class SignUpRequestSchema(CamelCaseSchema):
     )
     role = fields.String(required=True, validate=validate.OneOf([Role.MAKER, Role.TEACHER]))
     time_zone = fields.String(
-        required=True, validate=_validate_time_zone, metadata={"description": "IANA name."}
+        required=True,
+        metadata={"description": "IANA name or UTC offset. Any other text means UTC."},
     )
 
     @post_load
     def build_registration(self, values: dict[str, Any], **kwargs: Any) -> Registration:
+        values["time_zone"] = resolve_time_zone(values["time_zone"])
         return Registration(role=Role(values.pop("role")), **values)
 
 

@@ -4,12 +4,13 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, or_, select
 
 from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.models import DesignMutation, MutationKind
+from shapeshore.designs.types import DeleteOutcome
 from shapeshore.errors import ApiError
 
 ResponseBody = dict[str, Any]
@@ -41,6 +42,24 @@ def record_response(
             response_body=body,
         )
     )
+
+
+def erase_design_from_responses(user: User, design_id: UUID) -> None:
+    """Remove a deleted design's title. The rows stay, so that a repeat still changes nothing."""
+    copy_id = DesignMutation.response_body["conflictCopy"]["id"].astext
+    mutations = db.session.scalars(
+        select(DesignMutation).where(
+            DesignMutation.user_id == user.id,
+            or_(DesignMutation.design_id == design_id, copy_id == str(design_id)),
+        )
+    )
+    for mutation in mutations:
+        if mutation.kind is MutationKind.DELETE:
+            mutation.response_body = {"outcome": DeleteOutcome.DELETED, "design": None}
+        else:
+            name = "design" if mutation.design_id == design_id else "conflictCopy"
+            body = mutation.response_body
+            mutation.response_body = body | {name: body[name] and body[name] | {"title": ""}}
 
 
 def delete_expired_mutations() -> None:

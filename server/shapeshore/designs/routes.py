@@ -14,8 +14,10 @@ from shapeshore.designs.schemas import (
     DesignChangesResponseSchema,
     SaveDesignRequestSchema,
     SaveDesignResponseSchema,
+    SaveThumbnailRequestSchema,
+    SaveThumbnailResponseSchema,
 )
-from shapeshore.designs.types import ChangePage, SaveRequest
+from shapeshore.designs.types import ChangePage, SaveRequest, ThumbnailOutcome
 
 blueprint = Blueprint("designs", __name__, description="The current user's designs.")
 
@@ -45,6 +47,18 @@ def list_design_changes(query: dict[str, Any]) -> ChangePage:
 def save_design(save_request: SaveRequest, id: UUID) -> Response:
     """Create or update a design. A repeated mutationId returns the first response."""
     return jsonify(service.save_design(get_current_user(), id, save_request))
+
+
+@blueprint.put("/designs/<uuid:id>/thumbnail")
+@jwt_required()
+@blueprint.operation(
+    "saveDesignThumbnail", errors={404: "not_found", 422: "validation_failed, media_not_found"}
+)
+@blueprint.arguments(SaveThumbnailRequestSchema)
+@blueprint.response(200, SaveThumbnailResponseSchema)
+def save_design_thumbnail(body: dict[str, Any], id: UUID) -> dict[str, ThumbnailOutcome]:
+    """Set a design's picture. It never raises the revision, and is ignored for a stale one."""
+    return {"outcome": service.save_thumbnail(get_current_user(), id, **body)}
 
 
 @blueprint.delete("/designs/<uuid:id>")

@@ -6,7 +6,7 @@ from shapeshore.accounts.schemas import UserSchema
 from shapeshore.api.fields import StrictBoolean, StrictFloat, Text, Timestamp
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.designs.models import MAX_TITLE_LENGTH, DesignStatus
-from shapeshore.designs.types import DeleteOutcome, SaveOutcome, SaveRequest
+from shapeshore.designs.types import DeleteOutcome, SaveOutcome, SaveRequest, ThumbnailOutcome
 from shapeshore.scenes.types import Module
 
 MAX_PAGE_SIZE = 50
@@ -50,13 +50,6 @@ class SaveDesignRequestSchema(CamelCaseSchema):
         message=f"Your design's name needs 1 to {MAX_TITLE_LENGTH} characters.",
     )
     scene_file_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
-    thumbnail_key = Text(
-        1,
-        255,
-        allow_none=True,
-        message=_MEDIA_KEY_MESSAGE,
-        metadata={"description": "Null keeps the stored thumbnail."},
-    )
     bounds_mm = fields.Nested(BoundsSchema, required=True)
     updated_at = Timestamp(required=True)
     is_duplicate = StrictBoolean(metadata={"description": "A duplicate earns no first-save XP."})
@@ -72,6 +65,20 @@ class SaveDesignResponseSchema(CamelCaseSchema):
     conflict_copy = fields.Nested(DesignSchema, required=True, allow_none=True)
     xp_awarded = fields.Integer(required=True)
     user = fields.Nested(UserSchema, required=True)
+
+
+class SaveThumbnailRequestSchema(CamelCaseSchema):
+    revision = fields.Integer(
+        required=True,
+        strict=True,
+        validate=_REVISION_RANGE,
+        metadata={"description": "The revision that the picture shows."},
+    )
+    thumbnail_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
+
+
+class SaveThumbnailResponseSchema(CamelCaseSchema):
+    outcome = fields.Enum(ThumbnailOutcome, by_value=fields.String, required=True)
 
 
 class DeleteDesignQuerySchema(CamelCaseSchema):

@@ -11,7 +11,12 @@ from shapeshore.accounts.service import lock_user
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.models import Design, DesignTombstone, MutationKind
-from shapeshore.designs.mutations import ResponseBody, find_response, record_response
+from shapeshore.designs.mutations import (
+    ResponseBody,
+    erase_design_from_responses,
+    find_response,
+    record_response,
+)
 from shapeshore.designs.schemas import DeleteDesignResponseSchema, SaveDesignResponseSchema
 from shapeshore.designs.types import (
     DeleteOutcome,
@@ -19,12 +24,14 @@ from shapeshore.designs.types import (
     SaveOutcome,
     SaveRequest,
     SaveResult,
+    ThumbnailOutcome,
 )
 from shapeshore.designs.versions import (
     DesignVersion,
     insert_conflict_copy,
     insert_design,
     update_design,
+    update_thumbnail,
 )
 from shapeshore.errors import ApiError, NotFoundError
 from shapeshore.media import retention, storage
@@ -42,6 +49,22 @@ def save_design(owner: User, design_id: UUID, request: SaveRequest) -> ResponseB
         record_response(owner, request.mutation_id, MutationKind.SAVE, design_id, body)
     db.session.commit()
     return body
+
+
+def save_thumbnail(
+    owner: User, design_id: UUID, revision: int, thumbnail_key: str
+) -> ThumbnailOutcome:
+    """Set the picture of `revision`, unless the design has changed or been deleted since."""
+    lock_user(owner)
+    stored = _find_design_or_tombstone(owner, design_id)
+    if stored is None:
+        raise NotFoundError
+    outcome = ThumbnailOutcome.IGNORED
+    if isinstance(stored, Design) and stored.revision == revision:
+        update_thumbnail(owner, stored, thumbnail_key)
+        outcome = ThumbnailOutcome.SAVED
+    db.session.commit()
+    return outcome
 
 
 def delete_design(
@@ -92,7 +115,7 @@ def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> S
         xp_awarded = _award_pending_xp(owner, design)
         return SaveResult(SaveOutcome.CONFLICT_WON, owner, design, copy, xp_awarded)
 
-    if incoming.thumbnail_key is None and incoming.has_same_scene(design):
+    if incoming.has_same_scene(design):
         incoming = replace(incoming, thumbnail_key=design.thumbnail_key)
     copy = insert_conflict_copy(owner, incoming)
     return SaveResult(SaveOutcome.CONFLICT_LOST, owner, design, copy)
@@ -128,8 +151,9 @@ def _find_design_or_tombstone(owner: User, design_id: UUID) -> Design | DesignTo
 
 
 def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
-    """Delete `design` and the media rows that only it references; return their keys."""
-    media_keys = design.media_keys
+    """Delete `design` and the unshared media rows of all its versions; return their keys."""
+    media_keys = design.media_keys | set(retention.list_released_keys(design.id))
+    erase_design_from_responses(owner, design.id)
     db.session.delete(design)
     db.session.add(
         DesignTombstone(

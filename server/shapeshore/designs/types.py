@@ -22,6 +22,11 @@ class DeleteOutcome(StrEnum):
     IGNORED = "ignored"
 
 
+class ThumbnailOutcome(StrEnum):
+    SAVED = "saved"
+    IGNORED = "ignored"
+
+
 @dataclass(frozen=True)
 class SaveRequest:
     mutation_id: UUID
@@ -31,7 +36,6 @@ class SaveRequest:
     scene_file_key: str
     bounds_mm: dict[str, float]
     updated_at: datetime
-    thumbnail_key: str | None = None
     is_duplicate: bool = False
 
 

@@ -38,13 +38,11 @@ class DesignVersion:
         scene = lock_owned_media(owner, MediaKind.SCENE, request.scene_file_key)
         if scene.scene_module is not request.module:
             raise InvalidRequestError({"module": f"Must be {scene.scene_module}, as in the scene."})
-        if request.thumbnail_key:
-            lock_owned_media(owner, MediaKind.THUMBNAIL, request.thumbnail_key)
         return cls(
             module=request.module,
             title=request.title,
             scene=scene,
-            thumbnail_key=request.thumbnail_key,
+            thumbnail_key=None,
             bounds_mm=request.bounds_mm,
             updated_at=max(_UNIX_EPOCH, min(request.updated_at, get_current_time())).astimezone(
                 UTC
@@ -118,12 +116,23 @@ def update_design(owner: User, design: Design, version: DesignVersion) -> None:
     if not version.has_same_content(design):
         design.revision += 1
         design.updated_at = version.updated_at
+    if not version.has_same_scene(design):
+        design.thumbnail_key = None
     design.module = version.module
     design.title = version.title
     design.scene = version.scene
-    design.thumbnail_key = version.thumbnail_key or design.thumbnail_key
     design.bounds_mm = version.bounds_mm
+    _record_change(owner, design, previous_media_keys)
+
+
+def update_thumbnail(owner: User, design: Design, thumbnail_key: str) -> None:
+    previous_media_keys = design.media_keys
+    design.thumbnail_key = lock_owned_media(owner, MediaKind.THUMBNAIL, thumbnail_key).key
+    _record_change(owner, design, previous_media_keys)
+
+
+def _record_change(owner: User, design: Design, previous_media_keys: set[str]) -> None:
     if db.session.is_modified(design):
         design.change_sequence = allocate_change_sequence(owner)
         db.session.flush()
-        release_media(previous_media_keys - design.media_keys)
+        release_media(previous_media_keys - design.media_keys, design.id)

@@ -31,6 +31,8 @@ class Media(Model):
     is_scene_empty: Mapped[bool | None]
     # The time of the upload, or the latest time at which a row stopped referencing it.
     released_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    # The row that did so. Not a foreign key: it may belong to any table.
+    released_by_id: Mapped[UUID | None] = mapped_column(index=True)
 
     @property
     def content_type(self) -> str:

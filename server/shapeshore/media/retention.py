@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 
@@ -14,12 +15,19 @@ RETENTION_PERIOD = timedelta(days=7)
 PURGE_BATCH_SIZE = 500
 
 
-def release_media(keys: Collection[str]) -> None:
-    """Restart the retention period of media that a row has stopped referencing."""
+def release_media(keys: Collection[str], row_id: UUID) -> None:
+    """Restart the retention period of media that the row `row_id` has stopped referencing."""
     if keys:
         db.session.execute(
-            update(Media).where(Media.key.in_(keys)).values(released_at=get_current_time())
+            update(Media)
+            .where(Media.key.in_(keys))
+            .values(released_at=get_current_time(), released_by_id=row_id)
         )
+
+
+def list_released_keys(row_id: UUID) -> Sequence[str]:
+    """Return the media that the row `row_id` was the last to release."""
+    return db.session.scalars(select(Media.key).filter_by(released_by_id=row_id)).all()
 
 
 def delete_unreferenced_rows(keys: Collection[str]) -> Sequence[str]:

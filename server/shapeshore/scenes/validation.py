@@ -3,7 +3,6 @@
 import json
 import math
 import reprlib
-import sys
 from collections.abc import Callable
 from typing import Any
 
@@ -16,6 +15,8 @@ from shapeshore.scenes.types import (
 )
 
 FORMAT_VERSION = 1
+MIN_EXPORT_SCALE = 0.001
+MAX_EXPORT_SCALE = 10_000
 MAX_NESTING_DEPTH = 32
 
 _VALIDATORS_BY_MODULE: dict[str, Callable[[dict[str, Any]], SceneSummary]] = {
@@ -39,8 +40,11 @@ def validate_scene(content: bytes) -> SceneSummary:
     _check_nesting_depth(scene)
 
     scale = scene.get("exportScale", 1)
-    if type(scale) not in (int, float) or not 0 < scale <= sys.float_info.max:
-        raise InvalidSceneError(f"exportScale must be a positive number, got {reprlib.repr(scale)}")
+    if type(scale) not in (int, float) or not MIN_EXPORT_SCALE <= scale <= MAX_EXPORT_SCALE:
+        raise InvalidSceneError(
+            f"exportScale must be in [{MIN_EXPORT_SCALE}, {MAX_EXPORT_SCALE}], "
+            f"got {reprlib.repr(scale)}"
+        )
 
     module = scene.get("module")
     if not isinstance(module, str) or module not in _VALIDATORS_BY_MODULE:
