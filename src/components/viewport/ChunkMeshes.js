@@ -16,12 +16,28 @@ import {
   BYTES_PER_QUAD,
   getQuadIndices,
   meshChunk,
+  UPPER_END_FLAG,
 } from '../../modeling/voxel/meshChunk';
+
+/** Hides the flag bits from three's CPU-side readers, such as Box3 and Raycaster. */
+class PackedVertexAttribute extends BufferAttribute {
+  getX(index) {
+    return super.getX(index) % UPPER_END_FLAG;
+  }
+
+  getY(index) {
+    return super.getY(index) % UPPER_END_FLAG;
+  }
+
+  getZ(index) {
+    return super.getZ(index) % UPPER_END_FLAG;
+  }
+}
 
 function createChunkGeometry(vertices, chunkIndex) {
   const geometry = new BufferGeometry();
-  // One GPU buffer under two names: three reads xyz as `position`, the material reads all four.
-  const attribute = new BufferAttribute(vertices, 4);
+  // One GPU buffer under two names: three requires `position`, and the material reads four bytes.
+  const attribute = new PackedVertexAttribute(vertices, 4);
   geometry.setAttribute('position', attribute);
   geometry.setAttribute('packedVertex', attribute);
   geometry.setIndex(

@@ -1,5 +1,6 @@
 import { Color, MeshLambertMaterial } from 'three';
 
+import { UPPER_END_FLAG } from '../../modeling/voxel/meshChunk';
 import { PALETTE_SIZE } from '../../modeling/voxel/palette';
 
 // `packedVertex` is the four bytes that meshChunk writes for a vertex.
@@ -11,12 +12,24 @@ varying vec3 vCellPosition;
 `;
 
 const VERTEX_BODY = `
+vec3 isUpperEnd = step(${UPPER_END_FLAG}.0, packedVertex.xyz);
+vec3 gridPosition = packedVertex.xyz - ${UPPER_END_FLAG}.0 * isUpperEnd;
 int packedBits = int(packedVertex.w + 0.5);
 int normalAxis = (packedBits >> 4) & 3;
+
+// Each quad grows by a fraction of a pixel in its plane, which closes the cracks at T-junctions.
+vec3 isInPlane = vec3(notEqual(ivec3(normalAxis), ivec3(0, 1, 2)));
+float viewDepth = abs((modelViewMatrix * vec4(gridPosition, 1.0)).z);
+float growth = 0.00007 * viewDepth / length(modelViewMatrix[0].xyz);
+vec3 transformed = gridPosition + isInPlane * (2.0 * isUpperEnd - 1.0) * growth;
+
+// Light bounced from the floor keeps the sides near their palette colour.
+float bounceLight = normalAxis == 1 ? 1.0 : 1.22;
 float occlusionLevel = float(packedBits >> 6);
-vVoxelColor = palette[packedBits & 15] * (1.0 - 0.19 * occlusionLevel);
+vVoxelColor = palette[packedBits & 15] * bounceLight * (1.0 - 0.22 * occlusionLevel);
+
 // xy runs across the face; z is the centre of a layer, so that floor() is stable on the face.
-vCellPosition = normalAxis == 0 ? position.yzx : normalAxis == 1 ? position.xzy : position.xyz;
+vCellPosition = normalAxis == 0 ? gridPosition.yzx : normalAxis == 1 ? gridPosition.xzy : gridPosition;
 vCellPosition.z += 0.5;
 `;
 
@@ -34,7 +47,7 @@ float chequer = mix(mod(cell.x + cell.y + cell.z, 2.0), 0.5, smoothstep(0.25, 0.
 vec2 edgeDistance = 0.5 - abs(fract(vCellPosition.xy) - 0.5);
 vec2 seams = 1.0 - smoothstep(vec2(0.0), 0.025 + cellsPerPixel, edgeDistance);
 float seam = max(seams.x, seams.y) * (1.0 - smoothstep(0.04, 0.16, cellSpan));
-diffuseColor.rgb *= vVoxelColor * (1.0 - 0.07 * chequer) * (1.0 - 0.16 * seam);
+diffuseColor.rgb *= vVoxelColor * (1.0 - 0.08 * chequer) * (1.0 - 0.16 * seam);
 `;
 
 /**
@@ -58,7 +71,7 @@ export function createVoxelMaterial(palette, highlightColor) {
     shader.uniforms.palette = { value: colors };
     shader.vertexShader =
       VERTEX_DECLARATIONS +
-      shader.vertexShader.replace('#include <color_vertex>', VERTEX_BODY);
+      shader.vertexShader.replace('#include <begin_vertex>', VERTEX_BODY);
     shader.fragmentShader =
       FRAGMENT_DECLARATIONS +
       shader.fragmentShader.replace('#include <color_fragment>', FRAGMENT_BODY);

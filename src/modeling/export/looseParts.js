@@ -7,7 +7,7 @@ import { BIT_INDICES, countBits, WORD_COUNT } from '../voxel/gridLayout';
  *   `looseGrid` holds the voxels outside the main body, or is null if there are none
  */
 export function findLooseParts(grid) {
-  const unvisited = new Uint16Array(grid.occupancy);
+  const unvisited = grid.occupancy.slice();
   let connectedComponentCount = 0;
   let remainingCount = grid.voxelCount;
   let mainSeed = 0;
@@ -41,10 +41,8 @@ export function findLooseParts(grid) {
     return { connectedComponentCount, looseGrid: null };
   }
   const looseGrid = grid.clone();
-  findConnectedRegion(
-    new Uint16Array(grid.occupancy),
-    mainSeed,
-    (wordIndex, mask) => looseGrid.writeWord(wordIndex, mask, 0),
+  findConnectedRegion(grid.occupancy.slice(), mainSeed, (wordIndex, mask) =>
+    looseGrid.writeWord(wordIndex, mask, 0),
   );
   return { connectedComponentCount, looseGrid };
 }

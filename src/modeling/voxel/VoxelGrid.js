@@ -120,9 +120,18 @@ export class VoxelGrid {
   getColorMask(wordIndex, colorIndex) {
     const { packedCells } = this;
     const packedColor = colorIndex * 0x01010101;
+    const offset = wordIndex * 4;
+    if (
+      packedCells[offset] === packedColor &&
+      packedCells[offset + 1] === packedColor &&
+      packedCells[offset + 2] === packedColor &&
+      packedCells[offset + 3] === packedColor
+    ) {
+      return FULL_WORD_MASK;
+    }
     let mask = 0;
     for (let group = 0; group < 4; group++) {
-      const difference = packedCells[wordIndex * 4 + group] ^ packedColor;
+      const difference = packedCells[offset + group] ^ packedColor;
       const groupMask =
         difference === 0
           ? 15

@@ -1,10 +1,5 @@
 import { findConnectedRegion } from './connectedRegion';
-import {
-  getCellIndex,
-  GRID_SIZE,
-  isInsideGrid,
-  WORD_COUNT,
-} from './gridLayout';
+import { getCellIndex, GRID_SIZE, isInsideGrid } from './gridLayout';
 import {
   appendChange,
   revertChanges,
@@ -48,15 +43,12 @@ export class VoxelTransaction {
     if (previousColor === 0 || previousColor === colorIndex) {
       return;
     }
-    const candidates = new Uint16Array(WORD_COUNT);
-    const { occupancy } = grid;
-    for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
-      if (occupancy[wordIndex] !== 0) {
-        candidates[wordIndex] = grid.getColorMask(wordIndex, previousColor);
-      }
-    }
-    findConnectedRegion(candidates, getCellIndex(...cell), (wordIndex, mask) =>
-      this.replaceCells(wordIndex, mask, previousColor, colorIndex),
+    findConnectedRegion(
+      grid.occupancy.slice(),
+      getCellIndex(...cell),
+      (wordIndex, mask) =>
+        this.replaceCells(wordIndex, mask, previousColor, colorIndex),
+      wordIndex => grid.getColorMask(wordIndex, previousColor),
     );
   }
 

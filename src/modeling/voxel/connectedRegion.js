@@ -5,13 +5,27 @@ import { WORD_STRIDE_Y, WORD_STRIDE_Z } from './gridLayout';
  * @param {Uint16Array} candidates one mask per word, of the cells that may join the region
  * @param {number} seedCellIndex a cell that is set in `candidates`
  * @param {(wordIndex: number, mask: number) => void} visitCells gets each cell exactly once
+ * @param {(wordIndex: number) => number} [getFilterMask] narrows a word's candidates when the fill
+ *   reaches it, so that a small region in a large model costs little
  */
-export function findConnectedRegion(candidates, seedCellIndex, visitCells) {
+export function findConnectedRegion(
+  candidates,
+  seedCellIndex,
+  visitCells,
+  getFilterMask,
+) {
   const pending = [];
   let pendingCount = 0;
 
-  function claimCells(wordIndex, seedMask) {
-    const available = candidates[wordIndex];
+  function claimCells(wordIndex, touchedMask) {
+    const available = getFilterMask
+      ? candidates[wordIndex] & getFilterMask(wordIndex)
+      : candidates[wordIndex];
+    const seedMask = touchedMask & available;
+    if (seedMask === 0) {
+      candidates[wordIndex] = available;
+      return;
+    }
     let mask = available;
     if (seedMask !== available) {
       // The carry of an addition spreads each seed upward; the loop spreads it downward.

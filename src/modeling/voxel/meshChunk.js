@@ -5,6 +5,8 @@ import { BIT_INDICES, CELL_COUNT, CHUNK_SIZE } from './gridLayout';
 /** One face for each cell boundary of a chunk. Its vertices still fit 16-bit indices. */
 export const MAX_CHUNK_QUADS = 3 * CHUNK_SIZE * CHUNK_SIZE * (CHUNK_SIZE + 1);
 export const BYTES_PER_QUAD = 16;
+/** Set in a coordinate's byte where the vertex is at the quad's upper end on that axis. */
+export const UPPER_END_FLAG = 128;
 
 const vertexScratch = new Int32Array(MAX_CHUNK_QUADS * 4);
 const faceKeyScratch = new Uint16Array(CELL_COUNT);
@@ -30,6 +32,8 @@ function appendQuads(
   const rowStrideV = axisV === 1 ? 1 : ROW_STRIDE_Z;
   const unitU = 1 << (8 * axisU);
   const unitV = 1 << (8 * axisV);
+  const firstSizeU = unitU * (1 + UPPER_END_FLAG);
+  const firstSizeV = unitV * (1 + UPPER_END_FLAG);
   const directionBits =
     (sign > 0 ? 1 << (8 * axis) : 0) + (axis << 28) - (1 << 24);
   const secondSlot = isReversed ? 3 : 1;
@@ -57,8 +61,8 @@ function appendQuads(
       const x = bitIndices[mask];
       const cell = firstCell + x;
       const key = keys[cell];
-      let sizeU = unitU;
-      let sizeV = unitV;
+      let sizeU = firstSizeU;
+      let sizeV = firstSizeV;
 
       if (mergeableBits & mask) {
         let width = 1;
@@ -81,7 +85,7 @@ function appendQuads(
           }
           rowSpan = width;
         }
-        sizeU *= width;
+        sizeU += unitU * (width - 1);
 
         let nextRow = row + rowStrideV;
         let nextCell = cell + cellStrideV;
@@ -138,7 +142,7 @@ function appendQuads(
  * Builds the greedy display mesh of one chunk. It has T-junctions, so it is not for export.
  *
  * A quad is four vertices, anticlockwise from outside. A vertex is four bytes: x, y and z in the
- * grid, then `(colorIndex - 1) | normalAxis << 4 | occlusionLevel << 6`.
+ * grid, each with its UPPER_END_FLAG, then `(colorIndex - 1) | normalAxis << 4 | occlusionLevel << 6`.
  * @returns {Uint8Array} the vertices; empty if the chunk has no exposed face
  */
 export function meshChunk(grid, chunkIndex, { isShaded = true } = {}) {

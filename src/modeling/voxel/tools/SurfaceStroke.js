@@ -16,9 +16,7 @@ function interpolateVector(start, end, fraction) {
  */
 export class SurfaceStroke {
   constructor(grid, target, ray, editCell) {
-    this.initialSurface = {
-      occupancy: new Uint16Array(grid.occupancy.buffer.slice(0)),
-    };
+    this.initialSurface = { occupancy: grid.occupancy.slice() };
     this.editCell = editCell;
     this.ray = { origin: [...ray.origin], direction: [...ray.direction] };
     this.distance = target.distance;
