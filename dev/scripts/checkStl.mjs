@@ -1,0 +1,158 @@
+import { spawnSync } from 'node:child_process';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { importBundled } from '../modeling/importBundled.mjs';
+
+const SEED_DESIGN_DIRECTORY = fileURLToPath(
+  new URL('../seed/designs', import.meta.url),
+);
+const SLICER_TIMEOUT_MS = 120000;
+const MAX_VOLUME_ERROR = 0.04;
+/** PrusaSlicer exits with 0 on a broken mesh, and prints these fields only when it finds faults. */
+const REPAIR_FIELDS = [
+  'open_edges',
+  'edges_fixed',
+  'facets_removed',
+  'facets_reversed',
+  'backwards_edges',
+  'degenerate_facets',
+];
+
+const modeling = importBundled([
+  'src/modeling/scene',
+  'src/modeling/export',
+  'src/modeling/voxel/voxelRuns',
+  'dev/modeling/sampleGrids',
+  'dev/modeling/inspectStl',
+]);
+
+function listSamples() {
+  const createSample = (name, grid, scale) => ({
+    name,
+    scene: modeling.createScene(grid, scale),
+  });
+  const noiseSamples = [0.2, 0.5, 0.8].flatMap((density, seed) =>
+    [0.01, 1, 500].map(scale =>
+      createSample(
+        `noise ${density} at scale ${scale}`,
+        modeling.createNoiseGrid({
+          seed,
+          density,
+          size: 14,
+          origin: [50, 8, 0],
+        }),
+        scale,
+      ),
+    ),
+  );
+  const seedSamples = readdirSync(SEED_DESIGN_DIRECTORY)
+    .filter(name => name.endsWith('.json'))
+    .map(name => ({
+      name,
+      scene: modeling.parseScene(
+        readFileSync(path.join(SEED_DESIGN_DIRECTORY, name), 'utf8'),
+      ),
+    }));
+  return [
+    createSample('letter F', modeling.createLetterFGrid()),
+    createSample('terrain', modeling.createTerrainGrid()),
+    createSample('sphere at 300 mm', modeling.createSphereGrid(), 300 / 62),
+    ...Object.entries(modeling.getHardCases()).map(([name, createGrid]) =>
+      createSample(name, createGrid()),
+    ),
+    ...noiseSamples,
+    ...seedSamples,
+  ];
+}
+
+function readSlicerInfo(stlPath) {
+  const result = spawnSync('prusa-slicer', ['--info', stlPath], {
+    encoding: 'utf8',
+    timeout: SLICER_TIMEOUT_MS,
+  });
+  if (result.error?.code === 'ENOENT') {
+    throw new Error(
+      'prusa-slicer is not on PATH. Install it: apt-get install prusa-slicer',
+    );
+  }
+  if (result.error) {
+    throw result.error;
+  }
+  const fields = [...result.stdout.matchAll(/^(\w+) *= *(\S+)/gm)];
+  return Object.fromEntries(fields.map(([, name, value]) => [name, value]));
+}
+
+function listSlicerDefects(stlPath) {
+  const info = readSlicerInfo(stlPath);
+  const defects = REPAIR_FIELDS.filter(name => name in info).map(
+    name => `${name} = ${info[name]}`,
+  );
+  if (info.manifold !== 'yes') {
+    defects.push(`manifold = ${info.manifold}`);
+  }
+  if (!(Number(info.volume) > 0)) {
+    defects.push(`volume = ${info.volume}`);
+  }
+  return defects;
+}
+
+function listSampleDefects(scene, stlPath) {
+  const bytes = modeling.runAllSteps(modeling.createStlExport(scene));
+  writeFileSync(stlPath, bytes);
+  const { defects, volume } = modeling.inspectStl(bytes);
+  const expectedVolume =
+    modeling.decodeVoxelRuns(scene.voxelRuns).voxelCount *
+    (scene.exportScale ?? 1) ** 3;
+  if (Math.abs(volume / expectedVolume - 1) > MAX_VOLUME_ERROR) {
+    defects.push(`volume is ${volume}, expected ${expectedVolume}`);
+  }
+  return [...defects, ...listSlicerDefects(stlPath)];
+}
+
+/** Guards against a PrusaSlicer version whose output this script misreads. */
+function assertSlicerDetectsHole(stlPath) {
+  const scene = modeling.createScene(modeling.createLetterFGrid());
+  const bytes = Buffer.from(
+    modeling.runAllSteps(modeling.createStlExport(scene)),
+  ).subarray(0, -50);
+  bytes.writeUInt32LE(bytes.readUInt32LE(80) - 1, 80);
+  writeFileSync(stlPath, bytes);
+  if (listSlicerDefects(stlPath).length === 0) {
+    throw new Error(
+      'prusa-slicer reported no defect for a mesh with a missing triangle',
+    );
+  }
+}
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'shapeshore-stl-'));
+try {
+  const stlPath = path.join(outputDirectory, 'sample.stl');
+  assertSlicerDetectsHole(stlPath);
+  const samples = listSamples();
+  let cleanCount = 0;
+  for (const { name, scene } of samples) {
+    const defects = listSampleDefects(scene, stlPath);
+    console.log(
+      defects.length === 0
+        ? `ok    ${name}`
+        : `FAIL  ${name}: ${defects.join('; ')}`,
+    );
+    cleanCount += defects.length === 0 ? 1 : 0;
+  }
+  console.log(`${cleanCount} of ${samples.length} exports need no repair.`);
+  process.exitCode = cleanCount === samples.length ? 0 : 1;
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+} finally {
+  rmSync(outputDirectory, { recursive: true, force: true });
+}
