@@ -34,7 +34,7 @@ async function queryPostgres(serverUrl, statement, values) {
       `Cannot use PostgreSQL at ${serverUrl.host} (${
         error.message || error.code
       }). ` +
-        'Start it, or set DATABASE_URL to a server and a role that has CREATEDB.',
+        'Start it, or set DATABASE_URL to postgresql://ROLE:PASSWORD@HOST for a role with CREATEDB.',
     );
   } finally {
     await client.end();
