@@ -8,6 +8,9 @@ import { writeCredentials } from '../../src/storage/credentials';
 import { createFakeApi } from './createFakeApi';
 import { createMemoryPlatform } from './createMemoryPlatform';
 
+// The first render of a test file also loads React Native's lazy modules.
+const MOUNT_TIMEOUT_MS = 20000;
+
 /** Leaves on `platform` what a sign-in leaves, so that the next start restores the session. */
 export async function storeSession(platform, { user, token }) {
   await writeCredentials(platform, { userId: user.id, token });
@@ -56,7 +59,10 @@ export async function renderWithProviders(element, options = {}) {
   }
 
   const result = render(element, { wrapper: Providers });
-  await waitFor(() => expect(isMounted).toBe(true), { interval: 5 });
+  await waitFor(() => expect(isMounted).toBe(true), {
+    interval: 5,
+    timeout: MOUNT_TIMEOUT_MS,
+  });
   await act(async () => services?.waitUntilIdle());
   return { ...result, user, platform, fakeApi, getServices: () => services };
 }

@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { fetchMe, getMeQueryKey } from '../api/me';
@@ -10,14 +9,19 @@ import { useUserServices } from './useUserServices';
 export function useCurrentUserRefresh() {
   const dispatch = useDispatch();
   const services = useUserServices();
-  const { data: user, dataUpdatedAt } = useQuery({
-    queryKey: getMeQueryKey(services?.userId),
-    queryFn: services ? () => fetchMe(services.client) : skipToken,
-  });
 
-  useEffect(() => {
-    if (user) {
+  async function refreshUser({ signal }) {
+    const user = await fetchMe(services.client);
+    if (!signal.aborted) {
       dispatch(userReceived(user));
     }
-  }, [dispatch, user, dataUpdatedAt]);
+    return user;
+  }
+
+  useQuery({
+    queryKey: getMeQueryKey(services?.userId),
+    queryFn: services ? refreshUser : skipToken,
+    // Screens read the user from the store.
+    notifyOnChangeProps: [],
+  });
 }

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import {
+  FLUSH,
   PERSIST,
   persistReducer,
   persistStore,
@@ -27,7 +28,7 @@ export function createStore(keyValueStore) {
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
       }),
   });
   let persistor;

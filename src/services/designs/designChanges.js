@@ -41,7 +41,10 @@ export function createDesignChanges({ client, repository, queue }) {
       }
       if (!record || !(isInUse(record) || record.deferredChange)) {
         await applyChange(record, change);
-      } else if (change.design?.revision === record.revision) {
+      } else if (
+        !record.deferredChange &&
+        change.design?.revision === record.revision
+      ) {
         // The same revision has the same scene and title, so there is nothing to hold back.
         const { status, sceneFileKey, thumbnailKey } = change.design;
         await repository.updateRecord(record, {

@@ -1,52 +1,19 @@
 import { v4 as createUuid } from 'uuid';
 
 import { MAX_DESIGN_COUNT } from '../../config/limits';
-import {
-  getSceneBoundsMm,
-  SceneError,
-  serializeScene,
-} from '../../modeling/scene';
-import { isNewerVersionError } from '../../storage/designFiles';
+import { getSceneBoundsMm, serializeScene } from '../../modeling/scene';
 import { strings } from '../../translations';
-import { waitAtMost } from '../sync/waitAtMost';
-import { DesignError } from './DesignError';
+import { convertError, DesignError, requireListed } from './DesignError';
 import { DELETE_DESIGN, SAVE_DESIGN } from './designMutations';
 import {
   createRecord,
   getEditChanges,
   hasUnsentEdits,
   isListed,
-  isSceneOutdated,
   normalizeTitle,
 } from './designRecord';
 import { isCompletePng } from './isCompletePng';
-
-// How long opening waits for a newer scene when an older one is on the device.
-const NEWER_SCENE_WAIT_MS = 4000;
-
-function requireListed(id, record) {
-  if (!record || !isListed(record)) {
-    const userMessage = strings.sync.designNotFound;
-    throw new DesignError({
-      code: 'design_not_found',
-      message: `no design id=${id}`,
-      userMessage,
-    });
-  }
-  return record;
-}
-
-function convertError(error) {
-  if (error instanceof SceneError || error instanceof DesignError) {
-    return error;
-  }
-  return new DesignError({
-    code: 'storage_failed',
-    message: `device storage failed: ${error.message}`,
-    userMessage: strings.sync.storageFailure,
-    cause: error,
-  });
-}
+import { createSceneLoader } from './sceneLoader';
 
 /** What screens do with designs. Every write finishes on the device and uploads afterwards. */
 export function createDesignLibrary(dependencies) {
@@ -70,6 +37,13 @@ export function createDesignLibrary(dependencies) {
       throw convertError(error);
     }
   }
+
+  const loadScene = createSceneLoader({
+    repository,
+    media,
+    withDesign,
+    isBeingEdited: id => openTextsById.has(id),
+  });
 
   /** The record already marks the design as unsent, so the next sync repairs a failure here. */
   async function queueMutation(type, id) {
@@ -97,49 +71,6 @@ export function createDesignLibrary(dependencies) {
       title,
       updatedAt: new Date(0).toISOString(),
     });
-  }
-
-  async function downloadNewerScene({ record, scene }) {
-    try {
-      const download = media.downloadScene(record);
-      return await (scene
-        ? waitAtMost(download, NEWER_SCENE_WAIT_MS)
-        : download);
-    } catch (error) {
-      if (
-        isNewerVersionError(error) ||
-        (!scene && error instanceof SceneError)
-      ) {
-        throw error;
-      }
-      return null;
-    }
-  }
-
-  /** Reads the scene, after downloading it if the server has a newer one and can be reached. */
-  async function loadScene(id) {
-    const readLocal = record =>
-      repository.readCurrentScene(requireListed(id, record));
-    let local = await withDesign(id, readLocal);
-    const download =
-      isSceneOutdated(local.record) && (await downloadNewerScene(local));
-    if (download) {
-      local = await withDesign(id, async record => {
-        requireListed(id, record);
-        const isBeingEdited = openTextsById.has(id);
-        return readLocal(
-          isBeingEdited ? record : await media.commitDownload(record, download),
-        );
-      });
-    }
-    if (!local.scene) {
-      throw new DesignError({
-        code: 'scene_unavailable',
-        message: `the scene of design id=${id} is not downloaded`,
-        userMessage: strings.sync.sceneUnavailable,
-      });
-    }
-    return local;
   }
 
   async function openDesign(id) {

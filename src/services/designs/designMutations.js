@@ -31,6 +31,11 @@ function getSaveReplyChanges(
     // that copy has been pulled, so that an edit in the meantime conflicts and overwrites nothing.
     return {
       ...changes,
+      // The local scene is now the copy's, and no longer the one of that revision.
+      ...(sequence !== null && {
+        revision: record.sceneRevision,
+        sceneFileKey: body.sceneFileKey,
+      }),
       deferredChange: selectLaterChange(record.deferredChange, { design }),
     };
   }

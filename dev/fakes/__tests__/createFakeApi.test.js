@@ -1,0 +1,108 @@
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
+
+import openApi from '../../../server/openapi.json';
+import { postLogin, postLogout, postSignUp } from '../../../src/api/auth';
+import { createApiClient } from '../../../src/api/client';
+import { fetchMe, patchMe } from '../../../src/api/me';
+import { createFakeApi } from '../createFakeApi';
+import { createPng } from '../createPng';
+import { createTestDevice } from '../createTestDevice';
+
+const HTTP_METHODS = ['get', 'put', 'post', 'patch', 'delete'];
+const ajv = addFormats(new Ajv({ strict: false, allErrors: true }));
+const fakeApi = createFakeApi();
+
+function getOperation(name) {
+  const [method, path] = name.split(' ');
+  return openApi.paths[path][method.toLowerCase()];
+}
+
+function listErrors(schema, value) {
+  ajv.validate({ ...schema, components: openApi.components }, value);
+  return ajv.errors ?? [];
+}
+
+function getQuerySchema({ parameters = [] }) {
+  const query = parameters.filter(parameter => parameter.in === 'query');
+  return {
+    properties: Object.fromEntries(
+      query.map(({ name, schema }) => [name, schema]),
+    ),
+    required: query.filter(({ required }) => required).map(({ name }) => name),
+    additionalProperties: false,
+  };
+}
+
+// Drives every route through the app's own API modules and services.
+beforeAll(async () => {
+  const credentials = { email: 'robin@example.com', password: 'correct horse' };
+  const anonymousClient = createApiClient({ platform: fakeApi });
+  await anonymousClient.get('/health');
+  const profile = {
+    displayName: 'Robin',
+    birthYear: 1990,
+    role: 'maker',
+    timeZone: 'UTC',
+  };
+  await postSignUp(anonymousClient, { ...credentials, ...profile });
+  const { token, user } = await postLogin(anonymousClient, credentials);
+  const client = createApiClient({ platform: fakeApi, getToken: () => token });
+  await patchMe(client, { defaultHeroIndex: 2 });
+  await fetchMe(client);
+
+  const options = { userId: user.id, token, httpAdapter: fakeApi.httpAdapter };
+  const devices = [createTestDevice(options), createTestDevice(options)];
+  await devices[0].start();
+  await devices[0].library.deleteDesign(await devices[0].createDesign(1));
+  await devices[0].library.saveThumbnail(
+    await devices[0].createDesign(2),
+    1,
+    createPng(),
+  );
+  await devices[0].synchronize();
+  await devices[1].start();
+  devices.forEach(device => device.stop());
+
+  await postLogout(client);
+  await expect(fetchMe(client)).rejects.toMatchObject({ status: 401 });
+});
+
+test('has exactly the operations of openapi.json', () => {
+  const expectedOperations = Object.entries(openApi.paths).flatMap(
+    ([path, item]) =>
+      HTTP_METHODS.filter(method => item[method]).map(
+        method => `${method.toUpperCase()} ${path}`,
+      ),
+  );
+  expect([...fakeApi.operations].sort()).toEqual(expectedOperations.sort());
+});
+
+test.each(fakeApi.operations)(
+  '%s matches openapi.json in both directions',
+  name => {
+    const operation = getOperation(name);
+    const requests = fakeApi.listRequests(name);
+    expect(requests).not.toEqual([]);
+
+    for (const { query, body, reply } of requests) {
+      const sentQuery = Object.entries(query).filter(
+        ([, value]) => value !== null,
+      );
+      expect(
+        listErrors(getQuerySchema(operation), Object.fromEntries(sentQuery)),
+      ).toEqual([]);
+
+      const requestSchema =
+        operation.requestBody?.content['application/json']?.schema;
+      expect(listErrors(requestSchema, body)).toEqual([]);
+
+      const { content } = operation.responses[reply.status ?? 200];
+      const contentType = reply.contentType ?? 'application/json';
+      expect(Boolean(content?.[contentType])).toBe(reply.body !== undefined);
+      if (content && !Buffer.isBuffer(reply.body)) {
+        expect(listErrors(content[contentType].schema, reply.body)).toEqual([]);
+      }
+    }
+  },
+);

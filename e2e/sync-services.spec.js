@@ -1,0 +1,158 @@
+// The app's storage and sync services against the real server, in Node and without a browser.
+import { AxiosError, getAdapter } from 'axios';
+
+import { createPng } from '../dev/fakes/createPng';
+import { createTestDevice } from '../dev/fakes/createTestDevice';
+import { API_URL, expect, requestApi, test } from './support';
+
+let tablet;
+let phone;
+
+async function startDevice({ user, token }) {
+  const sendRequest = getAdapter('http');
+  const link = { isOffline: false, shouldDropSaveReply: false };
+  async function httpAdapter(config) {
+    const response = link.isOffline ? null : await sendRequest(config);
+    if (!response || (link.shouldDropSaveReply && config.method === 'put')) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    return response;
+  }
+  const device = createTestDevice({
+    userId: user.id,
+    token,
+    apiBaseUrl: API_URL,
+    httpAdapter,
+  });
+  await device.start();
+  return Object.assign(device, { link });
+}
+
+async function createSharedDesign() {
+  const id = await tablet.createDesign(1);
+  await phone.synchronize();
+  return id;
+}
+
+async function expectBothDevices(expectedDesigns) {
+  for (const device of [phone, tablet, phone]) {
+    Object.assign(device.link, {
+      isOffline: false,
+      shouldDropSaveReply: false,
+    });
+    await device.synchronize();
+  }
+  for (const device of [phone, tablet]) {
+    device.link.isOffline = true;
+    expect(await device.describeDesigns()).toEqual(expectedDesigns);
+    expect(device.services.getSyncStatus()).toMatchObject({
+      pendingCount: 0,
+      failedCount: 0,
+    });
+  }
+}
+
+test.beforeEach(async ({ account }) => {
+  [tablet, phone] = [await startDevice(account), await startDevice(account)];
+});
+
+test.afterEach(() => [tablet, phone].forEach(device => device.stop()));
+
+test('edits, renames, duplicates and deletes reach the other device', async ({
+  account,
+}) => {
+  const id = await createSharedDesign();
+  await phone.editDesign(id, 2);
+  await phone.library.renameDesign(id, 'Fusée 🚀');
+  await phone.library.duplicateDesign(id, 'Twin');
+  await phone.library.deleteDesign(await phone.createDesign(3));
+  await expectBothDevices(['Fusée 🚀: 2', 'Twin: 2']);
+  expect((await requestApi('GET', '/me', { account })).xp).toBe(20);
+});
+
+test('a picture reaches the other device and causes no conflict', async () => {
+  const id = await createSharedDesign();
+  await phone.library.saveThumbnail(id, 1, createPng());
+  await phone.synchronize();
+  await tablet.synchronize();
+  const { thumbnailUri } = tablet.services.getDesign(id);
+  expect(thumbnailUri).not.toBeNull();
+
+  await phone.editDesign(id, 2);
+  await expectBothDevices(['Rocket: 2']);
+  expect(tablet.services.getDesign(id)).toMatchObject({
+    thumbnailUri,
+    isThumbnailStale: true,
+  });
+});
+
+test('an older offline edit becomes the copy', async () => {
+  const id = await createSharedDesign();
+  phone.link.isOffline = true;
+  await phone.editDesign(id, 2);
+  await new Promise(resolve => setTimeout(resolve, 5));
+  await tablet.editDesign(id, 3);
+  await expectBothDevices(['Rocket copy: 2', 'Rocket: 3']);
+});
+
+test('an edit that loses to a rename is replaced by the renamed scene', async () => {
+  const id = await createSharedDesign();
+  phone.link.isOffline = true;
+  await phone.editDesign(id, 2);
+  await new Promise(resolve => setTimeout(resolve, 5));
+  await tablet.library.renameDesign(id, 'Comet');
+  await tablet.synchronize();
+  await expectBothDevices(['Comet: 1', 'Rocket copy: 2']);
+});
+
+test('a newer offline edit wins and the other becomes the copy', async () => {
+  const id = await createSharedDesign();
+  phone.link.isOffline = true;
+  await tablet.editDesign(id, 2);
+  await phone.editDesign(id, 3);
+  await expectBothDevices(['Rocket copy: 2', 'Rocket: 3']);
+});
+
+test('a lost reply and a restart make no copy and pay XP once', async ({
+  account,
+}) => {
+  phone.link.shouldDropSaveReply = true;
+  const id = await phone.createDesign(1);
+  await phone.editDesign(id, 2);
+  await phone.start();
+  await expectBothDevices(['Rocket: 2']);
+  expect(phone.progressEvents.map(event => event.xpAwarded)).toEqual([10, 0]);
+  expect((await requestApi('GET', '/me', { account })).xp).toBe(10);
+});
+
+test('an edit of a deleted design becomes a copy', async () => {
+  const id = await createSharedDesign();
+  await tablet.library.deleteDesign(id);
+  await tablet.synchronize();
+  await phone.editDesign(id, 2);
+  await expectBothDevices(['Rocket copy: 2']);
+});
+
+test('a rename of a deleted design uploads its scene again', async () => {
+  const id = await createSharedDesign();
+  await tablet.library.deleteDesign(id);
+  await tablet.synchronize();
+  await phone.library.renameDesign(id, 'Comet');
+  await expectBothDevices(['Comet copy: 1']);
+});
+
+test('a delete of a design that has changed since is ignored', async () => {
+  const id = await createSharedDesign();
+  await tablet.editDesign(id, 2);
+  await phone.library.deleteDesign(id);
+  await expectBothDevices(['Rocket: 2']);
+});
+
+test('a corrupt index costs neither the uploaded nor the unsent version', async () => {
+  const id = await createSharedDesign();
+  phone.link.isOffline = true;
+  await phone.editDesign(id, 2);
+  phone.platform.values.forEach((value, key, values) => values.set(key, '{'));
+  await phone.start();
+  await expectBothDevices(['Rocket copy: 2', 'Rocket: 1']);
+});
