@@ -126,3 +126,14 @@ test('a refused upload shows a retry chip that uploads it', async ({
   await expect.poll(() => listServerTitles(account)).toEqual(['Mars rocket']);
   await expect(page.getByText('Draft', { exact: true })).toBeVisible();
 });
+
+test("a retry that is refused again shows the server's message", async ({
+  page,
+}) => {
+  await refuseDesignSaves(page);
+  await renameDesign(page, 'Rocket', 'Mars rocket');
+
+  await getButton(page, 'Retry upload of Mars rocket').tap();
+
+  await expect(page.getByText('Your Workshop is full.')).toBeVisible();
+});

@@ -31,5 +31,9 @@
       </dl>
     </aside>
     <script src="/frame.js"></script>
+    <!--
+      Expo inserts a script for the phone entry point before the first closing
+      body tag. This page must not load it, so that tag is here: </body>
+    -->
   </body>
 </html>

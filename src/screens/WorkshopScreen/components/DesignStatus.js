@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
+import { showToast } from '../../../components/toast';
 import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { colors, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -11,12 +13,27 @@ const text = strings.workshop;
 /** A design's status chip, or its retry chip after a failed upload. */
 export function DesignStatus({ design }) {
   const library = useDesignLibrary();
+  // An id, not a flag: FlashList reuses this component for other designs.
+  const retriedIdRef = useRef(null);
+  const { id, syncState, failureMessage } = design;
 
-  if (design.syncState === 'failed') {
+  useEffect(() => {
+    if (retriedIdRef.current === id && syncState === 'failed') {
+      retriedIdRef.current = null;
+      showToast({ type: 'error', message: failureMessage });
+    }
+  }, [id, syncState, failureMessage]);
+
+  function retryUpload() {
+    retriedIdRef.current = id;
+    library.retryUpload(id);
+  }
+
+  if (syncState === 'failed') {
     return (
       <PressableScale
         label={text.retryUploadOf(design.title)}
-        onPress={() => library.retryUpload(design.id)}
+        onPress={retryUpload}
         style={styles.row}
       >
         <Chip
@@ -31,7 +48,7 @@ export function DesignStatus({ design }) {
   return (
     <View style={styles.row}>
       <Chip label={text.statuses[design.status]} />
-      {design.syncState === 'pending' && (
+      {syncState === 'pending' && (
         <View accessible role="img" aria-label={text.waitingToUpload}>
           <Icon name="cloud-upload-outline" color={colors.accentText} />
         </View>
