@@ -5,6 +5,10 @@ const APP_URL = `${PREVIEW_URL}/app.html?apiUrl=${encodeURIComponent(API_URL)}`;
 /** Starts the app on this device, with whatever session and files the device already holds. */
 export async function openApp(page) {
   await page.goto(APP_URL);
+  // With an earlier history entry, Chromium treats a long rightward drag as "go back".
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.resetNavigationHistory');
+  await session.detach();
 }
 
 /** Starts the app signed in as `account`, without going through the sign-in form. */
