@@ -1,31 +1,17 @@
 /** Usage: npm run art:render [-- <name filter>]. Renders the artworks of catalog.js. */
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import {
+  findChromium,
+  SOFTWARE_WEBGL_ARGUMENTS,
+} from '../../e2e/support/chromium.js';
 
 const ART_DIRECTORY = path.dirname(fileURLToPath(import.meta.url));
 const REPOSITORY_DIRECTORY = path.resolve(ART_DIRECTORY, '../..');
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(path.delimiter)
-      .flatMap(directory =>
-        CHROMIUM_NAMES.map(name => path.join(directory, name)),
-      )
-      .find(existsSync);
-  if (!executablePath) {
-    throw new Error(
-      'Chromium is not on PATH: install it or set CHROMIUM_PATH.',
-    );
-  }
-  return executablePath;
-}
 
 async function bundleRenderer() {
   const { outputFiles } = await build({
@@ -58,7 +44,7 @@ function encodePng({ dataUrl, width, height, isOpaque, isTrueColor }) {
 async function renderArt(nameFilter = '') {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: SOFTWARE_WEBGL_ARGUMENTS,
   });
   try {
     const page = await browser.newPage();

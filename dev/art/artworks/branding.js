@@ -76,7 +76,11 @@ function addMark(batch) {
     }),
   );
   batch.addGroup(
-    { position: [0.12, 2.74, 0], rotation: [-0.2, 0, -0.14], scale: 1.12 },
+    {
+      position: [0.12, 2.74, 0],
+      rotation: [-0.2, 0, -0.14],
+      scale: [1.15, 1.25, 1.15],
+    },
     () => addPalmCrown(batch),
   );
 }
@@ -111,6 +115,6 @@ export const BRANDING_ARTWORKS = [
     }),
   },
   // Android masks the foreground to a circle of 61% of its width.
-  { ...SETTINGS, name: 'adaptive-icon', build: size => buildMark(size, 0.5) },
+  { ...SETTINGS, name: 'adaptive-icon', build: size => buildMark(size, 0.52) },
   { ...SETTINGS, name: 'splash-icon', build: size => buildMark(size, 0.8) },
 ];

@@ -15,7 +15,7 @@ const FULL_LENGTH_POINTS = [
   new Vector3(-1.25, -0.25, 0),
   new Vector3(1.25, 3.4, 0),
 ];
-const PORTRAIT_POINTS = [new Vector3(-1.1, 1.02, 0), new Vector3(1.1, 3.24, 0)];
+const PORTRAIT_POINTS = [new Vector3(-1.15, 1, 0), new Vector3(1.15, 3.3, 0)];
 
 function buildFullLength(character, size) {
   const hero = buildHero(character, { detail: STILL_DETAIL });

@@ -9,6 +9,7 @@ const BLINK_DURATION_SECONDS = 0.14;
 export const STANDING_POSE = {
   leftArmLift: 0.38,
   rightArmLift: 0.38,
+  armReach: 0.5,
   headRoll: 0,
   stretch: 1,
   eyeOpenness: 1,
@@ -20,8 +21,8 @@ export const WAVING_POSE = {
 };
 
 export function applyHeroPose(hero, pose) {
-  hero.leftArm.rotation.set(0, -0.5, pose.leftArmLift);
-  hero.rightArm.rotation.set(0, 0.5, -pose.rightArmLift);
+  hero.leftArm.rotation.set(0, -pose.armReach, pose.leftArmLift);
+  hero.rightArm.rotation.set(0, pose.armReach, -pose.rightArmLift);
   hero.head.rotation.z = pose.headRoll;
   hero.torso.scale.y = pose.stretch;
   hero.eyes.scale.y = pose.eyeOpenness;
@@ -47,6 +48,8 @@ export function getIdlePose(seconds) {
   return {
     leftArmLift: MathUtils.lerp(restingLift, wavingLift, waveWeight),
     rightArmLift: restingLift,
+    // From the World's raised camera, an arm that reaches forward looks lowered.
+    armReach: 0,
     headRoll: MathUtils.lerp(
       Math.sin(seconds * 1.1) * 0.04,
       WAVING_POSE.headRoll,

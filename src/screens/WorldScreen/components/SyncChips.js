@@ -11,7 +11,7 @@ export function SyncChips() {
     <View aria-live="polite" style={styles.row}>
       {isOffline && (
         <Chip
-          tone="plain"
+          tone="warning"
           icon="cloud-off-outline"
           label={strings.common.offlineTitle}
         />

@@ -13,6 +13,8 @@ import { addShore } from './scenery/shore';
 import { addSky } from './scenery/sky';
 import { addTerrain } from './terrain';
 
+/** A face needs finer shapes than scenery does. */
+const HERO_DETAIL = 1.5;
 const HERO_SCALE = 1.02;
 
 /** Leans the hero back, so that the raised camera sees a face rather than a crown. */
@@ -38,7 +40,11 @@ export function buildIsland({ detail = 1, hasSurroundings = true } = {}) {
 }
 
 /** Returns `{ root, update(seconds) }` for `island` with `character` on its stage. */
-export function buildHubScene(island, character, { detail = 1 } = {}) {
+export function buildHubScene(
+  island,
+  character,
+  { detail = HERO_DETAIL } = {},
+) {
   const hero = buildHero(character, { detail });
   hero.root.position.fromArray(ZONES.hero.position).y += STAGE_HEIGHT;
   hero.root.rotation.set(HERO_PITCH, ZONES.hero.yaw, 0);

@@ -14,7 +14,7 @@ export const MIDDLE_Y = 1.55;
 export const UPPER_Y = 3.1;
 
 // Outlines are [x, z] control points, anticlockwise from above and visible from their centroid.
-export const BEACH_OUTLINE = [
+const BEACH_OUTLINE = [
   [0, 10.2],
   [2.6, 10.5],
   [5.2, 9.2],
@@ -35,7 +35,6 @@ export const BEACH_OUTLINE = [
 ];
 const TERRACES = [
   {
-    baseY: 0,
     topY: LOWER_Y,
     grass: '#8FD957',
     outline: [
@@ -52,7 +51,6 @@ const TERRACES = [
     ],
   },
   {
-    baseY: 0,
     topY: MIDDLE_Y,
     grass: '#9BE05E',
     outline: [
@@ -69,7 +67,6 @@ const TERRACES = [
     ],
   },
   {
-    baseY: 0,
     topY: UPPER_Y,
     grass: '#A6E565',
     outline: [
@@ -163,7 +160,7 @@ function createSweepTemplate(
 }
 
 /** Adds a grass plateau with a scalloped edge over an earth cliff. */
-export function addTerrace(batch, { outline, baseY, topY, grass }) {
+function addTerrace(batch, { outline, topY, grass }) {
   const samples = sampleOutline(outline, Math.round(110 * batch.detail));
   const turfRings = [
     { offset: -0.14, y: topY },
@@ -172,7 +169,7 @@ export function addTerrace(batch, { outline, baseY, topY, grass }) {
   ];
   const cliffRings = [
     { offset: -0.04, y: topY - 0.12, slope: 1.9 },
-    { offset: 0.12, y: baseY, slope: 1.1, ripple: 0.04 },
+    { offset: 0.12, y: 0, slope: 1.1, ripple: 0.04 },
   ];
   const waves = { waveCount: 22 };
   batch.addTemplate(

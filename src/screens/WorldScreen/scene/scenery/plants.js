@@ -93,9 +93,7 @@ export function addPalmCrown(batch) {
       ],
     });
   }
-  [-0.14, 0.14].forEach(x =>
-    batch.addSphere(darkWood, { radius: 0.14, position: [x, -0.12, 0.16] }),
-  );
+  batch.addSphere(FOLIAGE.green, { radius: 0.18 });
 }
 
 /** A palm that leans toward +X and sways. */
@@ -106,8 +104,8 @@ export function addPalm(assembler) {
     0,
   ];
   assembler.addDecal({
-    position: [0.4, 0, 0],
-    radius: 0.8,
+    position: [0.15, 0, 0],
+    radius: 0.5,
     color: '#9A6238',
     opacity: 0.2,
   });

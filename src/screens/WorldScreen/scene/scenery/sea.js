@@ -23,7 +23,7 @@ const WAVE_MARKS = [
 ];
 
 /** A hull about 2 units long with its bow toward +X. */
-export function addHull(batch) {
+function addHull(batch) {
   batch.addGroup({ scale: [1.75, 1, 1] }, () => {
     batch.addLathe(['#C92A3F', red], {
       profile: [
@@ -106,11 +106,11 @@ function addWhale(batch) {
     height: 0.35,
     position: [0.1, 0.72, 0],
   });
-  batch.addSphere(navy, { radius: 0.075, position: [0.4, 0.32, 0.54] });
+  batch.addSphere(navy, { radius: 0.075, position: [0.36, 0.42, 0.5] });
   batch.addSphere(pink, {
     radius: 0.09,
     scale: [1, 0.7, 0.4],
-    position: [0.22, 0.18, 0.66],
+    position: [0.14, 0.27, 0.65],
   });
 }
 
