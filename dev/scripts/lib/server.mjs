@@ -25,15 +25,14 @@ const PROFILES = {
 const FLASK_ARGUMENTS = ['flask', '--app', 'shapeshore'];
 const CELERY_ARGUMENTS = ['celery', '--quiet', '--app', 'shapeshore.worker'];
 
-/** The development API listens on the LAN, so its secret is random and never committed. */
-async function loadSecretKey(stateDirectory) {
-  const secretPath = path.join(stateDirectory, 'secret-key');
-  if (!existsSync(secretPath)) {
-    await writeFile(secretPath, randomBytes(32).toString('hex'), {
+/** Returns the random hex string stored in `filePath`, which the first call creates. */
+async function loadRandomValue(filePath, byteCount) {
+  if (!existsSync(filePath)) {
+    await writeFile(filePath, randomBytes(byteCount).toString('hex'), {
       mode: 0o600,
     });
   }
-  return readFile(secretPath, 'utf8');
+  return readFile(filePath, 'utf8');
 }
 
 /**
@@ -43,21 +42,28 @@ async function loadSecretKey(stateDirectory) {
  */
 export async function prepareServer(profileName, { corsOrigins = [] } = {}) {
   const { redisIndex, isTemporary } = PROFILES[profileName];
-  const instanceName = isTemporary
-    ? `${profileName}_${process.pid}`
-    : profileName;
   await checkPythonPackages();
-  const databaseUrl = await prepareDatabase(`shapeshore_${instanceName}`, {
-    isTemporary,
-  });
-  const redisUrl = await prepareRedisIndex(redisIndex, { isTemporary });
 
-  const stateDirectory = path.join(DATA_DIRECTORY, instanceName);
+  const stateDirectory = path.join(
+    DATA_DIRECTORY,
+    isTemporary ? `${profileName}-${process.pid}` : profileName,
+  );
   const mediaDirectory = path.join(stateDirectory, 'media');
   await mkdir(mediaDirectory, { recursive: true });
   if (isTemporary) {
     addCleanup(() => rm(stateDirectory, { recursive: true, force: true }));
   }
+
+  // Rows refer to files in the media directory, so each state directory has its own database.
+  const databaseId = await loadRandomValue(
+    path.join(stateDirectory, 'database-id'),
+    4,
+  );
+  const databaseUrl = await prepareDatabase(
+    `shapeshore_${profileName}_${databaseId}`,
+    { isTemporary },
+  );
+  const redisUrl = await prepareRedisIndex(redisIndex, { isTemporary });
 
   const env = {
     CORS_ORIGINS: corsOrigins.join(','),
@@ -65,7 +71,11 @@ export async function prepareServer(profileName, { corsOrigins = [] } = {}) {
     MEDIA_DIRECTORY: mediaDirectory,
     PYTHONUNBUFFERED: '1',
     REDIS_URL: redisUrl,
-    SECRET_KEY: await loadSecretKey(stateDirectory),
+    // The development API listens on the LAN, so its secret is never a committed constant.
+    SECRET_KEY: await loadRandomValue(
+      path.join(stateDirectory, 'secret-key'),
+      32,
+    ),
   };
   return { env, stateDirectory };
 }

@@ -45,15 +45,6 @@ async function queryPostgres(serverUrl, statement, values) {
 export async function prepareDatabase(name, { isTemporary }) {
   const serverUrl = readServerUrl('DATABASE_URL', DEFAULT_DATABASE_URL);
   const identifier = pg.escapeIdentifier(name);
-  const dropDatabase = () =>
-    queryPostgres(
-      serverUrl,
-      `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`,
-    );
-  if (isTemporary) {
-    await dropDatabase();
-    addCleanup(dropDatabase);
-  }
   const existing = await queryPostgres(
     serverUrl,
     'SELECT FROM pg_database WHERE datname = $1',
@@ -63,6 +54,11 @@ export async function prepareDatabase(name, { isTemporary }) {
     await queryPostgres(
       serverUrl,
       `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
+  }
+  if (isTemporary) {
+    addCleanup(() =>
+      queryPostgres(serverUrl, `DROP DATABASE ${identifier} WITH (FORCE)`),
     );
   }
   return replacePath(serverUrl, `/${name}`);
