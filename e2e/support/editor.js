@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import seededAccounts from '../../dev/seed/accounts.json';
+import { CUBE_EDGE } from '../../src/components/viewport/viewCubeStyle';
 import {
   framePose,
   projectPoint,
@@ -7,21 +9,36 @@ import {
 } from '../../src/modeling/camera/orbitCamera';
 import { FACE_NAMES, projectFace } from '../../src/modeling/camera/viewCube';
 import { getFramingBounds } from '../../src/screens/EditorScreen/blocker/blockerCamera';
+import { getButton } from './screens';
 import { dragFinger, getPoint, tapPoint } from './touch';
 
-const CUBE_HALF_EDGE = 29;
+export { getButton };
+
+const FLING_TIMEOUT_MS = 150;
+const CUBE_HALF_EDGE = CUBE_EDGE / 2;
+
+/** The seeded maker who has every tool and owns the sample designs. */
+export const LEVEL_8_ACCOUNT = seededAccounts.find(
+  account => account.ownsSampleDesigns,
+);
 
 /** Ten floor cells `[x, y, z]` that form one piece, ordered so that none hides a later one. */
 export const TEN_CELLS = [31, 32].flatMap(z =>
   [29, 30, 31, 32, 33].map(x => [x, 0, z]),
 );
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
+/** Chromium drops the tap that follows a fling, so a finger rests before it lifts. */
+export function getRestingRelease(page) {
+  return { beforeRelease: () => page.waitForTimeout(FLING_TIMEOUT_MS) };
 }
 
 export function getViewCube(page) {
   return page.getByLabel('View cube', { exact: true });
+}
+
+/** Waits until the view cube names the view, such as "Top view" or "Angled view". */
+export async function expectView(page, viewName) {
+  await expect(getViewCube(page)).toHaveAttribute('aria-valuetext', viewName);
 }
 
 export function getSaveStatus(page) {
@@ -93,7 +110,12 @@ export async function placeBlocks(page, cells = TEN_CELLS) {
 }
 
 /** Drags between the lower faces of two cells. Takes `dragFinger`'s options. */
-export async function drawStroke(page, fromCell, toCell, options) {
+export async function drawStroke(
+  page,
+  fromCell,
+  toCell,
+  options = getRestingRelease(page),
+) {
   const getCellPoint = await createCellLocator(page);
   await dragFinger(page, getCellPoint(fromCell), getCellPoint(toCell), options);
 }

@@ -1,5 +1,6 @@
 import { useThree } from '@react-three/fiber';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
+import { AppState } from 'react-native';
 import { getCameraPosition } from '../../modeling/camera/orbitCamera';
 
 function copyCamera(controller, threeCamera) {
@@ -35,6 +36,16 @@ export function CameraRig({ camera }) {
     updateCamera();
     return camera.subscribe(updateCamera);
   }, [camera, threeCamera, invalidate]);
+
+  // The system may discard the last frame while the app is in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        invalidate();
+      }
+    });
+    return () => subscription.remove();
+  }, [invalidate]);
 
   return null;
 }

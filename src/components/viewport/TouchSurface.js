@@ -15,7 +15,13 @@ export function TouchSurface({ arbiter, ...viewProps }) {
         .withTestId('touch-surface')
         .runOnJS(true)
         .minDistance(0)
-        .onTouchesDown(event => arbiter.handleTouchesDown(event.changedTouches))
+        .onTouchesDown(({ changedTouches, allTouches }) => {
+          // The first touch of a gesture drops any pointer whose release was never reported.
+          if (changedTouches.length === allTouches.length) {
+            arbiter.cancelGesture();
+          }
+          arbiter.handleTouchesDown(changedTouches);
+        })
         .onTouchesMove(event => arbiter.handleTouchesMove(event.changedTouches))
         .onTouchesUp(event => arbiter.handleTouchesUp(event.changedTouches))
         .onTouchesCancelled(() => arbiter.cancelGesture()),

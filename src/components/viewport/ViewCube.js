@@ -13,7 +13,7 @@ import {
 } from '../../modeling/camera/viewCube';
 import { strings } from '../../translations';
 import { ViewCubeFace } from './ViewCubeFace';
-import { CUBE_AREA_SIZE, CUBE_EDGE } from './viewCubeStyle';
+import { ANGLED_AREA_SIZE, CUBE_AREA_SIZE, CUBE_EDGE } from './viewCubeStyle';
 import { ViewCubeTabs } from './ViewCubeTabs';
 
 const text = strings.editor.camera;
@@ -39,8 +39,13 @@ function turnToFace(camera, faceName) {
   camera.animateTo(isInView ? THREE_QUARTER_ANGLES : FACE_ANGLES[faceName]);
 }
 
+function getTouchAreaSize(pose) {
+  return getFaceOnName(pose) ? CUBE_AREA_SIZE : ANGLED_AREA_SIZE;
+}
+
 function createGesture(camera) {
-  const toCubeUnits = value => (value - CUBE_AREA_SIZE / 2) / (CUBE_EDGE / 2);
+  const toCubeUnits = value =>
+    (value - getTouchAreaSize(camera.pose) / 2) / (CUBE_EDGE / 2);
   const drag = Gesture.Pan()
     .withTestId('view-cube-drag')
     .runOnJS(true)
@@ -70,6 +75,7 @@ export function ViewCube({ camera, style }) {
     getFaceOnName(camera.pose),
   );
   const projections = useSharedValue(projectFaces(camera.pose));
+  const touchAreaSize = getTouchAreaSize(camera.pose);
   const gesture = useMemo(() => createGesture(camera), [camera]);
 
   useLayoutEffect(
@@ -78,35 +84,43 @@ export function ViewCube({ camera, style }) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        collapsable={false}
-        role="group"
-        aria-label={text.viewCube}
-        aria-valuetext={
-          faceOnName ? text.faceView(text.faces[faceOnName]) : text.angledView
-        }
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event =>
-          turnToFace(camera, event.nativeEvent.actionName)
-        }
-        style={[styles.area, style]}
-      >
-        {faceOnName && <ViewCubeTabs faceOnName={faceOnName} />}
-        {FACE_NAMES.map(name => (
-          <ViewCubeFace key={name} faceName={name} projections={projections} />
-        ))}
-      </View>
-    </GestureDetector>
+    <View
+      pointerEvents="box-none"
+      style={[styles.centered, styles.frame, style]}
+    >
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          collapsable={false}
+          role="group"
+          aria-label={text.viewCube}
+          aria-valuetext={
+            faceOnName ? text.faceView(text.faces[faceOnName]) : text.angledView
+          }
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={event =>
+            turnToFace(camera, event.nativeEvent.actionName)
+          }
+          style={[
+            styles.centered,
+            { width: touchAreaSize, height: touchAreaSize },
+          ]}
+        >
+          {faceOnName && <ViewCubeTabs faceOnName={faceOnName} />}
+          {FACE_NAMES.map(name => (
+            <ViewCubeFace
+              key={name}
+              faceName={name}
+              projections={projections}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: {
-    width: CUBE_AREA_SIZE,
-    height: CUBE_AREA_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  frame: { width: CUBE_AREA_SIZE, height: CUBE_AREA_SIZE },
 });

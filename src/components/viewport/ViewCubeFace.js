@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     borderRadius: 3,
   },
-  label: { fontFamily: fonts.heading, fontSize: 15 },
+  label: { fontFamily: fonts.heading, fontSize: 14 },
 });

@@ -47,9 +47,8 @@ export class DesignSaver {
 
   /** A new design gets no file while it is empty. */
   hasUnsavedChanges = () =>
-    this.hasFile
-      ? this.savedVersion !== this.document.getVersion()
-      : !this.document.isEmpty();
+    this.savedVersion !== this.document.getVersion() &&
+    (this.hasFile || !this.document.isEmpty());
 
   /** Resolves to false if a write was needed and failed; never rejects. */
   save({ shouldUpload }) {

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gradient } from '../../components/Gradient';
 import { gradients } from '../../theme';
 import { EditorShell } from './components/EditorShell';
@@ -46,7 +46,6 @@ export function EditorScreen({ navigation, route }) {
       direction="vertical"
       style={styles.screen}
     >
-      <StatusBar barStyle="dark-content" />
       <EditorContent key={route.params.designId} params={route.params} />
     </Gradient>
   );

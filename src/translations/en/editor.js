@@ -24,6 +24,7 @@ export const editor = {
     message:
       'This device may be full. If you leave now, your latest changes will be lost.',
     changesLost: "Your latest changes couldn't be saved.",
+    retry: 'Save and leave',
     keepBuilding: 'Keep building',
     leave: 'Leave without saving',
   },
@@ -45,6 +46,10 @@ export const editor = {
     scene_unavailable: {
       title: 'Not on this device yet',
       message: 'Connect to the internet to fetch this design.',
+    },
+    design_not_found: {
+      title: 'This design has gone',
+      message: 'It was deleted on another device.',
     },
     unknown: {
       title: "This design couldn't be opened",
@@ -100,7 +105,7 @@ export const editor = {
     mirrorOff: 'Mirror is off',
     palette: 'Colours',
     showAllColors: 'Show all colours',
-    showFewerColors: 'Show fewer colours',
+    pickColor: 'Pick a colour',
     colors: {
       white: 'White',
       lightGrey: 'Light grey',

@@ -1,79 +1,95 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { Sheet } from '../../../components/Sheet';
 import { PALETTE_COLOR_NAMES } from '../../../modeling/voxel/palette';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ColorSwatch, SWATCH_SIZE } from './ColorSwatch';
 
 const text = strings.editor.blocker;
+/** Swatches that stay in view before the selected one, after the row scrolls to it. */
+const LEADING_SWATCH_COUNT = 2.5;
 
-/** A scrolling row of colours, which expands to a grid that shows all of them by name. */
-export function ColorPalette({ palette, colorIndex, onSelect }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const scrollViewRef = useRef(null);
-
-  const swatches = palette.map((color, index) => (
+function ColorSwatches({ palette, colorIndex, onSelect, ...swatchProps }) {
+  return palette.map((color, index) => (
     <ColorSwatch
       key={PALETTE_COLOR_NAMES[index]}
       color={color}
       name={text.colors[PALETTE_COLOR_NAMES[index]]}
       isSelected={index + 1 === colorIndex}
-      isNameVisible={isExpanded}
-      onPress={() => {
-        onSelect(index + 1);
-        setIsExpanded(false);
-      }}
-      style={isExpanded && styles.gridCell}
+      onPress={() => onSelect(index + 1)}
+      {...swatchProps}
     />
   ));
+}
 
-  function centerSelectedSwatch({ nativeEvent: { layout } }) {
-    const x = (colorIndex - 0.5) * SWATCH_SIZE + spacing.sm - layout.width / 2;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+/** A scrolling row of colours, and a sheet that shows all of them by name. */
+export function ColorPalette({ palette, colorIndex, onSelect }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const scrollViewRef = useRef(null);
+
+  function scrollToColor(index) {
+    const x = Math.max(
+      0,
+      (index - 1 - LEADING_SWATCH_COUNT) * SWATCH_SIZE + spacing.sm,
+    );
+    scrollViewRef.current.scrollTo({ x, animated: false });
+  }
+
+  function selectFromSheet(index) {
+    onSelect(index);
+    scrollToColor(index);
+    setIsSheetVisible(false);
   }
 
   return (
-    <View role="radiogroup" aria-label={text.palette} style={styles.palette}>
-      {isExpanded ? (
-        <View style={styles.grid}>{swatches}</View>
-      ) : (
-        <ScrollView
-          ref={scrollViewRef}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          onLayout={centerSelectedSwatch}
-          contentContainerStyle={styles.row}
-        >
-          {swatches}
-        </ScrollView>
-      )}
+    <View style={styles.palette}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        aria-label={text.palette}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scrollToColor(colorIndex)}
+        contentContainerStyle={styles.row}
+      >
+        <ColorSwatches
+          palette={palette}
+          colorIndex={colorIndex}
+          onSelect={onSelect}
+        />
+      </ScrollView>
       <IconButton
         isPlain
-        icon={isExpanded ? 'chevron-down' : 'palette'}
-        label={isExpanded ? text.showFewerColors : text.showAllColors}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.expandButton}
+        icon="palette"
+        label={text.showAllColors}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.sheetButton}
       />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={text.pickColor}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <View role="radiogroup" style={styles.grid}>
+          <ColorSwatches
+            isNameVisible
+            palette={palette}
+            colorIndex={colorIndex}
+            onSelect={selectFromSheet}
+            style={styles.gridCell}
+          />
+        </View>
+      </Sheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  palette: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
-    paddingRight: spacing.md,
-  },
+  palette: { flexDirection: 'row', paddingRight: spacing.md },
   row: { paddingHorizontal: spacing.sm },
-  grid: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.xs,
-    paddingLeft: spacing.sm,
-  },
+  sheetButton: { marginLeft: spacing.xs, backgroundColor: colors.inset },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   gridCell: { width: '25%' },
-  expandButton: { backgroundColor: colors.inset },
 });

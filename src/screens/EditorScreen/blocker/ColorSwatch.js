@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
   block: {
     flex: 1,
     borderRadius: radii.control - 3,
-    boxShadow:
-      'inset 0px -3px 0px rgba(31, 35, 64, 0.16), inset 0px 0px 0px 1px rgba(31, 35, 64, 0.1)',
+    borderWidth: 1,
+    borderBottomWidth: 4,
+    borderColor: `${colors.text}22`,
   },
 });

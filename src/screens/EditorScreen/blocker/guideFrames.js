@@ -102,8 +102,8 @@ export function getOrbitFrame(progress) {
     pose: {
       ...POSE,
       yaw: POSE.yaw - fraction * 2.2,
-      distance: 18,
-      screenOffsetY: 42,
+      distance: 19,
+      screenOffsetY: 30,
     },
     voxels: STAIR_VOXELS.map(voxel => ({ ...voxel, scale: 1 })),
     hand: { x: 45 + fraction * 185, y: 34, lift: getDragLift(progress) },

@@ -1,21 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { RenameSheet } from '../../../components/RenameSheet';
 import { useDesign } from '../../../hooks/useDesign';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, gradients, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { SaveStatus } from './SaveStatus';
 
 const text = strings.editor;
+/** Fades the sky over a model that is behind the title and the status bar. */
+const SCRIM_COLORS = ['F0', 'F0', 'F0', 'E0', '00'].map(
+  alpha => gradients.editorSky[0] + alpha,
+);
 
 export function EditorHeader({ saver, onExport, onHint }) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const title = useSyncExternalStore(saver.subscribe, saver.getTitle);
   const localStatus = useSyncExternalStore(saver.subscribe, saver.getStatus);
   const isSynced = useDesign(saver.design.id)?.syncState === 'synced';
@@ -33,6 +40,12 @@ export function EditorHeader({ saver, onExport, onHint }) {
 
   return (
     <View pointerEvents="box-none" style={styles.header}>
+      <Gradient
+        pointerEvents="none"
+        direction="vertical"
+        colors={SCRIM_COLORS}
+        style={[styles.scrim, { top: -insets.top - spacing.sm }]}
+      />
       <IconButton
         icon="arrow-left"
         label={strings.common.back}
@@ -71,8 +84,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  scrim: { position: 'absolute', right: 0, bottom: -spacing.xl, left: 0 },
   titleButton: {
-    flex: 1,
+    flexShrink: 1,
+    marginRight: 'auto',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

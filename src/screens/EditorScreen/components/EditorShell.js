@@ -71,6 +71,8 @@ export function EditorShell({ editorModule, design, scene, wasRecovered }) {
     >
       <Viewport>
         <CameraRig camera={camera} />
+        {/* Shows true colours in the Bottom view. */}
+        <directionalLight position={[0, -1, 0]} intensity={1.6} />
         <SceneContent
           document={document}
           tools={tools}

@@ -66,7 +66,7 @@ export function LeaveGuard({ saver }) {
       <AppText color={colors.textSecondary}>{text.message}</AppText>
       <Button
         icon="refresh"
-        label={strings.common.tryAgain}
+        label={text.retry}
         isLoading={isSaving}
         onPress={retrySave}
       />

@@ -11,6 +11,7 @@ const text = strings.editor.openFailure;
 
 /** Reading the same file again cannot fix these. */
 const PERMANENT_ERROR_CODES = [
+  'design_not_found',
   'scene_invalid',
   'scene_too_large',
   'scene_version_unsupported',

@@ -27,7 +27,7 @@ export function useEditorCamera(editorModule, document, sheetHeight) {
   const safeAreaTop = useSafeAreaInsets().top;
   const [size, setSize] = useState(null);
   const [workArea, setWorkArea] = useState(null);
-  const framedSize = useRef(null);
+  const framedWidths = useRef(null);
   const poseBeforeSheet = useRef(null);
 
   const frameModel = useCallback(
@@ -51,8 +51,9 @@ export function useEditorCamera(editorModule, document, sheetHeight) {
       return;
     }
     camera.setSize(size);
-    if (framedSize.current?.width !== size.width) {
-      framedSize.current = size;
+    const widths = `${size.width},${workArea.width}`;
+    if (framedWidths.current !== widths) {
+      framedWidths.current = widths;
       frameModel({ isAnimated: false });
     }
   }, [camera, frameModel, size, workArea]);
