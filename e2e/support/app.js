@@ -34,6 +34,8 @@ const isPreviewUrl = url => url.origin === new URL(PREVIEW_URL).origin;
  */
 export async function goOffline(page) {
   const context = page.context();
+  // A page served by route.fulfill counts as public, and Chromium blocks its calls to loopback.
+  await context.grantPermissions(['local-network-access']);
   await context.route(isPreviewUrl, async route => {
     await route.fulfill({ response: await route.fetch() });
   });
