@@ -10,6 +10,7 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
         margin: 0;
       }
       body {
