@@ -36,8 +36,6 @@ export async function goOffline(page) {
   const context = page.context();
   // A page served by route.fulfill counts as public, and Chromium blocks its calls to loopback.
   await context.grantPermissions(['local-network-access']);
-  // Chromium treats a fulfilled page as public, and would refuse its later calls to the local API.
-  await context.grantPermissions(['local-network-access']);
   await context.route(isPreviewUrl, async route => {
     await route.fulfill({ response: await route.fetch() });
   });
