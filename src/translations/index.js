@@ -1,6 +1,7 @@
 import { account } from './en/account';
 import { auth } from './en/auth';
 import { common } from './en/common';
+import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
 import { exportSheet } from './en/export';
 import { sync } from './en/sync';
@@ -12,6 +13,7 @@ export const strings = {
   account,
   auth,
   common,
+  designSteps,
   editor,
   exportSheet,
   sync,
