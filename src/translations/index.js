@@ -4,6 +4,7 @@ import { common } from './en/common';
 import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
 import { exportSheet } from './en/export';
+import { rewards } from './en/rewards';
 import { sync } from './en/sync';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
@@ -16,6 +17,7 @@ export const strings = {
   designSteps,
   editor,
   exportSheet,
+  rewards,
   sync,
   workshop,
   world,
