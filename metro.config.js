@@ -11,6 +11,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     platform,
   );
 
+// The browser preview serves Lottie's WebAssembly player as an asset.
+config.resolver.assetExts.push('wasm');
+
 // These directories hold no JavaScript source and change often.
 config.resolver.blockList = [
   config.resolver.blockList,
