@@ -1,6 +1,16 @@
 import { showToast } from '../components/toast';
 import { strings } from '../translations';
+import { createHoldRegistry } from './createHoldRegistry';
+import { useCelebrationHold } from './useCelebrationHold';
 import { useXpAwardListener } from './useXpAwardListener';
+
+export const challengeResultHolds = createHoldRegistry();
+
+/** Defers the celebration and progress toasts while a hand-in result is shown. */
+export function useChallengeResultHold(isShown) {
+  useCelebrationHold(isShown);
+  challengeResultHolds.useHold(isShown);
+}
 
 function showXpToast({ xpAwarded, previousLevel, user }) {
   const message =
