@@ -1,5 +1,6 @@
 import { account } from './en/account';
 import { auth } from './en/auth';
+import { challenges } from './en/challenges';
 import { common } from './en/common';
 import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
@@ -13,6 +14,7 @@ import { world } from './en/world';
 export const strings = {
   account,
   auth,
+  challenges,
   common,
   designSteps,
   editor,

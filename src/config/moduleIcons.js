@@ -1,0 +1,2 @@
+/** Material Design icon names, by design module. */
+export const MODULE_ICONS = { blocker: 'cube' };
