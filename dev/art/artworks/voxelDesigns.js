@@ -28,7 +28,7 @@ export function defineVoxelArtwork(name, directory, drawDesign) {
       ).remeshDirtyChunks();
       return {
         root,
-        camera: createThumbnailCamera(grid.getBounds()),
+        camera: createThumbnailCamera(grid),
         sceneText: serializeScene(scene),
       };
     },

@@ -1,32 +1,66 @@
-import { Vector3 } from 'three';
+import { Box3, Vector3 } from 'three';
+import { VoxelGrid } from '../../../modeling/voxel/VoxelGrid';
 import { createThumbnailCamera } from '../createThumbnailCamera';
 
-function projectCorners({ min, max }) {
-  const camera = createThumbnailCamera({ min, max });
-  camera.updateMatrixWorld();
-  return Array.from({ length: 8 }, (_, bits) =>
-    new Vector3(
-      ...[0, 1, 2].map(axis => (bits & (1 << axis) ? max : min)[axis]),
-    ).project(camera),
-  );
+function listCells(min, max, isInside = () => true) {
+  const cells = [];
+  for (let z = min[2]; z < max[2]; z++) {
+    for (let y = min[1]; y < max[1]; y++) {
+      for (let x = min[0]; x < max[0]; x++) {
+        if (isInside(x, y, z)) {
+          cells.push([x, y, z]);
+        }
+      }
+    }
+  }
+  return cells;
 }
 
+/** Returns the bounds of every voxel corner in normalised device coordinates. */
+function projectCells(cells) {
+  const grid = new VoxelGrid();
+  cells.forEach(cell => grid.setVoxel(...cell, 1));
+  const camera = createThumbnailCamera(grid);
+  camera.updateMatrixWorld();
+  const bounds = new Box3();
+  const corner = new Vector3();
+  cells.forEach(([x, y, z]) => {
+    for (let bits = 0; bits < 8; bits++) {
+      corner.set(x + (bits & 1), y + ((bits >> 1) & 1), z + (bits >> 2));
+      bounds.expandByPoint(corner.project(camera));
+    }
+  });
+  return bounds;
+}
+
+const isInsideSphere = (x, y, z) => Math.hypot(x - 32, y - 10, z - 32) < 10;
+const isInsideCorner = (x, y) => x < 2 || y < 2;
+
 describe.each([
-  ['one voxel', { min: [32, 0, 32], max: [33, 1, 33] }],
-  ['a tower', { min: [0, 0, 0], max: [1, 64, 1] }],
-  ['a rod along z', { min: [0, 0, 0], max: [1, 1, 64] }],
-  ['the whole grid', { min: [0, 0, 0], max: [64, 64, 64] }],
-])('%s', (_, bounds) => {
-  test('fills most of the frame', () => {
-    const extents = projectCorners(bounds).flatMap(({ x, y }) => [
-      Math.abs(x),
-      Math.abs(y),
-    ]);
-    expect(Math.max(...extents)).toBeCloseTo(0.86);
+  ['one voxel', [32, 0, 32], [33, 1, 33]],
+  ['a tower', [0, 0, 0], [1, 64, 1]],
+  ['a rod along x', [0, 0, 63], [64, 1, 64]],
+  ['a rod along z', [0, 0, 0], [1, 1, 64]],
+  ['a sphere', [20, 0, 20], [44, 22, 44], isInsideSphere],
+  ['an L shape', [0, 0, 0], [40, 30, 4], isInsideCorner],
+  ['the whole grid', [0, 0, 0], [64, 64, 64]],
+])('%s', (...[, min, max, isInside]) => {
+  let bounds;
+  beforeAll(() => {
+    bounds = projectCells(listCells(min, max, isInside));
+  });
+
+  test('spans 84% of the frame', () => {
+    const { x, y } = bounds.getSize(new Vector3());
+    expect(Math.max(x, y) / 2).toBeCloseTo(0.84);
+  });
+
+  test('is centred to within 1% of the frame', () => {
+    const { x, y } = bounds.getCenter(new Vector3());
+    expect(Math.hypot(x, y) / 2).toBeLessThan(0.01);
   });
 
   test('lies between the near and far planes', () => {
-    const depths = projectCorners(bounds).map(({ z }) => Math.abs(z));
-    expect(Math.max(...depths)).toBeLessThan(1);
+    expect(Math.max(-bounds.min.z, bounds.max.z)).toBeLessThan(1);
   });
 });

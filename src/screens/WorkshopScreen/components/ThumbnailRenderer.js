@@ -49,7 +49,7 @@ function ThumbnailScene({ designScene, onPresented }) {
     () => decodeVoxelRuns(designScene.voxelRuns),
     [designScene],
   );
-  const camera = useMemo(() => createThumbnailCamera(grid.getBounds()), [grid]);
+  const camera = useMemo(() => createThumbnailCamera(grid), [grid]);
   const timerRef = useRef(null);
 
   useFrame(({ gl, scene }) => {
