@@ -12,8 +12,9 @@ const deviceImports = {
     '@notifee/react-native',
     '@react-native-async-storage/async-storage',
     '@react-native-community/netinfo',
+    'expo-device',
     'expo-file-system',
-    'react-native-device-info',
+
     'react-native-keychain',
     'react-native-linear-gradient',
     'react-native-share',

@@ -1,6 +1,9 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CrashScreen } from './components/CrashScreen';
 import { ToastHost } from './components/ToastHost';
 import { RootStack } from './navigation/RootStack';
 import { DataProvider } from './state/DataProvider';
@@ -15,7 +18,12 @@ export function App({ platform }) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="dark-content" />
       <DataProvider platform={platform}>
-        {(areFontsLoaded || fontError) && <RootStack />}
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={SplashScreen.hide}
+        >
+          {(areFontsLoaded || fontError) && <RootStack />}
+        </ErrorBoundary>
       </DataProvider>
       <ToastHost />
     </GestureHandlerRootView>

@@ -1,5 +1,10 @@
 require('react-native-reanimated').setUpTests();
 
+// With the default timer, a query would update its components after act() has ended.
+require('@tanstack/react-query').notifyManager.setScheduler(callback =>
+  Promise.resolve().then(callback),
+);
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -9,3 +14,9 @@ jest.mock(
 jest.mock('expo-gl', () => ({ GLView: () => null }));
 jest.mock('expo-asset', () => ({}));
 jest.mock('expo-file-system/legacy', () => ({}));
+
+// The preset's Modal never calls onDismiss, which iOS does once the modal has gone.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));

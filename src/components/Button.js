@@ -16,6 +16,11 @@ const VARIANTS = {
     content: colors.primary,
     isOutlined: true,
   },
+  xp: {
+    fill: [colors.xp, colors.xp],
+    edge: colors.xpEdge,
+    content: colors.text,
+  },
   danger: {
     fill: [colors.danger, colors.danger],
     edge: colors.dangerEdge,

@@ -11,12 +11,12 @@ function getTint(designId) {
 
 /** A design's picture on a tinted tile. A faded block stands for a design with no picture. */
 export function DesignThumbnail({ design, style }) {
-  const hasPicture = Boolean(design.thumbnailUri) && design.boundsMm.y > 0;
+  const hasThumbnail = Boolean(design.thumbnailUri) && design.boundsMm.y > 0;
 
   return (
     <View style={[styles.tile, { backgroundColor: getTint(design.id) }, style]}>
       <View style={styles.cornerCircle} />
-      {hasPicture ? (
+      {hasThumbnail ? (
         <Image
           testID="design-thumbnail"
           source={{ uri: design.thumbnailUri }}

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { gradients } from '../theme';
 
@@ -8,18 +9,32 @@ const END_POINTS = {
   diagonal: { x: 1, y: 1 },
 };
 
+/**
+ * A View with a gradient background. The native gradient gets no children: on iOS
+ * it runs through the legacy interop layer, which mounts later insertions wrongly.
+ */
 export function Gradient({
   colors = gradients.primary,
   direction = 'horizontal',
+  locations,
+  style,
+  children,
   ...viewProps
 }) {
   const { LinearGradient } = usePlatform();
   return (
-    <LinearGradient
-      colors={colors}
-      start={ORIGIN}
-      end={END_POINTS[direction]}
-      {...viewProps}
-    />
+    <View style={[styles.container, style]} {...viewProps}>
+      <LinearGradient
+        colors={colors}
+        locations={locations}
+        start={ORIGIN}
+        end={END_POINTS[direction]}
+        pointerEvents="none"
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { overflow: 'hidden' } });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,10 +13,10 @@ const TINTS = {
 
 /** An inline message on a tinted strip, with an optional bold `title`. */
 export function Notice({ icon, title, message, tone = 'warning', style }) {
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role="alert"
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: TINTS[tone] }, style]}
     >
       <Icon name={icon} />

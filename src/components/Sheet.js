@@ -1,5 +1,6 @@
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -8,6 +9,7 @@ import {
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCelebrationHold } from '../hooks/useCelebrationHold';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
@@ -31,13 +33,17 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const isCentered = width >= sizes.tabletMinWidth;
   const shouldFade = useReducedMotion() || isCentered;
+  // onModalHide precedes the native dismissal, which only iOS reports.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
+  useCelebrationHold(isVisible);
 
   return (
     <Modal
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenProps}
       animationIn={shouldFade ? 'fadeIn' : 'slideInUp'}
       animationOut={shouldFade ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationsMs.standard}

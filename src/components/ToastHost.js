@@ -26,12 +26,7 @@ const TYPES = {
 function renderToast({ type, text1, props, isVisible }) {
   const { icon, fill, content } = TYPES[type];
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      aria-hidden={!isVisible}
-      style={styles.toast}
-    >
+    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <View style={[styles.badge, { backgroundColor: fill }]}>
         <Icon name={props.icon ?? icon} size={20} color={content} />
       </View>

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 3000;
@@ -7,6 +8,7 @@ const ERROR_DURATION_MS = 6000;
  * @param {{ message: string, type?: 'info'|'success'|'error'|'xp', icon?: string }} toast
  */
 export function showToast({ message, type = 'info', icon }) {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type,
     text1: message,

@@ -30,7 +30,7 @@ export function IslandTabBar({ state, navigation, insets }) {
     <View
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+        { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.xs) },
       ]}
     >
       <View role="tablist" style={styles.tabs}>

@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getTotalMemorySync } from 'react-native-device-info';
+import { totalMemory } from 'expo-device';
 import LinearGradient from 'react-native-linear-gradient';
 
 import { getApiBaseUrl } from '../config/apiBaseUrl';
@@ -21,7 +21,7 @@ export function createNativePlatform() {
     keyValueStore: AsyncStorage,
     tokenStore,
     network: createNetwork(apiBaseUrl),
-    device: { totalMemoryBytes: getTotalMemorySync() },
+    device: { totalMemoryBytes: totalMemory },
     shareFile,
     captureView,
     LinearGradient,

@@ -18,6 +18,7 @@ export const colors = {
   wordmark: '#27337F',
 
   xp: '#FFC233',
+  xpEdge: '#D99A00',
   success: '#0A7263',
   danger: '#C92A3F',
   dangerEdge: '#8E1B2B',

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { images } from '../../assets';
 import { AuthFormLayout } from '../../components/AuthFormLayout';
 import { Button } from '../../components/Button';
@@ -45,10 +45,12 @@ export function SignUpScreen({ navigation }) {
       defaultValues: DEFAULT_VALUES,
       sendValues: signUp,
     });
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(formState.isDirty, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const leaveActionRef = useRef(null);
+  usePreventRemove(formState.isDirty, ({ data }) => {
+    leaveActionRef.current = data.action;
+    setIsConfirmingLeave(true);
+  });
 
   return (
     <AuthFormLayout
@@ -112,10 +114,10 @@ export function SignUpScreen({ navigation }) {
         onPress={submitForm}
       />
       <ConfirmSheet
-        isVisible={blockedAction !== null}
+        isVisible={isConfirmingLeave}
         text={text.discard}
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+        onConfirm={() => navigation.dispatch(leaveActionRef.current)}
+        onClose={() => setIsConfirmingLeave(false)}
       />
     </AuthFormLayout>
   );

@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { MessageState } from '../../components/MessageState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ThumbnailRenderer } from '../../components/thumbnails/ThumbnailRenderer';
 import { useDesigns } from '../../hooks/useDesigns';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -13,7 +14,6 @@ import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { DesignGrid, DesignGridSkeleton } from './components/DesignGrid';
 import { DesignSheets } from './components/DesignSheets';
-import { ThumbnailRenderer } from './components/ThumbnailRenderer';
 
 const text = strings.workshop;
 

@@ -7,6 +7,11 @@ export const common = {
   save: 'Save',
   tryAgain: 'Try again',
   unexpectedError: "That didn't work. Please try again.",
+  crash: {
+    title: 'Oops, something tumbled over',
+    message: 'Your saved designs are safe.',
+  },
+  viewportFailed: "The 3D view couldn't start on this device.",
   offlineTitle: 'Offline',
   offlineMessage: 'Your work is safe on this device.',
   showPassword: 'Show password',

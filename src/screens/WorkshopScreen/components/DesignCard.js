@@ -5,11 +5,10 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { Skeleton } from '../../../components/Skeleton';
+import { MODULE_ICONS } from '../../../config/moduleIcons';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { DesignStatus } from './DesignStatus';
-
-const MODULE_ICONS = { blocker: 'cube' };
 
 export function DesignCard({ design, onOpen, onShowOptions }) {
   return (

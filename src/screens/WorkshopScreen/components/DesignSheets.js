@@ -57,7 +57,7 @@ export function DesignSheets({ design, onOpen, onFinish }) {
         {...getSheetProps('delete')}
         text={text.confirmDelete}
         confirmIcon="trash-can-outline"
-        onConfirm={() => finishWith(deleteDesign)}
+        onConfirm={deleteDesign}
       >
         <DesignSummary design={design} />
       </ConfirmSheet>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
+import { useDesignLibrary } from '../../hooks/useDesignLibrary';
 
 function getVersionKey({ id, sequence }) {
   return `${id}/${sequence}`;
@@ -8,21 +8,21 @@ function getVersionKey({ id, sequence }) {
 
 /**
  * Loads the scenes whose thumbnails are out of date, one at a time. Each version
- * is tried once; after a failure the design keeps its old picture.
+ * is attempted once; after a failure the design keeps its old thumbnail.
  *
  * @returns {{ scene: object, finish: (png: Promise<Uint8Array>) => void } | null}
  */
 export function useThumbnailJob(designs) {
   const library = useDesignLibrary();
   const isFocused = useIsFocused();
-  const [triedKeys, setTriedKeys] = useState(() => new Set());
+  const [attemptedKeys, setAttemptedKeys] = useState(() => new Set());
   const [job, setJob] = useState(null);
 
   const nextDesign = designs.find(
     design =>
       design.isThumbnailStale &&
       design.boundsMm.y > 0 &&
-      !triedKeys.has(getVersionKey(design)),
+      !attemptedKeys.has(getVersionKey(design)),
   );
   const designId = isFocused ? nextDesign?.id : undefined;
   const versionKey = nextDesign && getVersionKey(nextDesign);
@@ -34,13 +34,13 @@ export function useThumbnailJob(designs) {
     }
     let isCurrent = true;
 
-    function markTried() {
+    function markAttempted() {
       if (isCurrent) {
-        setTriedKeys(keys => new Set(keys).add(versionKey));
+        setAttemptedKeys(keys => new Set(keys).add(versionKey));
       }
     }
 
-    async function storePicture(sequence, pngPromise) {
+    async function storeThumbnail(sequence, pngPromise) {
       const pngBytes = await pngPromise;
       // The canvas may have moved on to another design during the capture.
       if (isCurrent) {
@@ -53,10 +53,13 @@ export function useThumbnailJob(designs) {
         setJob({
           scene,
           finish: pngPromise =>
-            storePicture(sequence, pngPromise).then(markTried, markTried),
+            storeThumbnail(sequence, pngPromise).then(
+              markAttempted,
+              markAttempted,
+            ),
         });
       }
-    }, markTried);
+    }, markAttempted);
 
     return () => {
       isCurrent = false;

@@ -1,12 +1,12 @@
 import { useFrame, useThree } from '@react-three/fiber';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { createThumbnailCamera } from '../../../components/viewport/createThumbnailCamera';
-import { Viewport } from '../../../components/viewport/Viewport';
-import { VoxelModel } from '../../../components/viewport/VoxelModel';
-import { decodeVoxelRuns } from '../../../modeling/voxel/voxelRuns';
-import { usePlatform } from '../../../platform/PlatformContext';
-import { useThumbnailJob } from '../hooks/useThumbnailJob';
+import { createThumbnailCamera } from '../viewport/createThumbnailCamera';
+import { Viewport } from '../viewport/Viewport';
+import { VoxelModel } from '../viewport/VoxelModel';
+import { decodeVoxelRuns } from '../../modeling/voxel/voxelRuns';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useThumbnailJob } from './useThumbnailJob';
 
 const THUMBNAIL_SIZE_PX = 512;
 // Above 2x the canvas has more pixels than the thumbnail, which smooths its edges.
@@ -26,7 +26,7 @@ export function ThumbnailRenderer({ designs }) {
   const job = useThumbnailJob(designs);
   const viewRef = useRef(null);
 
-  const capturePicture = useCallback(
+  const captureThumbnail = useCallback(
     () => job.finish(captureView(viewRef, { sizePx: THUMBNAIL_SIZE_PX })),
     [captureView, job],
   );
@@ -37,7 +37,10 @@ export function ThumbnailRenderer({ designs }) {
   return (
     <View ref={viewRef} aria-hidden collapsable={false} style={styles.canvas}>
       <Viewport gl={GL_OPTIONS}>
-        <ThumbnailScene designScene={job.scene} onPresented={capturePicture} />
+        <ThumbnailScene
+          designScene={job.scene}
+          onPresented={captureThumbnail}
+        />
       </Viewport>
     </View>
   );

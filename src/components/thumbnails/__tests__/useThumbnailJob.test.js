@@ -4,7 +4,7 @@ import { createPng } from '../../../../dev/fakes/createPng';
 import { renderWithProviders } from '../../../../dev/fakes/renderWithProviders';
 import { useDesigns } from '../../../hooks/useDesigns';
 import { createEmptyScene } from '../../../modeling/scene';
-import { useThumbnailJob } from '../hooks/useThumbnailJob';
+import { useThumbnailJob } from '../useThumbnailJob';
 
 const DESIGN_ID = '6f1c0f0e-5b7a-4c59-9d0a-3a1f2b3c4d5e';
 const focusedNavigation = {
@@ -36,7 +36,7 @@ async function renderJobHook() {
   return { current, saveVoxelRuns };
 }
 
-test('a captured picture becomes the thumbnail', async () => {
+test('a captured image becomes the thumbnail', async () => {
   const { current, saveVoxelRuns } = await renderJobHook();
   await saveVoxelRuns([[1, 3]]);
   await waitFor(() => expect(current.job).not.toBeNull());
@@ -63,7 +63,7 @@ test('a failed capture keeps the design and is not repeated', async () => {
   expect(current.designs).toMatchObject([{ title: 'Rod', thumbnailUri: null }]);
 });
 
-test('a picture of a replaced scene is discarded', async () => {
+test('an image of a replaced scene is discarded', async () => {
   const { current, saveVoxelRuns } = await renderJobHook();
   await saveVoxelRuns([[1, 3]]);
   await waitFor(() => expect(current.job).not.toBeNull());
