@@ -6,6 +6,7 @@
   <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove"/>
   <uses-permission android:name="android.permission.VIBRATE" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
+  <uses-feature android:glEsVersion="0x00030000" android:required="true"/>
   <queries>
     <intent>
       <action android:name="android.intent.action.VIEW"/>
