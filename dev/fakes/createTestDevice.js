@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createEmptyScene } from '../../src/modeling/scene';
+import { createChallengeView } from '../../src/services/challenges/challengeView';
 import { createUserServices } from '../../src/services/createUserServices';
 import { createMemoryPlatform } from './createMemoryPlatform';
 
@@ -117,10 +118,16 @@ export function createTestDevice({
         options,
       ),
 
-    async createDesign(voxelCount, title = 'Rocket') {
+    async createDesign(voxelCount, title = 'Rocket', challengeId = null) {
       const id = randomUUID();
       const scene = createScene(voxelCount);
-      await device.library.saveDesign({ id, module: 'blocker', title, scene });
+      await device.library.saveDesign({
+        id,
+        module: 'blocker',
+        title,
+        scene,
+        challengeId,
+      });
       await device.library.closeDesign(id);
       await device.services.waitUntilIdle();
       return id;
@@ -132,6 +139,28 @@ export function createTestDevice({
       await device.library.closeDesign(id);
       await device.services.waitUntilIdle();
     },
+
+    /** Hands the design in with every goal met, unless `fields` says otherwise. */
+    async submitDesign(challenge, designId, fields) {
+      await device.services.challengeActions.submitChallenge({
+        challenge,
+        designId,
+        results: challenge.criteria.map(({ id }) => ({
+          criterionId: id,
+          isMet: true,
+        })),
+        ideaId: challenge.ideas[0].id,
+        reflection: { presetIds: ['proud'], text: '' },
+        ...fields,
+      });
+      await device.services.waitUntilIdle();
+    },
+
+    getChallengeView: challenge =>
+      createChallengeView(challenge, {
+        designs: device.services.listDesigns(),
+        submissionRecords: device.services.getSubmissionRecords(),
+      }),
 
     readVoxelCount: async id =>
       countVoxels((await device.library.readScene(id)).scene),

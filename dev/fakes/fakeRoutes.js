@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { getTimeZone } from '../../src/config/localDate';
+import { createErrorReply } from './createErrorReply';
+import {
+  createFakeChallengeRoutes,
+  createFakeChallengeTables,
+} from './fakeChallengeRoutes';
+
+export { createErrorReply };
+
 export function createFakeUser(fields = {}) {
   return {
     id: randomUUID(),
@@ -11,6 +20,8 @@ export function createFakeUser(fields = {}) {
     xp: 0,
     xpIntoLevel: 0,
     xpForNextLevel: 100,
+    celebratedLevel: fields.level ?? 1,
+    timeZone: getTimeZone(),
     defaultHeroIndex: 0,
     friendCode: 'ABCD2345',
     createdAt: '2026-01-01T00:00:00Z',
@@ -18,13 +29,10 @@ export function createFakeUser(fields = {}) {
   };
 }
 
-export function createErrorReply(status, code, message = 'That did not work.') {
-  return { status, body: { code, message } };
-}
-
 /** The fake API's data, with the helpers that tests use to fill it. */
 export function createFakeDatabase() {
   const database = {
+    ...createFakeChallengeTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -69,6 +77,8 @@ export function createFakeRoutes(database) {
   });
 
   return {
+    ...createFakeChallengeRoutes(database),
+
     'GET /health': () => ({ body: { status: 'ok' } }),
 
     'POST /auth/signup': ({ body: { email, displayName, role } }) => ({
@@ -141,6 +151,7 @@ export function createFakeRoutes(database) {
         module,
         title,
         status: 'draft',
+        challengeId: body.challengeId ?? null,
         revision: baseRevision + 1,
         sceneFileKey,
         thumbnailKey:

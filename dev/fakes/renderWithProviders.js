@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { useUserServices } from '../../src/hooks/useUserServices';
@@ -25,6 +27,7 @@ export async function storeSession(platform, { user, token }) {
  *
  * @param {object} [options]
  * @param {object | null} [options.user] Fields of the signed-in user, such as `{ level: 8 }`.
+ *   Give it an `id` to fill `fakeApi.database` for that user beforehand.
  *   Null starts from whatever session `platform` has stored.
  * @returns The render result with `user`, `platform`, `fakeApi`, and `getServices()`, whose
  *   `library` creates designs.
@@ -63,6 +66,10 @@ export async function renderWithProviders(element, options = {}) {
     interval: 5,
     timeout: MOUNT_TIMEOUT_MS,
   });
-  await act(async () => services?.waitUntilIdle());
+  await act(async () => {
+    await services?.waitUntilIdle();
+    // The fakes answer in microtasks, so queries and pictures have settled after one macrotask.
+    await setImmediate();
+  });
   return { ...result, user, platform, fakeApi, getServices: () => services };
 }

@@ -3,6 +3,7 @@ import { REQUEST_TIMEOUT_MS } from './client';
 
 // An upload gets extra time for its size, or a large scene would never finish on a slow link.
 const MIN_UPLOAD_BYTES_PER_MS = 20;
+const IMAGE_TIMEOUT_MS = 60000;
 
 /**
  * @param {AxiosInstance} client
@@ -47,6 +48,21 @@ export async function downloadMediaText(
 export async function downloadMediaBytes(client, key) {
   const response = await client.get(`/media/${key}`, {
     responseType: 'arraybuffer',
+  });
+  return new Uint8Array(response.data);
+}
+
+/**
+ * @param {AxiosInstance} client
+ * @param {string} path Relative to the API's address.
+ * @returns {Promise<Uint8Array>}
+ */
+export async function downloadImage(client, path) {
+  const response = await client.get(path, {
+    // The request carries the token, so `path` must not be able to name another host.
+    allowAbsoluteUrls: false,
+    responseType: 'arraybuffer',
+    timeout: IMAGE_TIMEOUT_MS,
   });
   return new Uint8Array(response.data);
 }

@@ -2,7 +2,10 @@ import { useContext, useEffect, useRef } from 'react';
 
 import { SessionContext } from '../state/SessionContext';
 
-/** Calls `listener({ xpAwarded, previousLevel, user })` when an upload has earned XP. */
+/**
+ * Calls `listener({ reason, xpAwarded, previousLevel, user })` when the server has awarded XP.
+ * `reason` is 'first_save' or 'challenge'.
+ */
 export function useXpAwardListener(listener) {
   const session = useContext(SessionContext);
   const latestListener = useRef(listener);

@@ -2,6 +2,7 @@ import { ApiError } from '../api/ApiError';
 import { postLogin, postLogout, postSignUp } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { getMeQueryKey, patchMe } from '../api/me';
+import { getTimeZone } from '../config/localDate';
 import {
   progressReceived,
   selectCurrentUser,
@@ -18,10 +19,8 @@ import {
 import { createKeyedLock } from '../storage/keyedLock';
 import { strings } from '../translations';
 import { createUserServices } from './createUserServices';
-
-function getTimeZone() {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone || 'UTC';
-}
+import { startUserQueries } from './queries/startUserQueries';
+import { restoreQueryCache } from './queries/restoreQueryCache';
 
 /** Signs users in and out, and connects the signed-in user's services and no one else's. */
 export function createSession({ platform, store, persistor, queryClient }) {
@@ -33,17 +32,21 @@ export function createSession({ platform, store, persistor, queryClient }) {
   const runTransition = task => runExclusive('session', task);
   let active = null;
 
-  function handleProgress(userId, { xpAwarded, user }) {
+  function handleProgress(userId, { reason, xpAwarded, user }) {
     const previousUser = selectCurrentUser(store.getState());
     if (previousUser?.id !== userId) {
       return;
     }
-    store.dispatch(progressReceived(user));
+    if (user) {
+      store.dispatch(progressReceived(user));
+    }
+    active?.queries.refreshProgress({ reason, xpAwarded });
     if (xpAwarded > 0) {
       // GET /me may have delivered this XP already, so the level follows from the reply alone.
       const previousLevel =
         user.xpIntoLevel < xpAwarded ? user.level - 1 : user.level;
       const award = {
+        reason,
         xpAwarded,
         previousLevel,
         user: selectCurrentUser(store.getState()),
@@ -67,14 +70,17 @@ export function createSession({ platform, store, persistor, queryClient }) {
 
   function deactivate() {
     active?.unsubscribe();
+    active?.stopPersisting();
+    active?.queries.stop();
     active?.services.disconnect();
     active = null;
     queryClient.clear();
   }
 
-  function activate(user, token) {
+  async function activate(user, token) {
     deactivate();
     const services = getUserServices(user.id);
+    const stopPersisting = await restoreQueryCache(queryClient, services);
     function publishSyncStatus() {
       const status = services.getSyncStatus();
       const { syncStatus } = store.getState();
@@ -82,13 +88,15 @@ export function createSession({ platform, store, persistor, queryClient }) {
         store.dispatch(syncStatusChanged(status));
       }
     }
+    services.connect(token);
+    store.dispatch(sessionStarted(user));
     active = {
       token,
       services,
+      stopPersisting,
+      queries: startUserQueries({ services, store, queryClient }),
       unsubscribe: services.subscribe(publishSyncStatus),
     };
-    services.connect(token);
-    store.dispatch(sessionStarted(user));
     publishSyncStatus();
   }
 
@@ -112,7 +120,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
         const userMessage = strings.sync.sessionNotStored;
         throw new ApiError({ code: 'session_not_stored', userMessage });
       }
-      activate(user, token);
+      await activate(user, token);
       await persistor.flush();
       return user;
     });
@@ -124,7 +132,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
       const user = selectCurrentUser(store.getState());
       const token = await readTokenOfUser(platform, user?.id).catch(() => null);
       if (token) {
-        activate(user, token);
+        await activate(user, token);
       } else if (user) {
         store.dispatch(sessionEnded({ wasExpired: true }));
       }

@@ -1,6 +1,15 @@
 import { createApiClient } from '../api/client';
+import { createQueryCacheFiles } from '../storage/queryCacheFiles';
 import { createUserStorage } from '../storage/userStorage';
 import { strings } from '../translations';
+import { createChallengeActions } from './challenges/challengeActions';
+import {
+  createSubmissionHandler,
+  enqueuePendingSubmissions,
+  SUBMIT_CHALLENGE,
+} from './challenges/submissionMutations';
+import { createSubmissionStore } from './challenges/submissionStore';
+import { createImageCache } from './createImageCache';
 import { createDesignChanges } from './designs/designChanges';
 import { DesignError } from './designs/DesignError';
 import { createDesignLibrary } from './designs/designLibrary';
@@ -30,7 +39,7 @@ const SIGN_OUT_UPLOAD_WAIT_MS = 5000;
  * @param {string} options.userId
  * @param {() => number} [options.getNowMs]
  * @param {(token: string) => void} [options.onUnauthorized]
- * @param {(progress: { xpAwarded: number, user: object }) => void} [options.onProgress]
+ * @param {(progress: { reason: 'first_save' | 'challenge', xpAwarded: number, user: object | null }) => void} [options.onProgress]
  */
 export function createUserServices(options) {
   const {
@@ -71,7 +80,9 @@ export function createUserServices(options) {
   });
   const userStorage = createUserStorage(platform, userId);
   const { fileSystem } = platform;
+  const submissions = createSubmissionStore(userStorage, notifyListeners);
   const repository = createDesignRepository({
+    getPinnedVersion: submissions.getPinnedVersion,
     fileSystem,
     userStorage,
     getNowMs,
@@ -87,6 +98,7 @@ export function createUserServices(options) {
   const xpEstimator = createPendingXpEstimator({ userStorage, getNowMs });
 
   async function readStoredData() {
+    await submissions.loadSubmissions();
     await repository.loadDesigns();
     await queue.loadMutations();
     await xpEstimator.loadAwards();
@@ -119,6 +131,8 @@ export function createUserServices(options) {
     queue,
     changes,
     media,
+    enqueuePendingSubmissions: () =>
+      enqueuePendingSubmissions({ submissions, repository, queue }),
     onPullSettled: error =>
       updateState({ error, hasPulled: state.hasPulled || !error }),
   });
@@ -137,12 +151,31 @@ export function createUserServices(options) {
       xpAwarded > 0 &&
       (await xpEstimator.recordAward((design ?? conflictCopy).id));
     notifyListeners();
-    onProgress?.({ xpAwarded: isNewAward ? xpAwarded : 0, user });
+    onProgress?.({
+      reason: 'first_save',
+      xpAwarded: isNewAward ? xpAwarded : 0,
+      user,
+    });
   }
 
   queue.registerHandler(
     SAVE_DESIGN,
-    createSaveHandler({ client, repository, onSaveReply: handleSaveReply }),
+    createSaveHandler({
+      client,
+      repository,
+      onSaveReply: handleSaveReply,
+      onSaveFailure: submissions.failSubmissionOfDesign,
+    }),
+  );
+  queue.registerHandler(
+    SUBMIT_CHALLENGE,
+    createSubmissionHandler({
+      client,
+      submissions,
+      repository,
+      requestSync: scheduler.requestPush,
+      onProgress,
+    }),
   );
   queue.registerHandler(
     DELETE_DESIGN,
@@ -180,16 +213,27 @@ export function createUserServices(options) {
 
   async function listUnsentTitles() {
     await waitAtMost(scheduler.requestPush(), SIGN_OUT_UPLOAD_WAIT_MS);
-    return summaries
+    const unsentDesigns = summaries
       .listSummaries()
-      .filter(summary => summary.syncState !== 'synced')
-      .map(summary => summary.title);
+      .filter(summary => summary.syncState !== 'synced');
+    // A submission whose design has been deleted is listed by its challenge's title.
+    const otherSubmissions = submissions
+      .listPending()
+      .filter(
+        ({ designId }) => !unsentDesigns.some(({ id }) => id === designId),
+      );
+    return [...unsentDesigns, ...otherSubmissions].map(({ title }) => title);
   }
 
   function getSyncStatus() {
     const { pendingCount, failedCount, pendingXpDesignCount } =
       summaries.getCounts();
-    const pendingXp = xpEstimator.getPendingXp(pendingXpDesignCount);
+    const pendingXp = submissions
+      .listPending()
+      .reduce(
+        (sum, { xpReward }) => sum + xpReward,
+        xpEstimator.getPendingXp(pendingXpDesignCount),
+      );
     return { isOffline: state.isOffline, pendingCount, failedCount, pendingXp };
   }
 
@@ -207,6 +251,22 @@ export function createUserServices(options) {
       requestSync,
       getNowMs,
     }),
+    challengeActions: createChallengeActions({
+      submissions,
+      repository,
+      queue,
+      loadData,
+      requestSync,
+      getNowMs,
+    }),
+    images: createImageCache({
+      fileSystem,
+      client,
+      getNowMs,
+      directory: `${userStorage.cacheDirectory}/images`,
+    }),
+    queryCacheFiles: createQueryCacheFiles(fileSystem, userStorage.directory),
+    getSubmissionRecords: submissions.getRecordsById,
     loadData,
     connect,
     disconnect,

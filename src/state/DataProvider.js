@@ -7,15 +7,9 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
 import { PlatformProvider } from '../platform/PlatformContext';
 import { createDataLayer } from './createDataLayer';
 import { SessionContext } from './SessionContext';
-
-function CurrentUserRefresh() {
-  useCurrentUserRefresh();
-  return null;
-}
 
 /** Provides the platform, the store, queries and the session, once the session is restored. */
 export function DataProvider({ platform, children }) {
@@ -61,7 +55,6 @@ export function DataProvider({ platform, children }) {
       <StoreProvider store={store}>
         <QueryClientProvider client={queryClient}>
           <SessionContext.Provider value={session}>
-            <CurrentUserRefresh />
             {children}
           </SessionContext.Provider>
         </QueryClientProvider>

@@ -7,6 +7,7 @@ import {
   REHYDRATE,
 } from 'redux-persist';
 
+import { challengeDraftsSlice } from './challengeDraftsSlice';
 import { currentUserSlice } from './currentUserSlice';
 import { settingsSlice } from './settingsSlice';
 import { syncStatusSlice } from './syncStatusSlice';
@@ -17,14 +18,23 @@ export function createStore(keyValueStore) {
     key: 'root',
     version: 1,
     storage: keyValueStore,
-    whitelist: [currentUserSlice.name, settingsSlice.name],
+    whitelist: [
+      currentUserSlice.name,
+      settingsSlice.name,
+      challengeDraftsSlice.name,
+    ],
     // By default, a read that takes 5 s is abandoned and the stored state overwritten.
     timeout: 0,
   };
   const store = configureStore({
     reducer: persistReducer(
       persistConfig,
-      combineSlices(currentUserSlice, settingsSlice, syncStatusSlice),
+      combineSlices(
+        currentUserSlice,
+        settingsSlice,
+        challengeDraftsSlice,
+        syncStatusSlice,
+      ),
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

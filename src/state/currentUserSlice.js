@@ -4,7 +4,11 @@ import { createSlice } from '@reduxjs/toolkit';
 function selectLatestProgress(storedUser, receivedUser) {
   const { xp, level, xpIntoLevel, xpForNextLevel } =
     receivedUser.xp >= storedUser.xp ? receivedUser : storedUser;
-  return { xp, level, xpIntoLevel, xpForNextLevel };
+  const celebratedLevel = Math.max(
+    storedUser.celebratedLevel ?? 1,
+    receivedUser.celebratedLevel ?? level,
+  );
+  return { xp, level, xpIntoLevel, xpForNextLevel, celebratedLevel };
 }
 
 export const currentUserSlice = createSlice({
@@ -24,6 +28,11 @@ export const currentUserSlice = createSlice({
         Object.assign(state.user, user, selectLatestProgress(state.user, user));
       }
     },
+    timeZoneChanged(state, { payload: { userId, timeZone } }) {
+      if (state.user?.id === userId) {
+        state.user.timeZone = timeZone;
+      }
+    },
     progressReceived(state, { payload: user }) {
       if (state.user?.id === user.id) {
         Object.assign(state.user, selectLatestProgress(state.user, user));
@@ -32,8 +41,13 @@ export const currentUserSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, userReceived, progressReceived } =
-  currentUserSlice.actions;
+export const {
+  sessionStarted,
+  sessionEnded,
+  userReceived,
+  timeZoneChanged,
+  progressReceived,
+} = currentUserSlice.actions;
 
 export const selectCurrentUser = state => state.currentUser.user ?? null;
 export const selectWasSessionExpired = state =>

@@ -1,5 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+/** The highest level celebrated on this device, which the server may not know yet. */
+export const CELEBRATED_LEVEL_SETTING = 'celebratedLevel';
+
 /** Settings by user id, then by name. */
 export const settingsSlice = createSlice({
   name: 'settings',

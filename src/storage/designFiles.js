@@ -99,15 +99,17 @@ export function createDesignFiles(fileSystem, userDirectory) {
     }
   }
 
-  /** Keeps the newest two valid scenes, and every file that this version cannot judge. */
-  async function pruneScenes(id) {
+  /** Keeps the newest two valid scenes, `pinnedSequence`, and every file that this version cannot judge. */
+  async function pruneScenes(id, pinnedSequence) {
     let validCount = 0;
     for (const sequence of await listSequences(id)) {
       const state = await classifyScene(id, sequence);
       validCount += state === 'valid' ? 1 : 0;
       if (
         state === 'corrupt' ||
-        (state === 'valid' && validCount > KEPT_SCENE_COUNT)
+        (state === 'valid' &&
+          validCount > KEPT_SCENE_COUNT &&
+          sequence !== pinnedSequence)
       ) {
         validPaths.delete(getScenePath(id, sequence));
         await fileSystem.removePath(getScenePath(id, sequence));
@@ -134,6 +136,7 @@ export function createDesignFiles(fileSystem, userDirectory) {
   return {
     listDesignIds: () => listNames(rootDirectory),
     listSequences,
+    readScene,
     readLatestScene,
     writeScene,
     pruneScenes,

@@ -6,6 +6,8 @@ export function createUserStorage({ fileSystem, keyValueStore }, userId) {
 
   return {
     directory: `${fileSystem.documentDirectory}/users/${userId}`,
+    /** The system may empty this directory at any time. */
+    cacheDirectory: `${fileSystem.cacheDirectory}/users/${userId}`,
 
     createRecordStore: (name, options) =>
       createRecordStore({ keyValueStore, keyPrefix: getKey(name), ...options }),

@@ -3,8 +3,15 @@ import addFormats from 'ajv-formats';
 
 import openApi from '../../../server/openapi.json';
 import { postLogin, postLogout, postSignUp } from '../../../src/api/auth';
+import { fetchChallenge, fetchChallenges } from '../../../src/api/challenges';
 import { createApiClient } from '../../../src/api/client';
 import { fetchMe, patchMe } from '../../../src/api/me';
+import { downloadImage } from '../../../src/api/media';
+import {
+  fetchBadges,
+  fetchSubmissions,
+  fetchXpHistory,
+} from '../../../src/api/progress';
 import { createFakeApi } from '../createFakeApi';
 import { createPng } from '../createPng';
 import { createTestDevice } from '../createTestDevice';
@@ -49,7 +56,11 @@ beforeAll(async () => {
   const { token, user } = await postLogin(anonymousClient, credentials);
   const client = createApiClient({ platform: fakeApi, getToken: () => token });
   await patchMe(client, { defaultHeroIndex: 2 });
+  await patchMe(client, { timeZone: 'Pacific/Auckland', celebratedLevel: 1 });
   await fetchMe(client);
+  fakeApi.database.addChallenge({ date: '2027-01-04' });
+  const { today } = await fetchChallenges(client, '2027-01-05');
+  await downloadImage(client, today.illustrationPath);
 
   const options = { userId: user.id, token, httpAdapter: fakeApi.httpAdapter };
   const devices = [createTestDevice(options), createTestDevice(options)];
@@ -60,9 +71,19 @@ beforeAll(async () => {
     1,
     createPng(),
   );
+  await devices[0].submitDesign(
+    today,
+    await devices[0].createDesign(3, 'Bookend', today.id),
+  );
   await devices[0].synchronize();
   await devices[1].start();
   devices.forEach(device => device.stop());
+
+  fakeApi.database.addXpEntry(user.id);
+  await fetchChallenge(client, today.id);
+  await fetchSubmissions(client, null);
+  await fetchXpHistory(client, null);
+  await fetchBadges(client);
 
   await postLogout(client);
   await expect(fetchMe(client)).rejects.toMatchObject({ status: 401 });

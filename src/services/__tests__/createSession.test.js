@@ -230,7 +230,14 @@ test('an XP award reports the previous level', async () => {
   );
   await saveDesign(ada);
   expect(listener.mock.calls).toEqual([
-    [{ xpAwarded: 10, previousLevel: 1, user: { ...ada, ...progress } }],
+    [
+      {
+        reason: 'first_save',
+        xpAwarded: 10,
+        previousLevel: 1,
+        user: { ...ada, ...progress },
+      },
+    ],
   ]);
 });
 

@@ -13,6 +13,7 @@ export function createDesignChanges({ client, repository, queue }) {
     repository.isOpen(record.id) ||
     record.isDeleted ||
     hasUnsentEdits(record) ||
+    Boolean(repository.getPinnedVersion(record.id)) ||
     queue.listMutations(record.id).length > 0;
 
   async function applyChange(record, { design }) {
@@ -96,6 +97,7 @@ export function createDesignChanges({ client, repository, queue }) {
       await repository.updateRecord(record, {
         ...changes,
         title,
+        challengeId: design?.challengeId ?? null,
         isRecovered: false,
       });
     });

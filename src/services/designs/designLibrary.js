@@ -105,7 +105,7 @@ export function createDesignLibrary(dependencies) {
   }
 
   async function saveDesign(
-    { id, module, title, scene },
+    { id, module, title, scene, challengeId = null },
     { shouldUpload = true } = {},
   ) {
     const text = serializeScene(scene);
@@ -113,7 +113,7 @@ export function createDesignLibrary(dependencies) {
       const record = await writeEdit(
         storedRecord
           ? requireListed(id, storedRecord)
-          : createDraftRecord({ id, module, title }),
+          : createDraftRecord({ id, module, title, challengeId }),
         { title, scene, text },
       );
       if (!storedRecord && !repository.isOpen(id)) {
@@ -236,6 +236,10 @@ export function createDesignLibrary(dependencies) {
           isDeleted: true,
           isRecovered: false,
         });
+        if (repository.getPinnedVersion(id)) {
+          // The sync queues the deletion once the submission has been answered.
+          return;
+        }
         // The mark is the deletion. The sync repeats whichever of these steps fails.
         await Promise.allSettled([
           repository.files.removeDesign(id),

@@ -5,6 +5,7 @@ import { isNewerVersionError } from '../../storage/designFiles';
 import { strings } from '../../translations';
 import { MutationError } from '../sync/syncQueue';
 import {
+  getRecordAtVersion,
   hasUnsentEdits,
   hasUnsentScene,
   hasVolume,
@@ -19,7 +20,7 @@ export const DELETE_DESIGN = 'deleteDesign';
 function getSaveReplyChanges(
   record,
   { body, editCount, sequence },
-  { outcome, design },
+  { outcome, design, conflictCopy },
 ) {
   const changes = {
     uploadedEditCount: Math.max(record.uploadedEditCount, editCount),
@@ -36,6 +37,7 @@ function getSaveReplyChanges(
         revision: record.sceneRevision,
         sceneFileKey: body.sceneFileKey,
       }),
+      conflictCopyId: conflictCopy?.id ?? null,
       deferredChange: selectLaterChange(record.deferredChange, { design }),
     };
   }
@@ -43,6 +45,7 @@ function getSaveReplyChanges(
     record.deferredChange?.design?.revision < design.revision;
   return {
     ...changes,
+    conflictCopyId: null,
     status: design.status,
     revision: design.revision,
     sceneFileKey: design.sceneFileKey,
@@ -53,19 +56,41 @@ function getSaveReplyChanges(
 }
 
 /** @returns {import('../sync/syncQueue').MutationHandler} */
-export function createSaveHandler({ client, repository, onSaveReply }) {
-  async function readUnsentState(storedRecord) {
-    if (
-      !storedRecord ||
-      storedRecord.isDeleted ||
-      !hasUnsentEdits(storedRecord)
-    ) {
+export function createSaveHandler({
+  client,
+  repository,
+  onSaveReply,
+  onSaveFailure,
+}) {
+  /** Reads the pinned scene file, or the current one if the pinned file is missing or corrupt. */
+  async function readDueScene(dueRecord) {
+    const { id, sequence } = dueRecord;
+    const currentRecord = repository.getRecord(id);
+    if (sequence !== currentRecord.sequence) {
+      const pinned = await repository.files
+        .readScene(id, sequence)
+        .catch(() => null);
+      if (pinned) {
+        return { record: dueRecord, text: pinned.text };
+      }
+    }
+    const { record, text } = await repository.readCurrentScene(currentRecord);
+    return { record: record.sequence === sequence ? dueRecord : record, text };
+  }
+
+  async function readUnsentState(currentRecord) {
+    const pinnedVersion = repository.getPinnedVersion(currentRecord?.id);
+    if (!currentRecord || (currentRecord.isDeleted && !pinnedVersion)) {
       return null;
     }
-    if (!hasUnsentScene(storedRecord) && storedRecord.sceneFileKey) {
-      return { record: storedRecord };
+    const dueRecord = getRecordAtVersion(currentRecord, pinnedVersion);
+    if (!hasUnsentEdits(dueRecord)) {
+      return null;
     }
-    const { record, text } = await repository.readCurrentScene(storedRecord);
+    if (!hasUnsentScene(dueRecord) && dueRecord.sceneFileKey) {
+      return { record: dueRecord };
+    }
+    const { record, text } = await readDueScene(dueRecord);
     if (!hasUnsentScene(record) && record.sceneFileKey) {
       return { record };
     }
@@ -115,6 +140,7 @@ export function createSaveHandler({ client, repository, onSaveReply }) {
         boundsMm: record.boundsMm,
         updatedAt: record.updatedAt,
         isDuplicate: record.isDuplicate,
+        challengeId: record.challengeId ?? null,
       },
     };
   }
@@ -138,6 +164,8 @@ export function createSaveHandler({ client, repository, onSaveReply }) {
       });
       await onSaveReply(reply);
     },
+
+    handleFailure: ({ entityId }, failure) => onSaveFailure(entityId, failure),
 
     async recoverFromRefusal({ entityId }, error) {
       if (error.code !== 'media_not_found') {
@@ -208,6 +236,7 @@ export function createDeleteHandler({ client, repository, onDesignRestored }) {
 export async function enqueueUnsentDesigns({ repository, queue }) {
   const records = repository
     .listRecords()
+    .filter(record => !repository.getPinnedVersion(record.id))
     .filter(
       record =>
         record.isDeleted ||

@@ -18,6 +18,9 @@ import { MAX_TITLE_LENGTH } from '../../config/limits';
  *   the design is closed and uploaded. A null `design` is a tombstone.
  * @property {{ sequence: number, changes: object } | null} pendingWrite Write-ahead entry: the
  *   changes take effect if that scene file is valid.
+ * @property {string | null} challengeId The challenge that the design was started for.
+ * @property {string | null} conflictCopyId The server's design that holds the uploaded scene, if
+ *   that upload lost a conflict.
  * @property {boolean} isXpSettled No first-save XP is to come.
  * @property {boolean} isRecovered Rebuilt from files and not yet compared with the server.
  * @property {boolean} isDeleted Deleted here; the server has not acknowledged it yet.
@@ -44,6 +47,8 @@ export function createRecord(fields) {
     thumbnail: null,
     deferredChange: null,
     pendingWrite: null,
+    challengeId: null,
+    conflictCopyId: null,
     isDuplicate: false,
     isXpSettled: false,
     isRecovered: false,
@@ -130,6 +135,25 @@ export function getEditChanges(record, nowMs) {
   };
 }
 
+/** The fields that identify the current version, for uploading it after later edits. */
+export function getVersion({
+  sequence,
+  editCount,
+  title,
+  boundsMm,
+  updatedAt,
+}) {
+  return { sequence, editCount, title, boundsMm, updatedAt };
+}
+
+/** Returns `record` as it was at `version`, unless the record has been rebuilt since. */
+export function getRecordAtVersion(record, version) {
+  return version?.editCount <= record.editCount &&
+    version.sequence <= record.sequence
+    ? { ...record, ...version }
+    : record;
+}
+
 /** Takes over the server's version of a design that has no unsent edits. */
 export function mergeServerDesign(record, design) {
   if (record && design.revision < record.revision) {
@@ -143,6 +167,8 @@ export function mergeServerDesign(record, design) {
     module: design.module,
     title: design.title,
     status: design.status,
+    challengeId: design.challengeId ?? null,
+    conflictCopyId: null,
     boundsMm: design.boundsMm,
     updatedAt: new Date(design.updatedAt).toISOString(),
     revision: design.revision,

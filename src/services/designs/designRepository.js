@@ -20,8 +20,16 @@ const UNKNOWN_TIME = '2000-01-01T00:00:00.000Z';
 /**
  * Keeps the index and the files of one user's designs consistent across kills and failed writes.
  * Functions that take a record must be called inside `withDesign`.
+ *
+ * `getPinnedVersion(id)` returns the version that a queued submission refers to. Until it is
+ * released, that version is the one that uploads, and later edits and a deletion wait.
  */
-export function createDesignRepository({ fileSystem, userStorage, getNowMs }) {
+export function createDesignRepository({
+  fileSystem,
+  userStorage,
+  getNowMs,
+  getPinnedVersion,
+}) {
   const files = createDesignFiles(fileSystem, userStorage.directory);
   const index = userStorage.createRecordStore('designs', {
     shardCount: SHARD_COUNT,
@@ -83,7 +91,9 @@ export function createDesignRepository({ fileSystem, userStorage, getNowMs }) {
     await files.writeScene(record.id, sequence, text);
     const committed = await updateRecord(record, { ...changes, sequence });
     // The save is complete. The next one prunes whatever this one could not.
-    await Promise.allSettled([files.pruneScenes(record.id)]);
+    await Promise.allSettled([
+      files.pruneScenes(record.id, getPinnedVersion(record.id)?.sequence),
+    ]);
     return committed;
   }
 
@@ -174,6 +184,7 @@ export function createDesignRepository({ fileSystem, userStorage, getNowMs }) {
   return {
     files,
     loadDesigns,
+    getPinnedVersion,
     getRecord: index.getRecord,
     listRecords: index.listRecords,
     putRecord: index.putRecord,

@@ -11,6 +11,7 @@ import {
  * @property {string} module
  * @property {string} title
  * @property {string} status
+ * @property {string | null} challengeId
  * @property {string} updatedAt
  * @property {{ x: number, y: number, z: number }} boundsMm
  * @property {number} sequence
@@ -54,6 +55,7 @@ export function createDesignSummaries({ repository, queue, onChange }) {
       module: record.module,
       title: record.title,
       status: record.status,
+      challengeId: record.challengeId ?? null,
       updatedAt: record.updatedAt,
       boundsMm: record.boundsMm,
       sequence: record.sequence,

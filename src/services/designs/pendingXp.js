@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { getLocalDate } from '../../config/localDate';
 
 const FIRST_SAVE_XP = 10;
 const MAX_DAILY_FIRST_SAVES = 5;
@@ -7,7 +7,7 @@ const VALUE_NAME = 'firstSaveAwards';
 /** Estimates the first-save XP that uploads will earn today. Only the server awards any. */
 export function createPendingXpEstimator({ userStorage, getNowMs }) {
   let awards = null;
-  const getToday = () => dayjs(getNowMs()).format('YYYY-MM-DD');
+  const getToday = () => getLocalDate(getNowMs());
   const listAwardedIds = () =>
     awards?.date === getToday() && Array.isArray(awards.designIds)
       ? awards.designIds

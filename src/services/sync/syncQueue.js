@@ -22,6 +22,10 @@ import { createKeyedLock } from '../../storage/keyedLock';
  * @property {(mutation: Mutation, reply: unknown) => Promise<void>} applyReply Must be idempotent.
  * @property {(mutation: Mutation, error: ApiError) => Promise<boolean>} [recoverFromRefusal]
  *   Resolves with true if a newly prepared request may succeed.
+ * @property {(mutation: Mutation, failure: object) => Promise<void>} [handleFailure] Runs before
+ *   a refusal is stored.
+ * @property {boolean} [isDiscardedOnFailure] A refused mutation leaves the queue, and so holds
+ *   nothing back. `handleFailure` must store what the user needs to see.
  */
 
 const SHARD_COUNT = 16;
@@ -171,13 +175,16 @@ export function createSyncQueue(userStorage) {
       // A refused request changed nothing on the server, so it need not be repeated.
       const isRecovered =
         canRecover && (await handler.recoverFromRefusal?.(mutation, error));
-      const failure = isRecovered
-        ? null
-        : { code: error.code, userMessage: error.userMessage };
-      await store.putRecord({ ...mutation, request: null, failure });
       if (isRecovered) {
+        await store.putRecord({ ...mutation, request: null, failure: null });
         await sendMutation(id, false);
+        return;
       }
+      const failure = { code: error.code, userMessage: error.userMessage };
+      await handler.handleFailure?.(mutation, failure);
+      await (handler.isDiscardedOnFailure
+        ? store.removeRecord(id)
+        : store.putRecord({ ...mutation, request: null, failure }));
     }
   }
 

@@ -15,6 +15,7 @@ export function createSyncScheduler({
   queue,
   changes,
   media,
+  enqueuePendingSubmissions,
   onPullSettled,
 }) {
   const mediaTask = createRetryingTask(async () => {
@@ -25,6 +26,7 @@ export function createSyncScheduler({
   const pushTask = createRetryingTask(async () => {
     await loadData();
     await enqueueUnsentDesigns({ repository, queue });
+    await enqueuePendingSubmissions();
     try {
       await queue.sendMutations();
     } finally {

@@ -18,6 +18,7 @@ export const sync = {
   sceneUnavailable:
     "This design isn't on this device yet. Connect to the internet to get it.",
   sceneUnreadable: "This design's file is damaged, so it couldn't be uploaded.",
+  designEmpty: 'Build something first, then hand it in.',
   appUpdateRequired: 'Update the app to use this design.',
   untitledDesign: 'My design',
   recoveredDesign: 'Rescued design',

@@ -1,0 +1,3 @@
+export function createErrorReply(status, code, message = 'That did not work.') {
+  return { status, body: { code, message } };
+}
