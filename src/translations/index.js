@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
 import { exportSheet } from './en/export';
+import { goals } from './en/goals';
 import { rewards } from './en/rewards';
 import { sync } from './en/sync';
 import { workshop } from './en/workshop';
@@ -19,6 +20,7 @@ export const strings = {
   designSteps,
   editor,
   exportSheet,
+  goals,
   rewards,
   sync,
   workshop,

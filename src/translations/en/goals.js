@@ -1,0 +1,111 @@
+const formatCount = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+const formatMore = (count, noun) =>
+  `${count} more ${noun}${count === 1 ? '' : 's'}`;
+const formatBlocks = count => formatCount(count, 'block');
+
+const LARGER_WORDS = { height: 'taller', length: 'longer', width: 'wider' };
+const SMALLER_WORDS = { height: 'lower', length: 'shorter', width: 'narrower' };
+/** Above this, counting the unmatched blocks is no help. */
+const MAX_LISTED_TWIN_COUNT = 6;
+
+export const goals = {
+  progress: (metCount, goalCount) => `Goals ${metCount} of ${goalCount}`,
+  goalStatus: (goalText, isMet, shortfall) =>
+    `${goalText}: ${isMet ? 'done' : shortfall ?? 'not yet'}`,
+  youDecide: 'You decide. Tap to tick',
+  allMet: 'Every goal met. Hand it in!',
+  unavailable: 'Your goals will show when you are back online.',
+  size: ({ length, width, height }) =>
+    `${length} long · ${width} wide · ${height} tall`,
+  handIn: 'Hand in',
+  keepBuilding: 'Keep building',
+  submissionStates: {
+    starred: 'Star earned',
+    done: 'Handed in',
+    pending: 'Waiting to hand in',
+    otherDesign: 'Already done',
+    failed: 'Not handed in yet',
+  },
+  /** By shortfall type. Each takes the shortfall. */
+  shortfalls: {
+    empty: () => null,
+    sizeTooSmall: ({ amount, axis }) =>
+      `${formatBlocks(amount)} ${LARGER_WORDS[axis]}`,
+    sizeTooLarge: ({ amount, axis }) =>
+      `${formatBlocks(amount)} ${SMALLER_WORDS[axis]}`,
+    tooFewVoxels: ({ amount }) => `Add ${formatMore(amount, 'block')}`,
+    tooManyVoxels: ({ amount }) => `Take away ${formatBlocks(amount)}`,
+    tooFewColors: ({ amount }) => `Use ${formatMore(amount, 'colour')}`,
+    tooManyColors: ({ amount }) =>
+      `Paint over ${formatCount(amount, 'colour')}`,
+    disconnected: ({ amount }) => `Join ${amount} pieces together`,
+    baseTooSmall: ({ amount }) => `${amount} more on the floor`,
+    floating: ({ amount }) =>
+      amount === 1 ? 'A piece is floating' : `${amount} pieces are floating`,
+    unbalanced: () => 'It tips! Widen the bottom',
+    asymmetric: ({ amount }) =>
+      amount > MAX_LISTED_TWIN_COUNT
+        ? 'Make both sides match'
+        : `${formatBlocks(amount)} ${amount === 1 ? 'needs' : 'need'} a twin`,
+    holeMissing: () => 'Make a hole right through',
+    holeTooSmall: () => 'Make the hole bigger',
+    cavityMissing: () => 'Build a floor, then walls',
+    cavityFloorMissing: () => 'Give it a floor inside',
+    cavityTooNarrow: () => 'Make more room inside',
+    cavityTooShallow: ({ amount }) => `Walls ${formatBlocks(amount)} taller`,
+    spanMissing: () => 'Build two legs and a top',
+    spanTooShort: ({ amount }) => `Gap ${formatBlocks(amount)} wider`,
+    spanTooLow: ({ amount }) => `Gap ${formatBlocks(amount)} higher`,
+  },
+  brief: {
+    open: 'Brief and hint',
+    prototype: 'Build a first try. Your goals tick as you go.',
+    idea: 'Your idea',
+    ownIdea: 'My own idea',
+    hint: 'Hint',
+  },
+  test: {
+    title: 'Test your design',
+    allMet: 'Every goal is met. That earns a star!',
+    unmet: count => `${formatMore(count, 'goal')} for a star.`,
+    next: 'It works!',
+    handInAnyway: 'Hand in anyway',
+    emptyTitle: 'Nothing to hand in yet',
+    emptyMessage:
+      'Add some blocks first. Then you can test your design and hand it in.',
+  },
+  reflection: {
+    title: 'How did it go?',
+    prompt: 'Tap any that are true for you.',
+    presets: {
+      proud: "I'm proud of it",
+      tried_again: 'I tried again',
+      tricky: 'It was tricky',
+      would_change: "I'd change a bit",
+      helps_person: 'It will really help',
+      learned: 'I learned a lot',
+    },
+    textLabel: 'Tell us more, if you like',
+    textPlaceholder: 'Next time I would…',
+    textLength: (length, maxLength) => `${length} / ${maxLength}`,
+    textTooLong: (length, maxLength) =>
+      `That's ${length} letters. Keep it to ${maxLength} or fewer.`,
+    submit: 'Hand it in',
+    saveFailed:
+      "It couldn't be saved, so it isn't handed in yet. This device may be full.",
+  },
+  result: {
+    sending: 'Handing in…',
+    starTitle: 'You earned a star!',
+    doneTitle: 'Challenge done!',
+    thanks: 'Thank you! That is just what I needed.',
+    thanksForTrying: 'Thank you for helping me!',
+    xp: xp => `+${xp} XP`,
+    pendingXp: xp => `+${xp} XP on its way`,
+    offline: "It's saved, and will be handed in when you're back online.",
+    delayed: "It's saved, and will be handed in as soon as we can send it.",
+    finish: 'More challenges',
+    workIsSafe: 'Your design and your words are safe.',
+  },
+};
