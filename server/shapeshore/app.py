@@ -11,12 +11,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from shapeshore.accounts import routes as account_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
+from shapeshore.badges import routes as badge_routes
+from shapeshore.challenges import routes as challenge_routes
 from shapeshore.config import load_config
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
 from shapeshore.health import routes as health_routes
 from shapeshore.media import routes as media_routes
+from shapeshore.xp import routes as xp_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 BLUEPRINTS = (
@@ -24,6 +27,9 @@ BLUEPRINTS = (
     account_routes.blueprint,
     media_routes.blueprint,
     design_routes.blueprint,
+    challenge_routes.blueprint,
+    xp_routes.blueprint,
+    badge_routes.blueprint,
 )
 
 

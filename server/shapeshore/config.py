@@ -28,6 +28,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "SECRET_KEY": environment["SECRET_KEY"],
         "REDIS_URL": environment["REDIS_URL"],
         "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
+        "CHALLENGE_CONTENT_DIRECTORY": Path(__file__).parent / "challenges",
         "TRUSTED_PROXY_COUNT": _parse_proxy_count(environment.get("TRUSTED_PROXY_COUNT") or "0"),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "PROPAGATE_EXCEPTIONS": False,

@@ -40,6 +40,11 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", "We couldn't find that.")
 
 
+class MutationIdReusedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(409, "mutation_id_reused", "That change got mixed up. Please try again.")
+
+
 class TooManyAttemptsError(ApiError):
     def __init__(self, code: str, retry_after_seconds: float) -> None:
         seconds = max(1, math.ceil(retry_after_seconds))

@@ -6,7 +6,12 @@ import pytest
 
 from tests.support import assert_error
 
-PUBLIC_OPERATIONS = {("GET", "/health"), ("POST", "/auth/signup"), ("POST", "/auth/login")}
+PUBLIC_OPERATIONS = {
+    ("GET", "/health"),
+    ("POST", "/auth/signup"),
+    ("POST", "/auth/login"),
+    ("GET", "/challenge-images/{hash}.png"),
+}
 
 
 def test_every_other_route_requires_a_token(app, client):
@@ -16,7 +21,7 @@ def test_every_other_route_requires_a_token(app, client):
         for method in rule.methods - {"HEAD", "OPTIONS"}:
             path = url_adapter.build(rule.endpoint, dict.fromkeys(rule.arguments, uuid4()), method)
             if client.open(path, method=method).status_code != 401:
-                reachable_operations.add((method, rule.rule))
+                reachable_operations.add((method, rule.rule.replace("<", "{").replace(">", "}")))
 
     assert reachable_operations == PUBLIC_OPERATIONS
 

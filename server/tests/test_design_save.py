@@ -21,6 +21,7 @@ def test_first_save_creates_a_draft_at_revision_1(account):
         "revision": 1,
         "sceneFileKey": body["sceneFileKey"],
         "thumbnailKey": None,
+        "challengeId": None,
         "boundsMm": {"x": 10, "y": 1, "z": 1},
         "createdAt": body["updatedAt"],
         "updatedAt": body["updatedAt"],

@@ -30,6 +30,8 @@ def test_new_user_starts_at_level_1(client):
         "role": "maker",
         "isMinor": False,
         "level": 1,
+        "celebratedLevel": 1,
+        "timeZone": "UTC",
         "xp": 0,
         "xpIntoLevel": 0,
         "xpForNextLevel": 100,

@@ -34,6 +34,11 @@ class User(Model):
     friend_code: Mapped[str] = mapped_column(unique=True)
     # The sum of the user's ledger entries, maintained by xp.service.award_xp.
     xp: Mapped[int] = mapped_column(default=0)
+    # The highest level whose level-up the app has shown, on any device.
+    celebrated_level: Mapped[int] = mapped_column(server_default="1")
+    # The date and end of the latest day with a first-save award; see xp.daily_cap.
+    xp_cap_date: Mapped[date | None]
+    xp_cap_ends_at: Mapped[datetime | None]
     # The sequence number of the user's latest design change; see designs.changes.
     design_change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     failed_login_count: Mapped[int] = mapped_column(default=0)

@@ -29,6 +29,15 @@ class Password(Text):
         return unicodedata.normalize("NFC", text)
 
 
+class TimeZone(fields.String):
+    def __init__(self, **kwargs: Any) -> None:
+        description = "IANA name or UTC offset. Any other text means UTC."
+        super().__init__(metadata={"description": description}, **kwargs)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        return resolve_time_zone(super()._deserialize(value, *args, **kwargs))
+
+
 class SignUpRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
     password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
@@ -44,14 +53,10 @@ class SignUpRequestSchema(CamelCaseSchema):
         metadata={"description": "Required in the year the user turns 13, or a teacher 18."},
     )
     role = fields.String(required=True, validate=validate.OneOf([Role.MAKER, Role.TEACHER]))
-    time_zone = fields.String(
-        required=True,
-        metadata={"description": "IANA name or UTC offset. Any other text means UTC."},
-    )
+    time_zone = TimeZone(required=True)
 
     @post_load
     def build_registration(self, values: dict[str, Any], **kwargs: Any) -> Registration:
-        values["time_zone"] = resolve_time_zone(values["time_zone"])
         return Registration(role=Role(values.pop("role")), **values)
 
 
@@ -61,7 +66,13 @@ class LoginRequestSchema(CamelCaseSchema):
 
 
 class UpdateUserRequestSchema(CamelCaseSchema):
-    default_hero_index = fields.Integer(required=True, strict=True, validate=_HERO_INDEX_RANGE)
+    default_hero_index = fields.Integer(strict=True, validate=_HERO_INDEX_RANGE)
+    time_zone = TimeZone()
+    celebrated_level = fields.Integer(
+        strict=True,
+        validate=validate.Range(min=1),
+        metadata={"description": "Clamped between its stored value and level."},
+    )
 
 
 class UserSchema(CamelCaseSchema):
@@ -79,6 +90,8 @@ class UserSchema(CamelCaseSchema):
         metadata={"description": "The whole cost of the current level, not the remainder."},
     )
     default_hero_index = fields.Integer(required=True, validate=_HERO_INDEX_RANGE)
+    celebrated_level = fields.Integer(required=True)
+    time_zone = fields.String(required=True)
     friend_code = fields.String(required=True)
     created_at = Timestamp(required=True)
 

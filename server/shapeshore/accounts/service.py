@@ -96,8 +96,21 @@ def log_in(email: str, password: str) -> AuthResult:
     return AuthResult(token, user)
 
 
-def update_user(user: User, *, default_hero_index: int) -> User:
-    user.default_hero_index = default_hero_index
+def update_user(
+    user: User,
+    *,
+    default_hero_index: int | None = None,
+    time_zone: str | None = None,
+    celebrated_level: int | None = None,
+) -> User:
+    lock_user(user)
+    if default_hero_index is not None:
+        user.default_hero_index = default_hero_index
+    if time_zone is not None:
+        user.time_zone = time_zone
+    if celebrated_level is not None:
+        reached_level = min(celebrated_level, user.level_progress.level)
+        user.celebrated_level = max(user.celebrated_level, reached_level)
     db.session.commit()
     return user
 

@@ -11,7 +11,7 @@ from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.models import DesignMutation, MutationKind
 from shapeshore.designs.types import DeleteOutcome
-from shapeshore.errors import ApiError
+from shapeshore.errors import MutationIdReusedError
 
 ResponseBody = dict[str, Any]
 
@@ -26,7 +26,7 @@ def find_response(
     if mutation is None:
         return None
     if (mutation.kind, mutation.design_id) != (kind, design_id):
-        raise ApiError(409, "mutation_id_reused", "That change got mixed up. Please try again.")
+        raise MutationIdReusedError
     return mutation.response_body
 
 

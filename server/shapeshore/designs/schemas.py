@@ -4,12 +4,12 @@ from marshmallow import fields, post_load, validate
 
 from shapeshore.accounts.schemas import UserSchema
 from shapeshore.api.fields import StrictBoolean, StrictFloat, Text, Timestamp
+from shapeshore.api.pagination import MAX_PAGE_SIZE
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.designs.models import MAX_TITLE_LENGTH, DesignStatus
 from shapeshore.designs.types import DeleteOutcome, SaveOutcome, SaveRequest, ThumbnailOutcome
 from shapeshore.scenes.types import Module
 
-MAX_PAGE_SIZE = 50
 _REVISION_RANGE = validate.Range(0, 2**31 - 1)
 _EXTENT_RANGE = validate.Range(0, 1_000_000)
 _MEDIA_KEY_MESSAGE = "Not a valid media key."
@@ -30,6 +30,7 @@ class DesignSchema(CamelCaseSchema):
     scene_file_key = fields.String(required=True)
     thumbnail_key = fields.String(required=True, allow_none=True)
     bounds_mm = fields.Nested(BoundsSchema, required=True)
+    challenge_id = fields.UUID(required=True, allow_none=True)
     created_at = Timestamp(required=True)
     updated_at = Timestamp(required=True)
 
@@ -53,6 +54,10 @@ class SaveDesignRequestSchema(CamelCaseSchema):
     bounds_mm = fields.Nested(BoundsSchema, required=True)
     updated_at = Timestamp(required=True)
     is_duplicate = StrictBoolean(metadata={"description": "A duplicate earns no first-save XP."})
+    challenge_id = fields.UUID(
+        allow_none=True,
+        metadata={"description": "Links an unlinked design; ignored unless the challenge is open."},
+    )
 
     @post_load
     def build_request(self, values: dict[str, Any], **kwargs: Any) -> SaveRequest:

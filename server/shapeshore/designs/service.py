@@ -8,6 +8,10 @@ from sqlalchemy import func, select
 
 from shapeshore.accounts.models import User
 from shapeshore.accounts.service import lock_user
+from shapeshore.badges.catalog import Metric
+from shapeshore.badges.service import get_metric, record_metrics
+from shapeshore.challenges.models import Challenge
+from shapeshore.challenges.service import is_challenge_open
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.models import Design, DesignTombstone, MutationKind
@@ -18,6 +22,7 @@ from shapeshore.designs.mutations import (
     record_response,
 )
 from shapeshore.designs.schemas import DeleteDesignResponseSchema, SaveDesignResponseSchema
+from shapeshore.designs.snapshots import delete_snapshots
 from shapeshore.designs.types import (
     DeleteOutcome,
     DeleteResult,
@@ -30,6 +35,7 @@ from shapeshore.designs.versions import (
     DesignVersion,
     insert_conflict_copy,
     insert_design,
+    link_challenge,
     update_design,
     update_thumbnail,
 )
@@ -99,12 +105,14 @@ def _apply_save(owner: User, design_id: UUID, request: SaveRequest) -> SaveResul
 
     if design is None:
         _check_design_limit(owner)
-        design = insert_design(owner, design_id, incoming, is_xp_eligible=not request.is_duplicate)
+        design = insert_design(owner, design_id, incoming, is_duplicate=request.is_duplicate)
     elif request.base_revision == design.revision or incoming.has_same_content(design):
         update_design(owner, design, incoming)
     else:
+        _link_open_challenge(owner, design, request.challenge_id)
         return _resolve_conflict(owner, design, incoming)
-    return SaveResult(SaveOutcome.SAVED, owner, design, None, _award_pending_xp(owner, design))
+    _link_open_challenge(owner, design, request.challenge_id)
+    return SaveResult(SaveOutcome.SAVED, owner, design, None, _award_progress(owner, design))
 
 
 def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> SaveResult:
@@ -112,7 +120,7 @@ def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> S
     if incoming.updated_at > design.updated_at:
         copy = insert_conflict_copy(owner, DesignVersion.from_design(design))
         update_design(owner, design, incoming)
-        xp_awarded = _award_pending_xp(owner, design)
+        xp_awarded = _award_progress(owner, design)
         return SaveResult(SaveOutcome.CONFLICT_WON, owner, design, copy, xp_awarded)
 
     if incoming.has_same_scene(design):
@@ -121,11 +129,31 @@ def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> S
     return SaveResult(SaveOutcome.CONFLICT_LOST, owner, design, copy)
 
 
-def _award_pending_xp(owner: User, design: Design) -> int:
-    if not design.is_first_save_xp_pending or design.scene.is_scene_empty:
+def _link_open_challenge(owner: User, design: Design, challenge_id: UUID | None) -> None:
+    """Link an original design once. An unknown or future challenge never fails the save."""
+    if challenge_id and design.is_original and design.challenge_id is None:
+        challenge = db.session.get(Challenge, challenge_id)
+        if challenge and is_challenge_open(owner, challenge):
+            link_challenge(owner, design, challenge_id)
+
+
+def _award_progress(owner: User, design: Design) -> int:
+    """Pay any pending first-save XP, record badge progress and return the XP paid."""
+    scene = design.scene
+    if not design.is_original or scene.is_scene_empty:
         return 0
-    design.is_first_save_xp_pending = False
-    return award_first_save_xp(owner, design.id)
+    metrics = {
+        Metric.MAX_VOXEL_COUNT: scene.scene_voxel_count,
+        Metric.MAX_COLOR_COUNT: scene.scene_color_count,
+        Metric.MAX_HEIGHT: scene.scene_height,
+    }
+    xp_awarded = 0
+    if design.is_first_save_xp_pending:
+        design.is_first_save_xp_pending = False
+        xp_awarded = award_first_save_xp(owner, design.id)
+        metrics[Metric.DESIGN_COUNT] = get_metric(owner, Metric.DESIGN_COUNT) + 1
+    record_metrics(owner, metrics)
+    return xp_awarded
 
 
 def _check_design_limit(owner: User) -> None:
@@ -151,8 +179,9 @@ def _find_design_or_tombstone(owner: User, design_id: UUID) -> Design | DesignTo
 
 
 def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
-    """Delete `design` and the unshared media rows of all its versions; return their keys."""
+    """Delete `design`, its snapshots and all their unshared media rows; return the keys."""
     media_keys = design.media_keys | set(retention.list_released_keys(design.id))
+    media_keys |= delete_snapshots(design)
     erase_design_from_responses(owner, design.id)
     db.session.delete(design)
     db.session.add(

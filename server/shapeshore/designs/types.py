@@ -37,6 +37,7 @@ class SaveRequest:
     bounds_mm: dict[str, float]
     updated_at: datetime
     is_duplicate: bool = False
+    challenge_id: UUID | None = None
 
 
 @dataclass(frozen=True)

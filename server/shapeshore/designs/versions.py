@@ -13,6 +13,7 @@ from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.models import MAX_TITLE_LENGTH, Design
+from shapeshore.designs.snapshots import fill_missing_thumbnails
 from shapeshore.designs.types import SaveRequest
 from shapeshore.errors import InvalidRequestError, NotFoundError
 from shapeshore.media.models import Media, MediaKind
@@ -72,7 +73,7 @@ def insert_design(
     design_id: UUID,
     version: DesignVersion,
     *,
-    is_xp_eligible: bool,
+    is_duplicate: bool = False,
     is_conflict_copy: bool = False,
 ) -> Design:
     design = Design(
@@ -86,7 +87,8 @@ def insert_design(
         thumbnail_key=version.thumbnail_key,
         bounds_mm=version.bounds_mm,
         is_conflict_copy=is_conflict_copy,
-        is_first_save_xp_pending=is_xp_eligible,
+        is_duplicate=is_duplicate,
+        is_first_save_xp_pending=not (is_duplicate or is_conflict_copy),
         created_at=version.updated_at,
         updated_at=version.updated_at,
     )
@@ -106,9 +108,7 @@ def insert_design(
 
 def insert_conflict_copy(owner: User, version: DesignVersion) -> Design:
     title = version.title[: MAX_TITLE_LENGTH - len(COPY_SUFFIX)].rstrip() + COPY_SUFFIX
-    return insert_design(
-        owner, uuid4(), replace(version, title=title), is_xp_eligible=False, is_conflict_copy=True
-    )
+    return insert_design(owner, uuid4(), replace(version, title=title), is_conflict_copy=True)
 
 
 def update_design(owner: User, design: Design, version: DesignVersion) -> None:
@@ -129,6 +129,13 @@ def update_thumbnail(owner: User, design: Design, thumbnail_key: str) -> None:
     previous_media_keys = design.media_keys
     design.thumbnail_key = lock_owned_media(owner, MediaKind.THUMBNAIL, thumbnail_key).key
     _record_change(owner, design, previous_media_keys)
+    fill_missing_thumbnails(design)
+
+
+def link_challenge(owner: User, design: Design, challenge_id: UUID) -> None:
+    """Set the design's challenge. It appears in the change feed but keeps the revision."""
+    design.challenge_id = challenge_id
+    _record_change(owner, design, design.media_keys)
 
 
 def _record_change(owner: User, design: Design, previous_media_keys: set[str]) -> None:

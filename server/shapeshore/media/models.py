@@ -29,6 +29,10 @@ class Media(Model):
     # Both are null for a thumbnail.
     scene_module: Mapped[Module | None]
     is_scene_empty: Mapped[bool | None]
+    # Measured at upload for badge progress; 0 except for a Blocker scene.
+    scene_voxel_count: Mapped[int] = mapped_column(server_default="0")
+    scene_color_count: Mapped[int] = mapped_column(server_default="0")
+    scene_height: Mapped[int] = mapped_column(server_default="0")
     # The time of the upload, or the latest time at which a row stopped referencing it.
     released_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     # The row that did so. Not a foreign key: it may belong to any table.

@@ -39,6 +39,9 @@ def create_media(owner: User, kind: MediaKind, content: bytes, filename: str) ->
     if kind is MediaKind.SCENE:
         summary = _inspect_scene(content)
         media.scene_module, media.is_scene_empty = summary.module, summary.is_empty
+        media.scene_voxel_count = summary.voxel_count
+        media.scene_color_count = summary.color_count
+        media.scene_height = summary.height
     else:
         content = _prepare_thumbnail(content)
     media.content_hash = hashlib.sha256(content).hexdigest()

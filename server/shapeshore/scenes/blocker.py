@@ -6,14 +6,15 @@ from typing import Any
 
 from shapeshore.scenes.types import InvalidSceneError, Module, SceneSummary
 
-CELL_COUNT = 64**3
+GRID_SIZE = 64
+CELL_COUNT = GRID_SIZE**3
 PALETTE_SIZE = 16
 _HEX_COLOR = re.compile(r"#[0-9A-Fa-f]{6}")
 
 
 def validate_blocker_scene(scene: dict[str, Any]) -> SceneSummary:
     _check_palette(scene.get("palette"))
-    return SceneSummary(Module.BLOCKER, is_empty=_count_voxels(scene.get("voxelRuns")) == 0)
+    return _summarize_runs(scene.get("voxelRuns"))
 
 
 def _check_palette(palette: object) -> None:
@@ -26,12 +27,15 @@ def _check_palette(palette: object) -> None:
             raise InvalidSceneError(f"palette color must be #RRGGBB, got {reprlib.repr(color)}")
 
 
-def _count_voxels(runs: object) -> int:
-    """Validate `runs` and return the number of non-empty cells."""
+def _summarize_runs(runs: object) -> SceneSummary:
+    """Validate `runs` and measure the model in the same pass."""
     if not isinstance(runs, list):
         raise InvalidSceneError(f"voxelRuns must be an array, got {reprlib.repr(runs)}")
 
     cell_count = voxel_count = 0
+    color_indices: set[int] = set()
+    # A row is the cells along x at one (y, z); its index is y + GRID_SIZE * z.
+    row_spans: set[tuple[int, int]] = set()
     for run in runs:
         if not isinstance(run, list) or len(run) != 2:
             raise InvalidSceneError(f"run must be [colorIndex, length], got {reprlib.repr(run)}")
@@ -45,10 +49,19 @@ def _count_voxels(runs: object) -> int:
             raise InvalidSceneError(
                 f"run length must be in [1, {CELL_COUNT}], got {reprlib.repr(length)}"
             )
-        cell_count += length
         if color_index:
             voxel_count += length
+            color_indices.add(color_index)
+            row_spans.add((cell_count // GRID_SIZE, (cell_count + length - 1) // GRID_SIZE))
+        cell_count += length
 
     if cell_count > CELL_COUNT:
         raise InvalidSceneError(f"run lengths must total at most {CELL_COUNT}, got {cell_count}")
-    return voxel_count
+    y_values = {row % GRID_SIZE for first, last in row_spans for row in range(first, last + 1)}
+    return SceneSummary(
+        Module.BLOCKER,
+        is_empty=voxel_count == 0,
+        voxel_count=voxel_count,
+        color_count=len(color_indices),
+        height=max(y_values) - min(y_values) + 1 if y_values else 0,
+    )

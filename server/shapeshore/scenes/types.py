@@ -12,6 +12,10 @@ class Module(StrEnum):
 class SceneSummary:
     module: Module
     is_empty: bool
+    # Blocker only. `height` is the number of layers from the lowest voxel to the highest.
+    voxel_count: int = 0
+    color_count: int = 0
+    height: int = 0
 
 
 class InvalidSceneError(ValueError):

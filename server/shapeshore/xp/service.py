@@ -7,8 +7,8 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shapeshore.accounts.models import User
-from shapeshore.clock import get_local_date
 from shapeshore.database import db
+from shapeshore.xp.daily_cap import compute_cap_day
 from shapeshore.xp.models import XpEntry, XpReason
 
 FIRST_SAVE_XP = 10
@@ -33,12 +33,17 @@ def award_xp(user: User, reason: XpReason, source_id: UUID, amount: int, earned_
 
 def award_first_save_xp(user: User, design_id: UUID) -> int:
     """Pay for a design's first save and return the XP paid: 0 once the daily cap is reached."""
-    today = get_local_date(user.time_zone)
-    award_count = db.session.scalars(
+    cap_day = compute_cap_day(user)
+    if count_first_save_awards(user, cap_day.date) >= MAX_FIRST_SAVE_AWARDS_PER_DAY:
+        return 0
+    paid_amount = award_xp(user, XpReason.FIRST_SAVE, design_id, FIRST_SAVE_XP, cap_day.date)
+    user.xp_cap_date, user.xp_cap_ends_at = cap_day.date, cap_day.ends_at
+    return paid_amount
+
+
+def count_first_save_awards(user: User, earned_on: date) -> int:
+    return db.session.scalars(
         select(func.count())
         .select_from(XpEntry)
-        .filter_by(user_id=user.id, reason=XpReason.FIRST_SAVE, earned_on=today)
+        .filter_by(user_id=user.id, reason=XpReason.FIRST_SAVE, earned_on=earned_on)
     ).one()
-    if award_count >= MAX_FIRST_SAVE_AWARDS_PER_DAY:
-        return 0
-    return award_xp(user, XpReason.FIRST_SAVE, design_id, FIRST_SAVE_XP, today)

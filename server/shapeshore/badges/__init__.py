@@ -1,0 +1,1 @@
+"""Badges, and the per-user metrics that earn them."""

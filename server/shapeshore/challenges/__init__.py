@@ -1,0 +1,1 @@
+"""The challenge library, the daily schedule and submissions."""

@@ -1,0 +1,114 @@
+import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from shapeshore.clock import get_current_time
+from shapeshore.database import Model
+from shapeshore.scenes.types import Module
+
+
+class Difficulty(StrEnum):
+    EASY = "easy"
+    MEDIUM = "medium"
+    HARD = "hard"
+
+
+XP_BY_DIFFICULTY = {Difficulty.EASY: 50, Difficulty.MEDIUM: 100, Difficulty.HARD: 150}
+
+
+class ChallengeImage(Model):
+    """An illustration or a portrait. A row, so that its URL outlives the library file."""
+
+    __tablename__ = "challenge_images"
+
+    # SHA-256 of `content`, in hexadecimal.
+    content_hash: Mapped[str] = mapped_column(primary_key=True)
+    content: Mapped[bytes]
+
+
+class ChallengeTemplate(Model):
+    """A brief. `library.load_library` keeps each row equal to its file."""
+
+    __tablename__ = "challenge_templates"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    slug: Mapped[str] = mapped_column(unique=True)
+    title: Mapped[str]
+    module: Mapped[Module]
+    difficulty: Mapped[Difficulty]
+    curriculum_tag: Mapped[str]
+    brief: Mapped[str]
+    person: Mapped[dict[str, str]] = mapped_column(JSONB)
+    problem: Mapped[str]
+    ideas: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
+    hint: Mapped[str]
+    test_prompt: Mapped[str]
+    criteria: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    export_scale: Mapped[float]
+    curriculum: Mapped[dict[str, list[str]]] = mapped_column(JSONB)
+    learning_objective: Mapped[str]
+    discussion_questions: Mapped[list[str]] = mapped_column(JSONB)
+    illustration_hash: Mapped[str] = mapped_column(ForeignKey("challenge_images.content_hash"))
+    portrait_hash: Mapped[str] = mapped_column(ForeignKey("challenge_images.content_hash"))
+    # True once its file is gone: it is not scheduled again, and its challenges stay open.
+    is_retired: Mapped[bool]
+
+    @property
+    def xp_reward(self) -> int:
+        return XP_BY_DIFFICULTY[self.difficulty]
+
+
+class Challenge(Model):
+    """A template on a date. It opens for each user on that date in their time zone."""
+
+    __tablename__ = "challenges"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    template_id: Mapped[UUID] = mapped_column(ForeignKey("challenge_templates.id"))
+    date: Mapped[datetime.date] = mapped_column(unique=True)
+
+    template: Mapped[ChallengeTemplate] = relationship(lazy="joined", innerjoin=True)
+
+
+class ChallengeSubmission(Model):
+    __tablename__ = "challenge_submissions"
+    __table_args__ = (
+        UniqueConstraint("user_id", "challenge_id"),
+        UniqueConstraint("user_id", "mutation_id"),
+        Index(None, "user_id", "id"),
+    )
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    challenge_id: Mapped[UUID] = mapped_column(ForeignKey("challenges.id"))
+    mutation_id: Mapped[UUID]
+    # Both are null once the design is deleted.
+    design_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("designs.id", ondelete="SET NULL"), unique=True
+    )
+    snapshot_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("design_snapshots.id", ondelete="SET NULL"), index=True
+    )
+    results: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    has_star: Mapped[bool]
+    idea_id: Mapped[str | None]
+    reflection_preset_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    reflection_text: Mapped[str]
+    submitted_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
+
+    # Copied from the template, so that a library update changes no submission.
+    criteria: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    difficulty: Mapped[Difficulty]
+    curriculum_tag: Mapped[str]
+    xp_reward: Mapped[int]
+
+    challenge: Mapped[Challenge] = relationship()
+
+    @property
+    def reflection(self) -> dict[str, Any]:
+        return {"preset_ids": self.reflection_preset_ids, "text": self.reflection_text}

@@ -1,0 +1,70 @@
+"""Inputs and results of the challenge operations."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from shapeshore.accounts.models import User
+from shapeshore.challenges.models import Challenge, ChallengeSubmission, ChallengeTemplate
+
+REFLECTION_PRESET_IDS = (
+    "proud",
+    "tried_again",
+    "tricky",
+    "would_change",
+    "helps_person",
+    "learned",
+)
+
+
+@dataclass(frozen=True)
+class UserChallenge:
+    """A challenge as one user sees it: once submitted, with the criteria and XP of that time."""
+
+    challenge: Challenge
+    submission: ChallengeSubmission | None
+
+    @property
+    def template(self) -> ChallengeTemplate:
+        return self.challenge.template
+
+    @property
+    def terms(self) -> ChallengeSubmission | ChallengeTemplate:
+        """The source of `criteria`, `difficulty` and `xp_reward`."""
+        return self.submission or self.template
+
+    @property
+    def person(self) -> dict[str, str]:
+        return self.template.person | {"portrait_hash": self.template.portrait_hash}
+
+
+@dataclass(frozen=True)
+class ChallengePage:
+    today: UserChallenge
+    past: Sequence[UserChallenge]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class SubmitRequest:
+    mutation_id: UUID
+    design_id: UUID
+    results: list[dict[str, Any]]
+    idea_id: str | None
+    reflection: dict[str, Any]
+
+
+@dataclass(frozen=True)
+class SubmitResult:
+    submission: ChallengeSubmission
+    xp_awarded: int
+    user: User
+
+
+@dataclass(frozen=True)
+class SubmissionPage:
+    submissions: Sequence[ChallengeSubmission]
+    next_cursor: str | None
+    completed_count: int
+    star_count: int
