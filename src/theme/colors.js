@@ -33,6 +33,17 @@ export const colors = {
     shadow: '#5F679B',
   },
   mirrorPlane: '#7A4BD1',
+  islet: {
+    shallows: 'rgba(255, 255, 255, 0.3)',
+    foam: '#FFFFFF',
+    wetSand: '#F0C878',
+    sand: '#FFE3A3',
+    grassEdge: '#4FA83F',
+    grass: '#86D455',
+    grassTop: '#9BE066',
+    plank: '#E9B06E',
+    beam: '#A86B38',
+  },
   looseParts: '#FF2D8A',
   tints: {
     blue: '#DDF1FB',
@@ -47,5 +58,6 @@ export const gradients = {
   primary: ['#6462AC', '#0277B6'],
   accent: ['#FF8F45', '#EE6418'],
   editorSky: ['#CBE9FC', '#EAF2FD'],
+  sea: ['#8ADAF7', '#35B4E6'],
   skyToSea: ['#BDE8FF', '#7FD4F5', '#35B4E6'],
 };

@@ -6,6 +6,7 @@ import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
 import { exportSheet } from './en/export';
 import { goals } from './en/goals';
+import { progress } from './en/progress';
 import { rewards } from './en/rewards';
 import { sync } from './en/sync';
 import { workshop } from './en/workshop';
@@ -21,6 +22,7 @@ export const strings = {
   editor,
   exportSheet,
   goals,
+  progress,
   rewards,
   sync,
   workshop,
