@@ -26,3 +26,4 @@ export {
   selectTab,
   submitSignInForm,
 } from './screens';
+export { grantXp } from './xp';

@@ -51,6 +51,8 @@ async function startServers(projectName) {
     logPath: getLogPath('api'),
   });
   return {
+    // e2e/support/xp.js runs a script against this server's database.
+    ...server.env,
     E2E_PREVIEW_URL: previewUrl,
     E2E_API_URL: `http://${HOST}:${apiPort}`,
   };

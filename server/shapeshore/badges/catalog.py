@@ -1,4 +1,4 @@
-"""Every badge and the metric value that earns it. Names and pictures are the app's."""
+"""Every badge and the metric value that earns it. Names and images are the app's."""
 
 from dataclasses import dataclass
 from enum import StrEnum, auto

@@ -57,7 +57,7 @@ def save_design(save_request: SaveRequest, id: UUID) -> Response:
 @blueprint.arguments(SaveThumbnailRequestSchema)
 @blueprint.response(200, SaveThumbnailResponseSchema)
 def save_design_thumbnail(body: dict[str, Any], id: UUID) -> dict[str, ThumbnailOutcome]:
-    """Set a design's picture. It never raises the revision, and is ignored for a stale one."""
+    """Set a design's thumbnail. It never raises the revision and is ignored for a stale one."""
     return {"outcome": service.save_thumbnail(get_current_user(), id, **body)}
 
 

@@ -77,7 +77,7 @@ class SaveThumbnailRequestSchema(CamelCaseSchema):
         required=True,
         strict=True,
         validate=_REVISION_RANGE,
-        metadata={"description": "The revision that the picture shows."},
+        metadata={"description": "The revision that the thumbnail shows."},
     )
     thumbnail_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
 

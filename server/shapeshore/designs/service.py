@@ -60,7 +60,7 @@ def save_design(owner: User, design_id: UUID, request: SaveRequest) -> ResponseB
 def save_thumbnail(
     owner: User, design_id: UUID, revision: int, thumbnail_key: str
 ) -> ThumbnailOutcome:
-    """Set the picture of `revision`, unless the design has changed or been deleted since."""
+    """Set the thumbnail of `revision`, unless the design has changed or been deleted since."""
     lock_user(owner)
     stored = _find_design_or_tombstone(owner, design_id)
     if stored is None:
