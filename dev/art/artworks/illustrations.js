@@ -1,103 +1,32 @@
-import { buildHero } from '../../../src/components/viewport/hero/buildHero';
 import { DEFAULT_HEROES } from '../../../src/components/viewport/hero/defaultHeroes';
 import {
-  applyHeroPose,
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { createShadedGradient } from '../../../src/components/viewport/shapes/mixColors';
-import { SPARKLE_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
 import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
 import {
   buildHubScene,
   buildIsland,
 } from '../../../src/screens/WorldScreen/scene/buildHubScene';
-import { SceneAssembler } from '../../../src/screens/WorldScreen/scene/SceneAssembler';
 import { addPalm } from '../../../src/screens/WorldScreen/scene/scenery/plants';
 import { addCloud } from '../../../src/screens/WorldScreen/scene/scenery/sky';
 import {
   addBeach,
   BEACH_Y,
 } from '../../../src/screens/WorldScreen/scene/terrain';
+import { defineSceneArtwork } from '../defineSceneArtwork';
 import { frameObject, STILL_DETAIL } from '../frameObject';
+import {
+  addBlock,
+  addBlocks,
+  addBuildPlate,
+  addHero,
+  addSparkles,
+  SHADOW,
+} from '../props/stage';
 
-const {
-  blue,
-  lime,
-  navy,
-  orange,
-  pink,
-  red,
-  sky,
-  teal,
-  violet,
-  white,
-  yellow,
-} = toyColors;
+const { blue, lime, orange, pink, red, sky, teal, violet, yellow } = toyColors;
 const DIRECTORY = 'src/assets/illustrations';
-const BLOCK_SIZE = 0.7;
-const SHADOW = { color: navy, opacity: 0.18 };
-
-function addBlock(batch, color, position, rotation) {
-  batch.addBox(createShadedGradient(color), {
-    size: [BLOCK_SIZE, BLOCK_SIZE, BLOCK_SIZE],
-    radius: 0.08,
-    position,
-    rotation,
-  });
-}
-
-/** Adds `cells`, each [colour, column, level, row], on the lattice of `addBuildPlate`. */
-function addBlocks(batch, cells) {
-  cells.forEach(([color, column, level, row]) =>
-    addBlock(batch, color, [
-      column * BLOCK_SIZE,
-      (level + 0.5) * BLOCK_SIZE,
-      row * BLOCK_SIZE,
-    ]),
-  );
-}
-
-/** Adds a tiled plate with its top at y = 0, `extent` tiles to each side of the centre tile. */
-function addBuildPlate(batch, extent) {
-  const width = (2 * extent + 1) * BLOCK_SIZE + 0.2;
-  batch.addBox(['#3E9BE8', sky], {
-    size: [width, 0.3, width],
-    radius: 0.12,
-    position: [0, -0.19, 0],
-  });
-  for (let column = -extent; column <= extent; column++) {
-    for (let row = -extent; row <= extent; row++) {
-      batch.addBox((column + row) % 2 === 0 ? white : '#DAEDFF', {
-        size: [BLOCK_SIZE - 0.03, 0.12, BLOCK_SIZE - 0.03],
-        position: [column * BLOCK_SIZE, -0.06, row * BLOCK_SIZE],
-      });
-    }
-  }
-}
-
-function addSparkles(batch, sparkles) {
-  sparkles.forEach(([x, y, z, scale]) =>
-    batch.addPrism(yellow, {
-      outline: SPARKLE_OUTLINE,
-      depth: 0.2,
-      scale,
-      position: [x, y, z],
-    }),
-  );
-}
-
-function addHero(assembler, heroIndex, { position, yaw, pose, expression }) {
-  const hero = buildHero(DEFAULT_HEROES[heroIndex], {
-    detail: STILL_DETAIL,
-    expression,
-  });
-  applyHeroPose(hero, pose);
-  hero.root.rotation.y = yaw;
-  hero.head.rotation.x = -0.14;
-  assembler.addObject(hero.root, { position });
-  assembler.addDecal({ position, radius: 0.8, ...SHADOW });
-}
 
 function addEmptyWorkshop(assembler) {
   const { batch } = assembler;
@@ -198,22 +127,18 @@ function addBlockStack({ batch }) {
 }
 
 function defineIllustration(name, addContents, direction) {
-  return {
+  return defineSceneArtwork({
     name,
     directory: DIRECTORY,
-    width: 600,
-    height: 600,
-    build(size) {
-      const assembler = new SceneAssembler({ detail: STILL_DETAIL });
-      addContents(assembler);
-      return frameObject(assembler.createScene().root, size, { direction });
-    },
-  };
+    size: 600,
+    direction,
+    addContents,
+  });
 }
 
 function buildWelcomeIsland(size) {
   const island = buildIsland({ detail: STILL_DETAIL, hasSurroundings: false });
-  const { root } = buildHubScene(island, DEFAULT_HEROES[0], {
+  const { root } = buildHubScene([island], DEFAULT_HEROES[0], {
     detail: STILL_DETAIL,
   });
   return frameObject(root, size, { direction: [-0.16, 0.52, 1], fill: 0.99 });

@@ -22,17 +22,25 @@ function getPart(parts, kind, partId) {
  * @param {{ detail?: number, expression?: 'happy' | 'surprised' }} [options]
  * @returns the `root` group and the joints that `applyHeroPose` moves
  */
-export function buildHero(
-  { partIds, colors },
+export function buildHero({ partIds, colors }, options) {
+  const parts = {
+    body: getPart(BODIES, 'body', partIds.body),
+    face: getPart(HEADS, 'head', partIds.head),
+    addHair: getPart(HAIRSTYLES, 'hair', partIds.hair),
+    outfit: getPart(OUTFITS, 'outfit', partIds.outfit),
+    accessories: partIds.accessories.map(partId =>
+      getPart(ACCESSORIES, 'accessories', partId),
+    ),
+  };
+  return assembleHero(parts, colors, options);
+}
+
+/** As `buildHero`, from the parts themselves, which need not be in the part tables. */
+export function assembleHero(
+  { body, face, addHair, outfit, accessories },
+  colors,
   { detail = 1, expression = 'happy' } = {},
 ) {
-  const body = getPart(BODIES, 'body', partIds.body);
-  const face = getPart(HEADS, 'head', partIds.head);
-  const addHair = getPart(HAIRSTYLES, 'hair', partIds.hair);
-  const outfit = getPart(OUTFITS, 'outfit', partIds.outfit);
-  const accessories = partIds.accessories.map(partId =>
-    getPart(ACCESSORIES, 'accessories', partId),
-  );
   const bodyColors = { ...outfit.getGarmentColors(colors), skin: colors.skin };
 
   const buildJoint = (joint, addShapes) =>

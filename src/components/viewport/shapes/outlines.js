@@ -1,6 +1,7 @@
 /** Polygons of radius 1, for `ShapeBatch.addPrism`. */
 
-function createRadialOutline(repeatCount, radii) {
+/** Returns `repeatCount` repeats of `radii` around the origin, clockwise from +Y. */
+export function createRadialOutline(repeatCount, radii) {
   const pointCount = repeatCount * radii.length;
   return Array.from({ length: pointCount }, (_, index) => {
     const angle = (index / pointCount) * 2 * Math.PI;

@@ -39,9 +39,9 @@ export function buildIsland({ detail = 1, hasSurroundings = true } = {}) {
   return assembler.createScene();
 }
 
-/** Returns `{ root, update(seconds) }` for `island` with `character` on its stage. */
+/** Returns `{ root, update(seconds) }` for the scenes of `layers`, with `character` on the stage. */
 export function buildHubScene(
-  island,
+  layers,
   character,
   { detail = HERO_DETAIL } = {},
 ) {
@@ -52,9 +52,12 @@ export function buildHubScene(
   hero.head.rotation.x = HERO_PITCH;
 
   const update = seconds => {
-    island.update(seconds);
+    layers.forEach(layer => layer.update(seconds));
     applyHeroPose(hero, getIdlePose(seconds));
   };
   update(0);
-  return { root: new Group().add(island.root, hero.root), update };
+  return {
+    root: new Group().add(...layers.map(layer => layer.root), hero.root),
+    update,
+  };
 }

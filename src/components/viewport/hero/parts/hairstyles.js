@@ -7,7 +7,7 @@ const GOLDEN_ANGLE = 2.39996;
 const createSheen = hair => [hair, mixColors(hair, '#E8C8FF', 0.035)];
 
 /** Covers the crown and the back of the skull. */
-function addScalp(batch, color) {
+export function addScalp(batch, color) {
   batch.addBox(color, {
     size: [1.68, 1.3, 1.36],
     radius: 0.62,
@@ -16,7 +16,7 @@ function addScalp(batch, color) {
 }
 
 /** An ellipsoid lock of hair at `position`, rolled by `roll` and turned to follow the skull. */
-function addLock(batch, color, position, [width, height], roll) {
+export function addLock(batch, color, position, [width, height], roll) {
   batch.addSphere(color, {
     radius: width,
     scale: [1, height / width, 0.22 / width],

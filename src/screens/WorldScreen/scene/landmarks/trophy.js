@@ -21,7 +21,7 @@ const PENNANT_COLORS = [red, yellow, teal, pink, violet, orange, white];
 const POLE_X = 1.75;
 const POLE_HEIGHT = 2.1;
 
-function addCup(batch) {
+export function addCup(batch) {
   batch.addLathe(gold, { profile: CUP_PROFILE });
   batch.addLathe(['#E08A00', '#FFB81F'], {
     profile: [
