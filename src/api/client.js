@@ -31,10 +31,21 @@ function parseErrorBody(data) {
   }
 }
 
+/**
+ * React Native on Android sets OkHttp's call timeout, but flags only a socket timeout as one, so
+ * there the elapsed time is the only sign.
+ */
+function isTimeout({ code, config }) {
+  return (
+    TIMEOUT_CODES.includes(code) ||
+    Date.now() - config.startedAtMs >= config.timeout
+  );
+}
+
 function convertError(error) {
   if (!error.response?.status) {
     return createNetworkFailure(
-      TIMEOUT_CODES.includes(error.code) ? 'timeout' : 'network_failure',
+      isTimeout(error) ? 'timeout' : 'network_failure',
     );
   }
   const { status, data } = error.response;
@@ -90,6 +101,7 @@ export function createApiClient({
   });
 
   client.interceptors.request.use(config => {
+    config.startedAtMs = Date.now();
     if (getToken) {
       config.bearerToken = getToken();
       if (!config.bearerToken) {

@@ -3,7 +3,7 @@ import { createErrorReply } from '../../../dev/fakes/fakeRoutes';
 import { isRefusal } from '../ApiError';
 import { createApiClient } from '../client';
 import { fetchMe } from '../me';
-import { downloadMediaBytes, downloadMediaText } from '../media';
+import { downloadImage, downloadMediaBytes, downloadMediaText } from '../media';
 
 const PORTAL_PAGE = {
   body: '<html>Log in to the school Wi-Fi</html>',
@@ -97,4 +97,34 @@ describe.each([downloadMediaText, downloadMediaBytes])('%p', download => {
       isNetworkFailure: true,
     });
   });
+});
+
+test('a network error after the whole timeout is a timeout, as Android reports it', async () => {
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+  fakeApi.overrideOnce('GET /me', () => {
+    dateSpy.mockReturnValue(15000);
+    return null;
+  });
+  const error = await fetchMe(client).catch(reason => reason);
+  dateSpy.mockRestore();
+  expect(error.code).toBe('timeout');
+});
+
+test('an image path cannot send the token to another host', async () => {
+  const adapter = jest.fn(async config => ({
+    status: 200,
+    headers: {},
+    config,
+  }));
+  const imageClient = createApiClient({
+    platform: {
+      apiBaseUrl: 'https://api.shapeshore.test',
+      httpAdapter: adapter,
+    },
+    getToken: () => token,
+  });
+  await downloadImage(imageClient, 'https://other.test/a.png');
+  expect(imageClient.getUri(adapter.mock.lastCall[0])).toMatch(
+    /^https:\/\/api\.shapeshore\.test\//,
+  );
 });
