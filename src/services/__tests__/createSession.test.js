@@ -249,3 +249,12 @@ test('a late save reply does not undo a profile change', async () => {
   await releaseReply(addXpAward);
   expect(getUser()).toMatchObject({ defaultHeroIndex: 3, xp: 10 });
 });
+
+test('one failed keychain read does not end the session', async () => {
+  await signIn(ada);
+  jest
+    .spyOn(platform.tokenStore, 'readToken')
+    .mockRejectedValueOnce(new Error('Keystore operation failed'));
+  await startApp();
+  expect(getUser().id).toBe(ada.id);
+});
