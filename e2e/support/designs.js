@@ -7,8 +7,11 @@ import { requestApi } from './api';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/seed/designs');
 
-/** Stores a design on the server, as if `account` had saved it on another device. */
-export async function uploadDesign(account, title, scene) {
+/**
+ * Stores a design on the server, as if `account` had saved it on another device, and returns
+ * its id. `fields` are added to the save request.
+ */
+export async function uploadDesign(account, title, scene, fields) {
   const form = new FormData();
   form.set('kind', 'scene');
   form.set(
@@ -17,7 +20,8 @@ export async function uploadDesign(account, title, scene) {
     'scene.json',
   );
   const media = await requestApi('POST', '/media', { account, body: form });
-  await requestApi('PUT', `/designs/${randomUUID()}`, {
+  const designId = randomUUID();
+  await requestApi('PUT', `/designs/${designId}`, {
     account,
     body: {
       mutationId: randomUUID(),
@@ -27,13 +31,16 @@ export async function uploadDesign(account, title, scene) {
       sceneFileKey: media.key,
       boundsMm: getSceneBoundsMm(scene),
       updatedAt: new Date().toISOString(),
+      ...fields,
     },
   });
+  return designId;
 }
 
-export async function uploadSampleDesign(account, sampleName, title) {
+export async function uploadSampleDesign(account, sampleName, title, fields) {
   const scenePath = path.join(SAMPLE_DIRECTORY, `${sampleName}.json`);
-  await uploadDesign(account, title, JSON.parse(await readFile(scenePath)));
+  const scene = JSON.parse(await readFile(scenePath));
+  return uploadDesign(account, title, scene, fields);
 }
 
 export async function listServerDesigns(account) {

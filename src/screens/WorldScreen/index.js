@@ -45,7 +45,7 @@ export function WorldScreen() {
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.panel, { marginTop: insets.top + spacing.sm }]}>
-        <LevelBar user={user} onPress={() => navigation.navigate('Account')} />
+        <LevelBar user={user} onPress={() => navigation.navigate('Levels')} />
         <View>
           <SyncChips />
         </View>
@@ -58,6 +58,7 @@ export function WorldScreen() {
       {viewport && islandFrame && (
         <Island
           heroIndex={user.defaultHeroIndex}
+          level={user.level}
           viewport={viewport}
           frame={islandFrame}
         />

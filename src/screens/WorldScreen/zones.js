@@ -12,6 +12,7 @@ import { LOWER_Y, MIDDLE_Y, UPPER_Y } from './scene/terrain';
  */
 export const ZONES = {
   challenges: {
+    route: 'Challenges',
     icon: 'lightbulb-on',
     addLandmark: addLighthouse,
     position: [-2.4, UPPER_Y, -7.1],
@@ -45,6 +46,7 @@ export const ZONES = {
     height: 4.3,
   },
   hero: {
+    route: 'Profile',
     icon: 'face-woman-shimmer',
     addLandmark: addHeroStage,
     position: [-2.6, LOWER_Y, 6.45],

@@ -49,11 +49,11 @@ export const challenges = {
       },
       done: {
         title: 'None finished yet',
-        message: 'Pick a challenge and hand it in. It will show up here.',
+        message: 'Hand in a challenge to see it here.',
       },
     },
     offlineMessage: 'You can still build these challenges.',
-    staleMessage: "New challenges couldn't be loaded. Pull down to try again.",
+    todayDelayed: "Today's challenge is on its way. Pull down to check again.",
     todayMissing: "Today's challenge will be here when you're back online.",
     error: {
       title: "The challenges couldn't be loaded",
@@ -77,6 +77,10 @@ export const challenges = {
     ownIdea: 'My own idea',
     hintTitle: 'Hint',
     aboutSteps: 'About the five steps',
+    error: {
+      title: "This challenge couldn't be loaded",
+      message: 'Your work is safe. Check that you are online and try again.',
+    },
     missing: {
       title: "This challenge isn't here",
       message: 'There are lots more to try.',

@@ -8,10 +8,11 @@ export const world = {
     games: 'Game Zone',
   },
   visitZone: zoneName => `Visit ${zoneName}`,
-  openProfile: (levelText, xpText) =>
-    `${levelText}, ${xpText}. Open your profile`,
+  openLevels: (levelText, xpText) => `${levelText}, ${xpText}. See your levels`,
   pendingXp: xp => `+${xp} XP on its way`,
   firstDesign: { caption: 'Start here', title: 'Make your first design' },
   newDesign: { caption: 'Got an idea?', title: 'Make a new design' },
+  todaysChallenge: "Today's challenge",
+  continueChallenge: "Finish today's challenge",
   continueDesign: 'Keep building',
 };

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { saveChallengeDesign } from '../../../../dev/fakes/challengeSetup';
+import { createErrorReply } from '../../../../dev/fakes/createErrorReply';
+import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { renderWithProviders } from '../../../../dev/fakes/renderWithProviders';
 import { createEmptyScene } from '../../../modeling/scene';
 import { WorldScreen } from '..';
 
 const DESIGN_ID = '5b1f0c52-7d0e-4c0b-9d55-3f2a6e8b1a10';
+const USER_ID = '0c9a3c1e-52b7-4f0a-8d55-6e1f2a7b9c10';
 const mockNavigate = jest.fn();
 
 jest.mock('@react-navigation/native', () => ({
@@ -44,22 +48,58 @@ test('shows the level and the XP into it', async () => {
   expect(screen.getByText('250 / 400 XP')).toBeOnTheScreen();
 });
 
-test('the level bar opens the account', async () => {
+test('the level bar opens the levels', async () => {
   await renderWorld();
   fireEvent.press(
     screen.getByRole('button', { name: /^Level 1, 0 \/ 100 XP/ }),
   );
-  expect(mockNavigate).toHaveBeenCalledWith('Account');
+  expect(mockNavigate).toHaveBeenCalledWith('Levels');
 });
 
 test('only a zone with a route has a button', async () => {
   await renderWorld();
-  fireEvent.press(screen.getByRole('button', { name: /^Visit / }));
-  expect(mockNavigate).toHaveBeenCalledWith('Workshop');
+  expect(screen.getAllByRole('button', { name: /^Visit / })).toHaveLength(3);
 });
 
-test('a user with no design is led to a new Blocker design', async () => {
+test.each([
+  ['Challenges', 'Challenges'],
+  ['Workshop', 'Workshop'],
+  ['Hero', 'Profile'],
+])('the %s zone opens the %s tab', async (zoneName, routeName) => {
   await renderWorld();
+  fireEvent.press(screen.getByRole('button', { name: `Visit ${zoneName}` }));
+  expect(mockNavigate).toHaveBeenCalledWith(routeName);
+});
+
+test("the card shows today's challenge with its XP, and opens it", async () => {
+  const fakeApi = createFakeApi();
+  const { id } = fakeApi.database.addChallenge({ title: 'A mug' });
+  await renderWorld({ fakeApi });
+  expect(screen.getByText('+50 XP')).toBeOnTheScreen();
+  fireEvent.press(
+    screen.getByRole('button', { name: "Today's challenge: A mug" }),
+  );
+  expect(mockNavigate).toHaveBeenCalledWith('Challenge', { challengeId: id });
+});
+
+test("today's challenge in progress reopens its design", async () => {
+  const fakeApi = createFakeApi();
+  const challenge = fakeApi.database.addChallenge();
+  const { getServices } = await renderWorld({ fakeApi });
+  const designId = await saveChallengeDesign(getServices(), challenge);
+  fireEvent.press(screen.getByRole('button', { name: /^Finish today's/ }));
+  expect(mockNavigate).toHaveBeenLastCalledWith(
+    'Editor',
+    expect.objectContaining({ designId, challengeId: challenge.id }),
+  );
+});
+
+test('with no challenge and no design, the card starts a Blocker design', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.override('GET /challenges', () =>
+    createErrorReply(422, 'validation_failed'),
+  );
+  await renderWorld({ fakeApi });
   fireEvent.press(
     screen.getByRole('button', { name: /Make your first design/ }),
   );
@@ -69,8 +109,10 @@ test('a user with no design is led to a new Blocker design', async () => {
   );
 });
 
-test('a user with a design is led back to it', async () => {
-  const { getServices } = await renderWorld();
+test("once today's challenge is done, the card leads to the latest design", async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.database.addSubmission(USER_ID, fakeApi.database.addChallenge());
+  const { getServices } = await renderWorld({ fakeApi, user: { id: USER_ID } });
   await saveDesign(getServices());
   fireEvent.press(
     screen.getByRole('button', { name: 'Keep building: Bridge' }),

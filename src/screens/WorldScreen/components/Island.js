@@ -8,10 +8,13 @@ import { ZONES } from '../zones';
 import { HubScene } from './HubScene';
 import { ZoneButton } from './ZoneButton';
 
-const ROUTED_ZONES = Object.entries(ZONES).filter(([, zone]) => zone.route);
+/** Front to back, so that a label's touch target lies over the landmark in front of it. */
+const ROUTED_ZONES = Object.entries(ZONES)
+  .filter(([, zone]) => zone.route)
+  .reverse();
 
 /** Draws the World over all of `viewport`, with the island and its buttons inside `frame`. */
-export function Island({ heroIndex, viewport, frame }) {
+export function Island({ heroIndex, level, viewport, frame }) {
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
   const camera = useMemo(
@@ -24,6 +27,7 @@ export function Island({ heroIndex, viewport, frame }) {
       <Viewport>
         <HubScene
           heroIndex={heroIndex}
+          level={level}
           camera={camera}
           isAnimated={!isMotionReduced}
         />

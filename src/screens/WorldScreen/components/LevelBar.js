@@ -18,7 +18,7 @@ export function LevelBar({ user, onPress }) {
 
   return (
     <PressableScale
-      label={strings.world.openProfile(levelText, xpText)}
+      label={strings.world.openLevels(levelText, xpText)}
       pressedScale={0.97}
       onPress={onPress}
       style={styles.bar}

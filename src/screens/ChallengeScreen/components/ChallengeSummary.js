@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ChallengeTags } from '../../../components/challenges/ChallengeTags';
+import { colors, spacing } from '../../../theme';
+
+export function ChallengeSummary({ challenge, hasTags = true }) {
+  return (
+    <View style={styles.summary}>
+      <AppText role="heading" variant="heading">
+        {challenge.title}
+      </AppText>
+      <AppText color={colors.textSecondary}>{challenge.brief}</AppText>
+      {hasTags && <ChallengeTags challenge={challenge} style={styles.tags} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  tags: { marginTop: spacing.xs },
+});

@@ -1,0 +1,127 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '../../../assets';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { DesignThumbnail } from '../../../components/DesignThumbnail';
+import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { ThumbnailRenderer } from '../../../components/thumbnails/ThumbnailRenderer';
+import { useDesign } from '../../../hooks/useDesign';
+import { colors, radii, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { ChallengeSummary } from './ChallengeSummary';
+import { GoalList, isCriterionMet } from './GoalList';
+import { IllustrationBanner } from './IllustrationBanner';
+import { PageLayout } from './PageLayout';
+import { Reflection } from './Reflection';
+import { SectionCard } from './SectionCard';
+import { TeachingNotes } from './TeachingNotes';
+
+const text = strings.challenges.result;
+const MEDAL_SIZE = 56;
+
+function Outcome({ criteria, submission }) {
+  const { hasStar, results } = submission;
+  const metCount = criteria.filter(criterion =>
+    isCriterionMet(criterion, results),
+  ).length;
+
+  return (
+    <SectionCard>
+      <View style={styles.row}>
+        {hasStar ? (
+          <Image source={images.star} style={styles.medal} />
+        ) : (
+          <View style={[styles.medal, styles.doneMedal]}>
+            <Icon name="check-bold" size={30} color={colors.success} />
+          </View>
+        )}
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading">
+            {hasStar ? text.starTitle : text.doneTitle}
+          </AppText>
+          <AppText color={colors.textSecondary}>
+            {text.goalCount(metCount, criteria.length)}
+          </AppText>
+        </View>
+      </View>
+      <GoalList criteria={criteria} results={results} />
+    </SectionCard>
+  );
+}
+
+function SubmittedDesign({ design, idea }) {
+  return (
+    <SectionCard title={text.designTitle}>
+      {design ? (
+        <View style={styles.row}>
+          <DesignThumbnail design={design} style={styles.thumbnail} />
+          <View style={styles.text}>
+            <AppText variant="bodyBold">{design.title}</AppText>
+            {idea && (
+              <AppText variant="caption" color={colors.textSecondary}>
+                {text.idea(idea.label)}
+              </AppText>
+            )}
+          </View>
+        </View>
+      ) : (
+        <AppText color={colors.textSecondary}>{text.designMissing}</AppText>
+      )}
+    </SectionCard>
+  );
+}
+
+/** What was handed in: the star, each goal, the design and the reflection. */
+export function ResultPage({ challenge, onOpenDesign }) {
+  const { submission } = challenge;
+  const design = useDesign(challenge.designId);
+
+  return (
+    <>
+      {design && <ThumbnailRenderer designs={[design]} />}
+      <PageLayout
+        challenge={challenge}
+        banner={<IllustrationBanner challenge={challenge} />}
+        footer={
+          design && (
+            <Button
+              label={text.openDesign}
+              icon="cube-outline"
+              onPress={onOpenDesign}
+            />
+          )
+        }
+      >
+        <ChallengeSummary challenge={challenge} />
+        {challenge.isSubmissionPending && (
+          <Notice
+            icon="cloud-upload-outline"
+            title={strings.challenges.states.pending}
+            message={text.pendingMessage(challenge.xpReward)}
+          />
+        )}
+        <Outcome criteria={challenge.criteria} submission={submission} />
+        <SubmittedDesign
+          design={design}
+          idea={challenge.ideas.find(({ id }) => id === submission.ideaId)}
+        />
+        <Reflection reflection={submission.reflection} />
+        <TeachingNotes challenge={challenge} />
+      </PageLayout>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  medal: { width: MEDAL_SIZE, height: MEDAL_SIZE },
+  doneMedal: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.tints.green,
+  },
+  thumbnail: { width: 96, borderRadius: radii.control },
+});

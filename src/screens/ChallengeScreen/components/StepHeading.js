@@ -1,0 +1,33 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '../../../assets';
+import { AppText } from '../../../components/AppText';
+import { DESIGN_STEPS } from '../../../config/designSteps';
+import { colors, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+
+/** A design step's picture, number and name, above `title`. */
+export function StepHeading({ stepId, title }) {
+  const caption = strings.challenges.brief.stepCaption(
+    DESIGN_STEPS.findIndex(({ id }) => id === stepId) + 1,
+    strings.designSteps.names[stepId],
+  );
+  return (
+    <View style={styles.row}>
+      <Image source={images.designSteps[stepId]} style={styles.picture} />
+      <View style={styles.text}>
+        <AppText variant="captionBold" color={colors.accentText}>
+          {caption}
+        </AppText>
+        <AppText role="heading" variant="subheading">
+          {title}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  picture: { width: 44, height: 44 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '../../../assets';
+import { AppText } from '../../../components/AppText';
+import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
+import {
+  getChallengeState,
+  isChallengeCompleted,
+} from '../../../components/challenges/challengeState';
+import { formatChallengeDay } from '../../../components/challenges/formatChallengeDay';
+import { SubmissionFailure } from '../../../components/challenges/SubmissionFailure';
+import { XpRewardChip } from '../../../components/challenges/XpRewardChip';
+import { IconButton } from '../../../components/IconButton';
+import { PressableScale } from '../../../components/PressableScale';
+import { colors, radii, shadows, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { ROW_PICTURE_WIDTH } from '../listLayout';
+import { ChallengeStateChip } from './ChallengeStateChip';
+
+const text = strings.challenges;
+
+/** A past challenge. One in progress has a second button that goes straight to the editor. */
+export function ChallengeRow({ challenge, onOpen, onContinue }) {
+  const state = getChallengeState(challenge);
+  const facts = [
+    formatChallengeDay(challenge.date),
+    strings.common.modules[challenge.module],
+    text.difficulties[challenge.difficulty],
+  ];
+  const label = [
+    challenge.title,
+    ...facts,
+    text.xpReward(challenge.xpReward),
+    text.states[state],
+  ].join(', ');
+
+  return (
+    <View testID="challenge-row" style={styles.card}>
+      <View style={styles.row}>
+        <PressableScale
+          label={label}
+          pressedScale={0.97}
+          onPress={() => onOpen(challenge)}
+          style={styles.summary}
+        >
+          <ChallengeIllustration challenge={challenge} style={styles.picture}>
+            {state === 'starred' && (
+              <Image source={images.star} style={styles.star} />
+            )}
+          </ChallengeIllustration>
+          <View style={styles.details}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {challenge.title}
+            </AppText>
+            <AppText variant="caption" color={colors.textSecondary}>
+              {facts.join(' · ')}
+            </AppText>
+            <View style={styles.chips}>
+              <XpRewardChip
+                challenge={challenge}
+                tone={isChallengeCompleted(challenge) ? 'neutral' : 'xp'}
+              />
+              <ChallengeStateChip state={state} />
+            </View>
+          </View>
+        </PressableScale>
+        {state === 'in_progress' && (
+          <IconButton
+            icon="arrow-right"
+            label={text.keepBuildingOf(challenge.title)}
+            color={colors.textInverse}
+            onPress={() => onContinue(challenge)}
+            style={styles.continueButton}
+          />
+        )}
+      </View>
+      <SubmissionFailure challenge={challenge} style={styles.failure} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+    ...shadows.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, flexDirection: 'row' },
+  picture: { width: ROW_PICTURE_WIDTH },
+  star: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.xs,
+    width: 32,
+    height: 32,
+  },
+  details: { flex: 1, padding: spacing.md, paddingRight: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+  },
+  continueButton: { marginRight: spacing.sm, backgroundColor: colors.primary },
+  failure: { borderRadius: 0 },
+});

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { images } from '../../assets';
+import { Button } from '../../components/Button';
+import { isChallengeCompleted } from '../../components/challenges/challengeState';
+import { Chip } from '../../components/Chip';
+import { MessageState } from '../../components/MessageState';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useChallenges } from '../../hooks/useChallenges';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { colors } from '../../theme';
+import { strings } from '../../translations';
+import { ChallengeList } from './components/ChallengeList';
+import { ChallengeListSkeleton } from './components/ChallengeListSkeleton';
+
+const text = strings.challenges;
+
+export function ChallengesScreen() {
+  const { today, past, isLoading, refresh } = useChallenges();
+  const { isOffline } = useSyncStatus();
+  const challenges = today ? [today, ...past] : past;
+  const hasChallenges = challenges.length > 0;
+
+  function renderContent() {
+    if (hasChallenges) {
+      return (
+        <ChallengeList
+          today={today}
+          past={past}
+          isOffline={isOffline}
+          onRefresh={refresh}
+        />
+      );
+    }
+    if (isLoading && !isOffline) {
+      return <ChallengeListSkeleton />;
+    }
+    const { title, message } = isOffline ? text.list.offline : text.list.error;
+    return (
+      <MessageState
+        image={isOffline ? images.offlineState : images.errorState}
+        tint={colors.tints.orange}
+        title={title}
+        message={message}
+      >
+        <Button
+          label={strings.common.tryAgain}
+          icon="refresh"
+          onPress={refresh}
+        />
+      </MessageState>
+    );
+  }
+
+  return (
+    <View testID="challenges-screen" style={styles.screen}>
+      <ScreenHeader title={text.title}>
+        {hasChallenges && (
+          <Chip
+            tone="plain"
+            icon="check-circle"
+            label={text.doneCount(
+              challenges.filter(isChallengeCompleted).length,
+            )}
+          />
+        )}
+      </ScreenHeader>
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../../theme';
+
+const MIN_COLUMN_WIDTH = 350;
+const MAX_TODAY_PICTURE_HEIGHT = 210;
+
+export const CELL_PADDING = 6;
+export const ROW_PICTURE_WIDTH = 92;
+
+/** Window-dependent sizes that the list and its skeleton share. */
+export function useListLayout() {
+  const { width, height } = useWindowDimensions();
+  return {
+    isWide: width >= sizes.tabletMinWidth,
+    columnCount: Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)),
+    todayPictureHeight: Math.min(MAX_TODAY_PICTURE_HEIGHT, height * 0.235),
+  };
+}
