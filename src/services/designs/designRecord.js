@@ -167,7 +167,7 @@ export function mergeServerDesign(record, design) {
     module: design.module,
     title: design.title,
     status: design.status,
-    challengeId: design.challengeId ?? null,
+    challengeId: design.challengeId ?? record?.challengeId ?? null,
     conflictCopyId: null,
     boundsMm: design.boundsMm,
     updatedAt: new Date(design.updatedAt).toISOString(),

@@ -15,7 +15,7 @@ function createRefetchTask(queryClient, query) {
     // A request that a screen has in flight may predate the change.
     queryClient.cancelQueries({ queryKey: query.queryKey });
     await (query.getNextPageParam
-      ? queryClient.prefetchInfiniteQuery(query)
+      ? queryClient.prefetchInfiniteQuery({ ...query, pages: 1 })
       : queryClient.prefetchQuery(query));
   });
   task.enable();
