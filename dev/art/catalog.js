@@ -1,6 +1,11 @@
+import { CHALLENGE_ARTWORKS } from '../challenges/artworks';
+import { BADGE_ARTWORKS } from './artworks/badges';
 import { BRANDING_ARTWORKS } from './artworks/branding';
+import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { HERO_ARTWORKS } from './artworks/heroes';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
+import { PORTRAIT_ARTWORKS } from './artworks/portraits';
+import { REWARD_ARTWORKS } from './artworks/rewards';
 import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 
 /**
@@ -11,6 +16,7 @@ import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
  * @property {number} height in pixels
  * @property {boolean} [isOpaque] drops the alpha channel
  * @property {boolean} [isTrueColor] skips palette quantisation
+ * @property {number} [paletteQuality] 0 to 100; a lower value gives fewer colours and a smaller file
  * @property {(artwork: Artwork) => { root: object, camera: object, background?: object, sceneText?: string }} build
  */
 
@@ -19,5 +25,10 @@ export const ARTWORKS = [
   ...HERO_ARTWORKS,
   ...ILLUSTRATION_ARTWORKS,
   ...BRANDING_ARTWORKS,
+  ...REWARD_ARTWORKS,
+  ...BADGE_ARTWORKS,
+  ...DESIGN_STEP_ARTWORKS,
+  ...PORTRAIT_ARTWORKS,
   ...VOXEL_DESIGN_ARTWORKS,
+  ...CHALLENGE_ARTWORKS,
 ];

@@ -1,0 +1,28 @@
+import { Group } from 'three';
+import { ChunkMeshes } from '../../src/components/viewport/ChunkMeshes';
+import { createThumbnailCamera } from '../../src/components/viewport/createThumbnailCamera';
+import { createVoxelMaterial } from '../../src/components/viewport/createVoxelMaterial';
+import { DEFAULT_PALETTE } from '../../src/modeling/voxel/palette';
+import { EXAMPLES_BY_SLUG } from './examples';
+import { IllustrationSketch } from './IllustrationSketch';
+
+function buildIllustration(drawIllustration) {
+  const sketch = new IllustrationSketch();
+  drawIllustration(sketch);
+  const root = new Group();
+  const material = createVoxelMaterial(DEFAULT_PALETTE);
+  new ChunkMeshes(root, sketch.grid, material).remeshDirtyChunks();
+  return { root, camera: createThumbnailCamera(sketch.grid) };
+}
+
+/** The `library/` prefix is part of each name, so that it works as a filter of `art:render`. */
+export const CHALLENGE_ARTWORKS = Object.entries(EXAMPLES_BY_SLUG).map(
+  ([slug, { drawIllustration }]) => ({
+    name: `library/${slug}`,
+    directory: 'server/shapeshore/challenges',
+    width: 640,
+    height: 640,
+    paletteQuality: 70,
+    build: () => buildIllustration(drawIllustration),
+  }),
+);
