@@ -9,6 +9,7 @@ import {
 } from '../../src/modeling/camera/orbitCamera';
 import { FACE_NAMES, projectFace } from '../../src/modeling/camera/viewCube';
 import { getFramingBounds } from '../../src/screens/EditorScreen/blocker/blockerCamera';
+import { getCardLayout } from '../../src/screens/EditorScreen/challenge/cardLayout';
 import { getButton } from './screens';
 import { dragFinger, getPoint, tapPoint } from './touch';
 
@@ -88,7 +89,11 @@ export async function createCellLocator(page) {
   const viewport = await page.getByTestId('editor-viewport').boundingBox();
   const workArea = await page.getByTestId('editor-work-area').boundingBox();
   const top = workArea.y - viewport.y;
-  const insets = { top, bottom: viewport.height - top - workArea.height };
+  const hasGoalsCard = await page.getByTestId('goals-card').isVisible();
+  const insets = {
+    top: top + (hasGoalsCard ? getCardLayout(viewport).framingInset : 0),
+    bottom: viewport.height - top - workArea.height,
+  };
   const bounds = getFramingBounds({ getBounds: () => null });
   const pose = framePose(THREE_QUARTER_ANGLES, viewport, insets, bounds);
   return ([x, y, z]) => {

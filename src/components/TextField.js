@@ -60,7 +60,7 @@ export function TextField({
           secureTextEntry={isPassword && !isPasswordVisible}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
         {suffix && (
@@ -112,6 +112,11 @@ const styles = StyleSheet.create({
     fontFamily: fonts.body,
     fontSize: 17,
     color: colors.text,
+  },
+  multilineInput: {
+    height: 92,
+    paddingVertical: spacing.sm,
+    textAlignVertical: 'top',
   },
   suffix: { marginRight: spacing.md },
 });

@@ -6,7 +6,7 @@ export class DesignSaver {
   /**
    * @param {object} options
    * @param {object} options.library The result of `useDesignLibrary`.
-   * @param {{ id: string, module: string, title: string, isNew: boolean }} options.design
+   * @param {{ id: string, module: string, title: string, isNew: boolean, challengeId?: string }} options.design
    * @param {object} options.document
    */
   constructor({ library, design, document }) {
@@ -87,13 +87,13 @@ export class DesignSaver {
   }
 
   async writeDesign(title, shouldUpload) {
-    const { id, module } = this.design;
+    const { id, module, challengeId } = this.design;
     const version = this.document.getVersion();
     this.setState({ isWriting: true });
     try {
       const scene = this.document.toScene();
       await this.library.saveDesign(
-        { id, module, title, scene },
+        { id, module, title, scene, challengeId },
         { shouldUpload },
       );
     } catch (error) {

@@ -11,7 +11,7 @@ import { blockerModule } from './blocker/blockerModule';
  * @property {(document: object) => { activeTool: object }} useTools
  *   Holds the tool selection. Its result reaches `SceneContent` and `Toolbar` as `tools`.
  * @property {import('react').ComponentType} SceneContent Takes `document`, `tools`, `looseParts`.
- * @property {import('react').ComponentType} Toolbar Takes `document`, `tools`, `onHint`.
+ * @property {import('react').ComponentType} Toolbar Takes `document`, `tools`, `initialToolId`, `onHint`.
  * @property {{ settingName: string, steps: object[] }} guide
  */
 

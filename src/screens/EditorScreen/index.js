@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gradient } from '../../components/Gradient';
+import { useDesign } from '../../hooks/useDesign';
 import { gradients } from '../../theme';
 import { EditorShell } from './components/EditorShell';
 import { EditorSkeleton } from './components/EditorSkeleton';
@@ -10,6 +11,7 @@ import { useOpenDesign } from './hooks/useOpenDesign';
 
 function EditorContent({ params }) {
   const { opened, error, retry } = useOpenDesign(params);
+  const storedChallengeId = useDesign(params.designId)?.challengeId;
   if (error) {
     return <OpenFailure errorCode={error.code} onRetry={retry} />;
   }
@@ -25,14 +27,19 @@ function EditorContent({ params }) {
         module: scene.module,
         title,
         isNew: params.isNew,
+        challengeId: params.challengeId ?? storedChallengeId ?? null,
       }}
       scene={scene}
       wasRecovered={wasRecovered}
+      initialToolId={params.initialToolId}
     />
   );
 }
 
-/** Route params: `{ designId, module, isNew }`, and `title` for a new design. */
+/**
+ * Route params: `{ designId, module, isNew }`, `title` for a new design, and optionally
+ * `challengeId` and `initialToolId`. A change of `initialToolId` selects that tool.
+ */
 export function EditorScreen({ navigation, route }) {
   // From iOS 26 a swipe anywhere goes back by default, which would take every stroke to the right.
   useLayoutEffect(

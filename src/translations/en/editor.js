@@ -5,6 +5,8 @@ export const editor = {
   redo: 'Redo',
   size: ([width, height, depth]) => `${width} × ${depth} × ${height} mm`,
   unlocksAtLevel: level => `Unlocks at level ${level}`,
+  xpRemaining: xp => `${xp.toLocaleString('en-GB')} XP to go`,
+  earnXp: 'Earn XP',
   lockedTool: (name, level) => `${name}, locked until level ${level}`,
   workArea: 'Work area',
   nothingToSave: 'Build something first, then save it',

@@ -60,9 +60,7 @@ export const goals = {
   },
   brief: {
     open: 'Brief and hint',
-    prototype: 'Build a first try. Your goals tick as you go.',
     idea: 'Your idea',
-    ownIdea: 'My own idea',
     hint: 'Hint',
   },
   test: {
@@ -89,8 +87,7 @@ export const goals = {
     textLabel: 'Tell us more, if you like',
     textPlaceholder: 'Next time I would…',
     textLength: (length, maxLength) => `${length} / ${maxLength}`,
-    textTooLong: (length, maxLength) =>
-      `That's ${length} letters. Keep it to ${maxLength} or fewer.`,
+    textTooLong: maxLength => `Keep it to ${maxLength} letters or fewer.`,
     submit: 'Hand it in',
     saveFailed:
       "It couldn't be saved, so it isn't handed in yet. This device may be full.",

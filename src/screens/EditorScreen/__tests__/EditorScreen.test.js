@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   advanceTime,
+  DESIGN_ID,
   pressButton,
   renderNewDesign,
   sendTouch,
@@ -98,4 +99,35 @@ test('the guide is shown once, and can be reopened', async () => {
   pressButton('How to build');
   pressButton('Next');
   expect(screen.getByText('Drag to draw')).toBeOnTheScreen();
+});
+
+test("a padlock's message shows the XP remaining, and saves on the way to the challenges", async () => {
+  const { services } = await renderNewDesign({ user: { level: 2, xp: 120 } });
+  tapViewport();
+  pressButton('Mirror, locked until level 5');
+  expect(screen.getByText('880 XP to go')).toBeOnTheScreen();
+  pressButton('Earn XP');
+  await advanceTime(1000);
+  expect(screen.getByText('Challenges')).toBeOnTheScreen();
+  expect(services.getDesign(DESIGN_ID).title).toBe('Boat');
+});
+
+describe('initialToolId', () => {
+  test('selects the tool, also when it changes later', async () => {
+    const { navigationRef } = await renderNewDesign(
+      { user: { level: 8 } },
+      { initialToolId: 'mirror' },
+    );
+    expect(screen.getByRole('switch', { name: 'Mirror' })).toBeChecked();
+    act(() => navigationRef.setParams({ initialToolId: 'boxFill' }));
+    expect(screen.getByRole('radio', { name: 'Box' })).toBeChecked();
+  });
+
+  test.each(['boxFill', 'subtract'])(
+    'ignores %s, which is locked or unknown',
+    async initialToolId => {
+      await renderNewDesign({ user: { level: 6 } }, { initialToolId });
+      expect(screen.getByRole('radio', { name: 'Place' })).toBeChecked();
+    },
+  );
 });

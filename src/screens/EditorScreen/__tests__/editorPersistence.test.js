@@ -60,7 +60,7 @@ describe('saving', () => {
     tapViewport();
     act(() => navigationRef.goBack());
     await advanceTime(100);
-    expect(getRouteName(navigationRef)).toBe('Home');
+    expect(getRouteName(navigationRef)).toBe('Tabs');
     expect(listScenePaths(platform)).toHaveLength(1);
   });
 
@@ -89,7 +89,7 @@ describe('saving', () => {
     tapViewport({ x: 100, y: 380 });
     sendReply(createErrorReply(401, 'token_expired', 'Please sign in again.'));
     await advanceTime(1000);
-    expect(getRouteName(navigationRef)).toBe('Home');
+    expect(getRouteName(navigationRef)).toBe('Tabs');
     const { scene } = await services.library.readScene(DESIGN_ID);
     expect(getSceneBoundsMm(scene).x).toBeGreaterThan(1);
   });
@@ -119,7 +119,7 @@ describe('a full disk', () => {
     expect(getRouteName(navigationRef)).toBe('Editor');
     pressButton('Leave without saving');
     await advanceTime(1000);
-    expect(getRouteName(navigationRef)).toBe('Home');
+    expect(getRouteName(navigationRef)).toBe('Tabs');
   });
 
   test('lets the user leave once a retry succeeds', async () => {
@@ -128,7 +128,7 @@ describe('a full disk', () => {
     pressButton('Save and leave');
     await advanceTime(100);
     await advanceTime(1000);
-    expect(getRouteName(navigationRef)).toBe('Home');
+    expect(getRouteName(navigationRef)).toBe('Tabs');
     expect(listScenePaths(platform)).toHaveLength(1);
   });
 });

@@ -17,8 +17,8 @@ export const SKY_POINT = { x: 60, y: 130 };
 
 const Stack = createNativeStackNavigator();
 
-function HomeScreen() {
-  return <Text>Home</Text>;
+function HomeScreen({ route }) {
+  return <Text>{route.params?.screen ?? 'Home'}</Text>;
 }
 
 function TestNavigator({ navigationRef }) {
@@ -26,7 +26,7 @@ function TestNavigator({ navigationRef }) {
   return (
     <NavigationContainer ref={navigationRef}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Tabs" component={HomeScreen} />
         {user && <Stack.Screen name="Editor" component={EditorScreen} />}
       </Stack.Navigator>
     </NavigationContainer>
@@ -65,10 +65,10 @@ export async function renderStack(options) {
   return { ...result, services, navigationRef, onCommit, openEditor };
 }
 
-/** Opens a new design on a 390 × 844 screen, with the guide skipped. */
-export async function renderNewDesign(options) {
+/** Opens a new design on a 390 × 844 screen, with the guide skipped. `params` go to the route. */
+export async function renderNewDesign(options, params) {
   const result = await renderStack(options);
-  await result.openEditor({ isNew: true, title: 'Boat' });
+  await result.openEditor({ isNew: true, title: 'Boat', ...params });
   reportLayout('editor-viewport', { x: 0, y: 0, width: 390, height: 844 });
   reportLayout('editor-work-area', { x: 0, y: 100, width: 390, height: 520 });
   pressButton('Skip');

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getToolMinLevel } from '../../../config/toolUnlocks';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ToolButton } from '../components/ToolButton';
@@ -16,8 +18,27 @@ const TOOL_ICONS = {
   boxFill: 'vector-square',
 };
 
-export function BlockerToolbar({ document, tools, onHint }) {
-  const { activeTool } = tools;
+export function BlockerToolbar({ document, tools, initialToolId, onHint }) {
+  const { activeTool, setIsMirrored, setToolId } = tools;
+  const level = useCurrentUser()?.level ?? 1;
+  const canUseInitialTool =
+    initialToolId in TOOL_ICONS && level >= getToolMinLevel(initialToolId);
+
+  useEffect(() => {
+    if (!canUseInitialTool) {
+      return;
+    }
+    const isMirror = initialToolId === 'mirror';
+    if (isMirror) {
+      setIsMirrored(true);
+    } else {
+      setToolId(initialToolId);
+    }
+    onHint({
+      icon: TOOL_ICONS[initialToolId],
+      message: isMirror ? text.mirrorOn : text.hints[initialToolId],
+    });
+  }, [canUseInitialTool, initialToolId, onHint, setIsMirrored, setToolId]);
 
   useEffect(
     () =>
@@ -30,12 +51,12 @@ export function BlockerToolbar({ document, tools, onHint }) {
   );
 
   function selectTool(toolId) {
-    tools.setToolId(toolId);
+    setToolId(toolId);
     onHint({ icon: TOOL_ICONS[toolId], message: text.hints[toolId] });
   }
 
   function toggleMirror() {
-    tools.setIsMirrored(!tools.isMirrored);
+    setIsMirrored(!tools.isMirrored);
     onHint({
       icon: TOOL_ICONS.mirror,
       message: tools.isMirrored ? text.mirrorOff : text.mirrorOn,

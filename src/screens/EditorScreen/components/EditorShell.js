@@ -1,19 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraRig } from '../../../components/viewport/CameraRig';
 import { TouchSurface } from '../../../components/viewport/TouchSurface';
 import { ViewCube } from '../../../components/viewport/ViewCube';
 import { Viewport } from '../../../components/viewport/Viewport';
+import { useCelebrationHold } from '../../../hooks/useCelebrationHold';
 import { useSetting } from '../../../hooks/useSetting';
-import { GestureArbiter } from '../../../modeling/camera/GestureArbiter';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
+import { getCardLayout } from '../challenge/cardLayout';
+import { ChallengeOverlay } from '../challenge/ChallengeOverlay';
 import { ExportSheet } from '../export/ExportSheet';
 import { getMaxUndoSteps } from '../getMaxUndoSteps';
 import { EditorGuide } from '../guide/EditorGuide';
 import { useDesignSaver } from '../hooks/useDesignSaver';
+import { useEditorArbiter } from '../hooks/useEditorArbiter';
 import { useEditorCamera } from '../hooks/useEditorCamera';
 import { useHint } from '../hooks/useHint';
 import { EditorControls } from './EditorControls';
@@ -29,9 +32,15 @@ import { ToolbarPanel } from './ToolbarPanel';
  *
  * @param {object} props
  * @param {import('../editorModules').EditorModule} props.editorModule
- * @param {{ id: string, module: string, title: string, isNew: boolean }} props.design
+ * @param {{ id: string, module: string, title: string, isNew: boolean, challengeId: string | null }} props.design
  */
-export function EditorShell({ editorModule, design, scene, wasRecovered }) {
+export function EditorShell({
+  editorModule,
+  design,
+  scene,
+  wasRecovered,
+  initialToolId,
+}) {
   const { SceneContent, Toolbar, useTools, guide } = editorModule;
   const { device } = usePlatform();
   const insets = useSafeAreaInsets();
@@ -45,18 +54,20 @@ export function EditorShell({ editorModule, design, scene, wasRecovered }) {
   const [hint, showHint] = useHint();
   const [hasSeenGuide, setHasSeenGuide] = useSetting(guide.settingName);
   const [isGuideVisible, setIsGuideVisible] = useState(!hasSeenGuide);
+  useCelebrationHold(isGuideVisible);
+
+  const isChallenge = Boolean(saver.design.challengeId);
+  const { framingInset } = getCardLayout(useWindowDimensions());
 
   const [isExporting, setIsExporting] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [looseParts, setLooseParts] = useState(null);
   const { camera, frameModel, onViewportLayout, onWorkAreaLayout } =
-    useEditorCamera(editorModule, document, isExporting ? sheetHeight : 0);
-
-  const arbiter = useMemo(() => new GestureArbiter(camera), [camera]);
-  useEffect(
-    () => arbiter.setTool(tools.activeTool),
-    [arbiter, tools.activeTool],
-  );
+    useEditorCamera(editorModule, document, {
+      sheetHeight: isExporting ? sheetHeight : 0,
+      topInset: isChallenge ? framingInset : 0,
+    });
+  const arbiter = useEditorArbiter(camera, tools.activeTool);
 
   function closeGuide() {
     setHasSeenGuide(true);
@@ -105,10 +116,17 @@ export function EditorShell({ editorModule, design, scene, wasRecovered }) {
           style={styles.workArea}
         >
           <ViewCube camera={camera} style={styles.viewCube} />
+          {isChallenge && (
+            <ChallengeOverlay
+              saver={saver}
+              arbiter={arbiter}
+              onHint={showHint}
+            />
+          )}
           <View pointerEvents="box-none" style={styles.messages}>
             {hint && <HintBubble {...hint} />}
             <EditorNotices saver={saver} wasRecovered={wasRecovered} />
-            <StatusChips document={document} />
+            <StatusChips document={document} isChallenge={isChallenge} />
           </View>
         </View>
         <EditorControls
@@ -118,7 +136,12 @@ export function EditorShell({ editorModule, design, scene, wasRecovered }) {
           onOpenGuide={() => setIsGuideVisible(true)}
         />
         <ToolbarPanel>
-          <Toolbar document={document} tools={tools} onHint={showHint} />
+          <Toolbar
+            document={document}
+            tools={tools}
+            initialToolId={initialToolId}
+            onHint={showHint}
+          />
         </ToolbarPanel>
       </View>
       {isGuideVisible && (

@@ -1,20 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { colors, radii, shadows, spacing } from '../../../theme';
 
-/** A short message near the toolbar, where the user is looking. Touches pass through it. */
-export function HintBubble({ icon, message }) {
+/**
+ * A short message near the toolbar, where the user is looking. Touches pass through it unless it
+ * has an `action`, which is `{ label, onPress }`.
+ */
+export function HintBubble({ icon, message, detail, action }) {
   return (
-    <View pointerEvents="none" style={styles.bubble}>
+    <View
+      pointerEvents={action ? 'auto' : 'none'}
+      style={[styles.bubble, action && styles.actionBubble]}
+    >
       <Icon name={icon} size={20} color={colors.xp} />
-      <AppText
-        variant="bodyBold"
-        color={colors.textInverse}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      <View style={styles.message}>
+        <AppText variant="bodyBold" color={colors.textInverse}>
+          {message}
+        </AppText>
+        {detail && (
+          <AppText variant="captionBold" color={colors.xp}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Button isCompact variant="xp" {...action} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -31,5 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     ...shadows.floating,
   },
+  actionBubble: { paddingRight: spacing.sm },
+  action: { marginLeft: spacing.sm },
   message: { flexShrink: 1 },
 });

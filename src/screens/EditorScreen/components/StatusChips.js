@@ -2,14 +2,18 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { shadows, spacing } from '../../../theme';
+import { getDimensions } from '../../../modeling/criteria/amounts';
+import { shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-/** Returns the printed size as text, or null for an empty document. */
-function getSizeLabel(document) {
+/** Returns the size in blocks for a challenge and else the printed size, or null when empty. */
+function getSizeLabel(document, isChallenge) {
   const bounds = document.getBounds();
   if (!bounds) {
     return null;
+  }
+  if (isChallenge) {
+    return strings.goals.size(getDimensions(bounds));
   }
   const sizeMm = bounds.max.map(
     (max, axis) => (max - bounds.min[axis]) * document.exportScale,
@@ -19,14 +23,14 @@ function getSizeLabel(document) {
   );
 }
 
-export function StatusChips({ document }) {
+export function StatusChips({ document, isChallenge }) {
   const { isOffline } = useSyncStatus();
   const sizeLabel = useSyncExternalStore(document.subscribe, () =>
-    getSizeLabel(document),
+    getSizeLabel(document, isChallenge),
   );
 
   return (
-    <View pointerEvents="none" style={styles.row}>
+    <View pointerEvents="none" style={isChallenge ? styles.column : styles.row}>
       {isOffline && (
         <Chip
           tone="warning"
@@ -36,7 +40,12 @@ export function StatusChips({ document }) {
         />
       )}
       {sizeLabel && (
-        <Chip tone="plain" icon="ruler" label={sizeLabel} style={styles.size} />
+        <Chip
+          tone="plain"
+          icon={isChallenge ? undefined : 'ruler'}
+          label={sizeLabel}
+          style={styles.size}
+        />
       )}
     </View>
   );
@@ -44,5 +53,12 @@ export function StatusChips({ document }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  // The Hand in button takes the left of this row.
+  column: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   size: { marginLeft: 'auto', ...shadows.card },
 });

@@ -2,10 +2,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
+import { getXpAtLevel } from '../../../config/levelRewards';
 import { getToolMinLevel } from '../../../config/toolUnlocks';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii, sizes } from '../../../theme';
 import { strings } from '../../../translations';
+import { useReturnToChallenges } from '../hooks/useReturnToChallenges';
 
 export const TOOL_BUTTON_HEIGHT = 58;
 /** Six labels share the width of the narrowest phone. */
@@ -13,7 +15,8 @@ const MAX_LABEL_SCALE = 1.1;
 
 /**
  * A toolbar button that is a choice among tools or, with `isToggle`, a switch.
- * Below the tool's unlock level it shows a padlock and reports that level to `onHint`.
+ * Below the tool's unlock level it shows a padlock and gives `onHint` that level, the XP
+ * still needed and a way to the challenges.
  */
 export function ToolButton({
   toolId,
@@ -25,7 +28,9 @@ export function ToolButton({
   onHint,
 }) {
   const minLevel = getToolMinLevel(toolId);
-  const isLocked = (useCurrentUser()?.level ?? 1) < minLevel;
+  const { level = 1, xp = 0 } = useCurrentUser() ?? {};
+  const returnToChallenges = useReturnToChallenges();
+  const isLocked = level < minLevel;
 
   if (isLocked) {
     return (
@@ -35,6 +40,11 @@ export function ToolButton({
           onHint({
             icon: 'lock',
             message: strings.editor.unlocksAtLevel(minLevel),
+            detail: strings.editor.xpRemaining(getXpAtLevel(minLevel) - xp),
+            action: {
+              label: strings.editor.earnXp,
+              onPress: returnToChallenges,
+            },
           })
         }
         style={[styles.button, styles.locked]}

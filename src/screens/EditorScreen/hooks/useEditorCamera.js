@@ -20,9 +20,15 @@ function getCoveredHeight(size, sheetHeight) {
  * The editor's camera. The viewport fills the screen, and the model is framed in
  * the part that no control covers: the work area, or the space above a sheet.
  *
- * @param {number} sheetHeight The height of the open sheet in points, or 0.
+ * @param {object} options
+ * @param {number} options.sheetHeight The height of the open sheet in points, or 0.
+ * @param {number} options.topInset The covered height at the top of the work area.
  */
-export function useEditorCamera(editorModule, document, sheetHeight) {
+export function useEditorCamera(
+  editorModule,
+  document,
+  { sheetHeight, topInset },
+) {
   const camera = useOrbitCamera(editorModule.cameraLimits);
   const safeAreaTop = useSafeAreaInsets().top;
   const [size, setSize] = useState(null);
@@ -33,7 +39,7 @@ export function useEditorCamera(editorModule, document, sheetHeight) {
   const frameModel = useCallback(
     options => {
       const insets = {
-        top: workArea.y,
+        top: workArea.y + topInset,
         bottom: size.height - workArea.y - workArea.height,
       };
       camera.frameBounds(
@@ -42,7 +48,7 @@ export function useEditorCamera(editorModule, document, sheetHeight) {
         options,
       );
     },
-    [camera, document, editorModule, size, workArea],
+    [camera, document, editorModule, size, topInset, workArea],
   );
 
   // Android shrinks the window for the keyboard, so only a new width frames the model again.

@@ -2,8 +2,9 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 const HINT_DURATION_MS = 3000;
+const ACTION_HINT_DURATION_MS = 6000;
 
-/** Holds a `{ icon, message }` for a few seconds. Returns `[hint, showHint]`. */
+/** Holds `HintBubble`'s props for a few seconds. Returns `[hint, showHint]`. */
 export function useHint() {
   const [hint, setHint] = useState(null);
 
@@ -11,8 +12,13 @@ export function useHint() {
     if (!hint) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(hint.message);
-    const timeoutId = setTimeout(() => setHint(null), HINT_DURATION_MS);
+    AccessibilityInfo.announceForAccessibility(
+      [hint.message, hint.detail].filter(Boolean).join('. '),
+    );
+    const timeoutId = setTimeout(
+      () => setHint(null),
+      hint.action ? ACTION_HINT_DURATION_MS : HINT_DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [hint]);
 

@@ -1,0 +1,151 @@
+import { expect } from '@playwright/test';
+
+import { fetchChallenges } from './challengeData';
+import {
+  drawStroke,
+  getRestingRelease,
+  selectOption,
+  waitForEditor,
+} from './editor';
+import { getButton, selectTab } from './screens';
+import { dragFinger, getPoint } from './touch';
+
+const createRow = (color, fromX, toX, y, z) => ({
+  color,
+  from: [fromX, y, z],
+  to: [toX, y, z],
+});
+const createColumn = (color, x, y, fromZ, toZ) => ({
+  color,
+  from: [x, y, fromZ],
+  to: [x, y, toZ],
+});
+const createRing = (firstColor, secondColor) => [
+  createRow(firstColor, 28, 35, 0, 29),
+  createColumn(firstColor, 28, 0, 30, 33),
+  createColumn(secondColor, 35, 0, 30, 33),
+  createRow(secondColor, 29, 34, 0, 33),
+];
+
+/**
+ * Straight strokes that meet an easy template's measured goals from a new design's view. The list
+ * of past challenges lacks at most two templates on any date, so five always leave enough.
+ */
+const STROKES_BY_SLUG = {
+  'toy-car-bridge': [
+    ...[0, 1].flatMap(y =>
+      [28, 35].map(x => createColumn('Orange', x, y, 31, 33)),
+    ),
+    ...[31, 32, 33].map(z =>
+      createRow(z === 32 ? 'Yellow' : 'Red', 28, 35, 2, z),
+    ),
+  ],
+  'key-tag': createRing('Orange', 'Orange'),
+  'napkin-ring': createRing('Orange', 'Yellow'),
+  'plant-marker': [
+    createRow('Orange', 27, 32, 0, 32),
+    createRow('Yellow', 33, 36, 0, 32),
+  ],
+  'mug-coaster': ['Red', 'Orange', 'Yellow', 'Red', 'Orange', 'Yellow'].map(
+    (color, index) => createRow(color, 29, 34, 0, 29 + index),
+  ),
+};
+
+/** Returns past challenges that `buildSolution` can solve, each with its `strokes`. */
+export async function findSolvableChallenges(account) {
+  const { past } = await fetchChallenges(account);
+  return Object.entries(STROKES_BY_SLUG).flatMap(([slug, strokes]) => {
+    const challenge = past.find(candidate => candidate.slug === slug);
+    return challenge ? [{ ...challenge, strokes }] : [];
+  });
+}
+
+/** Scrolls the Challenges tab by touch until a past challenge's row is mounted, and returns it. */
+export async function findChallengeRow(page, { title }) {
+  const list = page.getByTestId('challenges-screen');
+  const row = list.getByRole('button', {
+    name: new RegExp(`^${title.replace(/[?.]/g, '\\$&')}, `),
+  });
+  await list
+    .getByTestId('challenge-row')
+    .first()
+    .waitFor({ state: 'attached' });
+  const points = [
+    await getPoint(list, { yFraction: 0.9 }),
+    await getPoint(list, { yFraction: 0.2 }),
+  ];
+  const maxDragCount = 14;
+  for (const [from, to] of [points, [...points].reverse()]) {
+    for (let dragCount = 0; dragCount < maxDragCount; dragCount++) {
+      if (await row.isVisible()) {
+        return row;
+      }
+      await dragFinger(page, from, to, {
+        stepCount: 4,
+        ...getRestingRelease(page),
+      });
+    }
+  }
+  throw new Error(`the list must have a row with title "${title}"`);
+}
+
+/** Goes from any tab through a past challenge's brief to its editor, choosing the first idea. */
+export async function startChallenge(page, challenge) {
+  await selectTab(page, 'Challenges');
+  await (await findChallengeRow(page, challenge)).tap();
+  await getButton(page, 'How can I help?').tap();
+  await getButton(page, challenge.ideas[0].label).tap();
+  await waitForEditor(page);
+  await getGoalsCard(page).waitFor();
+}
+
+export function getGoalsCard(page) {
+  return page.getByTestId('goals-card');
+}
+
+export async function expectGoalCount(page, metCount, { criteria }) {
+  await expect(getGoalsCard(page)).toContainText(
+    `Goals ${metCount} of ${criteria.length}`,
+  );
+}
+
+export async function drawStrokes(page, strokes) {
+  let selectedColor = null;
+  for (const { color, from, to } of strokes) {
+    if (color !== selectedColor) {
+      await selectOption(page, color);
+      selectedColor = color;
+    }
+    await drawStroke(page, from, to, {
+      stepCount: 2,
+      ...getRestingRelease(page),
+    });
+  }
+}
+
+/** Ticks, in the goals card, each goal that has no rule. */
+export async function checkJudgedGoals(page, { criteria }) {
+  for (const { text } of criteria.filter(({ rule }) => !rule)) {
+    await getGoalsCard(page).getByRole('checkbox', { name: text }).tap();
+  }
+}
+
+/** Meets every goal of a challenge from `findSolvableChallenges`. */
+export async function buildSolution(page, challenge) {
+  await drawStrokes(page, challenge.strokes);
+  await expectGoalCount(
+    page,
+    challenge.criteria.filter(({ rule }) => rule).length,
+    challenge,
+  );
+  await checkJudgedGoals(page, challenge);
+  await expectGoalCount(page, challenge.criteria.length, challenge);
+}
+
+/** Goes from the editor through the Test step to the reflection. */
+export async function openReflection(page) {
+  await getButton(page, 'Hand in').tap();
+  await page
+    .getByRole('button', { name: /^(It works!|Hand in anyway)$/ })
+    .tap();
+}

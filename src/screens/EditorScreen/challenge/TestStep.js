@@ -1,0 +1,98 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '../../../assets';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { colors, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { GoalRow } from './GoalRow';
+import { countMetGoals } from './goals';
+import { Pop } from './Pop';
+import { StepCard } from './StepCard';
+
+const text = strings.goals.test;
+
+export function TestStep({
+  challenge,
+  goals,
+  onToggleGoal,
+  onContinue,
+  onClose,
+}) {
+  const unmetCount = goals.length - countMetGoals(goals);
+  const areAllMet = unmetCount === 0;
+
+  return (
+    <>
+      <StepCard stepId="test" message={challenge.testPrompt} />
+      <View>
+        {goals.map(goal => (
+          <GoalRow key={goal.id} goal={goal} onToggle={onToggleGoal} />
+        ))}
+      </View>
+      <View style={styles.verdict}>
+        <Pop isActive={areAllMet}>
+          <Image
+            source={images.star}
+            style={[styles.star, !areAllMet && styles.unearnedStar]}
+          />
+        </Pop>
+        <AppText
+          variant="bodyBold"
+          color={areAllMet ? colors.success : colors.text}
+          style={styles.verdictText}
+        >
+          {areAllMet ? text.allMet : text.unmet(unmetCount)}
+        </AppText>
+      </View>
+      {areAllMet ? (
+        <Button icon="check-bold" label={text.next} onPress={onContinue} />
+      ) : (
+        <>
+          <Button
+            icon="cube"
+            label={strings.goals.keepBuilding}
+            onPress={onClose}
+          />
+          <Button
+            variant="secondary"
+            label={text.handInAnyway}
+            onPress={onContinue}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+export function EmptyStep({ onClose }) {
+  return (
+    <>
+      <Image
+        source={images.designSteps.prototype}
+        resizeMode="contain"
+        style={styles.emptyPicture}
+      />
+      <AppText color={colors.textSecondary} align="center">
+        {text.emptyMessage}
+      </AppText>
+      <Button
+        icon="cube"
+        label={strings.goals.keepBuilding}
+        onPress={onClose}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  verdictText: { flexShrink: 1 },
+  star: { width: 28, height: 28 },
+  unearnedStar: { opacity: 0.4 },
+  emptyPicture: { width: 160, height: 160, alignSelf: 'center' },
+});

@@ -1,0 +1,22 @@
+import { CUBE_AREA_SIZE } from '../../../components/viewport/viewCubeStyle';
+import { sizes, spacing } from '../../../theme';
+
+const MAX_CARD_WIDTH = 280;
+const MIN_EXPANDED_WINDOW_HEIGHT = 740;
+const TYPICAL_HEIGHTS = { collapsed: 100, expanded: 230 };
+
+/**
+ * Returns the goals card's layout in a window. `framingInset` is the height at the top of the
+ * work area that the camera keeps clear of the model; on a tablet the card is beside it.
+ */
+export function getCardLayout({ width, height }) {
+  const isExpanded = height >= MIN_EXPANDED_WINDOW_HEIGHT;
+  const cardHeight = isExpanded
+    ? TYPICAL_HEIGHTS.expanded
+    : TYPICAL_HEIGHTS.collapsed;
+  return {
+    width: Math.min(MAX_CARD_WIDTH, width - CUBE_AREA_SIZE - spacing.xs),
+    isInitiallyExpanded: isExpanded,
+    framingInset: width < sizes.tabletMinWidth ? cardHeight : 0,
+  };
+}

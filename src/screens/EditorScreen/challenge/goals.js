@@ -1,0 +1,54 @@
+import { isMeasurable } from '../../../modeling/criteria';
+import { strings } from '../../../translations';
+
+/**
+ * @typedef {object} Goal A criterion as the user sees it.
+ * @property {string} id
+ * @property {string} text
+ * @property {boolean} isMet
+ * @property {boolean} isCheckable whether the user ticks it
+ * @property {string | null} shortfallText
+ */
+
+/** @returns {Goal[]} */
+export function createGoals(criteria, results, checkedCriterionIds) {
+  return criteria.map(criterion => {
+    const { id, text } = criterion;
+    const isCheckable = !isMeasurable(criterion);
+    const { isMet = false, shortfall } =
+      results.find(result => result.id === id) ?? {};
+    return {
+      id,
+      text,
+      isCheckable,
+      isMet: isCheckable ? checkedCriterionIds.includes(id) : isMet,
+      shortfallText: shortfall
+        ? strings.goals.shortfalls[shortfall.type](shortfall)
+        : null,
+    };
+  });
+}
+
+/** @returns {Goal[]} the goals as they stood when `submission` was made */
+export function createSubmittedGoals(criteria, submission) {
+  return criteria.map(({ id, text }) => ({
+    id,
+    text,
+    isCheckable: false,
+    isMet: submission.results.some(
+      result => result.criterionId === id && result.isMet,
+    ),
+    shortfallText: null,
+  }));
+}
+
+export function countMetGoals(goals) {
+  return goals.filter(goal => goal.isMet).length;
+}
+
+/** Returns `ids` with `id` added, or removed if it is present. */
+export function toggleId(ids, id) {
+  return ids.includes(id)
+    ? ids.filter(otherId => otherId !== id)
+    : [...ids, id];
+}
