@@ -10,6 +10,7 @@ import {
   listServerTitles,
   openApp,
   openAppSignedIn,
+  openSettings,
   renameDesign,
   requestApi,
   selectTab,
@@ -66,7 +67,7 @@ test('sign-in ignores the case of the email and spaces around it', async ({
 });
 
 test('sign-out lasts across a restart', async ({ signedInPage: page }) => {
-  await selectTab(page, 'Me');
+  await openSettings(page);
   await getButton(page, 'Sign out').tap();
   await getButton(page, 'Start making').waitFor();
   await page.reload();
@@ -106,7 +107,7 @@ test('sign-out names unsent designs, and the next user neither sees nor sends th
   await openWorkshopWithRocket(page, account);
   await goOffline(page);
   await renameDesign(page, 'Rocket', 'Secret rocket');
-  await selectTab(page, 'Me');
+  await openSettings(page);
   await getButton(page, 'Sign out').tap();
   await expect(
     page.getByRole('dialog').getByText('Secret rocket'),

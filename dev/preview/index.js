@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { DataProvider } from '../../src/state/DataProvider';
 import accounts from '../seed/accounts.json';
+import { configureLottie } from './configureLottie';
 import { emulateTwoFingerGestures } from './emulateTwoFingerGestures';
 import { createBrowserPlatform } from './platform/createBrowserPlatform';
 import { SignInAndReload } from './SignInAndReload';
@@ -50,5 +51,6 @@ function PreviewRoot() {
   );
 }
 
+configureLottie();
 emulateTwoFingerGestures();
 registerRootComponent(PreviewRoot);

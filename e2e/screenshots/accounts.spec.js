@@ -8,6 +8,7 @@ import {
   goOffline,
   openApp,
   openAppSignedIn,
+  openSettings,
   renameDesign,
   selectTab,
   submitSignInForm,
@@ -87,12 +88,13 @@ test('account', async ({ page }) => {
     .getByTestId('design-card')
     .getByTestId('design-thumbnail')
     .waitFor();
-  await selectTab(page, 'Me');
+  await openSettings(page);
   await captureScreenshot(page, 'account', 'default');
+  await getButton(page, 'Back').tap();
   await goOffline(page);
   await selectTab(page, 'Workshop');
   await renameDesign(page, 'Rocket', 'Moon rocket');
-  await selectTab(page, 'Me');
+  await openSettings(page);
   await captureScreenshot(page, 'account', 'waiting-to-upload');
   await getButton(page, 'Sign out').tap();
   await getButton(page, 'Sign out anyway').waitFor();

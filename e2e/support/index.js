@@ -21,6 +21,7 @@ export {
   fillSignUpForm,
   getButton,
   getField,
+  openSettings,
   renameDesign,
   selectDesignOption,
   selectTab,

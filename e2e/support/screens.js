@@ -10,6 +10,12 @@ export async function selectTab(page, name) {
   await page.getByRole('tab', { name }).tap();
 }
 
+/** Opens the Account screen, starting from any tab. */
+export async function openSettings(page) {
+  await selectTab(page, 'Me');
+  await getButton(page, 'Settings').tap();
+}
+
 /** Types into the sign-up form, which must be open. */
 export async function fillSignUpForm(
   page,

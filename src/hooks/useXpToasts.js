@@ -4,6 +4,8 @@ import { createHoldRegistry } from './createHoldRegistry';
 import { useCelebrationHold } from './useCelebrationHold';
 import { useXpAwardListener } from './useXpAwardListener';
 
+const text = strings.progress.toasts;
+
 export const challengeResultHolds = createHoldRegistry();
 
 /** Defers the celebration and progress toasts while a hand-in result is shown. */
@@ -12,15 +14,19 @@ export function useChallengeResultHold(isShown) {
   challengeResultHolds.useHold(isShown);
 }
 
-function showXpToast({ xpAwarded, previousLevel, user }) {
-  const message =
-    user.level > previousLevel
-      ? strings.common.levelReached(xpAwarded, user.level)
-      : strings.common.xpAwarded(xpAwarded);
-  showToast({ type: 'xp', message });
-}
-
-/** Announces each XP award that the server confirms. */
-export function useXpToasts() {
-  useXpAwardListener(showXpToast);
+/** Announces each XP award that the server confirms, unless a result or celebration does. */
+export function useXpToasts({ enqueueToast, isCelebrating }) {
+  useXpAwardListener(({ reason, xpAwarded, previousLevel, user }) => {
+    const isResultShown = challengeResultHolds.isHeld();
+    if (reason === 'challenge' && isResultShown) {
+      return;
+    }
+    if (user.level > previousLevel && !isResultShown && !isCelebrating) {
+      // The queue is paused until the celebration that this toast introduces.
+      const message = text.levelReached(xpAwarded, user.level);
+      showToast({ type: 'xp', message });
+    } else {
+      enqueueToast({ type: 'xp', message: text.xpAwarded[reason](xpAwarded) });
+    }
+  });
 }

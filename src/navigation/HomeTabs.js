@@ -20,12 +20,22 @@ export function HomeTabs() {
         getComponent={() => require('../screens/WorkshopScreen').WorkshopScreen}
       />
       <Tab.Screen
+        name="Challenges"
+        getComponent={() =>
+          require('../screens/ChallengesScreen').ChallengesScreen
+        }
+      />
+      <Tab.Screen
         name="World"
         getComponent={() => require('../screens/WorldScreen').WorldScreen}
       />
       <Tab.Screen
-        name="Account"
-        getComponent={() => require('../screens/AccountScreen').AccountScreen}
+        name="Levels"
+        getComponent={() => require('../screens/LevelsScreen').LevelsScreen}
+      />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
       />
     </Tab.Navigator>
   );

@@ -11,8 +11,10 @@ const HOME_BUTTON_SIZE = 60;
 const ICON_SIZE = 26;
 const ICON_NAMES = {
   Workshop: 'hammer-wrench',
+  Challenges: 'lightbulb-on',
   World: 'island',
-  Account: 'account-circle',
+  Levels: 'flag-variant',
+  Profile: 'account-circle',
 };
 
 /** The bottom bar, with the World raised in its centre. */
@@ -80,6 +82,8 @@ function TabButton({ routeName, isSelected, onPress }) {
         variant="captionBold"
         color={isSelected ? colors.accentText : colors.textSecondary}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -101,6 +105,8 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: spacing.xs,
   },
+  // The longest name must fit a fifth of a 360 pt screen.
+  label: { fontSize: 12 },
   homeButton: {
     width: HOME_BUTTON_SIZE,
     height: HOME_BUTTON_SIZE,

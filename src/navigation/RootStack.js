@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
 import { useCurrentUser } from '../hooks/useCurrentUser';
-import { useXpToasts } from '../hooks/useXpToasts';
 import { colors } from '../theme';
 import { HomeTabs } from './HomeTabs';
 
@@ -23,7 +23,6 @@ SplashScreen.preventAutoHideAsync();
 /** Screens load through inline `require`, so start-up evaluates only the first one. */
 export function RootStack() {
   const user = useCurrentUser();
-  useXpToasts();
 
   return (
     <NavigationContainer
@@ -36,9 +35,33 @@ export function RootStack() {
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Tabs" component={HomeTabs} />
             <Stack.Screen
+              name="Challenge"
+              getComponent={() =>
+                require('../screens/ChallengeScreen').ChallengeScreen
+              }
+            />
+            <Stack.Screen
+              name="DesignThinking"
+              getComponent={() =>
+                require('../screens/DesignThinkingScreen').DesignThinkingScreen
+              }
+            />
+            <Stack.Screen
               name="Editor"
               getComponent={() =>
                 require('../screens/EditorScreen').EditorScreen
+              }
+            />
+            <Stack.Screen
+              name="XpHistory"
+              getComponent={() =>
+                require('../screens/XpHistoryScreen').XpHistoryScreen
+              }
+            />
+            <Stack.Screen
+              name="Account"
+              getComponent={() =>
+                require('../screens/AccountScreen').AccountScreen
               }
             />
           </Stack.Group>
@@ -65,6 +88,7 @@ export function RootStack() {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      {user && <ProgressAnnouncer key={user.id} />}
     </NavigationContainer>
   );
 }

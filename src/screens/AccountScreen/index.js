@@ -1,28 +1,34 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
-import { HeroPicker } from './components/HeroPicker';
 import { MakerCard } from './components/MakerCard';
 import { SignOutButton } from './components/SignOutButton';
 
 const text = strings.account;
 
-export function AccountScreen() {
+export function AccountScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
   const user = useCurrentUser();
-  const { pendingCount, failedCount, pendingXp } = useSyncStatus();
+  const { isOffline, pendingCount, failedCount } = useSyncStatus();
   const unsentCount = pendingCount + failedCount;
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title={text.title} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <MakerCard user={user} pendingXp={pendingXp} />
-        <HeroPicker selectedIndex={user.defaultHeroIndex} />
+      <ScreenHeader title={text.title} onBack={navigation.goBack} />
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        {isOffline && <OfflineBanner />}
+        <MakerCard user={user} />
         {unsentCount > 0 ? (
           <Notice
             icon="cloud-upload-outline"
@@ -36,9 +42,6 @@ export function AccountScreen() {
           />
         )}
         <SignOutButton />
-        <AppText variant="caption" color={colors.textSecondary} align="center">
-          {text.signedInAs(user.email)}
-        </AppText>
       </ScrollView>
     </View>
   );
@@ -52,6 +55,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.md,
     padding: spacing.lg,
-    paddingBottom: spacing.xxl,
   },
 });

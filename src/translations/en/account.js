@@ -1,14 +1,10 @@
 export const account = {
-  title: 'Me',
+  title: 'Settings',
   roles: {
     maker: 'Maker',
     teacher: 'Teacher or parent',
     moderator: 'Moderator',
   },
-  xpToNextLevel: (xp, level) => `${xp} XP to level ${level}`,
-  pendingXp: xp => `+${xp} XP on its way`,
-  chooseHero: 'Choose your hero',
-  hero: number => `Hero ${number}`,
   uploaded: 'All your designs are backed up.',
   notUploaded: count =>
     count === 1

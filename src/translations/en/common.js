@@ -17,11 +17,15 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   modules: { blocker: 'Blocker' },
-  tabs: { Workshop: 'Workshop', World: 'World', Account: 'Me' },
+  tabs: {
+    Workshop: 'Workshop',
+    Challenges: 'Challenges',
+    World: 'World',
+    Levels: 'Levels',
+    Profile: 'Me',
+  },
   level: level => `Level ${level}`,
   xpProgress: (xp, requiredXp) => `${xp} / ${requiredXp} XP`,
-  xpAwarded: xp => `+${xp} XP for a new design!`,
-  levelReached: (xp, level) => `+${xp} XP. You reached level ${level}!`,
   rename: {
     title: 'Name your design',
     label: 'Design name',

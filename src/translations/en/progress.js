@@ -64,10 +64,9 @@ export const progress = {
     loadOffline: 'This will appear when you’re back online.',
     challenges: {
       title: 'My challenges',
-      emptyTitle: 'Someone needs your help!',
-      emptyMessage: 'Meet every goal in a challenge to win a star.',
-      starred: 'Star',
-      done: 'Done',
+      empty: 'Meet every goal in a challenge to win your first star.',
+      starred: 'won a star',
+      done: 'done',
       describe: (title, status) => `${title}, ${status}`,
     },
     badges: {
@@ -89,6 +88,7 @@ export const progress = {
     dayOtherYear: date => date.format('D MMMM YYYY'),
     time: date => date.format('h:mm a'),
     reasons: { first_save: 'New design', challenge: 'Challenge' },
+    loadMore: 'Load earlier XP',
     otherReason: 'Bonus',
     pendingMessage: 'It counts once your work has uploaded.',
     firstSaves: {

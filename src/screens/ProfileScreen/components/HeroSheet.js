@@ -1,17 +1,18 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
-import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
+import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/toast';
 import { useSession } from '../../../hooks/useSession';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const text = strings.account;
+const text = strings.progress.profile;
 const TINTS = Object.values(colors.tints);
 
-export function HeroPicker({ selectedIndex }) {
+export function HeroSheet({ isVisible, selectedIndex, onClose }) {
   const { updateProfile } = useSession();
 
   async function selectHero(defaultHeroIndex) {
@@ -23,10 +24,7 @@ export function HeroPicker({ selectedIndex }) {
   }
 
   return (
-    <>
-      <AppText role="heading" variant="heading">
-        {text.chooseHero}
-      </AppText>
+    <Sheet isVisible={isVisible} title={text.chooseHero} onClose={onClose}>
       <View role="radiogroup" aria-label={text.chooseHero} style={styles.tiles}>
         {images.heroPortraits.map((portrait, index) => (
           <PressableScale
@@ -59,7 +57,8 @@ export function HeroPicker({ selectedIndex }) {
           </PressableScale>
         ))}
       </View>
-    </>
+      <Button label={text.done} icon="check-bold" onPress={onClose} />
+    </Sheet>
   );
 }
 
@@ -68,7 +67,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    height: 96,
+    height: 108,
     borderRadius: radii.card,
     overflow: 'hidden',
   },

@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { ProfileScreen } from '..';
+import { createFakeBadges } from '../../../../dev/fakes/challengeFixtures';
+import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
+import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
+
+const USER_ID = randomUUID();
+let fakeApi;
+
+function renderProfile(user) {
+  return renderWithNavigation({
+    screens: { Profile: ProfileScreen },
+    fakeApi,
+    user: { id: USER_ID, ...user },
+  });
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+beforeEach(() => {
+  fakeApi = createFakeApi();
+});
+
+test('shows the highest title earned', async () => {
+  await renderProfile({ level: 13 });
+
+  expect(screen.getByText('Clever Inventor')).toBeOnTheScreen();
+});
+
+test('counts stars and opens a completed challenge', async () => {
+  const { database } = fakeApi;
+  const bridge = database.addChallenge({ title: 'A bridge' });
+  database.addSubmission(USER_ID, bridge, { hasStar: true });
+  database.addSubmission(USER_ID, database.addChallenge(), { hasStar: false });
+  const { navigation } = await renderProfile();
+
+  expect(await screen.findByLabelText('Stars: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Challenges: 2')).toBeOnTheScreen();
+  fireEvent.press(await findButton('A bridge, won a star'));
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Challenge',
+    params: { challengeId: bridge.id },
+  });
+});
+
+test('orders badges by completion, and says how to earn one', async () => {
+  fakeApi.database.getProgress(USER_ID).badges = {
+    rainbow: { progress: 3 },
+    first_star: { progress: 1, awardedAt: '2027-01-05T12:00:00Z' },
+  };
+  await renderProfile();
+  const [first, second] = await screen.findAllByRole('button', {
+    name: / badge, /,
+  });
+
+  expect(first).toHaveAccessibleName('First Star badge, Earned');
+  expect(second).toHaveAccessibleName('Rainbow Maker badge, 3 of 8');
+  fireEvent.press(second);
+  expect(screen.getByText('Use 8 colours in one design.')).toBeOnTheScreen();
+});
+
+test('leaves out a badge that the app does not know', async () => {
+  const unknownBadge = { id: 'maze', progress: 0, target: 1, awardedAt: null };
+  fakeApi.override('GET /me/badges', () => ({
+    body: { badges: [...createFakeBadges(), unknownBadge] },
+  }));
+  await renderProfile();
+
+  expect(await screen.findByText('0 of 16')).toBeOnTheScreen();
+});
+
+test('a failed section has a retry, and its totals are not shown as zero', async () => {
+  const removeOverride = fakeApi.override('GET /me/submissions', () => ({
+    status: 400,
+    body: { code: 'bad_request', message: 'No.' },
+  }));
+  await renderProfile();
+  const retryButton = await findButton('Try again');
+  expect(screen.getByLabelText('Stars: –')).toBeOnTheScreen();
+
+  removeOverride();
+  fireEvent.press(retryButton);
+
+  expect(await findButton('Find a challenge')).toBeOnTheScreen();
+});
+
+test('the hero opens the picker, which saves the choice', async () => {
+  await renderProfile();
+  fireEvent.press(await findButton('Change your hero'));
+  fireEvent.press(screen.getByRole('radio', { name: 'Hero 4' }));
+
+  await waitFor(() =>
+    expect(screen.getByRole('radio', { name: 'Hero 4' })).toBeChecked(),
+  );
+  expect(fakeApi.database.users.get(USER_ID).defaultHeroIndex).toBe(3);
+});
