@@ -3,6 +3,8 @@ import { AxiosError, getAdapter } from 'axios';
 
 import { createPng } from '../dev/fakes/createPng';
 import { createTestDevice } from '../dev/fakes/createTestDevice';
+import { fetchChallenges } from '../src/api/challenges';
+import { getLocalDate } from '../src/config/localDate';
 import { API_URL, expect, requestApi, test } from './support';
 
 let tablet;
@@ -155,4 +157,101 @@ test('a corrupt index costs neither the uploaded nor the unsent version', async 
   phone.platform.values.forEach((value, key, values) => values.set(key, '{'));
   await phone.start();
   await expectBothDevices(['Rocket copy: 2', 'Rocket: 1']);
+});
+
+test.describe('a submission', () => {
+  let challenge;
+  let designId;
+
+  async function expectSubmission(account, expectedSubmission, expectedXp) {
+    const { submission } = await requestApi(
+      'GET',
+      `/challenges/${challenge.id}`,
+      { account },
+    );
+    expect(submission).toMatchObject(expectedSubmission);
+    expect((await requestApi('GET', '/me', { account })).xp).toBe(expectedXp);
+    expect(phone.getChallengeView(challenge)).toMatchObject({
+      submission: { hasStar: submission.hasStar },
+      isSubmissionPending: false,
+      submissionFailureMessage: null,
+    });
+  }
+
+  test.beforeEach(async () => {
+    ({ today: challenge } = await fetchChallenges(
+      phone.services.client,
+      getLocalDate(),
+    ));
+    designId = await phone.createDesign(1, 'Bookend', challenge.id);
+    await tablet.synchronize();
+  });
+
+  test('pays once after a lost reply and a restart', async ({ account }) => {
+    expect(tablet.getChallengeView(challenge)).toMatchObject({
+      status: 'in_progress',
+      designId,
+    });
+    phone.link.shouldDropSaveReply = true;
+    await phone.submitDesign(challenge, designId);
+    await phone.start();
+    await expectBothDevices(['Bookend: 1']);
+    await expectSubmission(
+      account,
+      { designId, hasStar: true },
+      10 + challenge.xpReward,
+    );
+  });
+
+  test('keeps its version when the design is emptied and deleted offline', async ({
+    account,
+  }) => {
+    phone.link.isOffline = true;
+    await phone.editDesign(designId, 2);
+    await phone.submitDesign(challenge, designId);
+    await phone.editDesign(designId, 0);
+    await phone.library.deleteDesign(designId);
+    await expectBothDevices([]);
+    await expectSubmission(
+      account,
+      { designId: null },
+      10 + challenge.xpReward,
+    );
+  });
+
+  test('refers to the copy when its save loses a conflict', async ({
+    account,
+  }) => {
+    phone.link.isOffline = true;
+    await phone.editDesign(designId, 2);
+    await phone.submitDesign(challenge, designId);
+    await new Promise(resolve => setTimeout(resolve, 5));
+    await tablet.editDesign(designId, 3);
+    await expectBothDevices(['Bookend copy: 2', 'Bookend: 3']);
+    const copy = phone.services.listDesigns().find(({ id }) => id !== designId);
+    await expectSubmission(
+      account,
+      { designId: copy.id },
+      10 + challenge.xpReward,
+    );
+    expect(phone.getChallengeView(challenge).designId).toBe(copy.id);
+  });
+
+  test('gives way to the one that another device sent first', async ({
+    account,
+  }) => {
+    phone.link.isOffline = true;
+    await phone.submitDesign(challenge, designId);
+    const results = challenge.criteria.map(({ id }) => ({
+      criterionId: id,
+      isMet: false,
+    }));
+    await tablet.submitDesign(challenge, designId, { results });
+    await expectBothDevices(['Bookend: 1']);
+    await expectSubmission(
+      account,
+      { hasStar: false },
+      10 + challenge.xpReward,
+    );
+  });
 });
