@@ -1,15 +1,17 @@
 import { SceneAssembler } from '../../src/screens/WorldScreen/scene/SceneAssembler';
+import { addFillLight } from './addFillLight';
 import { frameObject, STILL_DETAIL } from './frameObject';
 
 /**
  * A square artwork of `size` pixels that shows what `addContents(assembler)` adds.
- * The remaining options are those of `frameObject`.
+ * `fillIntensity` is that of `addFillLight`. The remaining options are those of `frameObject`.
  */
 export function defineSceneArtwork({
   name,
   directory,
   size,
   addContents,
+  fillIntensity = 0,
   ...framing
 }) {
   return {
@@ -20,7 +22,11 @@ export function defineSceneArtwork({
     build(artwork) {
       const assembler = new SceneAssembler({ detail: STILL_DETAIL });
       addContents(assembler);
-      return frameObject(assembler.createScene().root, artwork, framing);
+      const { root } = assembler.createScene();
+      if (fillIntensity > 0) {
+        addFillLight(root, fillIntensity);
+      }
+      return frameObject(root, artwork, framing);
     },
   };
 }

@@ -1,4 +1,4 @@
-/** Usage: npm run art:render [-- <name filter>]. Renders the artworks of catalog.js. */
+/** Usage: npm run art:render [-- <output path filter>]. Renders the artworks of catalog.js. */
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
 import { mkdir, writeFile } from 'node:fs/promises';
@@ -30,18 +30,29 @@ async function writeOutput(relativePath, contents) {
   console.log(`${relativePath} ${Math.ceil(contents.length / 1024)} kB`);
 }
 
-function encodePng({ dataUrl, width, height, isOpaque, isTrueColor }) {
+function encodePng({
+  dataUrl,
+  width,
+  height,
+  isOpaque,
+  isTrueColor,
+  paletteQuality,
+}) {
   const image = sharp(Buffer.from(dataUrl.split(',')[1], 'base64')).resize(
     width,
     height,
     { kernel: 'mitchell' },
   );
   return (isOpaque ? image.removeAlpha() : image)
-    .png({ palette: !isTrueColor, compressionLevel: 9 })
+    .png({
+      palette: !isTrueColor,
+      quality: paletteQuality,
+      compressionLevel: 9,
+    })
     .toBuffer();
 }
 
-async function renderArt(nameFilter = '') {
+async function renderArt(pathFilter = '') {
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: SOFTWARE_WEBGL_ARGUMENTS,
@@ -49,15 +60,13 @@ async function renderArt(nameFilter = '') {
   try {
     const page = await browser.newPage();
     await page.addScriptTag({ content: await bundleRenderer() });
-    const allNames = await page.evaluate(() =>
-      window.artRenderer.listArtworkNames(),
+    const names = await page.evaluate(
+      filter => window.artRenderer.listArtworkNames(filter),
+      pathFilter,
     );
-    const names = allNames.filter(name => name.includes(nameFilter));
     if (names.length === 0) {
       throw new Error(
-        `nameFilter must match one of [${allNames.join(
-          ', ',
-        )}], got "${nameFilter}"`,
+        `pathFilter must be part of an artwork's output path, got "${pathFilter}"`,
       );
     }
     for (const name of names) {

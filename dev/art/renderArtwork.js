@@ -6,9 +6,13 @@ import { ARTWORKS } from './catalog';
 const SUPERSAMPLING = 3;
 
 const renderer = new WebGLRenderer({ alpha: true });
+renderer.shadowMap.enabled = true;
 
-export function listArtworkNames() {
-  return ARTWORKS.map(artwork => artwork.name);
+/** Returns the names of the artworks whose output path contains `pathFilter`. */
+export function listArtworkNames(pathFilter = '') {
+  return ARTWORKS.filter(({ directory, name }) =>
+    `${directory}/${name}`.includes(pathFilter),
+  ).map(artwork => artwork.name);
 }
 
 /** Returns the artwork's settings with its supersampled picture as `dataUrl`. */

@@ -1,4 +1,4 @@
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { BADGE_EMBLEMS } from '../props/badgeEmblems';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../props/medals';
 import { addStar } from '../props/reliefs';
 
-const { blue, green, orange, red, sky, teal, violet } = toyColors;
+const { blue, green, orange, red, sky, teal, violet } = sceneColors;
 const { hexagon, rosette, shield, sunburst, circle } = MEDAL_SHAPES;
 const { bronze, gold, silver } = METALS;
 const MAGENTA = '#F255A5';
@@ -40,7 +40,8 @@ function defineBadge([badgeId, [shape, metal, color, ribbonColor]]) {
     name: `badge-${badgeId.replaceAll('_', '-')}`,
     directory: 'src/assets/badges',
     size: 288,
-    direction: [-0.12, 0.1, 1],
+    direction: [0, 0.05, 1],
+    fillIntensity: 0.75,
     addContents({ batch }) {
       addRibbonTails(batch, ribbonColor);
       addMedal(batch, { shape, metal, color });
@@ -55,7 +56,8 @@ export const BADGE_ARTWORKS = [
     name: 'badge-star',
     directory: 'src/assets/badges',
     size: 384,
-    direction: [-0.15, 0.1, 1],
+    direction: [-0.1, 0.05, 1],
+    fillIntensity: 0.75,
     addContents: ({ batch }) => addStar(batch),
   }),
 ];

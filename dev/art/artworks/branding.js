@@ -1,10 +1,10 @@
 import { CanvasTexture, SRGBColorSpace } from 'three';
 import { buildMesh } from '../../../src/components/viewport/shapes/ShapeBatch';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addPalmCrown } from '../../../src/screens/WorldScreen/scene/scenery/plants';
 import { frameObject } from '../frameObject';
 
-const { darkWood, white, wood } = toyColors;
+const { darkWood, white, wood } = sceneColors;
 const INK = '#3A1626';
 const SETTINGS = {
   directory: 'src/assets/branding',

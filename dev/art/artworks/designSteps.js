@@ -2,7 +2,7 @@ import {
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { buildPerson, HOLDING_POSE } from '../people';
 import { HELD_PROPS } from '../people/heldProps';
@@ -38,7 +38,7 @@ const {
   white,
   wood,
   yellow,
-} = toyColors;
+} = sceneColors;
 const SPEECH_BUBBLE_OUTLINE = [
   [-0.7, 0.5],
   [0.7, 0.5],
@@ -57,9 +57,9 @@ function addFloor(batch, color) {
     position: [0, -0.3, 0],
   });
   batch.addDisc(white, {
-    radius: 2.28,
+    radius: 2.2,
     height: 0.1,
-    scale: [1, 1, 0.6],
+    scale: [1, 1, 0.57],
     position: [0, -0.1, 0],
   });
 }
@@ -99,7 +99,7 @@ function addEmpathise(assembler) {
       pose: HOLDING_POSE,
     }),
   );
-  batch.addGroup({ position: [0.25, 3.85, 0], rotation: [-0.2, 0, 0] }, () => {
+  batch.addGroup({ position: [0.1, 4, 0], rotation: [-0.2, 0, 0] }, () => {
     addPlate(batch, violet, {
       outline: SPEECH_BUBBLE_OUTLINE,
       cornerRadius: 0.3,
@@ -307,6 +307,7 @@ export const DESIGN_STEP_ARTWORKS = Object.entries(STEP_SCENES).map(
       directory: 'src/assets/designSteps',
       size: 512,
       direction: [0, 0.3, 1],
+      fillIntensity: 0.35,
       addContents,
     }),
 );

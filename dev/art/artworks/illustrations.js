@@ -3,7 +3,7 @@ import {
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import {
   buildHubScene,
   buildIsland,
@@ -25,7 +25,8 @@ import {
   SHADOW,
 } from '../props/stage';
 
-const { blue, lime, orange, pink, red, sky, teal, violet, yellow } = toyColors;
+const { blue, lime, orange, pink, red, sky, teal, violet, yellow } =
+  sceneColors;
 const DIRECTORY = 'src/assets/illustrations';
 
 function addEmptyWorkshop(assembler) {

@@ -8,13 +8,15 @@ import { TOOL_DEMONSTRATIONS } from '../props/toolDemonstrations';
 const DECORATION_OVERRIDES = {
   // The island's arch is too wide for its bands to show in a small picture.
   rainbow: { addContents: addRainbow, direction: [0, 0.1, 1] },
+  dolphin: { direction: [0.2, 0.28, 1] },
   fountain: { direction: [0, 0.5, 1] },
 };
 
 const GET_SCENE_BY_TYPE = {
   title: id => ({
     addContents: ({ batch }) => addTitleCrest(batch, id),
-    direction: [-0.08, 0.08, 1],
+    direction: [0, 0.05, 1],
+    fill: 0.98,
   }),
   decoration: id => ({
     addContents: DECORATIONS[id].addDecoration,
@@ -30,6 +32,7 @@ export const REWARD_ARTWORKS = LEVEL_REWARDS.map(({ type, id }) =>
     directory: 'src/assets/rewards',
     size: 384,
     fill: 0.94,
+    fillIntensity: 0.55,
     ...GET_SCENE_BY_TYPE[type](id),
   }),
 );

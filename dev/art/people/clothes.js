@@ -1,9 +1,9 @@
 /** Outfits that only the people in briefs wear, in the format of hero/parts/outfits.js. */
 import { SIDES } from '../../../src/components/viewport/hero/parts/heads';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addHeart, addStroke } from '../props/reliefs';
 
-const { gold, navy, red, silver, slate, white, yellow } = toyColors;
+const { gold, navy, red, silver, slate, white, yellow } = sceneColors;
 const CHEST_Z = 0.31;
 
 function defineOutfit(addDetails) {

@@ -8,12 +8,12 @@ import {
   SIDES,
 } from '../../../src/components/viewport/hero/parts/heads';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addHardHat } from '../props/objects';
 import { addStar } from '../props/reliefs';
 
 const { blue, gold, navy, orange, pink, red, silver, teal, white, yellow } =
-  toyColors;
+  sceneColors;
 const LIE_FLAT = [Math.PI / 2, 0, 0];
 
 export function addPartedHair(batch, { hair }) {
@@ -67,24 +67,6 @@ export function addSideHair(batch, { hair }) {
   );
 }
 
-export function addBabyCurl(batch, { hair }) {
-  addTaperedTube(
-    batch,
-    hair,
-    [
-      [0, 0.6, 0.11],
-      [-0.1, 0.82, 0.09],
-      [0.06, 0.98, 0.07],
-      [0.22, 0.88, 0.05],
-      [0.13, 0.8, 0.03],
-    ],
-    { position: [0, 0, 0.2] },
-  );
-  [-0.2, 0.02, 0.22].forEach(x =>
-    addLock(batch, hair, [x, 0.55, 0.24], [0.19, 0.17], x),
-  );
-}
-
 export function addTurban(batch) {
   batch.addSphere('#2B62D9', {
     radius: 0.82,
@@ -100,7 +82,7 @@ export function addTurban(batch) {
         },
         () =>
           batch.addTorus(side < 0 ? '#2B62D9' : '#3F7BF0', {
-            radius: 0.78 - fold * 0.06,
+            radius: 0.78 - fold * fold * 0.055,
             tubeRadius: 0.14,
             scale: [1.03, 0.82, 1],
             rotation: LIE_FLAT,
@@ -202,15 +184,17 @@ export function addChefHat(batch) {
   addHat(batch, () => {
     batch.addCylinder(cloth, {
       radius: 0.74,
-      height: 0.42,
+      height: 0.34,
       scale: [1, 1, 0.88],
     });
     [
-      [-0.55, 0.6, 0.1],
-      [0, 0.72, 0.25],
-      [0.55, 0.6, 0.1],
-      [0, 0.7, -0.25],
-    ].forEach(position => batch.addSphere(cloth, { radius: 0.45, position }));
+      [-0.52, 0.48, 0.15],
+      [0, 0.56, 0.32],
+      [0.52, 0.48, 0.15],
+      [0, 0.56, -0.25],
+    ].forEach(position =>
+      batch.addSphere(cloth, { radius: 0.42, scale: [1, 0.85, 1], position }),
+    );
   });
 }
 
@@ -257,6 +241,11 @@ export function addSpaceHelmet(batch) {
     position: [0, 0.1, 0.05],
     rotation: [-Math.PI / 2, 0, 0],
   });
+  batch.addSphere('#8FC4F5', {
+    radius: 1,
+    scale: [1, 0.95, 0.1],
+    position: [0, 0.12, -0.05],
+  });
   batch.addTorus(white, {
     radius: 0.98,
     tubeRadius: 0.16,
@@ -286,10 +275,10 @@ export function addSpaceHelmet(batch) {
 
 export function addHearingAid(batch) {
   batch.addTorus(teal, {
-    radius: 0.17,
-    tubeRadius: 0.055,
-    arc: 2.4,
-    position: [-0.8, -0.1, 0.1],
-    rotation: [0, 0, 1.4],
+    radius: 0.13,
+    tubeRadius: 0.05,
+    arc: 2,
+    position: [-0.76, -0.08, 0.1],
+    rotation: [0, 0, 1.3],
   });
 }

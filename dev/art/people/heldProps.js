@@ -1,5 +1,5 @@
 /** What the people in briefs hold. The hand is at the origin, and a prop is about 1 unit tall. */
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addEyes } from '../../../src/screens/WorldScreen/scene/decorations/addEyes';
 import { addPuppyHead } from '../../../src/screens/WorldScreen/scene/decorations/puppy';
 import { addRocketBody } from '../../../src/screens/WorldScreen/scene/decorations/rocket';
@@ -20,14 +20,13 @@ const {
   pink,
   red,
   silver,
-  teal,
   white,
   wood,
   yellow,
-} = toyColors;
+} = sceneColors;
 
 function addBooks(batch) {
-  [blue, red, teal].forEach((color, index) =>
+  [blue, red, yellow].forEach((color, index) =>
     batch.addGroup(
       {
         position: [0, 0.12 + index * 0.22, 0],
@@ -200,6 +199,17 @@ function addLifebuoy(batch) {
   }
 }
 
+function addHeldPuppy(batch) {
+  batch.addSphere('#F5A94D', { radius: 0.24, position: [0, 0.1, 0.05] });
+  [-1, 1].forEach(side =>
+    batch.addSphere(white, { radius: 0.085, position: [side * 0.12, 0, 0.25] }),
+  );
+  batch.addGroup(
+    { scale: 0.65, position: [0, 0.28, 0.15], rotation: [0.3, -0.2, 0.15] },
+    () => addPuppyHead(batch),
+  );
+}
+
 function addTeddy(batch) {
   batch.addSphere(wood, { radius: 0.22, position: [0, 0.1, 0.1] });
   batch.addGroup({ position: [0, 0.48, 0.1], rotation: [0, 0, -0.2] }, () => {
@@ -242,11 +252,7 @@ export const HELD_PROPS = {
     rotation: [0, 0, -0.35],
   }),
   pottedFlower: addPottedFlower,
-  puppy: transformProp(addPuppyHead, {
-    scale: 0.75,
-    position: [0, 0.08, 0.1],
-    rotation: [0.3, -0.2, 0.15],
-  }),
+  puppy: addHeldPuppy,
   rocket: transformProp(addRocketBody, {
     scale: 0.4,
     position: [0, -0.05, 0.1],

@@ -4,13 +4,14 @@ import { HAIRSTYLES } from '../../../src/components/viewport/hero/parts/hairstyl
 import { HEADS } from '../../../src/components/viewport/hero/parts/heads';
 import { OUTFITS } from '../../../src/components/viewport/hero/parts/outfits';
 import { STANDING_POSE } from '../../../src/components/viewport/hero/poseHero';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { STILL_DETAIL } from '../frameObject';
 import { CLOTHES } from './clothes';
 import * as headwear from './headwear';
 import { HELD_PROPS } from './heldProps';
 
-const { blue, green, navy, orange, red, sky, teal, violet, white } = toyColors;
+const { blue, green, navy, orange, red, sky, teal, violet, white } =
+  sceneColors;
 const { freckles, lashes, plain } = HEADS;
 const SKIN = {
   fair: '#FFD2B0',
@@ -24,17 +25,18 @@ const HAIR = {
   black: '#2B2038',
   brown: '#6B3D22',
   ginger: '#E8692A',
-  grey: '#D5D8E8',
+  grey: '#C4C8DE',
+  blond: '#F2B63D',
 };
 
 /** Puts the left hand at HAND_POSITION. */
 export const HOLDING_POSE = {
   ...STANDING_POSE,
-  leftArmLift: 1.3,
-  armReach: 0.8,
+  leftArmLift: 1.65,
+  armReach: 0.4,
   headRoll: 0.06,
 };
-const HAND_POSITION = [0.85, 1.05, 0.55];
+const HAND_POSITION = [1.03, 1.27, 0.45];
 
 const wearSpectacles = color => batch => headwear.addSpectacles(batch, color);
 
@@ -51,7 +53,7 @@ export const PEOPLE = {
   grandad: {
     face: plain,
     addHair: headwear.addSideHair,
-    headParts: [headwear.addMoustache, wearSpectacles('#6B3D22')],
+    headParts: [headwear.addMoustache, wearSpectacles(navy)],
     outfit: CLOTHES.cardigan,
     addProp: HELD_PROPS.mug,
     colors: { skin: SKIN.brown, hair: '#EEF0F8', outfit: green },
@@ -122,11 +124,11 @@ export const PEOPLE = {
   },
   toddler: {
     face: plain,
-    addHair: headwear.addBabyCurl,
+    addHair: HAIRSTYLES.swept,
     headParts: [],
     outfit: CLOTHES.bib,
     addProp: HELD_PROPS.teddy,
-    colors: { skin: SKIN.light, hair: HAIR.brown, outfit: sky },
+    colors: { skin: SKIN.fair, hair: HAIR.blond, outfit: sky },
   },
   pupil: {
     face: plain,

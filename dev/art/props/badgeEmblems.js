@@ -3,7 +3,7 @@ import {
   createRadialOutline,
   SPARKLE_OUTLINE,
 } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addRainbowArch } from '../../../src/screens/WorldScreen/scene/decorations/rainbow';
 import { addCup } from '../../../src/screens/WorldScreen/scene/landmarks/trophy';
 import { addCloud } from '../../../src/screens/WorldScreen/scene/scenery/sky';
@@ -18,7 +18,7 @@ import {
 import { addBlock, addBlocks } from './stage';
 
 const { blue, gold, navy, orange, pink, red, sky, teal, white, yellow } =
-  toyColors;
+  sceneColors;
 const THREE_QUARTER_VIEW = [0.45, 0, 0];
 
 function addInThreeQuarterView(batch, transform, addShapes) {
@@ -38,9 +38,9 @@ function addGlint(batch, position, scale) {
 
 function addSingleBlock(batch) {
   addInThreeQuarterView(batch, { scale: 1.6, position: [0, 0, 0.5] }, () =>
-    addBlock(batch, orange),
+    addBlock(batch, red),
   );
-  addGlint(batch, [0.62, 0.58, 1.2], 0.34);
+  addGlint(batch, [0.55, 0.56, 1.1], 0.34);
 }
 
 function addTiltedHammer(batch) {
@@ -96,7 +96,7 @@ function addBlockPyramid(batch) {
       ]);
     }
   });
-  addInThreeQuarterView(batch, { scale: 0.68, position: [0, -0.45, 0.8] }, () =>
+  addInThreeQuarterView(batch, { scale: 0.6, position: [0, -0.32, 0.7] }, () =>
     addBlocks(batch, cells),
   );
 }
@@ -205,7 +205,7 @@ function addJigsawPiece(batch) {
 
 function addTrophyCup(batch) {
   batch.addGroup(
-    { position: [0, -0.85, 0.4], rotation: [0.15, 0, 0], scale: 0.88 },
+    { position: [0, -0.82, 0.4], rotation: [0.15, 0, 0], scale: 0.82 },
     () => addCup(batch),
   );
 }
@@ -266,8 +266,10 @@ function addCookie(batch) {
     batch,
     '#5E3218',
     [
-      [-0.22, -0.24],
-      [0.05, -0.35],
+      [-0.24, -0.22],
+      [-0.1, -0.34],
+      [0.08, -0.36],
+      [0.22, -0.3],
       [0.3, -0.2],
     ],
     0.045,
@@ -364,7 +366,10 @@ function addTen(batch) {
 export const BADGE_EMBLEMS = {
   first_design: addSingleBlock,
   busy_builder: addTiltedHammer,
-  master_maker: addCastle,
+  master_maker: batch =>
+    batch.addGroup({ scale: 0.88, position: [0, 0.08, 0] }, () =>
+      addCastle(batch),
+    ),
   big_build: addBlockPyramid,
   rainbow: addRainbowWithClouds,
   skyscraper: addSkyscraper,

@@ -1,12 +1,12 @@
 import { mixColors } from '../../../src/components/viewport/shapes/mixColors';
 import { createRadialOutline } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addPlate } from './reliefs';
 
 export const METALS = {
-  bronze: ['#CF7434', '#FFBC80'],
-  silver: ['#9AA6D1', '#F6F8FF'],
-  gold: ['#F59A0B', '#FFE566'],
+  bronze: ['#B85A22', '#F5A25D'],
+  silver: ['#7C89BF', '#C8D3F5'],
+  gold: ['#F08A00', '#FFD23F'],
 };
 
 const CIRCLE = createRadialOutline(24, [1]);
@@ -76,7 +76,7 @@ export function addRibbonTails(batch, color) {
           cornerRadius: 0.04,
           bevel: 0.03,
         });
-        batch.addBox(toyColors.white, {
+        batch.addBox(sceneColors.white, {
           size: [0.13, 0.84, 0.03],
           position: [0, -0.42, 0],
         });

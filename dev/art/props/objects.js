@@ -1,6 +1,6 @@
 /** Objects about 2 units tall, centred on the origin, that several artworks share. */
 import { GEAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addPlate, addStroke } from './reliefs';
 
 const {
@@ -14,13 +14,13 @@ const {
   white,
   wood,
   yellow,
-} = toyColors;
+} = sceneColors;
 
 export function addHammer(batch) {
   batch.addBox([darkWood, wood], {
-    size: [0.24, 1.8, 0.24],
+    size: [0.24, 1.6, 0.24],
     radius: 0.1,
-    position: [0, -0.05, 0],
+    position: [0, -0.15, 0],
   });
   batch.addBox(red, {
     size: [0.33, 0.75, 0.32],
@@ -135,6 +135,11 @@ export function addHardHat(batch) {
     radius: 0.98,
     height: 0.11,
     scale: [1, 1, 0.96],
+    position: [0, -0.04, 0.08],
+  });
+  batch.addSphere('#FFB514', {
+    radius: 0.98,
+    scale: [1, 0.04, 0.96],
     position: [0, -0.04, 0.08],
   });
   [-0.36, 0, 0.36].forEach(x =>

@@ -8,7 +8,7 @@ import {
 } from 'three';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
 import { STAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 
 function addGeometry(batch, color, geometry, transform) {
   const { position, normal } = geometry.attributes;
@@ -74,13 +74,13 @@ export function addStar(batch, transform = {}) {
     STAR_OUTLINE.forEach((point, index) => {
       const facet = new BufferGeometry().setFromPoints(
         [
-          new Vector3(0, 0, 0.3),
+          new Vector3(0, 0, 0.18),
           new Vector3(...STAR_OUTLINE.at(index - 1), 0).multiplyScalar(0.88),
           new Vector3(...point, 0).multiplyScalar(0.88),
         ].reverse(),
       );
       facet.computeVertexNormals();
-      addGeometry(batch, index % 2 === 0 ? '#FFE566' : '#FFC72B', facet, {});
+      addGeometry(batch, index % 2 === 0 ? '#FFDA3D' : '#FFBA1A', facet, {});
     });
   });
 }
@@ -122,7 +122,7 @@ export function addTick(batch, color, transform) {
 /** A thought bubble about 2 units wide, whose trail leads to the lower left. */
 export function addThoughtBubble(
   batch,
-  { color = toyColors.white, ...transform },
+  { color = sceneColors.white, ...transform },
 ) {
   batch.addGroup(transform, () =>
     [

@@ -3,10 +3,10 @@ import { DEFAULT_HEROES } from '../../../src/components/viewport/hero/defaultHer
 import { applyHeroPose } from '../../../src/components/viewport/hero/poseHero';
 import { createShadedGradient } from '../../../src/components/viewport/shapes/mixColors';
 import { SPARKLE_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { STILL_DETAIL } from '../frameObject';
 
-const { navy, sky, white, yellow } = toyColors;
+const { navy, sky, white, yellow } = sceneColors;
 const BLOCK_SIZE = 0.7;
 export const SHADOW = { color: navy, opacity: 0.18 };
 

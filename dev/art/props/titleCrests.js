@@ -1,12 +1,12 @@
 import { mixColors } from '../../../src/components/viewport/shapes/mixColors';
 import { STAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addMedal, MEDAL_SHAPES, METALS } from './medals';
 import { addGear, addHardHat, addLightBulb, addPencil } from './objects';
 import { addPlate, addStar, addStroke } from './reliefs';
 
 const { blue, gold, green, orange, red, sky, teal, violet, white, yellow } =
-  toyColors;
+  sceneColors;
 const BANNER_RADIUS = 4;
 
 function addWizardHat(batch) {
@@ -181,12 +181,12 @@ function addWings(batch, metal, featherCount) {
       batch.addGroup(
         {
           position: [side * 0.45, -0.35, -0.3 - feather * 0.04],
-          rotation: [0, 0, -side * (1.3 - feather * 0.23)],
+          rotation: [0, 0, -side * (1.3 - feather * 0.2)],
         },
         () =>
           batch.addSphere(metal, {
             radius: 0.19,
-            scale: [1, 3.2 + feather * 0.4, 0.4],
+            scale: [1, 3.2 + feather * 0.32, 0.4],
             position: [0, 0.45 + feather * 0.1, 0],
           }),
       );
@@ -194,12 +194,12 @@ function addWings(batch, metal, featherCount) {
   });
 }
 
-/** Adds a winged medallion over a banner. Each rank adds a star and a pair of feathers. */
+/** Adds a winged medallion over a banner. Stars and, from the second title on, feathers count its rank. */
 export function addTitleCrest(batch, titleId) {
   const { metal, color, bannerColor, addEmblem, emblem } =
     TITLE_CRESTS[titleId];
   const rank = Object.keys(TITLE_CRESTS).indexOf(titleId) + 1;
-  addWings(batch, metal, rank - 1);
+  addWings(batch, metal, rank === 1 ? 0 : rank);
   addMedal(batch, { shape: MEDAL_SHAPES.circle, metal, color });
   batch.addGroup({ scale: 0.76, position: [0, 0.05, 0] }, () =>
     batch.addGroup(emblem, () => addEmblem(batch)),

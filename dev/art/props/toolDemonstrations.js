@@ -1,9 +1,9 @@
 import { Mesh, MeshBasicMaterial, PlaneGeometry } from 'three';
-import { toyColors } from '../../../src/components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addPlate } from './reliefs';
 import { addBlocks, addBuildPlate, addSparkles } from './stage';
 
-const { blue, orange, pink, sky, teal, violet, yellow } = toyColors;
+const { blue, orange, pink, sky, teal, violet, yellow } = sceneColors;
 const ARROW_OUTLINE = [
   [0, 1],
   [0.7, 0.2],

@@ -114,11 +114,13 @@ export class ShapeBatch {
     this.addLathe(color, { ...options, profile });
   }
 
-  /** Revolves `profile`, a bottom-to-top list of [radius, y], about Y. */
+  /** Revolves `profile`, a bottom-to-top list of [radius, y], about Y. `detail` multiplies its segment count. */
   addLathe(color, options) {
-    const { profile, startAngle = 0, arc = FULL_TURN } = options;
+    const { profile, startAngle = 0, arc = FULL_TURN, detail = 1 } = options;
     const radius = Math.max(...profile.map(point => point[0]));
-    const count = Math.ceil((this.getSegmentCount(radius) * arc) / FULL_TURN);
+    const count = Math.ceil(
+      (this.getSegmentCount(radius) * detail * arc) / FULL_TURN,
+    );
     const template = getLatheTemplate(count, profile, startAngle, arc);
     this.addTemplate(template, color, options);
   }

@@ -6,6 +6,7 @@ import { ZONES } from '../zones';
 
 const MAX_DRAW_CALL_COUNT = 60;
 const MAX_TRIANGLE_COUNT = 60000;
+const MAX_LEVEL = 20;
 const HERO_INDICES = DEFAULT_HEROES.map((_, index) => index);
 
 /** [name, viewport, frame] */
@@ -36,25 +37,24 @@ function getMatrices(root) {
   return listMeshes(root).map(mesh => mesh.matrixWorld.toArray());
 }
 
-describe.each(HERO_INDICES)('the World with hero %i', heroIndex => {
+describe.each(HERO_INDICES)('the World at level 20 with hero %i', heroIndex => {
   test('stays within the draw call budget', () => {
-    expect(listMeshes(getHubScene(heroIndex).root).length).toBeLessThanOrEqual(
-      MAX_DRAW_CALL_COUNT,
-    );
+    expect(
+      listMeshes(getHubScene(heroIndex, MAX_LEVEL).root).length,
+    ).toBeLessThanOrEqual(MAX_DRAW_CALL_COUNT);
   });
 
   test('stays within the triangle budget', () => {
-    const triangleCount = listMeshes(getHubScene(heroIndex).root).reduce(
-      (sum, mesh) => sum + mesh.geometry.index.count / 3,
-      0,
-    );
+    const triangleCount = listMeshes(
+      getHubScene(heroIndex, MAX_LEVEL).root,
+    ).reduce((sum, mesh) => sum + mesh.geometry.index.count / 3, 0);
     expect(triangleCount).toBeLessThanOrEqual(MAX_TRIANGLE_COUNT);
   });
 
   test('has only finite vertex data', () => {
-    const attributes = listMeshes(getHubScene(heroIndex).root).flatMap(mesh =>
-      Object.values(mesh.geometry.attributes),
-    );
+    const attributes = listMeshes(
+      getHubScene(heroIndex, MAX_LEVEL).root,
+    ).flatMap(mesh => Object.values(mesh.geometry.attributes));
     expect(attributes.every(({ array }) => array.every(Number.isFinite))).toBe(
       true,
     );
@@ -75,7 +75,7 @@ test('an unknown hero index shows hero 0', () => {
 });
 
 test('the pose depends on the time alone', () => {
-  const { root, update } = getHubScene(0);
+  const { root, update } = getHubScene(0, MAX_LEVEL);
   update(0);
   const initialMatrices = getMatrices(root);
   update(4);
@@ -87,7 +87,7 @@ test('the pose depends on the time alone', () => {
 test('every mesh lies between the near and far planes', () => {
   const [, viewport, frame] = LAYOUTS[0];
   const camera = createHubCamera(viewport, frame);
-  const { root } = getHubScene(0);
+  const { root } = getHubScene(0, MAX_LEVEL);
   root.updateMatrixWorld(true);
   const depths = listMeshes(root).flatMap(({ geometry, matrixWorld }) => {
     const { position } = geometry.attributes;

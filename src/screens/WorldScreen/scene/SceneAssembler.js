@@ -62,7 +62,12 @@ export class SceneAssembler {
   /** @returns {{ root: Group, update: (seconds: number) => void }} posed at 0 s */
   createScene() {
     const { root, animators, batch, decals, detail } = this;
-    root.add(batch.createMesh(), createSoftDiscs(decals, { detail }));
+    if (batch.shapes.length > 0) {
+      root.add(batch.createMesh());
+    }
+    if (decals.length > 0) {
+      root.add(createSoftDiscs(decals, { detail }));
+    }
     const update = seconds => animators.forEach(animate => animate(seconds));
     update(0);
     return { root, update };

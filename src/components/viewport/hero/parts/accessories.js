@@ -1,8 +1,8 @@
 import { createShadedGradient } from '../../shapes/mixColors';
-import { toyColors } from '../../shapes/toyColors';
+import { sceneColors } from '../../shapes/sceneColors';
 import { EYE_Y, SIDES } from './heads';
 
-const { blue, glass, gold, navy, pink, red, teal, white, yellow } = toyColors;
+const { blue, glass, gold, navy, pink, red, teal, white, yellow } = sceneColors;
 
 function addGlasses(batch) {
   SIDES.forEach(side => {

@@ -1,5 +1,5 @@
 import { createShadedGradient } from '../../shapes/mixColors';
-import { toyColors } from '../../shapes/toyColors';
+import { sceneColors } from '../../shapes/sceneColors';
 import { SIDES } from './heads';
 
 const FINGER_ANGLES = [-0.5, 0, 0.5, 1.45];
@@ -32,12 +32,12 @@ export const BODIES = {
               radius: 0.13,
               position: [0, 0.16, 0],
             });
-            batch.addBox(toyColors.white, {
+            batch.addBox(sceneColors.white, {
               size: [0.39, 0.1, 0.56],
               radius: 0.05,
               position: [0, 0.05, 0],
             });
-            batch.addSphere(toyColors.white, {
+            batch.addSphere(sceneColors.white, {
               radius: 0.13,
               scale: [1.1, 0.8, 0.8],
               position: [0, 0.13, 0.18],

@@ -1,5 +1,5 @@
 import { mixColors } from '../../shapes/mixColors';
-import { toyColors } from '../../shapes/toyColors';
+import { sceneColors } from '../../shapes/sceneColors';
 import { SIDES } from './heads';
 
 const GOLDEN_ANGLE = 2.39996;
@@ -47,7 +47,7 @@ function addPuffs(batch, { hair }) {
             ],
           });
         }
-        batch.addTorus(toyColors.yellow, {
+        batch.addTorus(sceneColors.yellow, {
           radius: 0.29,
           tubeRadius: 0.075,
           position: [0, -0.19, 0.02],
@@ -143,7 +143,7 @@ function addSpikes(batch, { hair }) {
 }
 
 function addHeadscarf(batch, { hair }) {
-  const color = [hair, mixColors(hair, toyColors.white, 0.08)];
+  const color = [hair, mixColors(hair, sceneColors.white, 0.08)];
   batch.addBox(color, {
     size: [1.86, 1.68, 1.42],
     radius: 0.71,
@@ -156,7 +156,7 @@ function addHeadscarf(batch, { hair }) {
     position: [0, -0.02, 0.25],
     rotation: [0.1, 0, 0],
   });
-  batch.addTorus(toyColors.pink, {
+  batch.addTorus(sceneColors.pink, {
     radius: 0.6,
     tubeRadius: 0.085,
     arc: Math.PI,

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 import { mixColors } from '../../shapes/mixColors';
-import { toyColors } from '../../shapes/toyColors';
+import { sceneColors } from '../../shapes/sceneColors';
 
 // Head parts are modelled about the centre of the skull, facing +Z.
 const SKULL_SIZE = [1.56, 1.34, 1.3];
@@ -51,7 +51,7 @@ function addMouth(batch, expression) {
       scale: [1.1, 0.58, 0.25],
       position: [0, -0.118, 0.002],
     });
-    batch.addSphere(toyColors.white, {
+    batch.addSphere(sceneColors.white, {
       radius: 0.13,
       isHemisphere: true,
       scale: [1, 0.42, 0.26],
@@ -120,18 +120,21 @@ function addEyes(batch, { hasLashes = false } = {}) {
   SIDES.forEach(side =>
     batch.addGroup(getFaceTransform(side * EYE_X, EYE_Y), () => {
       const x = -side * 0.016;
-      batch.addSphere(toyColors.white, { radius: 0.18, scale: [0.88, 1, 0.2] });
+      batch.addSphere(sceneColors.white, {
+        radius: 0.18,
+        scale: [0.88, 1, 0.2],
+      });
       batch.addSphere(['#6B3A2A', '#120A1C'], {
         radius: 0.152,
         scale: [0.84, 1, 0.26],
         position: [x, 0, 0.014],
       });
-      batch.addSphere(toyColors.white, {
+      batch.addSphere(sceneColors.white, {
         radius: 0.046,
         scale: [1, 1, 0.4],
         position: [x + 0.04, 0.06, 0.048],
       });
-      batch.addSphere(toyColors.white, {
+      batch.addSphere(sceneColors.white, {
         radius: 0.022,
         scale: [1, 1, 0.4],
         position: [x - 0.045, -0.06, 0.049],

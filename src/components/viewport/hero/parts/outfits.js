@@ -1,9 +1,10 @@
 import { mixColors } from '../../shapes/mixColors';
 import { BOLT_OUTLINE, STAR_OUTLINE } from '../../shapes/outlines';
-import { toyColors } from '../../shapes/toyColors';
+import { sceneColors } from '../../shapes/sceneColors';
 import { SIDES } from './heads';
 
-const { blue, navy, red, silver, sky, teal, violet, white, yellow } = toyColors;
+const { blue, navy, red, silver, sky, teal, violet, white, yellow } =
+  sceneColors;
 const LIE_FLAT = [Math.PI / 2, 0, 0];
 
 function addBelt(batch, color) {

@@ -1,4 +1,4 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
 /** Adds a pair of glinting eyes that face +Z, at `position` and its mirror image in x. */
 export function addEyes(batch, { position: [x, y, z], radius }) {
@@ -8,7 +8,7 @@ export function addEyes(batch, { position: [x, y, z], radius }) {
       scale: [0.9, 1.15, 0.7],
       position: [eyeX, y, z],
     });
-    batch.addSphere(toyColors.white, {
+    batch.addSphere(sceneColors.white, {
       radius: radius * 0.36,
       position: [eyeX + radius * 0.25, y + radius * 0.45, z + radius * 0.5],
     });

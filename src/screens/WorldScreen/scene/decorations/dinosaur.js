@@ -1,8 +1,8 @@
 import { addTaperedTube } from '../../../../components/viewport/shapes/addTaperedTube';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
-const { navy, orange } = toyColors;
+const { navy, orange } = sceneColors;
 const HIDE = '#35A2F5';
 const PLATES = [
   [-0.05, 1.12, -0.05],

@@ -1,4 +1,4 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 import { addRipple } from './addRipple';
 import { addTaperedTube } from '../../../../components/viewport/shapes/addTaperedTube';
@@ -33,14 +33,19 @@ function addBody(batch) {
     position: [-0.08, 1.48, 0],
     rotation: [0, 0, 0.2],
   });
-  batch.addGroup({ position: [0.55, 1.14, 0], rotation: [0.15, 1, 0] }, () => {
-    batch.addSphere([BELLY, SKIN], {
-      radius: 0.14,
-      scale: [1.1, 0.8, 2],
-      position: [0, -0.12, 0.36],
-    });
-    addEyes(batch, { position: [0.22, 0.08, 0.25], radius: 0.065 });
-  });
+  batch.addGroup(
+    { position: [0.55, 1.14, 0], rotation: [0.15, 0.7, 0] },
+    () => {
+      batch.addSphere([BELLY, SKIN], {
+        radius: 0.14,
+        scale: [1.1, 0.8, 2],
+        position: [0, -0.12, 0.36],
+      });
+    },
+  );
+  batch.addGroup({ position: [0.55, 1.14, 0], rotation: [0, 0.35, 0] }, () =>
+    addEyes(batch, { position: [0.14, 0.1, 0.295], radius: 0.065 }),
+  );
   [-1, 1].forEach(side => {
     batch.addSphere(SKIN, {
       radius: 0.12,
@@ -64,7 +69,7 @@ export function addDolphin(assembler) {
     [-0.25, 0.36, 0.07],
     [-1.15, 0.7, 0.06],
   ].forEach(([x, y, radius]) =>
-    assembler.batch.addSphere(toyColors.white, {
+    assembler.batch.addSphere(sceneColors.white, {
       radius,
       position: [x, y, 0.2],
     }),

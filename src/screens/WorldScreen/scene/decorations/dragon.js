@@ -1,8 +1,8 @@
 import { addTaperedTube } from '../../../../components/viewport/shapes/addTaperedTube';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
-const { cream, yellow } = toyColors;
+const { cream, yellow } = sceneColors;
 const SCALES = ['#E5385A', '#FF6B62'];
 const WING_OUTLINE = [
   [0, 0],

@@ -1,10 +1,10 @@
 import { Group } from 'three';
 import { buildMesh } from '../../../../components/viewport/shapes/ShapeBatch';
 import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
 const { blue, lime, orange, red, teal, violet, white, wood, yellow } =
-  toyColors;
+  sceneColors;
 const CABIN_COLORS = [red, yellow, teal, orange, blue, lime];
 const WHEEL_RADIUS = 0.95;
 const HUB_HEIGHT = 1.65;

@@ -1,7 +1,7 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
-const { lime, pink, sky, violet, yellow } = toyColors;
+const { lime, pink, sky, violet, yellow } = sceneColors;
 const LIGHT_ANGLES = [-1.2, -0.6, 0, 0.6, 1.2];
 
 function addSaucer(batch) {

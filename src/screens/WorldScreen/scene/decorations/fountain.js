@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { navy, orange, white, yellow } = toyColors;
+const { navy, orange, white, yellow } = sceneColors;
 const WATER = '#3FB6F7';
 const STONE = ['#BDB8EA', white];
 const JET_COUNT = 4;

@@ -27,27 +27,24 @@ export const DECORATIONS = {
     scale: 1.2,
   },
   rainbow: {
-    addDecoration: assembler => addRainbow(assembler, { radius: 5.3 }),
-    position: [0, 0.4, -11.5],
+    addDecoration: assembler => addRainbow(assembler, { radius: 5.6 }),
+    position: [0, 0.2, -11.5],
     rotation: [FACING_PITCH, 0, 0],
   },
   rocket: {
     addDecoration: addRocket,
-    position: [-6.2, 2.4, -5.5],
+    position: [-6.3, 2.7, -5.5],
     rotation: [FACING_PITCH, 0, 0.1],
-    scale: 1,
   },
   dolphin: {
     addDecoration: addDolphin,
-    position: [5.1, 0, 12.3],
-    rotation: [0, 0, 0],
-    scale: 1,
+    position: [4.95, 0, 12.1],
   },
   dragon: {
     addDecoration: addDragon,
-    position: [2.9, 7.9, -7],
-    rotation: [FACING_PITCH, -0.2, 0],
-    scale: 0.95,
+    position: [-5.45, 6.7, -7],
+    rotation: [FACING_PITCH, 0.2, 0],
+    scale: 1.2,
   },
   fountain: {
     addDecoration: addFountain,
@@ -56,13 +53,13 @@ export const DECORATIONS = {
   },
   submarine: {
     addDecoration: addSubmarine,
-    position: [-2.3, 0, 12.4],
-    rotation: [0, 0, 0],
+    position: [-2.2, 0, 12.2],
+
     scale: 0.95,
   },
   ferrisWheel: {
     addDecoration: addFerrisWheel,
-    position: [6.1, BEACH_Y, -6.6],
+    position: [6.5, 0, -8.2],
     rotation: [0, -0.15, 0],
     scale: 1.05,
   },
@@ -74,13 +71,14 @@ export const DECORATIONS = {
   },
   flyingSaucer: {
     addDecoration: addFlyingSaucer,
-    position: [-5.3, 7.4, -7],
-    scale: 1,
+    position: [3.35, 7.3, -7],
+    scale: 0.95,
   },
   dinosaur: {
     addDecoration: addDinosaur,
-    position: [5.5, BEACH_Y, 3.4],
-    scale: 1.1,
+    position: [5.8, BEACH_Y, 3.7],
+    rotation: [0, 0.6, 0],
+    scale: 1.15,
   },
 };
 

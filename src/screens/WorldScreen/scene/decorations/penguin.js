@@ -1,7 +1,7 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
-const { orange, pink, white, yellow } = toyColors;
+const { orange, pink, white, yellow } = sceneColors;
 const FEATHERS = ['#272C5C', '#414A8F'];
 
 function addBody(batch) {

@@ -1,7 +1,7 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
-const { blue, navy, white, yellow } = toyColors;
+const { blue, navy, white, yellow } = sceneColors;
 const FUR = ['#E08A32', '#FFBE63'];
 const EAR = ['#7A4220', '#A8602C'];
 

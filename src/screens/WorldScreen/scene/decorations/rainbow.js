@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { orange, red, sky, violet, white, yellow } = toyColors;
+const { orange, red, sky, violet, yellow } = sceneColors;
 const BAND_COLORS = [red, orange, yellow, '#5FD36B', sky, violet];
 
 /** Adds a half ring of bands in the XY plane, whose outer edge lies at `radius`. */
@@ -15,13 +15,14 @@ export function addRainbowArch(batch, { radius, bandWidth }) {
       ],
       startAngle: Math.PI / 2,
       arc: Math.PI,
+      detail: 2,
       rotation: [Math.PI / 2, 0, 0],
     });
   });
 }
 
 /** A rainbow between two clouds. A larger `radius` keeps the width of the bands. */
-export function addRainbow(assembler, { radius = 2.6 } = {}) {
+export function addRainbow(assembler, { radius = 2.4 } = {}) {
   const bandWidth = 0.22;
   assembler.addMovingPart({
     isLit: false,
@@ -33,7 +34,7 @@ export function addRainbow(assembler, { radius = 2.6 } = {}) {
           [0, 0.6],
           [0.6, 0.42],
         ].forEach(([offset, puffRadius]) =>
-          batch.addSphere(['#C5E2FF', white], {
+          batch.addSphere(['#A9D2FA', '#F4FAFF'], {
             radius: puffRadius,
             position: [
               side * (radius - 3 * bandWidth) + offset,

@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { glass, orange, red, slate, white, yellow } = toyColors;
+const { glass, orange, red, slate, white, yellow } = sceneColors;
 const FIN_OUTLINE = [
   [0.3, 0.95],
   [0.3, 0.2],

@@ -1,7 +1,7 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { addRipple } from './addRipple';
 
-const { glass, gold, orange, red, white } = toyColors;
+const { glass, gold, orange, red, white } = sceneColors;
 
 /** The bow points toward +X. */
 function addHull(batch) {

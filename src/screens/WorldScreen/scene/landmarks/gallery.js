@@ -1,7 +1,7 @@
 import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { gold, green, orange, sky, teal, white, yellow } = toyColors;
+const { gold, green, orange, sky, teal, white, yellow } = sceneColors;
 const MARBLE = ['#E3E0F7', white];
 const COLUMN_COUNT = 8;
 const RIB_COUNT = 4;

@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { pink, white, yellow } = toyColors;
+const { pink, white, yellow } = sceneColors;
 const BULB_COUNT = 12;
 
 export const STAGE_HEIGHT = 0.4;

@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { blue, glass, gold, navy, red, rock, white } = toyColors;
+const { blue, glass, gold, navy, red, rock, white } = sceneColors;
 const STRIPE_COUNT = 5;
 const STRIPE_HEIGHT = 0.62;
 const TOWER_BASE_Y = 0.26;

@@ -1,7 +1,7 @@
 import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { gold, paving, red, white, yellow } = toyColors;
+const { gold, paving, red, white, yellow } = sceneColors;
 const HEDGE = ['#0C7F6E', '#2CC79A'];
 const CELL_SIZE = 0.76;
 const HEDGE_WIDTH = 0.32;

@@ -3,10 +3,10 @@ import {
   SPARKLE_OUTLINE,
   STAR_OUTLINE,
 } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
 const { gold, orange, pink, red, silver, teal, violet, white, yellow } =
-  toyColors;
+  sceneColors;
 const CUP_PROFILE = [
   [0.5, 0],
   [0.48, 0.12],

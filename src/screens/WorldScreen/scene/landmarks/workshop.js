@@ -1,5 +1,5 @@
 import { GEAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
 const {
   blue,
@@ -14,7 +14,7 @@ const {
   white,
   wood,
   yellow,
-} = toyColors;
+} = sceneColors;
 const FRONT_Z = 1.15;
 const ROOF_PITCH = 0.72;
 const RIDGE_Y = 3.2;

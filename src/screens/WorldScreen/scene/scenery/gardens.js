@@ -1,4 +1,4 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { BEACH_Y, LOWER_Y, MIDDLE_Y, UPPER_Y } from '../terrain';
 import {
   addBush,
@@ -9,7 +9,7 @@ import {
   FOLIAGE,
 } from './plants';
 
-const { paving, pink, red, violet, white, yellow } = toyColors;
+const { paving, pink, red, violet, white, yellow } = sceneColors;
 const { blossom, green, lime } = FOLIAGE;
 const STEP_DEPTH = 0.3;
 

@@ -1,7 +1,7 @@
 import { getFrondTemplate } from '../../../../components/viewport/shapes/shapeTemplates';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { darkWood, white, wood, yellow } = toyColors;
+const { darkWood, white, wood, yellow } = sceneColors;
 const PALM_SEGMENT_COUNT = 5;
 const PALM_FROND_COUNT = 8;
 

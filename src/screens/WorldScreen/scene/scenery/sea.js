@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { darkWood, navy, pink, red, white, wood, yellow } = toyColors;
+const { darkWood, navy, pink, red, white, wood, yellow } = sceneColors;
 
 /** [x, z] of the wave marks; the outer ones show on wide screens only. */
 const WAVE_MARKS = [

@@ -1,10 +1,10 @@
 import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 import { BEACH_Y } from '../terrain';
 import { addPalm } from './plants';
 
 const { blue, darkWood, orange, red, rock, teal, white, wood, yellow } =
-  toyColors;
+  sceneColors;
 const PLANK_COUNT = 7;
 const PLANK_PITCH = 0.38;
 const PARASOL_PANEL_COUNT = 8;

@@ -1,6 +1,6 @@
-import { toyColors } from '../../../../components/viewport/shapes/toyColors';
+import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
 
-const { darkWood, orange, pink, teal, white, wood, yellow } = toyColors;
+const { darkWood, orange, pink, teal, white, wood, yellow } = sceneColors;
 const BALLOON_COLORS = [
   orange,
   white,
@@ -80,8 +80,8 @@ function addGull(batch) {
 
 export function addSky(assembler) {
   [
-    [-5.6, 3.7, -8],
-    [-6.3, 3, -7.6],
+    [-5.7, 3.6, -8],
+    [-6.9, 4.5, -7.6],
   ].forEach((position, index) =>
     assembler.addMovingPart({
       position,

@@ -1,5 +1,5 @@
 /** Colours of the island and the heroes. A pair is a bottom-to-top gradient. */
-export const toyColors = {
+export const sceneColors = {
   white: '#FFFFFF',
   cream: '#FFF3DA',
   silver: '#C9D0E6',

@@ -1,0 +1,70 @@
+import { images } from '../../assets';
+import { strings } from '../../translations';
+import {
+  getDecorationIds,
+  getRewardsBetween,
+  getTitleId,
+  getXpAtLevel,
+  LEVEL_REWARDS,
+} from '../levelRewards';
+
+const listIds = rewards => rewards.map(reward => reward.id);
+
+test('each level from 1 to 20 has exactly one reward', () => {
+  expect(LEVEL_REWARDS.map(reward => reward.level)).toEqual(
+    Array.from({ length: 20 }, (_, index) => index + 1),
+  );
+});
+
+test.each(LEVEL_REWARDS)(
+  '$id has a name, a description and an image',
+  ({ type, id }) => {
+    expect(strings.rewards[`${type}s`][id]).toEqual({
+      name: expect.any(String),
+      description: expect.any(String),
+    });
+    expect(images.rewards[id]).toBeDefined();
+  },
+);
+
+test('every named badge has an image', () => {
+  expect(Object.keys(images.badges).sort()).toEqual(
+    Object.keys(strings.rewards.badges).sort(),
+  );
+});
+
+test('subtract is the only tool without an editor', () => {
+  expect(
+    listIds(LEVEL_REWARDS.filter(reward => reward.hasEditor === false)),
+  ).toEqual(['subtract']);
+});
+
+test('getRewardsBetween excludes fromLevel and includes toLevel', () => {
+  expect(listIds(getRewardsBetween(3, 5))).toEqual(['rocket', 'mirror']);
+});
+
+test('levels above 20 give no reward', () => {
+  expect(getRewardsBetween(20, 25)).toEqual([]);
+});
+
+test.each([
+  [1, 'newMaker'],
+  [8, 'newMaker'],
+  [9, 'blockBuilder'],
+  [35, 'islandLegend'],
+])('the title at level %i is %s', (level, expectedId) => {
+  expect(getTitleId(level)).toBe(expectedId);
+});
+
+test('decorations accumulate', () => {
+  expect(getDecorationIds(6)).toEqual(['puppy', 'rainbow', 'rocket']);
+});
+
+test.each([
+  [1, 0],
+  [2, 100],
+  [5, 1000],
+  [8, 2800],
+])('level %i starts at %i XP', (level, expectedXp) => {
+  expect(getXpAtLevel(level)).toBe(expectedXp);
+});
