@@ -13,12 +13,16 @@ import {
   fetchChallenges,
   uploadChallengeDesign,
 } from '../support/challengeData';
+import { waitForEditor } from '../support/editor';
+import { openReflection } from '../support/goals';
 
 const PHONE = { width: 390, height: 844 };
 const OTHER_SIZES = {
   'small-phone': { width: 360, height: 640 },
   tablet: { width: 820, height: 1180 },
 };
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 const isListUrl = url => url.href.startsWith(`${API_URL}/challenges?`);
 const getRow = (page, { title }) =>
@@ -74,7 +78,7 @@ async function serveLongestTexts(page, account) {
   };
   await page.route(isListUrl, route =>
     route.fulfill({
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: CORS_HEADERS,
       json: { ...list, today },
     }),
   );
@@ -148,7 +152,7 @@ test("today's challenge starred, then offline", async ({ page, account }) => {
   await waitForToday(page);
   await captureScreenshot(page, 'challenges', 'today-starred');
   await goOffline(page);
-  await page.getByText('You can still build these challenges.').waitFor();
+  await page.getByText('You can still build these.').waitFor();
   await captureScreenshot(page, 'challenges', 'offline');
 });
 
@@ -167,7 +171,7 @@ test('loading, an error, and offline with no cache', async ({
     heldRoutes.map(route =>
       route.fulfill({
         status: 500,
-        headers: { 'Access-Control-Allow-Origin': '*' },
+        headers: CORS_HEADERS,
         json: { code: 'internal_error', message: 'Please try again.' },
       }),
     ),
@@ -178,4 +182,73 @@ test('loading, an error, and offline with no cache', async ({
   await goOffline(page);
   await screen.getByText("You're offline").waitFor();
   await captureScreenshot(page, 'challenges', 'offline-no-cache');
+});
+
+test('queued and refused submissions', async ({ page, account }) => {
+  const { past } = await fetchChallenges(account);
+  const [challenge] = past;
+  await uploadChallengeDesign(account, challenge);
+  const heldRoutes = [];
+  await page.route(/\/submission$/, route => heldRoutes.push(route));
+  await openChallenges(page, account);
+  await getButton(page, `Keep building ${challenge.title}`).tap();
+  await waitForEditor(page);
+  await openReflection(page);
+  await getButton(page, 'Hand it in').tap();
+  await getButton(page, 'More challenges').tap();
+
+  await getRow(page, challenge).getByText('Waiting to upload').waitFor();
+  await scrollToFilters(page);
+  await captureScreenshot(page, 'challenges', 'waiting-to-upload');
+  await getRow(page, challenge).tap();
+  await captureScreenshot(page, 'challenge', 'waiting-to-upload');
+
+  const refuse = route =>
+    route.fulfill({
+      status: 409,
+      headers: CORS_HEADERS,
+      json: {
+        code: 'design_already_submitted',
+        message: 'That design was handed in for another challenge.',
+      },
+    });
+  await page.route(/\/submission$/, refuse);
+  await Promise.allSettled(heldRoutes.map(refuse));
+  await page
+    .getByTestId('challenge-screen')
+    .getByText("This couldn't be handed in")
+    .waitFor();
+  await captureScreenshot(page, 'challenge', 'not-handed-in');
+  await getButton(page, 'Back').tap();
+  await scrollToFilters(page);
+  await captureAllSizes(page, 'challenges', 'not-handed-in');
+});
+
+test('a challenge that is not cached', async ({ page, account }) => {
+  const { today } = await fetchChallenges(account);
+  await completeChallenge(account, today);
+  await page.route(isListUrl, route => route.abort());
+  const heldRoutes = [];
+  const challengeUrl = `${API_URL}/challenges/${today.id}`;
+  await page.route(challengeUrl, route => heldRoutes.push(route));
+  await openAppSignedIn(page, account);
+  await selectTab(page, 'Me');
+  await page.getByRole('button', { name: today.title }).last().tap();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await captureScreenshot(page, 'challenge', 'loading');
+
+  await heldRoutes[0].abort();
+  await page.getByText("This challenge couldn't be loaded").waitFor();
+  await captureScreenshot(page, 'challenge', 'error');
+
+  const reportMissing = route =>
+    route.fulfill({
+      status: 404,
+      headers: CORS_HEADERS,
+      json: { code: 'not_found', message: "That isn't here." },
+    });
+  await page.route(challengeUrl, reportMissing);
+  await Promise.allSettled(heldRoutes.slice(1).map(reportMissing));
+  await page.getByText("This challenge isn't here").waitFor();
+  await captureScreenshot(page, 'challenge', 'missing');
 });

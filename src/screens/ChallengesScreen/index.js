@@ -56,7 +56,7 @@ export function ChallengesScreen() {
       <ScreenHeader title={text.title}>
         {hasChallenges && (
           <Chip
-            tone="plain"
+            tone="success"
             icon="check-circle"
             label={text.doneCount(
               challenges.filter(isChallengeCompleted).length,

@@ -52,7 +52,7 @@ export const challenges = {
         message: 'Hand in a challenge to see it here.',
       },
     },
-    offlineMessage: 'You can still build these challenges.',
+    offlineMessage: 'You can still build these.',
     todayDelayed: "Today's challenge is on its way. Pull down to check again.",
     todayMissing: "Today's challenge will be here when you're back online.",
     error: {

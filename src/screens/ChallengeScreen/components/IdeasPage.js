@@ -4,6 +4,7 @@ import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { GoalList } from './GoalList';
 import { IdeaPicker } from './IdeaPicker';
+import { IllustrationBanner } from './IllustrationBanner';
 import { PageLayout } from './PageLayout';
 import { PersonQuote } from './PersonQuote';
 import { SectionCard } from './SectionCard';
@@ -14,17 +15,23 @@ const text = strings.challenges.brief;
 
 /** In a shorter window the repeated quote would push the goals under the ideas. */
 const MIN_HEIGHT_FOR_QUOTE = 800;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 1140;
 
 /** Define and Ideate. `onSelectIdea` receives an idea's id, or null for the child's own. */
 export function IdeasPage({ challenge, onSelectIdea }) {
   const { height } = useWindowDimensions();
   const banner = height >= MIN_HEIGHT_FOR_QUOTE && (
-    <PersonQuote
-      person={challenge.person}
-      bubbleColor={colors.card}
-      portraitColor={colors.card}
-      style={styles.quote}
-    />
+    <>
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <IllustrationBanner challenge={challenge} />
+      )}
+      <PersonQuote
+        person={challenge.person}
+        bubbleColor={colors.card}
+        portraitColor={colors.card}
+        style={styles.quote}
+      />
+    </>
   );
 
   return (

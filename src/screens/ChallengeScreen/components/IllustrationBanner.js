@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
 
 const MIN_HEIGHT = 110;
-const MAX_HEIGHT = 380;
+const MAX_HEIGHT = 340;
 /** The window height that the bars, the brief and the Empathise card need. */
 const RESERVED_HEIGHT = 600;
 

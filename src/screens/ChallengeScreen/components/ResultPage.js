@@ -2,7 +2,6 @@ import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { DesignThumbnail } from '../../../components/DesignThumbnail';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { ThumbnailRenderer } from '../../../components/thumbnails/ThumbnailRenderer';
@@ -11,7 +10,7 @@ import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ChallengeSummary } from './ChallengeSummary';
 import { GoalList, isCriterionMet } from './GoalList';
-import { IllustrationBanner } from './IllustrationBanner';
+import { IllustrationBanner, useBannerHeight } from './IllustrationBanner';
 import { PageLayout } from './PageLayout';
 import { Reflection } from './Reflection';
 import { SectionCard } from './SectionCard';
@@ -50,23 +49,38 @@ function Outcome({ criteria, submission }) {
   );
 }
 
+/** The child's own design, or the challenge's illustration while the design has no thumbnail. */
+function ResultBanner({ challenge, design }) {
+  const height = useBannerHeight();
+  if (!design?.thumbnailUri) {
+    return <IllustrationBanner challenge={challenge} />;
+  }
+  return (
+    <Image
+      testID="design-thumbnail"
+      accessible
+      aria-label={text.designTitle}
+      source={{ uri: design.thumbnailUri }}
+      resizeMode="contain"
+      style={[styles.banner, { height }]}
+    />
+  );
+}
+
 function SubmittedDesign({ design, idea }) {
   return (
     <SectionCard title={text.designTitle}>
-      {design ? (
-        <View style={styles.row}>
-          <DesignThumbnail design={design} style={styles.thumbnail} />
-          <View style={styles.text}>
-            <AppText variant="bodyBold">{design.title}</AppText>
-            {idea && (
-              <AppText variant="caption" color={colors.textSecondary}>
-                {text.idea(idea.label)}
-              </AppText>
-            )}
-          </View>
+      <View style={styles.detail}>
+        <Icon name="cube-outline" color={colors.primary} />
+        <AppText style={styles.text}>
+          {design?.title ?? text.designMissing}
+        </AppText>
+      </View>
+      {idea && (
+        <View style={styles.detail}>
+          <Icon name={idea.icon} color={colors.primary} />
+          <AppText style={styles.text}>{text.idea(idea.label)}</AppText>
         </View>
-      ) : (
-        <AppText color={colors.textSecondary}>{text.designMissing}</AppText>
       )}
     </SectionCard>
   );
@@ -82,7 +96,7 @@ export function ResultPage({ challenge, onOpenDesign }) {
       {design && <ThumbnailRenderer designs={[design]} />}
       <PageLayout
         challenge={challenge}
-        banner={<IllustrationBanner challenge={challenge} />}
+        banner={<ResultBanner challenge={challenge} design={design} />}
         footer={
           design && (
             <Button
@@ -123,5 +137,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.tints.green,
   },
-  thumbnail: { width: 96, borderRadius: radii.control },
+  banner: { width: '100%' },
+  detail: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -9,9 +9,9 @@ import {
 import { formatChallengeDay } from '../../../components/challenges/formatChallengeDay';
 import { SubmissionFailure } from '../../../components/challenges/SubmissionFailure';
 import { XpRewardChip } from '../../../components/challenges/XpRewardChip';
-import { IconButton } from '../../../components/IconButton';
+import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import { colors, radii, shadows, spacing } from '../../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ROW_PICTURE_WIDTH } from '../listLayout';
 import { ChallengeStateChip } from './ChallengeStateChip';
@@ -35,44 +35,46 @@ export function ChallengeRow({ challenge, onOpen, onContinue }) {
 
   return (
     <View testID="challenge-row" style={styles.card}>
-      <View style={styles.row}>
-        <PressableScale
-          label={label}
-          pressedScale={0.97}
-          onPress={() => onOpen(challenge)}
-          style={styles.summary}
-        >
-          <ChallengeIllustration challenge={challenge} style={styles.picture}>
-            {state === 'starred' && (
-              <Image source={images.star} style={styles.star} />
-            )}
-          </ChallengeIllustration>
-          <View style={styles.details}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {challenge.title}
-            </AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {facts.join(' · ')}
-            </AppText>
-            <View style={styles.chips}>
-              <XpRewardChip
-                challenge={challenge}
-                tone={isChallengeCompleted(challenge) ? 'neutral' : 'xp'}
-              />
-              <ChallengeStateChip state={state} />
-            </View>
+      <PressableScale
+        label={label}
+        pressedScale={0.97}
+        onPress={() => onOpen(challenge)}
+        style={styles.summary}
+      >
+        <ChallengeIllustration challenge={challenge} style={styles.picture}>
+          {state === 'starred' && (
+            <Image source={images.star} style={styles.star} />
+          )}
+        </ChallengeIllustration>
+        <View style={styles.details}>
+          <AppText variant="subheading" numberOfLines={2}>
+            {challenge.title}
+          </AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {facts.join(' · ')}
+          </AppText>
+          <View style={styles.chips}>
+            <XpRewardChip
+              challenge={challenge}
+              tone={isChallengeCompleted(challenge) ? 'neutral' : 'xp'}
+            />
+            <ChallengeStateChip state={state} />
           </View>
+        </View>
+      </PressableScale>
+      {state === 'in_progress' && (
+        <PressableScale
+          label={text.keepBuildingOf(challenge.title)}
+          pressedScale={0.97}
+          onPress={() => onContinue(challenge)}
+          style={styles.continueButton}
+        >
+          <AppText variant="subheading" color={colors.textInverse}>
+            {text.keepBuilding}
+          </AppText>
+          <Icon name="arrow-right" color={colors.textInverse} />
         </PressableScale>
-        {state === 'in_progress' && (
-          <IconButton
-            icon="arrow-right"
-            label={text.keepBuildingOf(challenge.title)}
-            color={colors.textInverse}
-            onPress={() => onContinue(challenge)}
-            style={styles.continueButton}
-          />
-        )}
-      </View>
+      )}
       <SubmissionFailure challenge={challenge} style={styles.failure} />
     </View>
   );
@@ -85,8 +87,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadows.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, flexDirection: 'row' },
+  summary: { flexDirection: 'row' },
   picture: { width: ROW_PICTURE_WIDTH },
   star: {
     position: 'absolute',
@@ -102,6 +103,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: spacing.sm,
   },
-  continueButton: { marginRight: spacing.sm, backgroundColor: colors.primary },
+  continueButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    backgroundColor: colors.primary,
+  },
   failure: { borderRadius: 0 },
 });

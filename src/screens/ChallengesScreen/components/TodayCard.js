@@ -66,11 +66,11 @@ export function TodayCard({ challenge, onOpen, onContinue }) {
         </ChallengeIllustration>
         <View style={styles.chips}>
           <Chip tone="plain" label={text.today} />
-          {state !== 'not_started' && (
-            <ChallengeStateChip state={state} tone="plain" />
-          )}
-          <XpRewardChip challenge={challenge} style={styles.reward} />
+          <XpRewardChip challenge={challenge} />
         </View>
+        {state !== 'not_started' && (
+          <ChallengeStateChip state={state} tone="plain" style={styles.state} />
+        )}
       </PressableScale>
       <View style={[styles.details, isWide && styles.wideDetails]}>
         <AppText role="heading" variant={isWide ? 'title' : 'heading'}>
@@ -114,9 +114,9 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
-    gap: spacing.xs,
+    justifyContent: 'space-between',
   },
-  reward: { marginLeft: 'auto' },
+  state: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   details: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   wideDetails: {
     flex: 1,
