@@ -18,7 +18,7 @@ import { ToastHost } from './ToastHost';
 
 /**
  * A bottom sheet on a phone and a centred panel on a tablet. iOS presents one
- * modal at a time, so open a following sheet from `onHidden`.
+ * modal at a time, so open a following sheet from `onHidden`. `footer` does not scroll.
  */
 export function Sheet({
   isVisible,
@@ -27,6 +27,7 @@ export function Sheet({
   onHidden,
   onLayout,
   backdropOpacity = 0.45,
+  footer,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -97,6 +98,7 @@ export function Sheet({
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       {isVisible && <ToastHost />}

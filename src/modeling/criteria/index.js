@@ -12,7 +12,7 @@ import { checkClearSpan, checkThroughHole } from './openings';
 
 /**
  * @typedef {{ id: string, text: string, rule: { type: string } | null }} Criterion
- * @typedef {{ type: string, amount?: number }} Shortfall what an unmet rule lacks
+ * @typedef {{ type: string, amount?: number, axis?: string }} Shortfall what an unmet rule lacks
  */
 
 /** Each takes a rule and the analysis of a non-empty grid, and returns a shortfall or null. */

@@ -88,7 +88,7 @@ export function checkOpenCavity({ minWidth, minDepth }, analysis) {
     return { type: 'cavityTooShallow', amount: minDepth - depth };
   }
   if (width > 0) {
-    return { type: 'cavityTooNarrow', minWidth };
+    return { type: 'cavityTooNarrow' };
   }
   const isTube = !region.isEmpty(region.findEnclosedCells(silhouette));
   return { type: isTube ? 'cavityFloorMissing' : 'cavityMissing' };

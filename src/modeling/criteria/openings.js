@@ -8,7 +8,7 @@ export function checkThroughHole({ minSize }, analysis) {
   if (size >= minSize) {
     return null;
   }
-  return { type: size === 0 ? 'holeMissing' : 'holeTooSmall', minSize };
+  return { type: size === 0 ? 'holeMissing' : 'holeTooSmall' };
 }
 
 /** A clear span is a gap in a side silhouette that the model and the floor enclose together. */

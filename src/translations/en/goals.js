@@ -14,8 +14,9 @@ export const goals = {
   goalStatus: (goalText, isMet, shortfall) =>
     `${goalText}: ${isMet ? 'done' : shortfall ?? 'not yet'}`,
   youDecide: 'You decide. Tap to tick',
+  youTicked: 'You ticked this one',
   allMet: 'Every goal met. Hand it in!',
-  unavailable: 'Your goals will show when you are back online.',
+  unavailable: "Your goals can't be loaded just now. You can keep building.",
   size: ({ length, width, height }) =>
     `${length} long · ${width} wide · ${height} tall`,
   handIn: 'Hand in',
@@ -54,8 +55,8 @@ export const goals = {
     cavityFloorMissing: () => 'Give it a floor inside',
     cavityTooNarrow: () => 'Make more room inside',
     cavityTooShallow: ({ amount }) => `Walls ${formatBlocks(amount)} taller`,
-    spanMissing: () => 'Build two legs and a top',
-    spanTooShort: ({ amount }) => `Gap ${formatBlocks(amount)} wider`,
+    spanMissing: () => 'Build two sides and a top',
+    spanTooShort: ({ amount }) => `Sides ${formatBlocks(amount)} further apart`,
     spanTooLow: ({ amount }) => `Gap ${formatBlocks(amount)} higher`,
   },
   brief: {

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
 import { useChallengeResult } from '../../../hooks/useChallenge';
 import { useChallengeDraft } from '../../../hooks/useChallengeDraft';
-import { radii, shadows, sizes, spacing } from '../../../theme';
+import { radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { BriefSheet } from './BriefSheet';
 import { getCardLayout } from './cardLayout';
@@ -40,12 +40,20 @@ function getSubmissionState(
   return isSubmissionPending ? 'pending' : status;
 }
 
-function ChallengeControls({ challenge, saver, arbiter, onHint }) {
+function ChallengeControls({
+  challenge,
+  saver,
+  arbiter,
+  isHandingIn,
+  onHandingInChange,
+  onSheetHeightChange,
+  onHint,
+}) {
   const { document, design } = saver;
   const { criteria, exportScale, submission, submissionFailureMessage } =
     challenge;
   const [draft, updateDraft] = useChallengeDraft(design.id);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isBriefVisible, setIsBriefVisible] = useState(false);
   const results = useCriterionResults(criteria, document, arbiter);
   const isSubmitted = submission?.designId === design.id;
   const goals = isSubmitted
@@ -63,13 +71,12 @@ function ChallengeControls({ challenge, saver, arbiter, onHint }) {
 
   const wasReady = useRef(isReady);
   useEffect(() => {
-    if (isReady && !wasReady.current && !openSheet) {
+    if (isReady && !wasReady.current && !isHandingIn) {
       onHint({ icon: 'star', message: text.allMet });
     }
     wasReady.current = isReady;
-  }, [isReady, onHint, openSheet]);
+  }, [isHandingIn, isReady, onHint]);
 
-  const closeSheet = () => setOpenSheet(null);
   const toggleGoal = criterionId =>
     updateDraft({
       checkedCriterionIds: toggleId(draft.checkedCriterionIds, criterionId),
@@ -81,47 +88,49 @@ function ChallengeControls({ challenge, saver, arbiter, onHint }) {
         goals={goals}
         isSubmitted={isSubmitted}
         onToggleGoal={toggleGoal}
-        onOpenBrief={() => setOpenSheet('brief')}
+        onOpenBrief={() => setIsBriefVisible(true)}
       />
-      {submissionFailureMessage && (
-        <Notice
-          tone="error"
-          icon="alert-circle"
-          title={text.submissionStates.failed}
-          message={submissionFailureMessage}
-          style={styles.failure}
-        />
-      )}
-      <Pop isActive={isReady} peakScale={1.2} style={styles.action}>
-        {submission ? (
+      <View pointerEvents="box-none" style={styles.actions}>
+        {submissionFailureMessage && (
           <Chip
-            {...SUBMISSION_CHIPS[submissionState]}
-            label={text.submissionStates[submissionState]}
+            tone="warning"
+            icon="alert-circle"
+            label={text.submissionStates.failed}
             style={shadows.card}
           />
-        ) : (
-          <Button
-            isCompact
-            variant={isReady ? 'xp' : 'secondary'}
-            icon={isReady ? 'star' : 'send'}
-            label={text.handIn}
-            onPress={() => setOpenSheet('handIn')}
-          />
         )}
-      </Pop>
+        <Pop isActive={isReady} peakScale={1.2}>
+          {submission ? (
+            <Chip
+              {...SUBMISSION_CHIPS[submissionState]}
+              label={text.submissionStates[submissionState]}
+              style={shadows.card}
+            />
+          ) : (
+            <Button
+              isCompact
+              variant={isReady ? 'xp' : 'secondary'}
+              icon={isReady ? 'star' : 'send'}
+              label={text.handIn}
+              onPress={() => onHandingInChange(true)}
+            />
+          )}
+        </Pop>
+      </View>
       <BriefSheet
-        isVisible={openSheet === 'brief'}
+        isVisible={isBriefVisible}
         challenge={challenge}
         ideaId={submission?.ideaId ?? draft.ideaId}
-        onClose={closeSheet}
+        onClose={() => setIsBriefVisible(false)}
       />
       <HandInSheet
-        isVisible={openSheet === 'handIn'}
+        isVisible={isHandingIn}
         challenge={challenge}
         goals={goals}
         saver={saver}
         onToggleGoal={toggleGoal}
-        onClose={closeSheet}
+        onHeightChange={onSheetHeightChange}
+        onClose={() => onHandingInChange(false)}
       />
     </>
   );
@@ -163,7 +172,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  action: { marginTop: 'auto' },
-  failure: { width: '100%', maxWidth: sizes.panelMaxWidth, ...shadows.card },
+  actions: { marginTop: 'auto', alignItems: 'flex-start', gap: spacing.xs },
   skeleton: { height: 96, borderRadius: radii.card },
 });

@@ -27,9 +27,8 @@ function GoalMark({ goal: { isMet, isCheckable } }) {
 
 /** @param {{ goal: import('./goals').Goal, isCompact?: boolean, onToggle: (id: string) => void }} props */
 export function GoalRow({ goal, isCompact = false, onToggle }) {
-  const detail = goal.isCheckable
-    ? !goal.isMet && text.youDecide
-    : goal.shortfallText;
+  const checkText = goal.isMet ? text.youTicked : text.youDecide;
+  const detail = goal.isCheckable ? checkText : goal.shortfallText;
   const content = (
     <>
       <GoalMark goal={goal} />

@@ -38,7 +38,9 @@ function GoalMeter({ goals, metCount }) {
 
 /** The live goals. Collapsed, it shows only the first unmet one, and none once `isSubmitted`. */
 export function GoalsCard({ goals, isSubmitted, onToggleGoal, onOpenBrief }) {
-  const { width, isInitiallyExpanded } = getCardLayout(useWindowDimensions());
+  const { width, expandedWidth, isInitiallyExpanded } = getCardLayout(
+    useWindowDimensions(),
+  );
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const metCount = countMetGoals(goals);
   const areAllMet = metCount === goals.length;
@@ -52,7 +54,11 @@ export function GoalsCard({ goals, isSubmitted, onToggleGoal, onOpenBrief }) {
   return (
     <View
       testID="goals-card"
-      style={[styles.card, areAllMet && styles.completeCard, { width }]}
+      style={[
+        styles.card,
+        areAllMet && styles.completeCard,
+        { width: isExpanded ? expandedWidth : width },
+      ]}
     >
       <PressableScale
         label={title}

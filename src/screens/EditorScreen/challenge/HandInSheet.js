@@ -1,15 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Sheet } from '../../../components/Sheet';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChallengeActions } from '../../../hooks/useChallengeActions';
 import { useChallengeDraft } from '../../../hooks/useChallengeDraft';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useChallengeResultHold } from '../../../hooks/useXpToasts';
 import { strings } from '../../../translations';
+import { ModelSheet } from '../components/ModelSheet';
 import { useReturnToChallenges } from '../hooks/useReturnToChallenges';
 import { ReflectionStep } from './ReflectionStep';
 import { RefusalStep, ResultStep, SendingStep } from './ResultStep';
-import { EmptyStep, TestStep } from './TestStep';
+import { EmptyStep, TestActions, TestStep } from './TestStep';
 
 const text = strings.goals;
 
@@ -46,13 +46,14 @@ function useIsAwaitingReply(isPending) {
   return isPending && !isOffline && !hasTimedOut;
 }
 
-/** The hand-in flow: the Test step, the reflection, and the result. */
+/** The hand-in flow: the Test step, the reflection, and the result. The model shows above it. */
 export function HandInSheet({
   isVisible,
   challenge,
   goals,
   saver,
   onToggleGoal,
+  onHeightChange,
   onClose,
 }) {
   const { document, design } = saver;
@@ -119,8 +120,6 @@ export function HandInSheet({
             challenge={challenge}
             goals={goals}
             onToggleGoal={onToggleGoal}
-            onContinue={() => setPhase('reflection')}
-            onClose={onClose}
           />
         );
       case 'reflection':
@@ -150,13 +149,23 @@ export function HandInSheet({
   useAnnouncement(isVisible ? TITLES[stepId] : null);
 
   return (
-    <Sheet
+    <ModelSheet
       isVisible={isVisible}
       title={TITLES[stepId]}
       onClose={onClose}
       onHidden={handleHidden}
+      footer={
+        stepId === 'test' && (
+          <TestActions
+            goals={goals}
+            onContinue={() => setPhase('reflection')}
+            onClose={onClose}
+          />
+        )
+      }
+      onHeightChange={onHeightChange}
     >
       {renderStep(stepId)}
-    </Sheet>
+    </ModelSheet>
   );
 }

@@ -14,6 +14,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { createTextSchema } from '../../../validation/createTextSchema';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { toggleId } from './goals';
 
 const text = strings.goals.reflection;
@@ -70,6 +71,8 @@ function PresetPicker({ control }) {
 /** `onChange` gets every edit, so that closing the sheet loses none. `onSubmit` may reject. */
 export function ReflectionStep({ initialReflection, onChange, onSubmit }) {
   const canWriteText = Boolean(useCurrentUser()?.email);
+  // The presets give way to the keyboard, so that the field and the button stay in view.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { control, handleSubmit, setError, subscribe, watch, formState } =
     useForm({
       resolver,
@@ -97,8 +100,10 @@ export function ReflectionStep({ initialReflection, onChange, onSubmit }) {
 
   return (
     <>
-      <AppText color={colors.textSecondary}>{text.prompt}</AppText>
-      <PresetPicker control={control} />
+      <View style={[styles.choices, isKeyboardVisible && styles.hidden]}>
+        <AppText color={colors.textSecondary}>{text.prompt}</AppText>
+        <PresetPicker control={control} />
+      </View>
       {canWriteText && (
         <ControlledTextField
           control={control}
@@ -132,6 +137,8 @@ export function ReflectionStep({ initialReflection, onChange, onSubmit }) {
 }
 
 const styles = StyleSheet.create({
+  choices: { gap: spacing.md },
+  hidden: { display: 'none' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: {
     flexGrow: 1,

@@ -14,7 +14,7 @@ const PARTICLE_COLORS = [
   colors.tints.green,
   colors.looseParts,
 ];
-const PARTICLE_COUNT = 18;
+const PARTICLE_COUNT = 16;
 const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => {
   const angle = ((index + 0.5) / PARTICLE_COUNT) * 2 * Math.PI;
   const distanceScale = index % 2 === 0 ? 1 : 0.76;

@@ -2,6 +2,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { GoalRow } from './GoalRow';
@@ -11,24 +12,35 @@ import { StepCard } from './StepCard';
 
 const text = strings.goals.test;
 
-export function TestStep({
-  challenge,
-  goals,
-  onToggleGoal,
-  onContinue,
-  onClose,
-}) {
-  const unmetCount = goals.length - countMetGoals(goals);
-  const areAllMet = unmetCount === 0;
-
+export function TestStep({ challenge, goals, onToggleGoal }) {
+  const { submissionFailureMessage, testPrompt } = challenge;
   return (
     <>
-      <StepCard stepId="test" message={challenge.testPrompt} />
+      {submissionFailureMessage && (
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          title={strings.goals.submissionStates.failed}
+          message={submissionFailureMessage}
+        />
+      )}
+      <StepCard stepId="test" message={testPrompt} />
       <View>
         {goals.map(goal => (
           <GoalRow key={goal.id} goal={goal} onToggle={onToggleGoal} />
         ))}
       </View>
+    </>
+  );
+}
+
+/** The Test step's verdict and buttons, which stay in view while its goals scroll. */
+export function TestActions({ goals, onContinue, onClose }) {
+  const unmetCount = goals.length - countMetGoals(goals);
+  const areAllMet = unmetCount === 0;
+
+  return (
+    <>
       <View style={styles.verdict}>
         <Pop isActive={areAllMet}>
           <Image
@@ -47,18 +59,21 @@ export function TestStep({
       {areAllMet ? (
         <Button icon="check-bold" label={text.next} onPress={onContinue} />
       ) : (
-        <>
+        <View style={styles.buttons}>
           <Button
-            icon="cube"
-            label={strings.goals.keepBuilding}
-            onPress={onClose}
-          />
-          <Button
+            isCompact
             variant="secondary"
             label={text.handInAnyway}
             onPress={onContinue}
+            style={styles.button}
           />
-        </>
+          <Button
+            isCompact
+            label={strings.goals.keepBuilding}
+            onPress={onClose}
+            style={styles.button}
+          />
+        </View>
       )}
     </>
   );
@@ -91,6 +106,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
   verdictText: { flexShrink: 1 },
   star: { width: 28, height: 28 },
   unearnedStar: { opacity: 0.4 },

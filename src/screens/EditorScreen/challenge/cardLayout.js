@@ -2,6 +2,7 @@ import { CUBE_AREA_SIZE } from '../../../components/viewport/viewCubeStyle';
 import { sizes, spacing } from '../../../theme';
 
 const MAX_CARD_WIDTH = 280;
+const MAX_SHORT_WINDOW_CARD_WIDTH = 352;
 const MIN_EXPANDED_WINDOW_HEIGHT = 740;
 const TYPICAL_HEIGHTS = { collapsed: 100, expanded: 230 };
 
@@ -14,8 +15,16 @@ export function getCardLayout({ width, height }) {
   const cardHeight = isExpanded
     ? TYPICAL_HEIGHTS.expanded
     : TYPICAL_HEIGHTS.collapsed;
+  const cardWidth = Math.min(
+    MAX_CARD_WIDTH,
+    width - CUBE_AREA_SIZE - spacing.xs,
+  );
   return {
-    width: Math.min(MAX_CARD_WIDTH, width - CUBE_AREA_SIZE - spacing.xs),
+    width: cardWidth,
+    // In a short window the open card covers the view cube, so that fewer lines wrap.
+    expandedWidth: isExpanded
+      ? cardWidth
+      : Math.min(MAX_SHORT_WINDOW_CARD_WIDTH, width - 2 * spacing.md),
     isInitiallyExpanded: isExpanded,
     framingInset: width < sizes.tabletMinWidth ? cardHeight : 0,
   };

@@ -60,11 +60,13 @@ export function EditorShell({
   const { framingInset } = getCardLayout(useWindowDimensions());
 
   const [isExporting, setIsExporting] = useState(false);
+  const [isHandingIn, setIsHandingIn] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const isModelPresented = isExporting || isHandingIn;
   const [looseParts, setLooseParts] = useState(null);
   const { camera, frameModel, onViewportLayout, onWorkAreaLayout } =
     useEditorCamera(editorModule, document, {
-      sheetHeight: isExporting ? sheetHeight : 0,
+      sheetHeight: isModelPresented ? sheetHeight : 0,
       topInset: isChallenge ? framingInset : 0,
     });
   const arbiter = useEditorArbiter(camera, tools.activeTool);
@@ -96,7 +98,7 @@ export function EditorShell({
         pointerEvents="box-none"
         style={[
           styles.screen,
-          isExporting && styles.hidden,
+          isModelPresented && styles.hidden,
           {
             paddingTop: insets.top + spacing.sm,
             paddingLeft: insets.left,
@@ -120,6 +122,9 @@ export function EditorShell({
             <ChallengeOverlay
               saver={saver}
               arbiter={arbiter}
+              isHandingIn={isHandingIn}
+              onHandingInChange={setIsHandingIn}
+              onSheetHeightChange={setSheetHeight}
               onHint={showHint}
             />
           )}

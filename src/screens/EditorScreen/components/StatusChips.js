@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { getDimensions } from '../../../modeling/criteria/amounts';
@@ -25,12 +25,20 @@ function getSizeLabel(document, isChallenge) {
 
 export function StatusChips({ document, isChallenge }) {
   const { isOffline } = useSyncStatus();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const sizeLabel = useSyncExternalStore(document.subscribe, () =>
     getSizeLabel(document, isChallenge),
   );
 
   return (
-    <View pointerEvents="none" style={isChallenge ? styles.column : styles.row}>
+    <View
+      pointerEvents="none"
+      style={
+        isChallenge
+          ? [styles.column, hasLargeText && styles.raisedColumn]
+          : styles.row
+      }
+    >
       {isOffline && (
         <Chip
           tone="warning"
@@ -53,12 +61,13 @@ export function StatusChips({ document, isChallenge }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  // The Hand in button takes the left of this row.
+  // The Hand in button takes the left of this row, and with large text most of it.
   column: {
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  raisedColumn: { marginBottom: sizes.touchTarget + spacing.sm },
   size: { marginLeft: 'auto', ...shadows.card },
 });

@@ -1,10 +1,7 @@
-import { Sheet } from '../../../components/Sheet';
 import { strings } from '../../../translations';
+import { ModelSheet } from '../components/ModelSheet';
 import { EmptyExport } from './EmptyExport';
 import { ExportForm } from './ExportForm';
-
-/** Light enough to see the model and its highlighted loose parts above the sheet. */
-const BACKDROP_OPACITY = 0.06;
 
 /**
  * Sizes the open design, lists its printability warnings and shares it as an STL file.
@@ -20,12 +17,11 @@ export function ExportSheet({
   onHeightChange,
 }) {
   return (
-    <Sheet
+    <ModelSheet
       isVisible={isVisible}
       title={strings.exportSheet.title}
-      backdropOpacity={BACKDROP_OPACITY}
       onClose={onClose}
-      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      onHeightChange={onHeightChange}
     >
       {document.isEmpty() ? (
         <EmptyExport onClose={onClose} />
@@ -37,6 +33,6 @@ export function ExportSheet({
           onLoosePartsChange={onLoosePartsChange}
         />
       )}
-    </Sheet>
+    </ModelSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createFakeApi } from '../../../../../dev/fakes/createFakeApi';
 import { createErrorReply } from '../../../../../dev/fakes/fakeRoutes';
 import { celebrationHolds } from '../../../../hooks/useCelebrationHold';
@@ -187,6 +188,17 @@ describe('handing in', () => {
     expectText('Handed in');
     expectText('Goals 0 of 2');
     expect(screen.queryByRole('button', { name: 'Hand in' })).toBeNull();
+  });
+
+  test('the presets give way to the keyboard and keep their selection', async () => {
+    await renderReflection();
+    pressCheckbox('It was tricky');
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    expect(screen.queryByText('It was tricky')).toBeNull();
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+    expect(
+      screen.getByRole('checkbox', { name: 'It was tricky' }),
+    ).toBeChecked();
   });
 
   test('the text is limited to 200 code points', async () => {

@@ -21,8 +21,8 @@ test.each([
   [{ type: 'cavityFloorMissing' }, 'Give it a floor inside'],
   [{ type: 'cavityTooNarrow' }, 'Make more room inside'],
   [{ type: 'cavityTooShallow', amount: 2 }, 'Walls 2 blocks taller'],
-  [{ type: 'spanMissing' }, 'Build two legs and a top'],
-  [{ type: 'spanTooShort', amount: 2 }, 'Gap 2 blocks wider'],
+  [{ type: 'spanMissing' }, 'Build two sides and a top'],
+  [{ type: 'spanTooShort', amount: 2 }, 'Sides 2 blocks further apart'],
   [{ type: 'spanTooLow', amount: 1 }, 'Gap 1 block higher'],
 ])('the shortfall %j reads %j', (shortfall, expected) => {
   const criteria = [
