@@ -193,7 +193,11 @@ describe('handing in', () => {
   test('the presets give way to the keyboard and keep their selection', async () => {
     await renderReflection();
     pressCheckbox('It was tricky');
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: { height: 300, screenY: 544 },
+      }),
+    );
     expect(screen.queryByText('It was tricky')).toBeNull();
     await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
     expect(
