@@ -13,6 +13,7 @@ from sqlalchemy import event
 
 from shapeshore import create_app
 from shapeshore.database import db
+from tests.challenge_support import Library
 from tests.support import Account, build_sign_up_body
 
 START_TIME = datetime(2030, 6, 15, 12, tzinfo=UTC)
@@ -77,6 +78,24 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account()
+
+
+@pytest.fixture
+def library(app, client, tmp_path, monkeypatch):
+    """32 test templates, in place of the library that ships with the server."""
+    monkeypatch.setitem(app.config, "CHALLENGE_CONTENT_DIRECTORY", tmp_path)
+    return Library(app, tmp_path)
+
+
+@pytest.fixture
+def challenge(library, account):
+    """Today's challenge, which is easy."""
+    return account.list_challenges().json["today"]
+
+
+@pytest.fixture
+def past_challenges(library, account):
+    return account.list_challenges().json["past"]
 
 
 @pytest.fixture

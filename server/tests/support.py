@@ -146,3 +146,42 @@ class Account:
 
     def list_designs(self):
         return self.list_changes().json["designs"]
+
+    def update_user(self, **changes):
+        return self.send_request("PATCH", "/me", json=changes)
+
+    def list_challenges(self, **query):
+        return self.send_request("GET", "/challenges", query_string=query)
+
+    def get_challenge(self, challenge_id):
+        return self.send_request("GET", f"/challenges/{challenge_id}")
+
+    def build_submission_body(self, challenge, *, is_met=True, **overrides):
+        """The default design is a duplicate, which earns no XP or badge progress of its own."""
+        if "designId" not in overrides:
+            overrides["designId"] = self.create_design(isDuplicate=True)["id"]
+        return {
+            "mutationId": str(uuid4()),
+            "results": [
+                {"criterionId": criterion["id"], "isMet": is_met or index > 0}
+                for index, criterion in enumerate(challenge["criteria"])
+            ],
+            "ideaId": None,
+            "reflection": {"presetIds": [], "text": ""},
+        } | overrides
+
+    def put_submission(self, challenge, body):
+        return self.send_request("PUT", f"/challenges/{challenge['id']}/submission", json=body)
+
+    def submit_challenge(self, challenge, **overrides):
+        return self.put_submission(challenge, self.build_submission_body(challenge, **overrides))
+
+    def list_submissions(self, **query):
+        return self.send_request("GET", "/me/submissions", query_string=query)
+
+    def list_xp_history(self, **query):
+        return self.send_request("GET", "/me/xp-history", query_string=query)
+
+    def get_badge(self, badge_id):
+        badges = self.send_request("GET", "/me/badges").json["badges"]
+        return next(badge for badge in badges if badge["id"] == badge_id)

@@ -75,3 +75,20 @@ MALFORMED_FILES = {
 def test_malformed_file_is_invalid(name):
     with pytest.raises(InvalidSceneError):
         validate_scene(MALFORMED_FILES[name])
+
+
+@pytest.mark.parametrize(
+    ("voxel_runs", "expected"),
+    [
+        ([], (0, 0, 0)),
+        ([[1, 64]], (64, 1, 1)),
+        ([[1, 64], [2, 1], [1, 1]], (66, 2, 2)),
+        ([[0, 64 * 5], [1, 1], [0, 4096 + 64 * 3], [1, 1]], (2, 1, 4)),
+        ([[0, 4095], [1, 2]], (2, 1, 64)),
+        ([[16, 262144]], (262144, 1, 64)),
+    ],
+)
+def test_voxel_count_color_count_and_height_are_measured(voxel_runs, expected):
+    summary = validate_scene(build_scene(voxelRuns=voxel_runs))
+
+    assert (summary.voxel_count, summary.color_count, summary.height) == expected

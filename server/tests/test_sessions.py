@@ -77,7 +77,13 @@ def test_default_hero_can_be_changed(account):
 
 @pytest.mark.parametrize(
     ("field_name", "value"),
-    [("defaultHeroIndex", 6), ("defaultHeroIndex", -1), ("role", "moderator")],
+    [
+        ("defaultHeroIndex", 6),
+        ("defaultHeroIndex", -1),
+        ("role", "moderator"),
+        ("celebratedLevel", 0),
+        ("timeZone", None),
+    ],
 )
 def test_invalid_user_update_is_refused(account, field_name, value):
     response = account.send_request("PATCH", "/me", json={"defaultHeroIndex": 0, field_name: value})

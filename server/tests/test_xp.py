@@ -132,3 +132,80 @@ def test_cap_resets_at_local_midnight(create_account, clock, time_zone, day_star
 
     clock.shift(1)
     assert account.save_design().json["xpAwarded"] == 10
+
+
+def count_paid_saves(account, save_count=6):
+    return sum(account.save_design().json["xpAwarded"] > 0 for _ in range(save_count))
+
+
+def test_switching_time_zone_back_and_forth_does_not_reset_the_cap(account):
+    reach_daily_cap(account)
+
+    for time_zone in ("Pacific/Kiritimati", "Etc/GMT+12", "UTC", "Pacific/Kiritimati"):
+        assert account.update_user(timeZone=time_zone).json["timeZone"] == time_zone
+        assert account.save_design().json["xpAwarded"] == 0
+
+
+def test_switching_time_zone_keeps_the_rest_of_the_cap(account):
+    count_paid_saves(account, 2)
+    account.update_user(timeZone="Pacific/Kiritimati")
+
+    assert count_paid_saves(account) == 3
+
+
+def test_moving_to_an_earlier_date_does_not_pay_a_date_twice(create_account, clock):
+    account = create_account(timeZone="Pacific/Kiritimati")
+    reach_daily_cap(account)
+    account.update_user(timeZone="Pacific/Pago_Pago")
+    clock.shift(timedelta(hours=22))
+    assert count_paid_saves(account) == 5
+
+    clock.shift(timedelta(hours=2))
+
+    assert count_paid_saves(account) == 0
+
+
+def test_following_midnight_around_the_world_pays_each_date_once(account, clock):
+    paid_count = 0
+    for hour in range(12, 12 + 72, 3):
+        # In this zone the date changes within three hours.
+        offset = (21 - hour + 11) % 24 - 11
+        account.update_user(timeZone=f"UTC{offset:+}")
+        paid_count += count_paid_saves(account, 2)
+        clock.shift(timedelta(hours=3))
+
+    # The 72 hours overlap four dates in UTC.
+    assert paid_count <= 4 * 5
+
+
+def test_new_time_zone_applies_from_the_next_day(account, clock):
+    reach_daily_cap(account)
+    account.update_user(timeZone="Asia/Tokyo")
+    clock.shift(timedelta(hours=12))
+    reach_daily_cap(account)
+
+    clock.shift(timedelta(hours=15, seconds=-1))
+    assert account.save_design().json["xpAwarded"] == 0
+
+    clock.shift(1)
+    assert account.save_design().json["xpAwarded"] == 10
+
+
+def test_celebrated_level_is_clamped_to_the_level(account):
+    assert account.update_user(celebratedLevel=10**20).json["celebratedLevel"] == 1
+
+
+def test_level_up_leaves_the_celebrated_level_behind(account, challenge):
+    reach_daily_cap(account)
+
+    user = account.submit_challenge(challenge).json["user"]
+
+    assert (user["level"], user["celebratedLevel"]) == (2, 1)
+
+
+def test_celebrated_level_never_falls(account, challenge):
+    reach_daily_cap(account)
+    account.submit_challenge(challenge)
+    account.update_user(celebratedLevel=2)
+
+    assert account.update_user(celebratedLevel=1).json["celebratedLevel"] == 2

@@ -4,6 +4,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, and_, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
@@ -87,6 +88,6 @@ def _select_past_ids(user: User, today_challenge: Challenge) -> Select[UUID]:
             Challenge.date < today_challenge.date,
             or_(Challenge.template_id != today_challenge.template_id, is_started),
         )
-        .distinct(Challenge.template_id)
+        .ext(distinct_on(Challenge.template_id))
         .order_by(Challenge.template_id, is_started.desc(), Challenge.date.desc())
     )
