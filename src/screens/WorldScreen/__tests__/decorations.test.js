@@ -8,15 +8,17 @@ import { ZONES } from '../zones';
 // The layout of a 390 x 844 phone, in points.
 const VIEWPORT = { width: 390, height: 758 };
 const FRAME = { x: 0, y: 127, width: 390, height: 515 };
+const SMALL_VIEWPORT = { width: 360, height: 554 };
+const SMALL_FRAME = { x: 0, y: 127, width: 360, height: 311 };
 const LEVEL_BAR_BOTTOM = 119;
 const LABEL_SIZE = { width: 114, height: 30 };
 const MIN_DECORATION_SIZE = 40;
 const SAMPLE_SECONDS = [0, 0.4, 0.8, 1.2, 2, 3, 4.5];
 
-const camera = createHubCamera(VIEWPORT, FRAME);
+const phoneCamera = createHubCamera(VIEWPORT, FRAME);
 
 const LABEL_BOXES = Object.values(ZONES).map(zone => {
-  const { left, top, width, height } = projectZone(camera, VIEWPORT, zone);
+  const { left, top, width, height } = projectZone(phoneCamera, VIEWPORT, zone);
   return new Box2().setFromCenterAndSize(
     new Vector2(left + width / 2, top + height - LABEL_SIZE.height / 2),
     new Vector2(LABEL_SIZE.width, LABEL_SIZE.height),
@@ -35,7 +37,12 @@ const countVertices = root =>
   );
 
 /** Returns the viewport positions of a decoration's vertices at `seconds`. */
-function projectVertices({ root, update }, seconds) {
+function projectVertices(
+  { root, update },
+  seconds,
+  camera = phoneCamera,
+  viewport = VIEWPORT,
+) {
   update(seconds);
   root.updateMatrixWorld(true);
   return listOpaqueMeshes(root).flatMap(({ geometry, matrixWorld }) => {
@@ -46,8 +53,8 @@ function projectVertices({ root, update }, seconds) {
         .applyMatrix4(matrixWorld)
         .project(camera);
       return new Vector2(
-        ((x + 1) / 2) * VIEWPORT.width,
-        ((1 - y) / 2) * VIEWPORT.height,
+        ((x + 1) / 2) * viewport.width,
+        ((1 - y) / 2) * viewport.height,
       );
     });
   });
@@ -89,6 +96,14 @@ describe.each(LEVEL_REWARDS.filter(({ type }) => type === 'decoration'))(
       expect(max.x).toBeLessThanOrEqual(VIEWPORT.width);
       expect(min.y).toBeGreaterThanOrEqual(LEVEL_BAR_BOTTOM);
       expect(max.y).toBeLessThanOrEqual(FRAME.y + FRAME.height);
+    });
+
+    test('lies above the card on a 360 x 640 phone', () => {
+      const camera = createHubCamera(SMALL_VIEWPORT, SMALL_FRAME, level);
+      const { max } = new Box2().setFromPoints(
+        projectVertices(decoration, 0, camera, SMALL_VIEWPORT),
+      );
+      expect(max.y).toBeLessThanOrEqual(SMALL_FRAME.y + SMALL_FRAME.height);
     });
 
     // The rainbow's ends pass behind the top terrace and its labels.

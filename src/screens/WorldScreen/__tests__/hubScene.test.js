@@ -111,7 +111,7 @@ describe.each(LAYOUTS)('on %s', (_, viewport, frame) => {
     'the %s zone is a touch target inside the frame',
     zoneId => {
       const { left, top, width, height } = projectZone(
-        createHubCamera(viewport, frame),
+        createHubCamera(viewport, frame, MAX_LEVEL),
         viewport,
         ZONES[zoneId],
       );

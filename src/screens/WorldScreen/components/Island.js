@@ -18,8 +18,8 @@ export function Island({ heroIndex, level, viewport, frame }) {
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
   const camera = useMemo(
-    () => createHubCamera(viewport, frame),
-    [viewport, frame],
+    () => createHubCamera(viewport, frame, level),
+    [viewport, frame, level],
   );
 
   return (

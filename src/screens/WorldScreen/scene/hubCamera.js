@@ -1,5 +1,7 @@
 import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
 import { fitCameraToPoints } from '../../../components/viewport/shapes/fitCameraToPoints';
+import { getDecorationIds } from '../../../config/levelRewards';
+import { SEA_DECORATION_IDS } from './decorations';
 
 const PITCH = MathUtils.degToRad(36);
 const DISTANCE = 70;
@@ -20,8 +22,11 @@ const LANDMARK_POINTS = [
 ].map(point => new Vector3(...point));
 const BOAT_POINT = new Vector3(2.3, 0, 12.9);
 
-/** Returns a camera for `viewport` that fits the island into the rectangle `frame`. */
-export function createHubCamera(viewport, frame) {
+/**
+ * Returns a camera for `viewport` that fits the island into the rectangle `frame`. The sea in
+ * front is included in a tall frame, and in any frame once `level` has a decoration there.
+ */
+export function createHubCamera(viewport, frame, level = 1) {
   const camera = new PerspectiveCamera(
     20,
     1,
@@ -36,8 +41,11 @@ export function createHubCamera(viewport, frame) {
   camera.lookAt(0, 0, 0);
   // Stops react-three-fiber from overwriting the projection when the canvas resizes.
   camera.manual = true;
+  const hasSeaDecoration = getDecorationIds(level).some(id =>
+    SEA_DECORATION_IDS.includes(id),
+  );
   const points =
-    frame.height < MIN_FULL_FRAME_HEIGHT
+    frame.height < MIN_FULL_FRAME_HEIGHT && !hasSeaDecoration
       ? LANDMARK_POINTS
       : [...LANDMARK_POINTS, BOAT_POINT];
   fitCameraToPoints(camera, points, viewport, frame);

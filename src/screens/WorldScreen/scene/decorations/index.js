@@ -82,6 +82,9 @@ export const DECORATIONS = {
   },
 };
 
+/** The decorations in front of the beach. */
+export const SEA_DECORATION_IDS = ['dolphin', 'submarine'];
+
 /** Returns `{ root, update(seconds) }` for the decorations of `decorationIds`, in place. */
 export function buildDecorations(decorationIds) {
   const assembler = new SceneAssembler();
