@@ -22,7 +22,7 @@ export const CHALLENGE_ARTWORKS = Object.entries(EXAMPLES_BY_SLUG).map(
     directory: 'server/shapeshore/challenges',
     width: 640,
     height: 640,
-    paletteQuality: 70,
+    paletteQuality: 60,
     build: () => buildIllustration(drawIllustration),
   }),
 );

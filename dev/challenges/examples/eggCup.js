@@ -7,7 +7,7 @@ export const SOLUTION_STROKES = [
 ];
 
 export function drawIllustration(sketch) {
-  sketch.fillEllipsoid('white', [0, 15, 0], [5.6, 10.4, 5.6]);
+  sketch.fillEllipsoid('white', [0, 15, 0], [5.8, 10.4, 5.8]);
   sketch.fillBox(EMPTY, [-6, 23, -6], [6, 26, 6]);
   sketch.fillDiscs('orange', [0, 22, 0], [2.4, 1.5]);
   sketch.fillBox('orange', [-2, 0, -2], [2, 1, 2]);
@@ -26,10 +26,9 @@ export function drawIllustration(sketch) {
     );
     sketch.fillBox('orange', [side * 2, 0, 2], [side * 5, 0, 9]);
   });
-  // A spoon leans beside the cup.
-  sketch.extrudeBitmap(
-    [10, 21],
-    [4, 4],
+  sketch.extrudeFloorBitmap(
+    [11, -7],
+    [0, 0],
     [
       '.lll.',
       'lwlll',
@@ -40,8 +39,14 @@ export function drawIllustration(sketch) {
       '..l..',
       '..l..',
       '..l..',
-      '..l..',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
+      '.ttt.',
     ],
   );
-  sketch.fillBox('teal', [11, 0, 4], [13, 11, 4]);
 }

@@ -1,4 +1,4 @@
-import { drawMoonSurface } from '../props';
+import { EMPTY } from '../../art/VoxelSketch';
 import {
   paintPath,
   placePath,
@@ -24,6 +24,15 @@ export const SOLUTION_STROKES = [
   ),
   paintPath('yellow', [[2, 8, 1]], 'front'),
 ];
+
+function drawMoonSurface(sketch, radius, craters) {
+  sketch.fillDiscs('lightGrey', [0, 0, 0], [radius, radius - 1]);
+  craters.forEach(([x, z, craterRadius]) => {
+    sketch.fillCylinder('white', [x, 1, z], craterRadius + 1, 2);
+    sketch.fillCylinder(EMPTY, [x, 2, z], craterRadius, 1);
+    sketch.fillCylinder('darkGrey', [x, 1, z], craterRadius, 1);
+  });
+}
 
 export function drawIllustration(sketch) {
   sketch.addProp(drawMoonSurface, [0, 0, 0], 13.4, [

@@ -1,5 +1,5 @@
 import { EMPTY } from '../../art/VoxelSketch';
-import { drawMoonSurface, drawWheel } from '../props';
+import { drawWheel } from '../props';
 import {
   placePath,
   placeRectangle,
@@ -40,7 +40,13 @@ export const SOLUTION_STROKES = [
 ];
 
 export function drawIllustration(sketch) {
-  sketch.addProp(drawMoonSurface, [0, 0, 0], 16.4, [[1, 11, 1.6]]);
+  sketch.fillRoundedBox('lightGrey', [-14, 1, -8], [14, 1, 11], 3);
+  [
+    [-5, 10],
+    [5, 9],
+  ].forEach(([x, z]) =>
+    sketch.fillBox('darkGrey', [x, 2, z], [x + 1, 2, z + 1]),
+  );
   [-9, 0, 9].forEach(x => {
     sketch.fillBox('darkGrey', [x, 5, -5], [x, 8, 5]);
     [-7, 5].forEach(z =>

@@ -66,7 +66,7 @@ export function drawIllustration(sketch) {
     [5, 5],
     ['.ooo.', 'owsso', 'ossso', 'ossso', '.ooo.'],
   );
-  sketch.paintBitmap([-1, 12], ['.r.', 'rrr', '.r.']);
+  sketch.paintBitmap([-1, 12], ['rrr', '...', 'rrr']);
   sketch.fillRoundedBox(
     (x, y) => (y === 24 || y === 27 ? 'red' : 'orange'),
     [10, 22, -6],

@@ -30,7 +30,8 @@ export function drawIllustration(sketch) {
   sketch.fillBox('white', [-16, 0, 0], [15, 0, 0]);
   const isNet = (x, y, z) =>
     [x % 3, y % 3, z % 3].filter(remainder => remainder === 0).length >= 2;
-  sketch.fillRegion('white', [-12, 1, -6], [12, 15, -6], isNet);
+  // Roof and sides only: a net at the back would close the clear span.
+  sketch.fillRegion('white', [-12, 15, -6], [12, 15, 0], isNet);
   [-12, 12].forEach(x => {
     sketch.fillRegion('white', [x, 1, -6], [x, 15, 0], isNet);
     sketch.fillBox(

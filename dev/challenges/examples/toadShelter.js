@@ -1,5 +1,4 @@
 import { EMPTY } from '../../art/VoxelSketch';
-import { drawToadstool } from '../props';
 import {
   paintPath,
   placePath,
@@ -24,6 +23,13 @@ export const SOLUTION_STROKES = [
   paintPath('white', [[0, 4, 0]]),
 ];
 
+function drawToadstool(sketch) {
+  sketch.fillBox('white', [0, 0, 0], [0, 2, 0]);
+  sketch.fillDiscs('red', [0, 3, 0], [2.3, 1.5]);
+  sketch.fillBox('white', [1, 4, 1]);
+  sketch.fillBox('white', [-1, 3, 2]);
+}
+
 function drawToad(sketch) {
   sketch.fillRoundedBox('green', [-4, 0, -3], [4, 5, 3], 1);
   [-1, 1].forEach(side => {
@@ -37,7 +43,7 @@ function drawToad(sketch) {
 }
 
 export function drawIllustration(sketch) {
-  sketch.fillRoundedBox('lime', [-13, 0, -8], [16, 0, 14], 3);
+  sketch.fillRoundedBox('lime', [-11, 0, -8], [17, 0, 13], 3);
   sketch.fillRoundedBox('tan', [-7, 1, -7], [7, 16, 5], 1);
   sketch.fillUprightDisc('brown', [0, 6], [-7, 5], 5.4);
   sketch.fillBox('brown', [-5, 1, -7], [5, 6, 5]);

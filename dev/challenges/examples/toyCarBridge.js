@@ -1,5 +1,4 @@
 import { EMPTY } from '../../art/VoxelSketch';
-import { drawFlower } from '../props';
 import { paintPath, placeRectangle } from '../strokes';
 
 export const SOLUTION_STROKES = [
@@ -15,6 +14,13 @@ export const SOLUTION_STROKES = [
     [2, 2, 0],
   ]),
 ];
+
+function drawFlower(sketch, petalColor, stemHeight = 3) {
+  sketch.fillBox('green', [0, 0, 0], [0, stemHeight, 0]);
+  sketch.fillBox(petalColor, [-1, stemHeight + 1, 0], [1, stemHeight + 1, 0]);
+  sketch.fillBox(petalColor, [0, stemHeight, 0], [0, stemHeight + 2, 0]);
+  sketch.fillBox('yellow', [0, stemHeight + 1, 0]);
+}
 
 function drawCar(sketch) {
   sketch.extrudeBitmap(
