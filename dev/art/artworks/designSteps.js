@@ -6,6 +6,7 @@ import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { buildPerson, HOLDING_POSE } from '../people';
 import { HELD_PROPS } from '../people/heldProps';
+import { addEasel, addToyCar } from '../props/designStepProps';
 import { addLightBulb } from '../props/objects';
 import {
   addHeart,
@@ -24,21 +25,8 @@ import {
 } from '../props/stage';
 import { addRocketBody } from '../../../src/screens/WorldScreen/scene/decorations/rocket';
 
-const {
-  blue,
-  glass,
-  green,
-  navy,
-  orange,
-  pink,
-  red,
-  sky,
-  teal,
-  violet,
-  white,
-  wood,
-  yellow,
-} = sceneColors;
+const { blue, green, orange, pink, sky, teal, violet, white, yellow } =
+  sceneColors;
 const SPEECH_BUBBLE_OUTLINE = [
   [-0.7, 0.5],
   [0.7, 0.5],
@@ -112,44 +100,6 @@ function addEmpathise(assembler) {
       bevel: 0.03,
     });
     addHeart(batch, { scale: 0.36, position: [0, 0, 0.1] });
-  });
-}
-
-function addEasel(batch) {
-  [
-    [-0.7, 0.2],
-    [0.7, 0.2],
-    [0, -0.8],
-  ].forEach(([x, z]) =>
-    batch.addRod(wood, {
-      from: [x, 0, z],
-      to: [x * 0.2, 3.4, -0.4],
-      radius: 0.07,
-    }),
-  );
-  batch.addGroup({ position: [0, 2.05, 0], rotation: [-0.16, 0, 0] }, () => {
-    batch.addBox(blue, { size: [1.8, 2.2, 0.14], radius: 0.07 });
-    batch.addBox(white, { size: [1.6, 2, 0.12], position: [0, 0, 0.04] });
-    [red, white, red, white, red].forEach((color, ring) =>
-      batch.addDisc(color, {
-        radius: 0.6 - ring * 0.12,
-        height: 0.04 + ring * 0.015,
-        position: [0, 0.3, 0.1],
-        rotation: [Math.PI / 2, 0, 0],
-      }),
-    );
-    [-0.52, -0.76].forEach((y, line) =>
-      addStroke(
-        batch,
-        navy,
-        [
-          [-0.55, y],
-          [0.55 - line * 0.4, y],
-        ],
-        0.045,
-        { position: [0, 0, 0.1] },
-      ),
-    );
   });
 }
 
@@ -227,32 +177,6 @@ function addPrototype(assembler) {
     [2.1, 3.2, 0, 0.26],
     [0.55, 3.4, 0, 0.18],
   ]);
-}
-
-function addToyCar(batch) {
-  batch.addBox(red, {
-    size: [1.2, 0.34, 0.6],
-    radius: 0.14,
-    position: [0, 0.32, 0],
-  });
-  batch.addBox(red, {
-    size: [0.7, 0.5, 0.54],
-    radius: 0.18,
-    position: [-0.08, 0.56, 0],
-  });
-  batch.addBox(glass, {
-    size: [0.48, 0.22, 0.58],
-    radius: 0.08,
-    position: [-0.08, 0.61, 0],
-  });
-  [-0.34, 0.34].forEach(x => {
-    batch.addTorus(navy, {
-      radius: 0.11,
-      tubeRadius: 0.07,
-      position: [x, 0.18, 0.3],
-    });
-    batch.addSphere(white, { radius: 0.08, position: [x, 0.18, 0.3] });
-  });
 }
 
 function addTest(assembler) {
