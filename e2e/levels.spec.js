@@ -3,18 +3,29 @@ import {
   getButton,
   goOffline,
   grantXp,
+  listServerDesigns,
   openAppSignedIn,
   requestApi,
   selectTab,
   test,
   uploadSampleDesign,
 } from './support';
+import { drawStroke, startNewDesign } from './support/editor';
 
 /** Longer than the delay before a celebration opens. */
 const CELEBRATION_TIMEOUT_MS = 2500;
 
 function getCelebration(page) {
   return page.getByTestId('level-up');
+}
+
+/** The app refetches the user whenever it comes to the foreground. */
+async function refreshUser(page) {
+  const response = page.waitForResponse(/\/me$/);
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+  await response;
 }
 
 /** True once the Lottie player has drawn at least one pixel. */
@@ -62,6 +73,30 @@ test('several levels share one celebration, and Try it opens the new tool', asyn
   await expect(celebration).toBeHidden();
 });
 
+test('the celebration waits for a stroke to end, and See it keeps the stroke', async ({
+  signedInPage: page,
+  account,
+}) => {
+  await startNewDesign(page);
+  await drawStroke(page, [29, 0, 32], [33, 0, 32], {
+    async beforeRelease() {
+      await grantXp(account, 100);
+      await refreshUser(page);
+      await page.waitForTimeout(CELEBRATION_TIMEOUT_MS);
+      await expect(getCelebration(page)).toBeHidden();
+    },
+  });
+  await getButton(page, 'See it').tap();
+
+  await expect(page.getByRole('tab', { name: 'World' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect
+    .poll(() => listServerDesigns(account))
+    .toMatchObject([{ title: 'My design 1' }]);
+});
+
 test('the celebration is animated after an offline cold start', async ({
   page,
   account,
@@ -71,9 +106,7 @@ test('the celebration is animated after an offline cold start', async ({
   await selectTab(page, 'Me');
   await getButton(page, 'Change your hero').tap();
   await grantXp(account, 100);
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+  await refreshUser(page);
   await expect(page.getByText('200 XP to level 3')).toBeAttached();
   await page.waitForTimeout(CELEBRATION_TIMEOUT_MS);
   await expect(getCelebration(page)).toBeHidden();

@@ -106,7 +106,7 @@ test('profile and history of a level 8 maker', async ({ page }) => {
   await captureAllSizes(page, 'profile', 'default');
   await getButton(page, /^Challenge Champion badge/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'profile', 'badges');
-  await getButton(page, /^Master Maker badge/).tap();
+  await getButton(page, /^Challenge Champion badge/).tap();
   await captureScreenshot(page, 'profile', 'badge-in-progress');
   await getButton(page, 'Close').tap();
   await getButton(page, /^First Star badge/).tap();

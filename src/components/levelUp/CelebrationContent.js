@@ -60,10 +60,16 @@ export function CelebrationContent({
           variant="display"
           color={colors.textInverse}
           align="center"
+          style={styles.headingText}
         >
           {text.heading(level)}
         </AppText>
-        <AppText variant="subheading" color={colors.textInverse} align="center">
+        <AppText
+          variant="subheading"
+          color={colors.textInverse}
+          align="center"
+          style={styles.headingText}
+        >
           {levelCount > 1
             ? text.severalLevels(levelCount)
             : text.oneLevel(displayName)}
@@ -122,11 +128,18 @@ const styles = StyleSheet.create({
     maxWidth: sizes.panelMaxWidth,
     paddingHorizontal: spacing.lg,
   },
+  // Stays legible while confetti passes behind it.
+  headingText: {
+    textShadowColor: colors.primaryEdge,
+    textShadowOffset: { width: 0, height: 2 },
+    textShadowRadius: 4,
+  },
   footer: { gap: spacing.md },
   dismissButton: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  onlyButton: { marginBottom: spacing.md },
+  // Keeps the layout still when the selected reward changes.
+  onlyButton: { marginBottom: sizes.touchTarget },
 });

@@ -9,14 +9,14 @@ const BOTTOM_PADDING = 190;
 /** Horizontal insets from the path's edge, repeated so that the bends differ. */
 const STOP_INSETS = [0, 0, 14, 6, 0, 18];
 /** The part of a bridge, as curve parameters, that the two islets leave uncovered. */
-const BRIDGE_RANGE = [0.24, 0.72];
-const BRIDGE_SAMPLE_COUNT = 24;
+const BRIDGE_RANGE = [0.38, 0.68];
+const BRIDGE_SAMPLE_COUNT = 40;
 
 /** Returns the sizes of the path in a view `width` points wide, and each level's centre in `stops`. */
 export function createPathLayout(width) {
   const pathWidth = Math.min(width, MAX_PATH_WIDTH);
   const isletWidth = Math.min(190, Math.round(pathWidth * 0.38));
-  const rowHeight = Math.round(isletWidth * 1.2);
+  const rowHeight = Math.round(isletWidth * 1.36);
   const margin = (width - pathWidth) / 2;
 
   const stops = Array.from({ length: FINALE_LEVEL }, (_, index) => {
@@ -34,12 +34,18 @@ export function createPathLayout(width) {
   return { width, height, isletWidth, rowHeight, stops };
 }
 
+/** A cubic Bézier from 0 to 1 with the given inner control values. */
+function evaluateBezier(firstControl, secondControl, t) {
+  return (
+    3 * t * (1 - t) * ((1 - t) * firstControl + t * secondControl) + t ** 3
+  );
+}
+
 /** A point of the S-curve between two stops, for `t` in [0, 1]. */
 function getBridgePoint(start, end, t) {
-  const easedT = t * t * (3 - 2 * t);
   return {
-    x: start.x + (end.x - start.x) * easedT,
-    y: start.y + (end.y - start.y) * t,
+    x: start.x + (end.x - start.x) * evaluateBezier(0, 1, t),
+    y: start.y + (end.y - start.y) * evaluateBezier(0.85, -0.05, t),
   };
 }
 

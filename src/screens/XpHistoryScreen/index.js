@@ -28,7 +28,13 @@ export function XpHistoryScreen({ navigation }) {
 
   function renderContent() {
     if (history.items.length > 0) {
-      return <HistoryList history={history} onFindChallenge={openChallenges} />;
+      return (
+        <HistoryList
+          history={history}
+          isOffline={isOffline}
+          onFindChallenge={openChallenges}
+        />
+      );
     }
     if (history.isLoading) {
       return <HistorySkeleton />;

@@ -94,6 +94,7 @@ export const progress = {
     firstSaves: {
       title: 'New designs today',
       count: (count, cap) => `${count} of ${cap}`,
+      unused: cap => `Your first ${cap} new designs each day earn XP.`,
       belowCap: count =>
         count === 1
           ? '1 more new design can earn XP today.'

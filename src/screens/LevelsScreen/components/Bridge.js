@@ -6,10 +6,10 @@ import { createBridgePath } from '../pathLayout';
 const DECK_WIDTH = 30;
 /** `[x, y]` as fractions of the row, mirrored on every other row. */
 const WAVE_POSITIONS = [
-  [0.07, 0.62],
-  [0.2, 0.84],
-  [0.8, 0.26],
-  [0.93, 0.42],
+  [0.07, 0.56],
+  [0.17, 0.76],
+  [0.76, 0.2],
+  [0.92, 0.36],
 ];
 
 /**

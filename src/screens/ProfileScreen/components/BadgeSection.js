@@ -10,8 +10,8 @@ import { ProfileSection, SectionError } from './ProfileSection';
 const text = strings.progress.profile.badges;
 const CELL_PADDING = spacing.xs;
 
-function getCompletion({ awardedAt, progress, target }) {
-  return awardedAt ? 1 : progress / target;
+function getRemainingCount({ awardedAt, progress, target }) {
+  return awardedAt ? 0 : target - progress;
 }
 
 /** Earned badges first, then the rest by how close they are. `query` is from `useBadges`. */
@@ -20,7 +20,7 @@ export function BadgeSection({ query, isOffline }) {
   const [selectedId, setSelectedId] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const badges = filterKnownBadges(query.badges).sort(
-    (first, second) => getCompletion(second) - getCompletion(first),
+    (first, second) => getRemainingCount(first) - getRemainingCount(second),
   );
   const selectedBadge = badges.find(badge => badge.id === selectedId);
   const earnedCount = badges.filter(badge => badge.awardedAt).length;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { XpHistoryScreen } from '..';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
@@ -37,6 +37,7 @@ test('names the source of each entry, or its reason if it has none', async () =>
 });
 
 test.each([
+  [0, /^Your first 5 new designs/],
   [2, /^3 more new designs/],
   [4, /^1 more new design /],
   [5, /New designs earn XP again tomorrow/],
@@ -44,6 +45,18 @@ test.each([
   await renderHistory({ entries: [{}], firstSaveCount });
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test("offline, an earlier day's cap is not shown as today's", async () => {
+  const { platform } = await renderHistory({
+    entries: [{ createdAt: '2020-01-06T12:00:00Z' }],
+    firstSaveCount: 5,
+  });
+  await screen.findByText('5 of 5');
+
+  act(() => platform.setReachable(false));
+
+  expect(await screen.findByText('0 of 5')).toBeOnTheScreen();
 });
 
 test('loads earlier entries', async () => {

@@ -7,6 +7,13 @@ import { strings } from '../../../translations';
 
 const text = strings.progress.history.firstSaves;
 
+function getCapMessage(remainingCount, dailyCap) {
+  if (remainingCount === dailyCap) {
+    return text.unused(dailyCap);
+  }
+  return remainingCount > 0 ? text.belowCap(remainingCount) : text.atCap;
+}
+
 /** Today's paid first saves against the daily cap, as one block for each. */
 export function DailyCapCard({ countToday, dailyCap, onFindChallenge }) {
   const remainingCount = Math.max(0, dailyCap - countToday);
@@ -36,7 +43,7 @@ export function DailyCapCard({ countToday, dailyCap, onFindChallenge }) {
         })}
       </View>
       <AppText color={colors.textSecondary}>
-        {remainingCount > 0 ? text.belowCap(remainingCount) : text.atCap}
+        {getCapMessage(remainingCount, dailyCap)}
       </AppText>
       {remainingCount === 0 && (
         <Button

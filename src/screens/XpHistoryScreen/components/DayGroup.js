@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  tile: { padding: spacing.xs, borderRadius: radii.control },
-  picture: { width: 40, height: 40 },
+  tile: { padding: 2, borderRadius: radii.control },
+  picture: { width: 48, height: 48 },
 });

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,11 +17,14 @@ export function HistoryColumn({ children }) {
 }
 
 /** `history` is from `useXpHistory`. */
-export function HistoryList({ history, onFindChallenge }) {
+export function HistoryList({ history, isOffline, onFindChallenge }) {
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { items, firstSaves, hasMore, isLoadingMore, refresh, loadMore } =
     history;
+  // Offline, the cached count may be from an earlier day.
+  const isCountOutdated =
+    isOffline && !dayjs().isSame(items[0].createdAt, 'day');
 
   async function refreshHistory() {
     setIsRefreshing(true);
@@ -39,7 +43,11 @@ export function HistoryList({ history, onFindChallenge }) {
       )}
       ListHeaderComponent={
         <HistoryColumn>
-          <DailyCapCard {...firstSaves} onFindChallenge={onFindChallenge} />
+          <DailyCapCard
+            countToday={isCountOutdated ? 0 : firstSaves.countToday}
+            dailyCap={firstSaves.dailyCap}
+            onFindChallenge={onFindChallenge}
+          />
         </HistoryColumn>
       }
       ListFooterComponent={
