@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { createSolutionScene } from '../../dev/challenges/solutions';
 import { requestApi } from './api';
-import { uploadSampleDesign } from './designs';
+import { uploadDesign } from './designs';
 
 /** Returns `{ today, past }` as the server lists them for `account`. */
 export function fetchChallenges(account) {
   return requestApi('GET', '/challenges?limit=50', { account });
 }
 
-/** Puts `challenge` in progress for `account`, and returns the design's id. */
+/** Puts `challenge` in progress for `account` with its reference solution. Returns the design's id. */
 export function uploadChallengeDesign(account, challenge) {
-  return uploadSampleDesign(account, 'tiny-house', challenge.title, {
+  const scene = createSolutionScene(challenge.slug);
+  return uploadDesign(account, challenge.title, scene, {
     challengeId: challenge.id,
   });
 }

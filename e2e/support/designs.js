@@ -37,10 +37,10 @@ export async function uploadDesign(account, title, scene, fields) {
   return designId;
 }
 
-export async function uploadSampleDesign(account, sampleName, title, fields) {
+export async function uploadSampleDesign(account, sampleName, title) {
   const scenePath = path.join(SAMPLE_DIRECTORY, `${sampleName}.json`);
   const scene = JSON.parse(await readFile(scenePath));
-  return uploadDesign(account, title, scene, fields);
+  return uploadDesign(account, title, scene);
 }
 
 export async function listServerDesigns(account) {

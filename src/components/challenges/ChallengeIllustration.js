@@ -12,7 +12,7 @@ export function getChallengeTint({ date }) {
   return TINTS[dayIndex % TINTS.length];
 }
 
-/** A challenge's picture on its tint. A faded block stands in until the picture is cached. */
+/** A challenge's image on its tint. A faded block stands in until the image is cached. */
 export function ChallengeIllustration({
   challenge,
   hasCornerCircle = true,
@@ -27,12 +27,12 @@ export function ChallengeIllustration({
       <RemoteImage
         testID="challenge-illustration"
         path={challenge.illustrationPath}
-        style={styles.picture}
+        style={styles.image}
         fallback={
           <Image
             source={images.moduleBlocker}
             resizeMode="contain"
-            style={styles.fallbackPicture}
+            style={styles.fallbackImage}
           />
         }
       />
@@ -53,12 +53,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     opacity: 0.5,
   },
-  picture: {
+  image: {
     position: 'absolute',
     width: '100%',
     height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  fallbackPicture: { width: '50%', height: '50%', opacity: 0.3 },
+  fallbackImage: { width: '50%', height: '50%', opacity: 0.3 },
 });

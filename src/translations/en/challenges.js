@@ -147,8 +147,8 @@ export const challenges = {
       },
     },
     repeat: {
-      title: "Didn't work?",
-      message: 'Go back a step and try again. Real designers do it every day!',
+      title: 'Keep trying',
+      message: "If it doesn't work, go back a step. Real designers do!",
     },
     action: 'Try a challenge',
   },

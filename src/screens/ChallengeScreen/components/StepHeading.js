@@ -5,7 +5,7 @@ import { DESIGN_STEPS } from '../../../config/designSteps';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-/** A design step's picture, number and name, above `title`. */
+/** A design step's image, number and name, above `title`. */
 export function StepHeading({ stepId, title }) {
   const caption = strings.challenges.brief.stepCaption(
     DESIGN_STEPS.findIndex(({ id }) => id === stepId) + 1,
@@ -13,7 +13,7 @@ export function StepHeading({ stepId, title }) {
   );
   return (
     <View style={styles.row}>
-      <Image source={images.designSteps[stepId]} style={styles.picture} />
+      <Image source={images.designSteps[stepId]} style={styles.image} />
       <View style={styles.text}>
         <AppText variant="captionBold" color={colors.accentText}>
           {caption}
@@ -28,6 +28,6 @@ export function StepHeading({ stepId, title }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  picture: { width: 44, height: 44 },
+  image: { width: 44, height: 44 },
   text: { flex: 1 },
 });

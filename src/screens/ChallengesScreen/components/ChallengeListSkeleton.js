@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/Skeleton';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ROW_PICTURE_WIDTH, useListLayout } from '../listLayout';
+import { ROW_IMAGE_WIDTH, useListLayout } from '../listLayout';
 
 const ROW_COUNT = 7;
 
 export function ChallengeListSkeleton() {
-  const { todayPictureHeight } = useListLayout();
+  const { todayImageHeight } = useListLayout();
   return (
     <View
       role="progressbar"
@@ -15,7 +15,7 @@ export function ChallengeListSkeleton() {
       style={styles.list}
     >
       <View style={styles.card}>
-        <Skeleton style={[styles.picture, { height: todayPictureHeight }]} />
+        <Skeleton style={[styles.image, { height: todayImageHeight }]} />
         <View style={styles.todayText}>
           <Skeleton style={styles.title} />
           <Skeleton style={styles.line} />
@@ -25,7 +25,7 @@ export function ChallengeListSkeleton() {
       </View>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={[styles.card, styles.row]}>
-          <Skeleton style={[styles.picture, styles.rowPicture]} />
+          <Skeleton style={[styles.image, styles.rowImage]} />
           <View style={styles.rowText}>
             <Skeleton style={styles.title} />
             <Skeleton style={[styles.line, styles.shortLine]} />
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadows.card,
   },
-  picture: { borderRadius: 0 },
+  image: { borderRadius: 0 },
   todayText: { gap: spacing.md, padding: spacing.lg },
   title: { width: '70%', height: 20 },
   line: { height: 14 },
@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  rowPicture: { width: ROW_PICTURE_WIDTH, height: ROW_PICTURE_WIDTH },
+  rowImage: { width: ROW_IMAGE_WIDTH, height: ROW_IMAGE_WIDTH },
   rowText: { flex: 1, gap: spacing.md, padding: spacing.md },
 });

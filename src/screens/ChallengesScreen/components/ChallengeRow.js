@@ -13,7 +13,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ROW_PICTURE_WIDTH } from '../listLayout';
+import { ROW_IMAGE_WIDTH } from '../listLayout';
 import { ChallengeStateChip } from './ChallengeStateChip';
 
 const text = strings.challenges;
@@ -41,7 +41,7 @@ export function ChallengeRow({ challenge, onOpen, onContinue }) {
         onPress={() => onOpen(challenge)}
         style={styles.summary}
       >
-        <ChallengeIllustration challenge={challenge} style={styles.picture}>
+        <ChallengeIllustration challenge={challenge} style={styles.image}>
           {state === 'starred' && (
             <Image source={images.star} style={styles.star} />
           )}
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   summary: { flexDirection: 'row' },
-  picture: { width: ROW_PICTURE_WIDTH },
+  image: { width: ROW_IMAGE_WIDTH },
   star: {
     position: 'absolute',
     top: spacing.xs,

@@ -16,7 +16,7 @@ export function DesignThinkingLink({ onPress }) {
       onPress={onPress}
       style={styles.link}
     >
-      <Image source={images.designSteps.ideate} style={styles.picture} />
+      <Image source={images.designSteps.ideate} style={styles.image} />
       <View style={styles.text}>
         <AppText variant="subheading">{text.title}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.tints.violet,
   },
-  picture: { width: 56, height: 56 },
+  image: { width: 56, height: 56 },
   text: { flex: 1 },
 });

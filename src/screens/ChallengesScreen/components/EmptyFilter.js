@@ -15,7 +15,7 @@ export function EmptyFilter({ completion, onClear }) {
       <Image
         source={completion === 'todo' ? images.star : images.emptyWorkshop}
         resizeMode="contain"
-        style={styles.picture}
+        style={styles.image}
       />
       <AppText role="heading" variant="subheading" align="center">
         {title}
@@ -39,6 +39,6 @@ export function EmptyFilter({ completion, onClear }) {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
-  picture: { width: 128, height: 128 },
+  image: { width: 128, height: 128 },
   button: { marginTop: spacing.md },
 });

@@ -40,9 +40,9 @@ function MainButton({ challenge, onOpen, onContinue }) {
   );
 }
 
-/** Today's challenge: its picture above the text on a phone, and beside it on a tablet. */
+/** Today's challenge: its image above the text on a phone, and beside it on a tablet. */
 export function TodayCard({ challenge, onOpen, onContinue }) {
-  const { isWide, todayPictureHeight } = useListLayout();
+  const { isWide, todayImageHeight } = useListLayout();
   const state = getChallengeState(challenge);
   const label = [
     text.today,
@@ -57,9 +57,9 @@ export function TodayCard({ challenge, onOpen, onContinue }) {
         label={label}
         pressedScale={0.98}
         onPress={() => onOpen(challenge)}
-        style={isWide ? styles.widePicture : { height: todayPictureHeight }}
+        style={isWide ? styles.wideImage : { height: todayImageHeight }}
       >
-        <ChallengeIllustration challenge={challenge} style={styles.picture}>
+        <ChallengeIllustration challenge={challenge} style={styles.image}>
           {state === 'starred' && (
             <Image source={images.star} style={styles.star} />
           )}
@@ -99,8 +99,8 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   wideCard: { flexDirection: 'row' },
-  widePicture: { width: '48%', minHeight: 300 },
-  picture: { flex: 1 },
+  wideImage: { width: '48%', minHeight: 300 },
+  image: { flex: 1 },
   star: {
     position: 'absolute',
     right: spacing.md,

@@ -5,9 +5,9 @@ import { Icon } from '../../../components/Icon';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const PICTURE_SIZE = 116;
+const IMAGE_SIZE = 116;
 
-/** One of `DESIGN_STEPS` with its example. Pictures alternate sides, and an arrow links the steps. */
+/** One of `DESIGN_STEPS` with its example. Images alternate sides, and an arrow links the steps. */
 export function StepExplanation({ step, index }) {
   const { title, description, example } =
     strings.challenges.designThinking.steps[step.id];
@@ -27,7 +27,7 @@ export function StepExplanation({ step, index }) {
       )}
       <View style={[styles.card, { backgroundColor: colors.tints[step.tint] }]}>
         <View style={[styles.row, index % 2 === 1 && styles.reversedRow]}>
-          <Image source={images.designSteps[step.id]} style={styles.picture} />
+          <Image source={images.designSteps[step.id]} style={styles.image} />
           <View style={styles.text}>
             <AppText variant="captionBold" color={colors.warningText}>
               {caption}
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   reversedRow: { flexDirection: 'row-reverse' },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  image: { width: IMAGE_SIZE, height: IMAGE_SIZE },
   text: { flex: 1, gap: 2, paddingHorizontal: spacing.sm },
   example: {
     flexDirection: 'row',

@@ -7,13 +7,13 @@ import { Skeleton } from '../../../components/Skeleton';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const PICTURE_SIZE = 64;
+const IMAGE_SIZE = 64;
 
-/** A card with a square `picture`. It ends in `accessory`, or else in a disc with `icon`. */
+/** A card with a square `image`. It ends in `accessory`, or else in a disc with `icon`. */
 export function ActionCard({
   caption,
   title,
-  picture,
+  image,
   icon,
   accessory,
   onPress,
@@ -25,7 +25,7 @@ export function ActionCard({
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.picture}>{picture}</View>
+      <View style={styles.image}>{image}</View>
       <View style={styles.text}>
         <AppText variant="captionBold" color={colors.accentText}>
           {caption}
@@ -47,7 +47,7 @@ export function ActionCard({
 export function ActionCardSkeleton() {
   return (
     <View accessible aria-label={strings.common.loading} style={styles.card}>
-      <Skeleton style={styles.picture} />
+      <Skeleton style={styles.image} />
       <View style={[styles.text, styles.skeletonText]}>
         <Skeleton style={styles.skeletonCaption} />
         <Skeleton style={styles.skeletonTitle} />
@@ -67,9 +67,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+  image: {
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
     borderRadius: radii.control,
     overflow: 'hidden',
   },

@@ -22,7 +22,7 @@ export function BuildCard() {
       <ActionCard
         caption={strings.world.continueDesign}
         title={latestDesign.title}
-        picture={<DesignThumbnail design={latestDesign} />}
+        image={<DesignThumbnail design={latestDesign} />}
         icon="arrow-right"
         onPress={() => openDesign(latestDesign)}
       />
@@ -37,7 +37,7 @@ export function BuildCard() {
     <ActionCard
       caption={caption}
       title={title}
-      picture={
+      image={
         <View style={styles.illustrationTile}>
           <Image source={images.moduleBlocker} style={styles.illustration} />
         </View>

@@ -22,7 +22,7 @@ export function NextActionCard() {
     return <BuildCard />;
   }
 
-  const picture = (
+  const image = (
     <ChallengeIllustration challenge={today} style={StyleSheet.absoluteFill} />
   );
   if (today.status === 'in_progress') {
@@ -30,7 +30,7 @@ export function NextActionCard() {
       <ActionCard
         caption={strings.world.continueChallenge}
         title={today.title}
-        picture={picture}
+        image={image}
         icon="arrow-right"
         onPress={() => startChallenge(today)}
       />
@@ -40,7 +40,7 @@ export function NextActionCard() {
     <ActionCard
       caption={strings.world.todaysChallenge}
       title={today.title}
-      picture={picture}
+      image={image}
       accessory={<XpRewardChip challenge={today} />}
       onPress={() =>
         navigation.navigate('Challenge', { challengeId: today.id })
