@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Button } from '../../../components/Button';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChallengeActions } from '../../../hooks/useChallengeActions';
 import { useChallengeDraft } from '../../../hooks/useChallengeDraft';
@@ -141,8 +142,30 @@ export function HandInSheet({
           />
         );
       default:
-        return <ResultStep challenge={challenge} onFinish={finishChallenge} />;
+        return <ResultStep challenge={challenge} />;
     }
+  }
+
+  function renderFooter(stepId) {
+    if (stepId === 'test') {
+      return (
+        <TestActions
+          goals={goals}
+          onContinue={() => setPhase('reflection')}
+          onClose={onClose}
+        />
+      );
+    }
+    const isResult = stepId === 'done' || stepId === 'starred';
+    return (
+      isResult && (
+        <Button
+          icon="lightbulb-on"
+          label={text.result.finish}
+          onPress={finishChallenge}
+        />
+      )
+    );
   }
 
   const stepId = getStepId();
@@ -154,15 +177,7 @@ export function HandInSheet({
       title={TITLES[stepId]}
       onClose={onClose}
       onHidden={handleHidden}
-      footer={
-        stepId === 'test' && (
-          <TestActions
-            goals={goals}
-            onContinue={() => setPhase('reflection')}
-            onClose={onClose}
-          />
-        )
-      }
+      footer={renderFooter(stepId)}
       onHeightChange={onHeightChange}
     >
       {renderStep(stepId)}

@@ -25,7 +25,7 @@ export function SendingStep() {
 }
 
 /** The reward for a submission that the server has accepted, or that is still queued. */
-export function ResultStep({ challenge, onFinish }) {
+export function ResultStep({ challenge }) {
   const { isOffline } = useSyncStatus();
   const { isSubmissionPending, person, status, xpReward } = challenge;
   const hasStar = status === 'starred';
@@ -48,17 +48,17 @@ export function ResultStep({ challenge, onFinish }) {
           </AppText>
         </View>
       </Gradient>
-      <PersonMessage
-        person={person}
-        message={hasStar ? text.thanks : text.thanksForTrying}
-      />
-      {isSubmissionPending && (
+      {isSubmissionPending ? (
         <Notice
           icon="cloud-upload-outline"
           message={isOffline ? text.offline : text.delayed}
         />
+      ) : (
+        <PersonMessage
+          person={person}
+          message={hasStar ? text.thanks : text.thanksForTrying}
+        />
       )}
-      <Button icon="lightbulb-on" label={text.finish} onPress={onFinish} />
     </>
   );
 }

@@ -26,11 +26,11 @@ const CRITERIA = [
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
-async function renderChallenge() {
+async function renderChallenge(user) {
   const fakeApi = createFakeApi();
   const challenge = fakeApi.database.addChallenge({ criteria: CRITERIA });
   const result = await renderNewDesign(
-    { fakeApi },
+    { fakeApi, user },
     { challengeId: challenge.id },
   );
   await advanceTime(1000);
@@ -138,7 +138,7 @@ test("a new design gets the challenge's id and exportScale, but no file while em
 });
 
 test('the level-up is held during a touch and during the hand-in', async () => {
-  await renderChallenge();
+  await renderChallenge({ level: 2, celebratedLevel: 1 });
   expect(celebrationHolds.isHeld()).toBe(false);
   sendTouch('onTouchesDown', PLATE_POINT);
   expect(celebrationHolds.isHeld()).toBe(true);
