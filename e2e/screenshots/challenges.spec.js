@@ -187,7 +187,7 @@ test('loading, an error, and offline with no cache', async ({
 test('queued and refused submissions', async ({ page, account }) => {
   const { past } = await fetchChallenges(account);
   const [challenge] = past;
-  await uploadChallengeDesign(account, challenge);
+  await uploadChallengeDesign(account, challenge, { isSolved: true });
   const heldRoutes = [];
   await page.route(/\/submission$/, route => heldRoutes.push(route));
   await openChallenges(page, account);

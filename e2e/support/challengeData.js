@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSolutionScene } from '../../dev/challenges/solutions';
+import sampleScene from '../../dev/seed/designs/tiny-house.json';
 import { requestApi } from './api';
 import { uploadDesign } from './designs';
 
@@ -9,9 +10,16 @@ export function fetchChallenges(account) {
   return requestApi('GET', '/challenges?limit=50', { account });
 }
 
-/** Puts `challenge` in progress for `account` with its reference solution. Returns the design's id. */
-export function uploadChallengeDesign(account, challenge) {
-  const scene = createSolutionScene(challenge.slug);
+/**
+ * Puts `challenge` in progress for `account`, and returns the design's id. The design is the
+ * reference solution if `isSolved`, and otherwise an unrelated sample.
+ */
+export function uploadChallengeDesign(
+  account,
+  challenge,
+  { isSolved = false } = {},
+) {
+  const scene = isSolved ? createSolutionScene(challenge.slug) : sampleScene;
   return uploadDesign(account, challenge.title, scene, {
     challengeId: challenge.id,
   });
@@ -34,7 +42,9 @@ export async function completeChallenge(
       account,
       body: {
         mutationId: randomUUID(),
-        designId: await uploadChallengeDesign(account, challenge),
+        designId: await uploadChallengeDesign(account, challenge, {
+          isSolved: true,
+        }),
         results: criteria.map(({ id }, index) => ({
           criterionId: id,
           isMet: hasStar || index < criteria.length - 1,
