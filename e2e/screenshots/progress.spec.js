@@ -93,7 +93,7 @@ test('level path', async ({ page }) => {
   await getButton(page, /^Level 5, Mirror/).tap();
   await captureScreenshot(page, 'levels', 'locked-reward');
   await getButton(page, 'Close').tap();
-  await getButton(page, /^Level 4, Rocket/).tap();
+  await getButton(page, /^Level 4, Block Builder/).tap();
   await captureScreenshot(page, 'levels', 'unlocked-reward');
 });
 

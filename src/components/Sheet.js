@@ -1,6 +1,5 @@
 import {
   KeyboardAvoidingView,
-  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -13,6 +12,7 @@ import { useCelebrationHold } from '../hooks/useCelebrationHold';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
+import { getModalHiddenProps } from './getModalHiddenProps';
 import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
 
@@ -34,9 +34,6 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const isCentered = width >= sizes.tabletMinWidth;
   const shouldFade = useReducedMotion() || isCentered;
-  // onModalHide precedes the native dismissal, which only iOS reports.
-  const hiddenProps =
-    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   useCelebrationHold(isVisible);
 
   return (
@@ -44,7 +41,7 @@ export function Sheet({
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      {...hiddenProps}
+      {...getModalHiddenProps(onHidden)}
       animationIn={shouldFade ? 'fadeIn' : 'slideInUp'}
       animationOut={shouldFade ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationsMs.standard}

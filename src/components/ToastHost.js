@@ -26,7 +26,12 @@ const TYPES = {
 function renderToast({ type, text1, props, isVisible }) {
   const { icon, fill, content } = TYPES[type];
   return (
-    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
+    <View
+      role="alert"
+      aria-hidden={!isVisible}
+      pointerEvents="none"
+      style={styles.toast}
+    >
       <View style={[styles.badge, { backgroundColor: fill }]}>
         <Icon name={props.icon ?? icon} size={20} color={content} />
       </View>
@@ -45,7 +50,10 @@ const toastConfig = Object.fromEntries(
   Object.keys(TYPES).map(type => [type, renderToast]),
 );
 
-/** Draws `showToast` messages. A modal covers the app's host, so it mounts its own. */
+/**
+ * Draws `showToast` messages, which let touches through to the controls below.
+ * A modal covers the app's host, so it mounts its own.
+ */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (

@@ -125,10 +125,6 @@ export function serializeScene(scene) {
   return text;
 }
 
-export function isSceneEmpty(scene) {
-  return getSceneFormat(scene.module).isEmpty(scene);
-}
-
 /**
  * Returns the size of the bounding box along the scene's axes, multiplied by `exportScale`.
  * @returns {{ x: number, y: number, z: number }} zeros for an empty scene

@@ -40,7 +40,7 @@ test('subtract is the only tool without an editor', () => {
 });
 
 test('getRewardsBetween excludes fromLevel and includes toLevel', () => {
-  expect(listIds(getRewardsBetween(3, 5))).toEqual(['rocket', 'mirror']);
+  expect(listIds(getRewardsBetween(3, 5))).toEqual(['blockBuilder', 'mirror']);
 });
 
 test('levels above 20 give no reward', () => {
@@ -49,15 +49,15 @@ test('levels above 20 give no reward', () => {
 
 test.each([
   [1, 'newMaker'],
-  [8, 'newMaker'],
-  [9, 'blockBuilder'],
+  [3, 'newMaker'],
+  [4, 'blockBuilder'],
   [35, 'islandLegend'],
 ])('the title at level %i is %s', (level, expectedId) => {
   expect(getTitleId(level)).toBe(expectedId);
 });
 
 test('decorations accumulate', () => {
-  expect(getDecorationIds(6)).toEqual(['puppy', 'rainbow', 'rocket']);
+  expect(getDecorationIds(7)).toEqual(['puppy', 'rainbow', 'dolphin']);
 });
 
 test.each([

@@ -77,10 +77,6 @@ export const blockerSceneFormat = {
     validateVoxelRuns(scene.voxelRuns);
   },
 
-  isEmpty(scene) {
-    return scene.voxelRuns.every(run => run[0] === 0);
-  },
-
   measureSize(scene) {
     const bounds = decodeVoxelRuns(scene.voxelRuns).getBounds();
     return bounds

@@ -169,7 +169,7 @@ describe('celebration', () => {
 
   test.each([
     ['a tool without an editor', 5, 6],
-    ['a title', 8, 9],
+    ['a title', 3, 4],
     ['a level without a reward', 20, 21],
   ])('has one button for %s', async (_, fromLevel, toLevel) => {
     await renderCelebration(fromLevel, toLevel);

@@ -31,7 +31,7 @@ test('lists 20 levels, each unlocked or with the XP that remains', async () => {
   expect(screen.getAllByRole('button', { name: /^Level \d+,/ })).toHaveLength(
     20,
   );
-  expect(getButton('Level 4, Rocket, Unlocked')).toBeOnTheScreen();
+  expect(getButton('Level 4, Block Builder, Unlocked')).toBeOnTheScreen();
   expect(getButton('Level 5, Mirror, 150 XP to go')).toBeOnTheScreen();
   expect(getButton('Level 8, Box, 1,950 XP to go')).toBeOnTheScreen();
 });

@@ -31,14 +31,14 @@ export const DECORATIONS = {
     position: [0, 0.2, -11.5],
     rotation: [FACING_PITCH, 0, 0],
   },
+  dolphin: {
+    addDecoration: addDolphin,
+    position: [4.95, 0, 12.1],
+  },
   rocket: {
     addDecoration: addRocket,
     position: [-6.3, 2.7, -5.5],
     rotation: [FACING_PITCH, 0, 0.1],
-  },
-  dolphin: {
-    addDecoration: addDolphin,
-    position: [4.95, 0, 12.1],
   },
   dragon: {
     addDecoration: addDragon,
@@ -54,7 +54,6 @@ export const DECORATIONS = {
   submarine: {
     addDecoration: addSubmarine,
     position: [-2.2, 0, 12.2],
-
     scale: 0.95,
   },
   ferrisWheel: {
