@@ -5,6 +5,7 @@ import {
   grantXp,
   listServerDesigns,
   openAppSignedIn,
+  openLevels,
   requestApi,
   selectTab,
   test,
@@ -126,7 +127,7 @@ test('the path, the profile and the history show earned XP', async ({
   await uploadSampleDesign(account, 'moon-rocket', 'Moon rocket');
   await openAppSignedIn(page, account);
 
-  await selectTab(page, 'Levels');
+  await openLevels(page);
   await expect(page.getByLabel('You are on level 12')).toBeInViewport();
   await expect(
     getButton(page, 'Level 13, Submarine, 1,090 XP to go'),

@@ -7,8 +7,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { renderWithProviders } from './renderWithProviders';
 
-const TAB_NAMES = ['World', 'Workshop', 'Challenges', 'Levels', 'Profile'];
-const STACK_NAMES = ['Editor', 'Challenge', 'XpHistory', 'Account'];
+const TAB_NAMES = ['World', 'Workshop', 'Challenges', 'Gallery', 'Profile'];
+const STACK_NAMES = [
+  'Editor',
+  'Challenge',
+  'Levels',
+  'XpHistory',
+  'Account',
+  'SharedDesign',
+  'Maker',
+  'Notifications',
+  'Moderation',
+  'BlockedMakers',
+];
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -5,6 +5,7 @@ import {
   goOffline,
   grantXp,
   openAppSignedIn,
+  openLevels,
   selectTab,
   test,
   uploadSampleDesign,
@@ -82,13 +83,13 @@ test('above level 20', async ({ page, account }) => {
   await page.getByTestId('level-up').waitFor();
   await captureScreenshot(page, 'level-up', 'no-reward');
   await getButton(page, 'Keep going').tap();
-  await selectTab(page, 'Levels');
+  await openLevels(page);
   await captureScreenshot(page, 'levels', 'above-20');
 });
 
 test('level path', async ({ page }) => {
   await openWithXp(page, 850, { isCelebrated: true });
-  await selectTab(page, 'Levels');
+  await openLevels(page);
   await captureAllSizes(page, 'levels', 'default');
   await getButton(page, /^Level 5, Mirror/).tap();
   await captureScreenshot(page, 'levels', 'locked-reward');
@@ -119,7 +120,7 @@ test('profile and history of a level 8 maker', async ({ page }) => {
 
 test('new maker', async ({ page }) => {
   await openAppSignedIn(page, await createAccount({ displayName: LONG_NAME }));
-  await selectTab(page, 'Levels');
+  await openLevels(page);
   await captureScreenshot(page, 'levels', 'level-1');
   await selectTab(page, 'Me');
   await getButton(page, 'Find a challenge').waitFor();
@@ -158,7 +159,7 @@ test('offline with pending XP', async ({ page, account }) => {
   await startNewDesign(page);
   await placeBlocks(page, TEN_CELLS.slice(0, 1));
   await closeEditor(page);
-  await selectTab(page, 'Levels');
+  await openLevels(page);
   await captureScreenshot(page, 'levels', 'offline');
   await selectTab(page, 'Me');
   await captureScreenshot(page, 'profile', 'offline');

@@ -21,6 +21,7 @@ export {
   fillSignUpForm,
   getButton,
   getField,
+  openLevels,
   openSettings,
   renameDesign,
   selectDesignOption,

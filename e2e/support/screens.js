@@ -48,3 +48,9 @@ export async function renameDesign(page, title, newTitle) {
   await getButton(page, 'Save name').tap();
   await getField(page, 'Design name').waitFor({ state: 'detached' });
 }
+
+/** Opens the level path from any tab. */
+export async function openLevels(page) {
+  await selectTab(page, 'World');
+  await page.getByRole('button', { name: /See your levels$/ }).tap();
+}

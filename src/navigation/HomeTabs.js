@@ -30,10 +30,6 @@ export function HomeTabs() {
         getComponent={() => require('../screens/WorldScreen').WorldScreen}
       />
       <Tab.Screen
-        name="Levels"
-        getComponent={() => require('../screens/LevelsScreen').LevelsScreen}
-      />
-      <Tab.Screen
         name="Profile"
         getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
       />

@@ -13,7 +13,6 @@ const ICON_NAMES = {
   Workshop: 'hammer-wrench',
   Challenges: 'lightbulb-on',
   World: 'island',
-  Levels: 'flag-variant',
   Profile: 'account-circle',
 };
 

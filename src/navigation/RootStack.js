@@ -53,6 +53,12 @@ export function RootStack() {
               }
             />
             <Stack.Screen
+              name="Levels"
+              getComponent={() =>
+                require('../screens/LevelsScreen').LevelsScreen
+              }
+            />
+            <Stack.Screen
               name="XpHistory"
               getComponent={() =>
                 require('../screens/XpHistoryScreen').XpHistoryScreen

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -17,11 +18,13 @@ const text = strings.progress.levels;
 
 /** Draws only the stored user and bundled rewards, so it has no loading or error state. */
 export function LevelsScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const { isOffline, pendingXp } = useSyncStatus();
   const [selectedReward, setSelectedReward] = useState(LEVEL_REWARDS[0]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const openChallenges = () => navigation.navigate('Challenges');
+  const openChallenges = () =>
+    navigation.popTo('Tabs', { screen: 'Challenges' });
 
   function showReward(reward) {
     setSelectedReward(reward);
@@ -36,7 +39,7 @@ export function LevelsScreen({ navigation }) {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.header}>
-        <ScreenHeader title={text.title}>
+        <ScreenHeader title={text.title} onBack={() => navigation.goBack()}>
           <IconButton
             icon="history"
             label={text.history}
@@ -47,7 +50,10 @@ export function LevelsScreen({ navigation }) {
         {isOffline && <OfflineBanner style={styles.banner} />}
       </View>
       <LevelPath user={user} onSelectReward={showReward} />
-      <View pointerEvents="box-none" style={styles.footer}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.footer, { bottom: insets.bottom + spacing.md }]}
+      >
         <NextLevelCard
           user={user}
           pendingXp={pendingXp}
@@ -73,7 +79,6 @@ const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
     right: spacing.md,
-    bottom: spacing.xl + spacing.xs,
     left: spacing.md,
     alignItems: 'center',
   },

@@ -21,7 +21,6 @@ export const common = {
     Workshop: 'Workshop',
     Challenges: 'Challenges',
     World: 'World',
-    Levels: 'Levels',
     Profile: 'Me',
   },
   level: level => `Level ${level}`,
