@@ -5,6 +5,13 @@ export const images = {
   errorState: require('./illustrations/error-state.png'),
   offlineState: require('./illustrations/offline-state.png'),
   moduleBlocker: require('./illustrations/module-blocker.png'),
+  emptyGallery: require('./illustrations/empty-gallery.png'),
+  noResults: require('./illustrations/no-results.png'),
+  emptyNotifications: require('./illustrations/empty-notifications.png'),
+  allClear: require('./illustrations/all-clear.png'),
+  communityRules: require('./illustrations/community-rules.png'),
+  sharedSuccess: require('./illustrations/shared-success.png'),
+  contentGone: require('./illustrations/content-gone.png'),
   heroes: [
     require('./heroes/hero-0.png'),
     require('./heroes/hero-1.png'),
