@@ -133,6 +133,7 @@ test('the path, the profile and the history show earned XP', async ({
     getButton(page, 'Level 13, Submarine, 1,090 XP to go'),
   ).toBeInViewport();
 
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Me');
   await expect(getButton(page, 'First Design badge, Earned')).toBeVisible();
   await getButton(page, 'XP earned: 6,710').tap();

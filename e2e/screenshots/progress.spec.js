@@ -122,6 +122,7 @@ test('new maker', async ({ page }) => {
   await openAppSignedIn(page, await createAccount({ displayName: LONG_NAME }));
   await openLevels(page);
   await captureScreenshot(page, 'levels', 'level-1');
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Me');
   await getButton(page, 'Find a challenge').waitFor();
   await captureScreenshot(page, 'profile', 'empty');
@@ -161,6 +162,7 @@ test('offline with pending XP', async ({ page, account }) => {
   await closeEditor(page);
   await openLevels(page);
   await captureScreenshot(page, 'levels', 'offline');
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Me');
   await captureScreenshot(page, 'profile', 'offline');
   await openHistory(page);

@@ -5,7 +5,7 @@ export const FINALE_LEVEL = LEVEL_REWARDS.length + 1;
 
 const MAX_PATH_WIDTH = 560;
 const TOP_PADDING = 116;
-const BOTTOM_PADDING = 190;
+const BOTTOM_PADDING = 210;
 /** Horizontal insets from the path's edge, repeated so that the bends differ. */
 const STOP_INSETS = [0, 0, 14, 6, 0, 18];
 /** The part of a bridge, as curve parameters, that the two islets leave uncovered. */
