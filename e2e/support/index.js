@@ -29,3 +29,4 @@ export {
   submitSignInForm,
 } from './screens';
 export { grantXp } from './xp';
+export { createModerator, reportItem } from './moderation';

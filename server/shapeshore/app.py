@@ -19,6 +19,7 @@ from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
 from shapeshore.health import routes as health_routes
 from shapeshore.media import routes as media_routes
+from shapeshore.moderation.commands import create_moderator
 from shapeshore.xp import routes as xp_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -53,6 +54,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     # Must follow create_api, whose HTTPException handler it replaces.
     register_error_handlers(app)
     app.after_request(_add_default_headers)
+    app.cli.add_command(create_moderator)
     return app
 
 

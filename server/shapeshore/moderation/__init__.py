@@ -1,0 +1,1 @@
+"""The report queue, decisions, featuring and moderator accounts."""
