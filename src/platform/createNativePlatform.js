@@ -7,6 +7,7 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import { getApiBaseUrl } from '../config/apiBaseUrl';
 import { captureView } from './captureView';
+import { createSocket } from './createSocket';
 import { fileSystem } from './fileSystem';
 import { createNetwork } from './network';
 import { shareFile } from './shareFile';
@@ -21,6 +22,7 @@ export function createNativePlatform() {
     keyValueStore: AsyncStorage,
     tokenStore,
     network: createNetwork(apiBaseUrl),
+    createSocket: token => createSocket(apiBaseUrl, token),
     device: { totalMemoryBytes: totalMemory },
     shareFile,
     captureView,

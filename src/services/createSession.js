@@ -21,12 +21,14 @@ import { strings } from '../translations';
 import { createUserServices } from './createUserServices';
 import { startUserQueries } from './queries/startUserQueries';
 import { restoreQueryCache } from './queries/restoreQueryCache';
+import { createRealtime } from './realtime/createRealtime';
 
 /** Signs users in and out, and connects the signed-in user's services and no one else's. */
 export function createSession({ platform, store, persistor, queryClient }) {
   const anonymousClient = createApiClient({ platform });
   // One instance per user for the life of the process, so that two never write the same files.
   const servicesByUserId = new Map();
+  const realtime = createRealtime({ platform, queryClient });
   const xpAwardListeners = new Set();
   const runExclusive = createKeyedLock();
   const runTransition = task => runExclusive('session', task);
@@ -69,6 +71,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
   }
 
   function deactivate() {
+    realtime.stop();
     active?.unsubscribe();
     active?.stopPersisting();
     active?.queries.stop();
@@ -98,6 +101,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
       unsubscribe: services.subscribe(publishSyncStatus),
     };
     publishSyncStatus();
+    realtime.start(services, token);
   }
 
   /** Ends the session of `token` only: a late 401 must not end a later session. */
@@ -166,6 +170,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
   }
 
   return {
+    realtime,
     getUserServices,
     restoreSession,
     signUp: async body =>

@@ -271,6 +271,7 @@ export function createUserServices(options) {
     connect,
     disconnect,
     requestSync,
+    requestPull: scheduler.requestPull,
     synchronize: scheduler.synchronize,
     waitUntilIdle: scheduler.waitUntilIdle,
     listUnsentTitles,

@@ -32,6 +32,7 @@ export function DataProvider({ platform, children }) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       focusManager.setFocused(appState === 'active');
+      session.realtime.setIsInBackground(appState === 'background');
       if (appState === 'active') {
         session.synchronize();
       }

@@ -1,3 +1,4 @@
+import { createSocket } from '../../../src/platform/createSocket';
 import { BrowserLinearGradient } from './BrowserLinearGradient';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 
@@ -61,6 +62,7 @@ export function createBrowserPlatform({ apiBaseUrl }) {
     keyValueStore,
     tokenStore,
     network: { subscribe: subscribeToNetwork },
+    createSocket: token => createSocket(apiBaseUrl, token),
     device: {
       totalMemoryBytes:
         (navigator.deviceMemory ?? DEFAULT_MEMORY_GIBIBYTES) *

@@ -1,0 +1,93 @@
+import { createChangeHandlers } from './createChangeHandlers';
+import { createConnection } from './createConnection';
+import { createInvalidator } from './createInvalidator';
+
+/**
+ * The signed-in user's one socket. It only prompts refetches, so every screen works without it,
+ * and a platform without `createSocket` has none.
+ */
+export function createRealtime({ platform, queryClient }) {
+  const subscriberCountsByDesignId = new Map();
+  const { invalidateKey, cancelPending } = createInvalidator(queryClient);
+  let isInBackground = false;
+  let active = null;
+
+  function emitSubscribe(designId) {
+    if (active?.socket.connected) {
+      const { socket, handlers } = active;
+      // The design may have changed between the screen's request and the subscription.
+      socket.emit('subscribe', { designId }, () => handlers.design(designId));
+    }
+  }
+
+  function stop() {
+    active?.connection.close();
+    active?.socket.off();
+    active?.unsubscribeFromNetwork();
+    active = null;
+    cancelPending();
+  }
+
+  function start(services, token) {
+    stop();
+    const socket = platform.createSocket?.(token);
+    if (!socket) {
+      return;
+    }
+    const connection = createConnection(socket);
+    const handlers = createChangeHandlers({ services, invalidateKey });
+    socket.on('change', ({ type, id }) => handlers[type]?.(id));
+    socket.on('connect', () => {
+      // The server forgets subscriptions, and replays no event.
+      subscriberCountsByDesignId.forEach((_, designId) =>
+        emitSubscribe(designId),
+      );
+      handlers.notification();
+      handlers.moderation();
+      handlers.gallery();
+      handlers.own_design();
+    });
+    active = {
+      socket,
+      connection,
+      handlers,
+      unsubscribeFromNetwork: platform.network.subscribe(
+        isReachable => isReachable && connection.retryNow(),
+      ),
+    };
+    if (!isInBackground) {
+      connection.open();
+    }
+  }
+
+  function setIsInBackground(newIsInBackground) {
+    isInBackground = newIsInBackground;
+    if (isInBackground) {
+      active?.connection.close();
+    } else {
+      active?.connection.open();
+    }
+  }
+
+  /** Keeps the design's detail and comments current, until the returned function is called. */
+  function subscribeToDesign(designId) {
+    const previousCount = subscriberCountsByDesignId.get(designId) ?? 0;
+    subscriberCountsByDesignId.set(designId, previousCount + 1);
+    if (previousCount === 0) {
+      emitSubscribe(designId);
+    }
+    return () => {
+      const remainingCount = subscriberCountsByDesignId.get(designId) - 1;
+      if (remainingCount > 0) {
+        subscriberCountsByDesignId.set(designId, remainingCount);
+        return;
+      }
+      subscriberCountsByDesignId.delete(designId);
+      if (active?.socket.connected) {
+        active.socket.emit('unsubscribe', { designId });
+      }
+    };
+  }
+
+  return { start, stop, setIsInBackground, subscribeToDesign };
+}
