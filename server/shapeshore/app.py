@@ -8,6 +8,7 @@ from flask import Flask, Response
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from shapeshore import models  # noqa: F401
 from shapeshore.accounts import routes as account_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api

@@ -22,8 +22,9 @@ class User(Model):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email: Mapped[str] = mapped_column(unique=True)
-    password_hash: Mapped[str]
+    # Both are null for an account with no login; see accounts.system_account.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    password_hash: Mapped[str | None]
     display_name: Mapped[str]
     role: Mapped[Role]
     birth_year: Mapped[int]

@@ -3,16 +3,20 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, false
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKey, Index, Sequence, Text, UniqueConstraint, false, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import Model
 from shapeshore.media.models import Media
 from shapeshore.scenes.types import Module
 
 MAX_TITLE_LENGTH = 40
+SHARE_SEQUENCE = Sequence("design_share_sequence", metadata=Model.metadata)
+
+_IS_SHARED = text("status = 'shared'")
 
 
 class DesignStatus(StrEnum):
@@ -22,9 +26,29 @@ class DesignStatus(StrEnum):
     REMOVED = "removed"
 
 
+class Visibility(StrEnum):
+    PUBLIC = "public"
+    CLASS = "class"
+
+
 class MutationKind(StrEnum):
     SAVE = "save"
     DELETE = "delete"
+    SHARE = "share"
+    HIDE = "hide"
+    UNHIDE = "unhide"
+    REMIX = "remix"
+
+
+def _build_gallery_index(name: str, *column_names: str, condition: str = "") -> Index:
+    """Index shared designs in the order of the New tab, after the equality `column_names`."""
+    return Index(
+        f"ix_designs_gallery_{name}",
+        *column_names,
+        "shared_at",
+        "share_sequence",
+        postgresql_where=text(f"{_IS_SHARED} AND {condition}") if condition else _IS_SHARED,
+    )
 
 
 class Design(Model):
@@ -32,6 +56,26 @@ class Design(Model):
     __table_args__ = (
         UniqueConstraint("owner_id", "change_sequence"),
         Index(None, "owner_id", "challenge_id"),
+        _build_gallery_index("new"),
+        _build_gallery_index("owner", "owner_id"),
+        _build_gallery_index("module", "shared_module"),
+        _build_gallery_index("challenge", "challenge_id", condition="challenge_id IS NOT NULL"),
+        _build_gallery_index("class", "class_id", condition="class_id IS NOT NULL"),
+        Index(
+            "ix_designs_gallery_featured",
+            "featured_at",
+            "share_sequence",
+            postgresql_where=text("featured_at IS NOT NULL"),
+        ),
+        Index(
+            "ix_designs_search_text",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=_IS_SHARED,
+        ),
+        Index(None, "search_tags", postgresql_using="gin", postgresql_where=_IS_SHARED),
+        Index(None, "remix_of_id", postgresql_where=text("remix_of_id IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -54,7 +98,40 @@ class Design(Model):
     # The device's time of the edit that produced this revision, clamped to the server's time.
     updated_at: Mapped[datetime]
 
+    # The published version, and all that other users see. Null until the first share.
+    shared_snapshot_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("design_snapshots.id", ondelete="SET NULL", use_alter=True), index=True
+    )
+    visibility: Mapped[Visibility | None]
+    # The audience when `visibility` is CLASS.
+    class_id: Mapped[UUID | None]
+    allow_remix: Mapped[bool] = mapped_column(server_default=false())
+    # Set by the first share. Together they are the sort key of the New tab.
+    shared_at: Mapped[datetime | None]
+    share_sequence: Mapped[int | None] = mapped_column(BigInteger)
+    featured_at: Mapped[datetime | None]
+    # Who hid or removed the design.
+    hidden_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The number of rows in `likes`, maintained in the transaction that changes them.
+    like_count: Mapped[int] = mapped_column(server_default="0")
+    # Derived from the shared snapshot, so that one index can filter and sort; see gallery.search.
+    shared_module: Mapped[Module | None]
+    search_text: Mapped[str | None]
+    search_tags: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+
+    remix_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("designs.id", ondelete="SET NULL"))
+    # The three columns below outlive the original.
+    remix_of_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The original's content hash. First-save XP stays pending while the scene has it.
+    remix_scene_hash: Mapped[str | None]
+    # The only class to which a remix of a class-only design can be shared.
+    remix_class_id: Mapped[UUID | None]
+
+    owner: Mapped[User] = relationship(foreign_keys=[owner_id])
     scene: Mapped[Media] = relationship(foreign_keys=[scene_file_key])
+    shared_snapshot: Mapped["DesignSnapshot | None"] = relationship(
+        foreign_keys=[shared_snapshot_id], post_update=True
+    )
 
     @property
     def is_original(self) -> bool:
@@ -66,15 +143,20 @@ class Design(Model):
 
 
 class DesignSnapshot(Model):
-    """One revision of a design, as it was handed in. Its foreign keys keep its media."""
+    """One revision of a design, as it was handed in or shared. Its foreign keys keep its media."""
 
     __tablename__ = "design_snapshots"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    design_id: Mapped[UUID] = mapped_column(ForeignKey("designs.id"), index=True)
+    # Null once the design is deleted while an open report keeps the snapshot.
+    design_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("designs.id", ondelete="SET NULL"), index=True
+    )
     revision: Mapped[int]
     module: Mapped[Module]
     title: Mapped[str]
+    description: Mapped[str] = mapped_column(server_default="")
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     scene_file_key: Mapped[str] = mapped_column(ForeignKey("media.key"), index=True)
     thumbnail_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)
     bounds_mm: Mapped[dict[str, float]] = mapped_column(JSONB)

@@ -1,0 +1,1 @@
+"""The log of moderator and teacher actions."""

@@ -1,0 +1,1 @@
+"""Shared designs: lists, detail, remixes and maker profiles."""

@@ -1,0 +1,1 @@
+"""Likes on shared designs."""

@@ -1,0 +1,31 @@
+"""Imports every model, so that the metadata is complete for migrations and media retention."""
+
+from shapeshore.accounts import models as accounts
+from shapeshore.audit import models as audit
+from shapeshore.badges import models as badges
+from shapeshore.blocks import models as blocks
+from shapeshore.challenges import models as challenges
+from shapeshore.comments import models as comments
+from shapeshore.designs import models as designs
+from shapeshore.gallery import models as gallery
+from shapeshore.likes import models as likes
+from shapeshore.media import models as media
+from shapeshore.notifications import models as notifications
+from shapeshore.reports import models as reports
+from shapeshore.xp import models as xp
+
+__all__ = [
+    "accounts",
+    "audit",
+    "badges",
+    "blocks",
+    "challenges",
+    "comments",
+    "designs",
+    "gallery",
+    "likes",
+    "media",
+    "notifications",
+    "reports",
+    "xp",
+]

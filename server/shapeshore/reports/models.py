@@ -1,0 +1,63 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shapeshore.clock import get_current_time
+from shapeshore.database import Model
+
+
+class TargetType(StrEnum):
+    DESIGN = "design"
+    COMMENT = "comment"
+
+
+class ReportReason(StrEnum):
+    UNKIND = "unkind"
+    RUDE = "rude"
+    PERSONAL_INFO = "personal_info"
+    SCARY = "scary"
+    COPIED = "copied"
+    OTHER = "other"
+
+
+class ReportStatus(StrEnum):
+    OPEN = "open"
+    DISMISSED = "dismissed"
+    ACTIONED = "actioned"
+
+
+class Report(Model):
+    """One user's report of one item, with the content as it was reported."""
+
+    __tablename__ = "reports"
+    __table_args__ = (
+        UniqueConstraint("reporter_id", "target_type", "target_id"),
+        Index(
+            "ix_reports_open", "target_type", "target_id", postgresql_where=text("status = 'open'")
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # The sort key of the moderation queue.
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    target_type: Mapped[TargetType]
+    # Not a foreign key: the report outlives its target.
+    target_id: Mapped[UUID]
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    reason: Mapped[ReportReason]
+    status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
+    # The reported design or the design of the reported comment, and its shared snapshot.
+    design_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("designs.id", ondelete="SET NULL"), index=True
+    )
+    snapshot_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("design_snapshots.id", ondelete="SET NULL"), index=True
+    )
+    comment_body: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    decided_at: Mapped[datetime | None]
+    decided_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -1,0 +1,1 @@
+"""The policy that decides what a user may see."""
