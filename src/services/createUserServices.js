@@ -23,6 +23,7 @@ import {
 import { createDesignRepository } from './designs/designRepository';
 import { createDesignSummaries } from './designs/designSummaries';
 import { createPendingXpEstimator } from './designs/pendingXp';
+import { createRemixAction } from './sharing/createRemixAction';
 import { createSyncQueue } from './sync/syncQueue';
 import { createSyncScheduler } from './sync/syncScheduler';
 import { waitAtMost } from './sync/waitAtMost';
@@ -238,19 +239,21 @@ export function createUserServices(options) {
   }
 
   const requestSync = scheduler.requestPush;
+  const library = createDesignLibrary({
+    repository,
+    queue,
+    media,
+    summaries,
+    loadData,
+    requestSync,
+    getNowMs,
+  });
   return {
     userId,
     client,
     queue,
-    library: createDesignLibrary({
-      repository,
-      queue,
-      media,
-      summaries,
-      loadData,
-      requestSync,
-      getNowMs,
-    }),
+    library,
+    createRemix: createRemixAction({ client, library, changes, loadData }),
     challengeActions: createChallengeActions({
       submissions,
       repository,

@@ -8,6 +8,8 @@ import { exportSheet } from './en/export';
 import { goals } from './en/goals';
 import { progress } from './en/progress';
 import { rewards } from './en/rewards';
+import { sharedDesign } from './en/sharedDesign';
+import { share } from './en/share';
 import { sync } from './en/sync';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
@@ -24,6 +26,8 @@ export const strings = {
   goals,
   progress,
   rewards,
+  sharedDesign,
+  share,
   sync,
   workshop,
   world,

@@ -147,5 +147,10 @@ export function createDesignChanges({ client, repository, queue }) {
     }
   }
 
-  return { pullChanges, listReleasedRecords, applyDeferredChanges };
+  return {
+    receiveChange,
+    pullChanges,
+    listReleasedRecords,
+    applyDeferredChanges,
+  };
 }
