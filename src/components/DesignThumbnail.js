@@ -9,13 +9,33 @@ function getTint(designId) {
   return TINTS[parseInt(designId.slice(-4), 16) % TINTS.length];
 }
 
-/** A design's picture on a tinted tile. A faded block stands for a design with no picture. */
+/** The tinted tile behind a design's picture. */
+export function DesignTile({ designId, style, children }) {
+  return (
+    <View style={[styles.tile, { backgroundColor: getTint(designId) }, style]}>
+      <View style={styles.cornerCircle} />
+      {children}
+    </View>
+  );
+}
+
+/** A faded block, which stands for a design with no picture. */
+export function FallbackPicture() {
+  return (
+    <Image
+      source={images.moduleBlocker}
+      resizeMode="contain"
+      style={styles.fallbackPicture}
+    />
+  );
+}
+
+/** The picture of a design on this device, on its tile. */
 export function DesignThumbnail({ design, style }) {
   const hasThumbnail = Boolean(design.thumbnailUri) && design.boundsMm.y > 0;
 
   return (
-    <View style={[styles.tile, { backgroundColor: getTint(design.id) }, style]}>
-      <View style={styles.cornerCircle} />
+    <DesignTile designId={design.id} style={style}>
       {hasThumbnail ? (
         <Image
           testID="design-thumbnail"
@@ -24,13 +44,9 @@ export function DesignThumbnail({ design, style }) {
           style={styles.picture}
         />
       ) : (
-        <Image
-          source={images.moduleBlocker}
-          resizeMode="contain"
-          style={styles.fallbackPicture}
-        />
+        <FallbackPicture />
       )}
-    </View>
+    </DesignTile>
   );
 }
 

@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { designSteps } from './en/designSteps';
 import { editor } from './en/editor';
 import { exportSheet } from './en/export';
+import { gallery } from './en/gallery';
 import { goals } from './en/goals';
 import { progress } from './en/progress';
 import { rewards } from './en/rewards';
@@ -23,6 +24,7 @@ export const strings = {
   designSteps,
   editor,
   exportSheet,
+  gallery,
   goals,
   progress,
   rewards,
