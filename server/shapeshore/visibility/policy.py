@@ -1,0 +1,201 @@
+"""What a viewer may see and do. Every read of another user's content uses this module.
+
+A `build_*_filter` function returns a SQL predicate on one model, so that lists, counts and single
+reads share one rule. The other functions decide on rows that have already passed such a filter.
+"""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    exists,
+    literal,
+    or_,
+    select,
+    true,
+    union_all,
+)
+
+from shapeshore.accounts.models import User
+from shapeshore.accounts.system_account import SYSTEM_USER_ID
+from shapeshore.blocks.models import Block
+from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
+from shapeshore.media.models import Media
+from shapeshore.reports.models import Report, ReportStatus, TargetType
+from shapeshore.visibility.viewer import Viewer
+
+Predicate = ColumnElement[bool]
+
+# Rendered inline: a prepared statement cannot use a partial index through a bound parameter.
+IS_SHARED = Design.status == literal(DesignStatus.SHARED.value, literal_execute=True)
+IS_PUBLIC = Design.visibility == literal(Visibility.PUBLIC.value, literal_execute=True)
+
+
+class CommentMode(StrEnum):
+    FREE = "free"
+    PRESET = "preset"
+    NONE = "none"
+
+
+@dataclass(frozen=True)
+class Maker:
+    """A user as one viewer sees them. `id` is null when the viewer may not open the profile."""
+
+    id: UUID | None
+    display_name: str
+    default_hero_index: int
+    level: int | None
+
+
+ANONYMOUS_MAKER = Maker(None, "A maker", 0, None)
+ANONYMOUS_YOUNG_MAKER = Maker(None, "A young maker", 0, None)
+
+
+def build_design_filter(viewer: Viewer) -> Predicate:
+    """Match the designs whose shared snapshot `viewer` may see."""
+    return and_(
+        IS_SHARED,
+        _build_audience_filter(viewer),
+        build_not_blocked_filter(viewer, Design.owner_id),
+        _build_not_reported_filter(viewer, TargetType.DESIGN, Design.id),
+    )
+
+
+def build_comment_filter(viewer: Viewer) -> Predicate:
+    """Match the comments that `viewer` may read, given that the design is visible."""
+    conditions = [
+        Comment.status == CommentStatus.VISIBLE,
+        build_not_blocked_filter(viewer, Comment.author_id),
+        _build_not_reported_filter(viewer, TargetType.COMMENT, Comment.id),
+    ]
+    if viewer.is_minor:
+        conditions.append(
+            or_(Comment.preset_id.is_not(None), Comment.author_id.in_(viewer.teacher_ids))
+        )
+    return and_(*conditions)
+
+
+def build_media_filter(viewer: Viewer) -> Predicate:
+    """Match the viewer's uploads, and the media of the snapshots that the viewer may see."""
+    references_media = or_(
+        DesignSnapshot.scene_file_key == Media.key, DesignSnapshot.thumbnail_key == Media.key
+    )
+    conditions = [
+        Media.owner_id == viewer.id,
+        exists().where(
+            references_media,
+            Design.shared_snapshot_id == DesignSnapshot.id,
+            build_design_filter(viewer),
+        ),
+    ]
+    if viewer.is_moderator:
+        conditions.append(
+            exists().where(
+                references_media,
+                Report.snapshot_id == DesignSnapshot.id,
+                Report.status == ReportStatus.OPEN,
+            )
+        )
+    return or_(*conditions)
+
+
+def build_not_blocked_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) -> Predicate:
+    """Match a non-null `user_id` that has no block with `viewer`, in either direction.
+
+    A block hides nothing from a moderator, or between a teacher and their own student.
+    """
+    if viewer.is_moderator:
+        return true()
+    blocked_ids = union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer.id).correlate(None),
+        select(Block.blocker_id).where(Block.blocked_id == viewer.id).correlate(None),
+    )
+    if exempt_ids := viewer.teacher_ids | viewer.student_ids:
+        return or_(user_id.in_(exempt_ids), user_id.not_in(blocked_ids))
+    return user_id.not_in(blocked_ids)
+
+
+def can_identify_maker(viewer: Viewer, user: User) -> bool:
+    """Whether the age rules let `viewer` know who `user` is. Blocks are a separate filter."""
+    if viewer.is_moderator or user.id == viewer.id or user.id in viewer.classmate_ids:
+        return True
+    return not (viewer.is_minor or user.is_minor)
+
+
+def present_maker(viewer: Viewer, user: User) -> Maker:
+    """Return the only form in which a response may describe `user` to `viewer`."""
+    is_identified = can_identify_maker(viewer, user)
+    if user.id == SYSTEM_USER_ID:
+        maker_id = user.id if is_identified else None
+        return Maker(maker_id, user.display_name, user.default_hero_index, None)
+    if is_identified:
+        return Maker(user.id, user.display_name, user.default_hero_index, user.level_progress.level)
+    return ANONYMOUS_YOUNG_MAKER if user.is_minor else ANONYMOUS_MAKER
+
+
+def can_block(viewer: Viewer, user: User) -> bool:
+    exempt_ids = {viewer.id, SYSTEM_USER_ID} | viewer.teacher_ids | viewer.student_ids
+    return not viewer.is_moderator and user.id not in exempt_ids
+
+
+def get_comment_mode(viewer: Viewer, design: Design) -> CommentMode:
+    if design.status is not DesignStatus.SHARED:
+        return CommentMode.NONE
+    if viewer.is_minor or (design.owner.is_minor and design.owner_id not in viewer.student_ids):
+        return CommentMode.PRESET
+    return CommentMode.FREE
+
+
+def can_report(viewer: Viewer, author_id: UUID) -> bool:
+    return author_id != viewer.id
+
+
+def can_feature(design: Design) -> bool:
+    """Featured is all that an under-13 sees of the public gallery, and never an under-13's work."""
+    return (
+        design.status is DesignStatus.SHARED
+        and design.visibility is Visibility.PUBLIC
+        and not design.owner.is_minor
+    )
+
+
+def can_publish_publicly(viewer: Viewer, design: Design) -> bool:
+    return not viewer.is_minor and design.remix_class_id is None
+
+
+def list_publishable_class_ids(viewer: Viewer, design: Design) -> frozenset[UUID]:
+    """Return the viewer's classes; for a remix of a class-only design, that class alone."""
+    if design.remix_class_id:
+        return viewer.class_ids & {design.remix_class_id}
+    return viewer.class_ids
+
+
+def _build_audience_filter(viewer: Viewer) -> Predicate:
+    if viewer.is_moderator:
+        return true()
+    conditions = [
+        and_(IS_PUBLIC, Design.featured_at.is_not(None)) if viewer.is_minor else IS_PUBLIC,
+        Design.owner_id == viewer.id,
+    ]
+    if viewer.class_ids:
+        conditions.append(
+            and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
+        )
+    return or_(*conditions)
+
+
+def _build_not_reported_filter(
+    viewer: Viewer, target_type: TargetType, target_id: SQLColumnExpression[UUID]
+) -> Predicate:
+    """A reported item stays hidden from its reporter, whatever the decision."""
+    return target_id.not_in(
+        select(Report.target_id)
+        .where(Report.reporter_id == viewer.id, Report.target_type == target_type)
+        .correlate(None)
+    )
