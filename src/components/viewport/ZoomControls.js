@@ -3,7 +3,7 @@ import { colors, radii, shadows } from '../../theme';
 import { strings } from '../../translations';
 import { IconButton } from '../IconButton';
 
-const ZOOM_STEP = 1.4;
+export const ZOOM_STEP = 1.4;
 const text = strings.editor.camera;
 
 export function ZoomControls({ camera, onFrame }) {
