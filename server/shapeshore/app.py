@@ -19,8 +19,10 @@ from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
 from shapeshore.health import routes as health_routes
+from shapeshore.jobs import init_task_producer
 from shapeshore.media import routes as media_routes
 from shapeshore.moderation.commands import create_moderator
+from shapeshore.realtime.events import init_event_publisher
 from shapeshore.xp import routes as xp_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -44,6 +46,8 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
+    init_task_producer(app)
+    init_event_publisher(app)
     if app.config["CORS_ORIGINS"]:
         CORS(app)
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

@@ -9,6 +9,7 @@ from sqlalchemy.exc import ArgumentError
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
 MAX_JSON_BODY_BYTES = 256 * 1024
+REDIS_CLIENT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 
 class ConfigurationError(SystemExit):
@@ -27,6 +28,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "REDIS_URL": environment["REDIS_URL"],
+        "REDIS_CLIENT_OPTIONS": REDIS_CLIENT_OPTIONS,
         "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
         "CHALLENGE_CONTENT_DIRECTORY": Path(__file__).parent / "challenges",
         "TRUSTED_PROXY_COUNT": _parse_proxy_count(environment.get("TRUSTED_PROXY_COUNT") or "0"),
@@ -46,7 +48,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "JWT_DECODE_LEEWAY": 60,
         # A Redis outage degrades rate limits to per-process counters; it never fails a request.
         "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
-        "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 0.5, "socket_timeout": 0.5},
+        "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_CLIENT_OPTIONS),
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "RATELIMIT_SWALLOW_ERRORS": True,
     }

@@ -1,0 +1,1 @@
+"""Socket.IO events that tell the app what to fetch again."""
