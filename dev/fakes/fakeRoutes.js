@@ -6,6 +6,10 @@ import {
   createFakeChallengeRoutes,
   createFakeChallengeTables,
 } from './fakeChallengeRoutes';
+import {
+  createFakeInboxRoutes,
+  createFakeInboxTables,
+} from './fakeInboxRoutes';
 
 export { createErrorReply };
 
@@ -33,6 +37,7 @@ export function createFakeUser(fields = {}) {
 export function createFakeDatabase() {
   const database = {
     ...createFakeChallengeTables(),
+    ...createFakeInboxTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -78,6 +83,7 @@ export function createFakeRoutes(database) {
 
   return {
     ...createFakeChallengeRoutes(database),
+    ...createFakeInboxRoutes(database),
 
     'GET /health': () => ({ body: { status: 'ok' } }),
 

@@ -18,6 +18,7 @@ const STACK_NAMES = [
   'Maker',
   'Notifications',
   'Moderation',
+  'ReportedDesign',
   'BlockedMakers',
 ];
 

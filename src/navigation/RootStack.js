@@ -70,6 +70,30 @@ export function RootStack() {
                 require('../screens/AccountScreen').AccountScreen
               }
             />
+            <Stack.Screen
+              name="Notifications"
+              getComponent={() =>
+                require('../screens/NotificationsScreen').NotificationsScreen
+              }
+            />
+            {user.role === 'moderator' && (
+              <Stack.Group>
+                <Stack.Screen
+                  name="Moderation"
+                  getComponent={() =>
+                    require('../screens/ModerationScreen').ModerationScreen
+                  }
+                />
+                <Stack.Screen
+                  name="ReportedDesign"
+                  options={{ fullScreenGestureEnabled: false }}
+                  getComponent={() =>
+                    require('../screens/ReportedDesignScreen')
+                      .ReportedDesignScreen
+                  }
+                />
+              </Stack.Group>
+            )}
           </Stack.Group>
         ) : (
           <Stack.Group>

@@ -7,6 +7,8 @@ import { editor } from './en/editor';
 import { exportSheet } from './en/export';
 import { gallery } from './en/gallery';
 import { goals } from './en/goals';
+import { moderation } from './en/moderation';
+import { notifications } from './en/notifications';
 import { progress } from './en/progress';
 import { rewards } from './en/rewards';
 import { sharedDesign } from './en/sharedDesign';
@@ -26,6 +28,8 @@ export const strings = {
   exportSheet,
   gallery,
   goals,
+  moderation,
+  notifications,
   progress,
   rewards,
   sharedDesign,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +5,9 @@ import { Gradient } from '../../components/Gradient';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { gradients, sizes, spacing } from '../../theme';
 import { Island } from './components/Island';
-import { LevelBar } from './components/LevelBar';
 import { NextActionCard } from './components/NextActionCard';
 import { SyncChips } from './components/SyncChips';
+import { TopBar } from './components/TopBar';
 
 /** Returns a view's last non-empty layout and its `onLayout`. A hidden tab can measure 0 × 0. */
 function useMeasuredLayout() {
@@ -23,7 +22,6 @@ function useMeasuredLayout() {
 }
 
 export function WorldScreen() {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const [viewport, handleViewportLayout] = useMeasuredLayout();
@@ -45,7 +43,7 @@ export function WorldScreen() {
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.panel, { marginTop: insets.top + spacing.sm }]}>
-        <LevelBar user={user} onPress={() => navigation.navigate('Levels')} />
+        <TopBar user={user} />
         <View>
           <SyncChips />
         </View>

@@ -1,16 +1,19 @@
+import { galleryKeys } from '../../api/gallery';
+import { handleGalleryChange } from '../gallery/galleryChanges';
+
 /** What each type of `change` event refreshes. Events carry no content, only a type and an id. */
-export function createChangeHandlers({ services, invalidateKey }) {
-  const invalidate = (...key) => invalidateKey([services.userId, ...key]);
+export function createChangeHandlers({ services, queryClient, invalidateKey }) {
+  const { userId } = services;
   return {
-    notification: () => invalidate('notifications'),
-    moderation: () => invalidate('moderation'),
+    notification: () => invalidateKey([userId, 'notifications']),
+    moderation: () => invalidateKey([userId, 'moderation']),
     design(designId) {
-      invalidate('gallery', 'detail', designId);
-      invalidate('gallery', 'comments', designId);
+      invalidateKey(galleryKeys.detail(userId, designId));
+      invalidateKey(galleryKeys.comments(userId, designId));
     },
-    gallery() {
-      invalidate('gallery', 'list');
-      invalidate('gallery', 'maker');
+    gallery(removedId) {
+      handleGalleryChange(queryClient, removedId);
+      invalidateKey(galleryKeys.maker(userId));
     },
     own_design: () => services.requestPull(),
   };

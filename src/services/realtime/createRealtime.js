@@ -35,7 +35,11 @@ export function createRealtime({ platform, queryClient }) {
       return;
     }
     const connection = createConnection(socket);
-    const handlers = createChangeHandlers({ services, invalidateKey });
+    const handlers = createChangeHandlers({
+      services,
+      queryClient,
+      invalidateKey,
+    });
     socket.on('change', ({ type, id }) => handlers[type]?.(id));
     socket.on('connect', () => {
       // The server forgets subscriptions, and replays no event.
@@ -44,7 +48,7 @@ export function createRealtime({ platform, queryClient }) {
       );
       handlers.notification();
       handlers.moderation();
-      handlers.gallery();
+      handlers.gallery(null);
       handlers.own_design();
     });
     active = {

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  justNow: 'Just now',
   loading: 'Loading',
   save: 'Save',
   tryAgain: 'Try again',

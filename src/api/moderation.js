@@ -1,0 +1,48 @@
+/** @import { AxiosInstance } from 'axios' */
+import { createPagedQueryOptions, createQueryOptions } from './queryOptions';
+
+export const getModerationQueueQuery = services => ({
+  ...createPagedQueryOptions(
+    services,
+    ['moderation', 'queue'],
+    fetchModerationQueue,
+  ),
+  // Reported text is not stored on the device.
+  meta: { isPersisted: false },
+});
+
+export const getModerationSummaryQuery = services =>
+  createQueryOptions(
+    services,
+    ['moderation', 'summary'],
+    fetchModerationSummary,
+  );
+
+/** @param {AxiosInstance} client */
+export async function fetchModerationQueue(client, cursor) {
+  const response = await client.get('/moderation/queue', {
+    params: { cursor },
+    requiredField: 'items',
+  });
+  return response.data;
+}
+
+/** @param {AxiosInstance} client */
+export async function fetchModerationSummary(client) {
+  const response = await client.get('/moderation/summary', {
+    requiredField: 'waitingCount',
+  });
+  return response.data;
+}
+
+/**
+ * @param {AxiosInstance} client
+ * @param {{ targetType: string, targetId: string, action: string, reportId?: string }} decision
+ * @returns {Promise<{ outcome: 'applied' | 'already_decided' }>}
+ */
+export async function postDecision(client, decision) {
+  const response = await client.post('/moderation/decisions', decision, {
+    requiredField: 'outcome',
+  });
+  return response.data;
+}

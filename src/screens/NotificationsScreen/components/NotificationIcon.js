@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { HeroAvatar } from '../../../components/HeroAvatar';
+import { Icon } from '../../../components/Icon';
+import { colors, radii } from '../../../theme';
+
+export const ICON_SIZE = 52;
+const GROUP_AVATAR_SIZE = 36;
+const BADGE_SIZE = 24;
+
+const APPEARANCES = {
+  like: { icon: 'heart', fill: colors.like },
+  comment: { icon: 'chat', fill: colors.primary },
+  remix: { icon: 'source-fork', fill: colors.modules.shaper },
+  featured: { icon: 'star', fill: colors.xp, content: colors.text },
+  removed: {
+    icon: 'shield-outline',
+    fill: colors.tints.violet,
+    content: colors.primaryEdge,
+  },
+};
+
+/** The actors' heroes with a badge for the type, or the type alone when there is no actor. */
+export function NotificationIcon({ type, actors }) {
+  const { icon, fill, content = colors.textInverse } = APPEARANCES[type];
+  const [firstActor, secondActor] = actors;
+
+  if (!firstActor) {
+    return (
+      <View style={[styles.frame, styles.disc, { backgroundColor: fill }]}>
+        <Icon name={icon} size={28} color={content} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.frame}>
+      {secondActor && (
+        <HeroAvatar
+          heroIndex={secondActor.defaultHeroIndex}
+          size={GROUP_AVATAR_SIZE}
+          style={styles.backAvatar}
+        />
+      )}
+      <View style={secondActor && styles.frontAvatar}>
+        <HeroAvatar
+          heroIndex={firstActor.defaultHeroIndex}
+          size={secondActor ? GROUP_AVATAR_SIZE : ICON_SIZE}
+        />
+      </View>
+      <View style={[styles.badge, styles.disc, { backgroundColor: fill }]}>
+        <Icon name={icon} size={13} color={content} />
+      </View>
+    </View>
+  );
+}
+
+const outline = { borderWidth: 2, borderColor: colors.card };
+
+const styles = StyleSheet.create({
+  frame: { width: ICON_SIZE, height: ICON_SIZE },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  backAvatar: { position: 'absolute', top: -3, right: -3 },
+  frontAvatar: {
+    position: 'absolute',
+    bottom: -3,
+    left: -5,
+    borderRadius: radii.pill,
+    ...outline,
+  },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    ...outline,
+  },
+});

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNotificationsQuery } from '../../api/notifications';
+import { images } from '../../assets';
+import { Button } from '../../components/Button';
+import { MessageState } from '../../components/MessageState';
+import { PagedList } from '../../components/PagedList';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useUserServices } from '../../hooks/useUserServices';
+import { strings } from '../../translations';
+import {
+  NotificationRow,
+  NotificationRowSkeleton,
+} from './components/NotificationRow';
+import { isSupportedType } from './describeNotification';
+import { useReadMarking } from './useReadMarking';
+
+const text = strings.notifications;
+const SKELETON_ROW_COUNT = 6;
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 50,
+  minimumViewTime: 300,
+};
+// A new row appears at the top of a list that is not scrolled, and otherwise moves nothing.
+const CONTENT_POSITION = { autoscrollToTopThreshold: 40 };
+
+export function NotificationsScreen({ navigation }) {
+  const list = usePagedQuery(
+    getNotificationsQuery(useUserServices()),
+    'notifications',
+  );
+  const items = useMemo(() => list.items.filter(isSupportedType), [list.items]);
+  const { isNew, handleViewableItemsChanged } = useReadMarking(items);
+  const openWorkshop = () => navigation.popTo('Tabs', { screen: 'Workshop' });
+
+  function openItem({ type, designId }) {
+    if (designId && type !== 'removed') {
+      navigation.navigate('SharedDesign', { designId });
+    } else {
+      openWorkshop();
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={text.title} onBack={navigation.goBack} />
+      <PagedList
+        testID="notification-list"
+        list={{ ...list, items }}
+        text={text}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isNew={isNew(item)}
+            onPress={() => openItem(item)}
+          />
+        )}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <NotificationRowSkeleton key={index} />
+        ))}
+        emptyState={
+          <MessageState
+            image={images.emptyNotifications}
+            title={text.empty.title}
+            message={text.empty.message}
+          >
+            <Button
+              icon="hammer-wrench"
+              label={text.empty.action}
+              onPress={openWorkshop}
+            />
+          </MessageState>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,43 @@
+export const notifications = {
+  title: 'Notifications',
+  open: count => (count > 0 ? `Notifications, ${count} new` : 'Notifications'),
+  unread: 'New',
+  unreadCount: count => `${count} new`,
+  /** `names` holds the first of `count` makers. */
+  actors([firstName = 'Someone', secondName], count) {
+    if (count <= 1) {
+      return firstName;
+    }
+    if (count === 2) {
+      return `${firstName} and ${secondName ?? '1 other'}`;
+    }
+    return `${firstName} and ${count - 1} others`;
+  },
+  // Odd entries are shown in bold.
+  sentences: {
+    like: (actors, title) => ['', actors, ' liked ', title],
+    comment: (actors, title) => ['', actors, ' commented on ', title],
+    remix: (actors, title) => ['', actors, ' remixed ', title],
+    featured: (actors, title) => ['', title, ' is in Featured!'],
+    removed: (actors, title) => ['', title, ' was taken out of the gallery'],
+  },
+  untitled: 'your design',
+  details: {
+    featured: 'We loved it, so we picked it for everyone to see.',
+    removed: 'It didn’t fit the community rules. It’s still in your Workshop.',
+  },
+  quote: body => `“${body}”`,
+  loadMore: 'Show older',
+  offline: 'New ones will arrive when you’re back online.',
+  empty: {
+    title: 'All quiet on the shore',
+    message:
+      'When someone likes, comments on or remixes a design that you share, you’ll see it here.',
+    action: 'Open my Workshop',
+  },
+  error: {
+    title: 'We couldn’t load your notifications',
+    message: 'Nothing is lost. Please try again.',
+    offlineMessage: 'Connect to the internet to see them.',
+  },
+};
