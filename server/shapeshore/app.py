@@ -14,15 +14,19 @@ from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
 from shapeshore.badges import routes as badge_routes
 from shapeshore.challenges import routes as challenge_routes
+from shapeshore.comments import routes as comment_routes
 from shapeshore.config import load_config
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
 from shapeshore.health import routes as health_routes
 from shapeshore.jobs import init_task_producer
+from shapeshore.likes import routes as like_routes
 from shapeshore.media import routes as media_routes
 from shapeshore.moderation.commands import create_moderator
+from shapeshore.notifications import routes as notification_routes
 from shapeshore.realtime.events import init_event_publisher
+from shapeshore.realtime.server import init_socket_server
 from shapeshore.xp import routes as xp_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -34,6 +38,9 @@ BLUEPRINTS = (
     challenge_routes.blueprint,
     xp_routes.blueprint,
     badge_routes.blueprint,
+    like_routes.blueprint,
+    comment_routes.blueprint,
+    notification_routes.blueprint,
 )
 
 
@@ -48,6 +55,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     limiter.init_app(app)
     init_task_producer(app)
     init_event_publisher(app)
+    init_socket_server(app)
     if app.config["CORS_ORIGINS"]:
         CORS(app)
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

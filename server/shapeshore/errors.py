@@ -46,13 +46,14 @@ class MutationIdReusedError(ApiError):
 
 
 class TooManyAttemptsError(ApiError):
-    def __init__(self, code: str, retry_after_seconds: float) -> None:
+    def __init__(self, code: str, retry_after_seconds: float, reason: str | None = None) -> None:
+        reason = reason or "That's a lot of tries!"
         seconds = max(1, math.ceil(retry_after_seconds))
         minutes = math.ceil(seconds / 60)
         duration = "1 minute" if minutes == 1 else f"{minutes} minutes"
         super().__init__(
             429,
             code,
-            f"That's a lot of tries! Please wait {duration}, then have another go.",
+            f"{reason} Please wait {duration}, then have another go.",
             headers={"Retry-After": str(seconds)},
         )

@@ -28,7 +28,7 @@ blueprint = Blueprint("accounts", __name__, description="Sign-up, login and the 
     errors={
         403: "class_code_required, teacher_underage",
         409: "email_taken",
-        422: "validation_failed",
+        422: "text_rejected, validation_failed",
     },
 )
 @blueprint.arguments(SignUpRequestSchema)

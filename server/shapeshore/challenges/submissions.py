@@ -25,6 +25,7 @@ from shapeshore.designs.models import Design
 from shapeshore.designs.snapshots import create_snapshot
 from shapeshore.designs.versions import link_challenge
 from shapeshore.errors import ApiError, InvalidRequestError, MutationIdReusedError, NotFoundError
+from shapeshore.text_filter import check_text_fields
 from shapeshore.xp.models import XpReason
 from shapeshore.xp.service import award_xp
 
@@ -74,6 +75,7 @@ def _insert_submission(
     results = _order_results(request.results, template)
     if request.idea_id not in {None, *(idea["id"] for idea in template.ideas)}:
         raise InvalidRequestError({"ideaId": "Must be null or the id of one of the ideas."})
+    check_text_fields({"reflection": request.reflection["text"]})
 
     link_challenge(user, design, challenge.id)
     submission = ChallengeSubmission(
