@@ -30,3 +30,10 @@ export {
 } from './screens';
 export { grantXp } from './xp';
 export { createModerator, reportItem } from './moderation';
+export {
+  createUniqueWord,
+  getGalleryCard,
+  hideSharedDesign,
+  publishSampleDesign,
+  searchGallery,
+} from './gallery';
