@@ -10,6 +10,8 @@ import {
 import { getButton, selectTab } from './screens';
 import { dragFinger, getPoint } from './touch';
 
+const LIST_LAYOUT_TIMEOUT_MS = 500;
+
 const createRow = (color, fromX, toX, y, z) => ({
   color,
   from: [fromX, y, z],
@@ -60,7 +62,14 @@ export async function findSolvableChallenges(account) {
   });
 }
 
-/** Scrolls the Challenges tab by touch until a past challenge's row is mounted, and returns it. */
+/** A tap would scroll by itself, and FlashList could recycle the element before the touch lands. */
+async function centerRow(row) {
+  await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await row.page().waitForTimeout(LIST_LAYOUT_TIMEOUT_MS);
+  await expect(row).toBeInViewport();
+}
+
+/** Scrolls the Challenges tab by touch until a past challenge's row is in view, and returns it. */
 export async function findChallengeRow(page, { title }) {
   const list = page.getByTestId('challenges-screen');
   const row = list.getByRole('button', {
@@ -78,6 +87,7 @@ export async function findChallengeRow(page, { title }) {
   for (const [from, to] of [points, [...points].reverse()]) {
     for (let dragCount = 0; dragCount < maxDragCount; dragCount++) {
       if (await row.isVisible()) {
+        await centerRow(row);
         return row;
       }
       await dragFinger(page, from, to, {
