@@ -65,6 +65,18 @@ export function RootStack() {
               }
             />
             <Stack.Screen
+              name="SharedDesign"
+              getComponent={() =>
+                require('../screens/SharedDesignScreen').SharedDesignScreen
+              }
+            />
+            <Stack.Screen
+              name="BlockedMakers"
+              getComponent={() =>
+                require('../screens/BlockedMakersScreen').BlockedMakersScreen
+              }
+            />
+            <Stack.Screen
               name="Account"
               getComponent={() =>
                 require('../screens/AccountScreen').AccountScreen

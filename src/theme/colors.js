@@ -23,6 +23,8 @@ export const colors = {
   danger: '#C92A3F',
   dangerEdge: '#8E1B2B',
   like: '#C2277F',
+  likeTint: '#FFEAF4',
+  likeEdge: '#F4BCD9',
 
   modules: { blocker: '#0277B6', shaper: '#7A4BD1', character: '#0B7D6C' },
   viewCube: { vertical: '#2B7D32', depth: '#0277B6', horizontal: '#C92A3F' },

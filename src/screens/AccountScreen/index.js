@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -41,6 +42,12 @@ export function AccountScreen({ navigation }) {
             message={text.uploaded}
           />
         )}
+        <Button
+          variant="secondary"
+          icon="account-cancel-outline"
+          label={strings.sharedDesign.blockedMakers.title}
+          onPress={() => navigation.navigate('BlockedMakers')}
+        />
         <SignOutButton />
       </ScrollView>
     </View>

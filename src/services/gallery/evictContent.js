@@ -85,3 +85,19 @@ export function evictMaker(queryClient, services, makerId) {
     queryKey: getBlockedMakersQuery(services).queryKey,
   });
 }
+
+/** Takes an unblocked maker off the blocked list, and lets their work be fetched again. */
+export function restoreMaker(queryClient, services, makerId) {
+  const { queryKey } = getBlockedMakersQuery(services);
+  const removeMaker = page => ({
+    ...page,
+    makers: page.makers.filter(({ id }) => id !== makerId),
+  });
+  queryClient.setQueryData(
+    queryKey,
+    data => data && { ...data, pages: data.pages.map(removeMaker) },
+  );
+  queryClient.invalidateQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey: galleryKeys.all(services.userId) });
+  resetNotifications(queryClient, services);
+}

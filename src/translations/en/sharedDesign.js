@@ -2,16 +2,17 @@ const countOf = (count, noun, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`;
 
 export const sharedDesign = {
-  options: 'More options',
+  options: 'Report or block',
+  moderatorOptions: 'Moderate',
+  optionsTitle: 'Is something wrong?',
   featured: 'Featured',
   remix: 'Remix',
   remixOff: "This design isn't open for remixing.",
-  remixOf: (title, name) => `Remix of ${title} by ${name}`,
-  remixOfUnavailable: name => `Remix of a design by ${name}`,
+  remixOf: 'Remix of',
+  original: (title, name) => `${title ?? 'A design'} by ${name}`,
   remixes: count => countOf(count, 'remix', 'remixes'),
-  challenge: title => `Made for the challenge “${title}”`,
-  openOwn: 'Edit',
-  openProfile: name => `See ${name}'s profile`,
+  challenge: 'Made for the challenge',
+  openOwn: 'Open mine',
   tag: tag => `#${tag}`,
   findTag: tag => `Find designs tagged ${tag}`,
   offline: 'Likes, comments and remixing will be back when you are online.',
@@ -59,6 +60,7 @@ export const sharedDesign = {
     options: name => `Options for ${name}'s comment`,
     optionsTitle: 'This comment',
     write: 'Write',
+    rulesTitle: 'Before you write',
     writeLabel: 'Write a comment',
     sendPreset: body => `Say “${body}”`,
     presets: {
@@ -111,7 +113,7 @@ export const sharedDesign = {
   report: {
     open: { design: 'Report design', comment: 'Report comment' },
     title: "What's wrong?",
-    message: "Pick one. The maker won't know it was you.",
+    message: "Pick one. They won't know it was you who told us.",
     reasons: {
       unkind: "It's unkind",
       rude: "It's rude",
@@ -140,6 +142,7 @@ export const sharedDesign = {
   },
   blockedMakers: {
     title: 'Blocked makers',
+    loadMore: 'Show more',
     introduction: "You and these makers can't see each other's work.",
     unblock: 'Unblock',
     unblockLabel: name => `Unblock ${name}`,

@@ -1,0 +1,81 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DesignTile } from '../../../components/DesignThumbnail';
+import { DesignViewer } from '../../../components/viewport/DesignViewer';
+import { colors, radii, sizes, spacing } from '../../../theme';
+
+const SHORT_SCREEN_HEIGHT = 700;
+const SIDE_PANEL_WIDTH = 420;
+
+/**
+ * The viewer, with `children` on a panel below it, or beside it in landscape. The viewer is outside
+ * the panel's scroll view, so no touch belongs to both.
+ */
+export function DesignLayout({ designId, design, children }) {
+  const { width, height } = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const isSideBySide = width > height && width >= sizes.tabletMinWidth;
+  const heightFraction = height < SHORT_SCREEN_HEIGHT ? 0.36 : 0.41;
+  const viewerInsets = {
+    top: safeArea.top + spacing.sm,
+    bottom: isSideBySide ? safeArea.bottom + spacing.sm : radii.sheet,
+  };
+
+  return (
+    <View style={[styles.layout, isSideBySide && styles.row]}>
+      <DesignTile
+        designId={designId}
+        style={[
+          styles.stage,
+          isSideBySide
+            ? styles.sideStage
+            : { height: height * heightFraction + radii.sheet },
+        ]}
+      >
+        {design && (
+          <DesignViewer
+            scenePath={design.scenePath}
+            thumbnailPath={design.thumbnailPath}
+            insets={viewerInsets}
+          />
+        )}
+      </DesignTile>
+      <View
+        style={
+          isSideBySide
+            ? [styles.sidePanel, { paddingTop: safeArea.top }]
+            : styles.panel
+        }
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A centred column with the screen's margins, so that text does not span a tablet. */
+export function Column({ style, ...viewProps }) {
+  return <View style={[styles.column, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  row: { flexDirection: 'row' },
+  stage: { aspectRatio: 'auto' },
+  sideStage: { flex: 1 },
+  panel: {
+    flex: 1,
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+  column: {
+    width: '100%',
+    maxWidth: sizes.tabletMinWidth + 2 * spacing.xxl,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+});
