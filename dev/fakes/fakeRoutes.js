@@ -7,6 +7,10 @@ import {
   createFakeChallengeTables,
 } from './fakeChallengeRoutes';
 import {
+  createFakeGalleryRoutes,
+  createFakeGalleryTables,
+} from './fakeGalleryRoutes';
+import {
   createFakeInboxRoutes,
   createFakeInboxTables,
 } from './fakeInboxRoutes';
@@ -37,6 +41,7 @@ export function createFakeUser(fields = {}) {
 export function createFakeDatabase() {
   const database = {
     ...createFakeChallengeTables(),
+    ...createFakeGalleryTables(),
     ...createFakeInboxTables(),
     users: new Map(),
     userIdsByToken: new Map(),
@@ -82,6 +87,7 @@ export function createFakeRoutes(database) {
   });
 
   return {
+    ...createFakeGalleryRoutes(database),
     ...createFakeChallengeRoutes(database),
     ...createFakeInboxRoutes(database),
 

@@ -29,3 +29,10 @@ export function isRefusal(error) {
     !RETRYABLE_STATUSES.includes(error.status)
   );
 }
+
+/** Whether the API answered that the item does not exist, or may not be seen. */
+export function isNotFound(error) {
+  return (
+    error instanceof ApiError && !error.isNetworkFailure && error.status === 404
+  );
+}

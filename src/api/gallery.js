@@ -3,9 +3,7 @@ import { createPagedQueryOptions, createQueryOptions } from './queryOptions';
 
 export const GALLERY_TABS = ['featured', 'new', 'popular'];
 
-// A multiple of every column count up to four, so that a page ends on a full row.
 const PAGE_SIZE = 24;
-const LIST_STALE_TIME_MS = 30 * 1000;
 const GARBAGE_COLLECTION_TIME_MS = 30 * 60 * 1000;
 
 /** Query keys. Without its last argument, each is the prefix of every key of its kind. */
@@ -29,6 +27,10 @@ function normalizeFilters(filters) {
 export const isUnfiltered = filters =>
   Object.keys(normalizeFilters(filters)).length === 1;
 
+/** Whether a cached query is the first page of a whole tab. */
+export const isTabQuery = ({ queryKey: [, resource, kind, filters] }) =>
+  resource === 'gallery' && kind === 'list' && isUnfiltered(filters);
+
 /** A list's first page. It is the only part that is refetched or stored on the device. */
 export function getGalleryListQuery(services, filters) {
   const params = normalizeFilters(filters);
@@ -36,18 +38,17 @@ export function getGalleryListQuery(services, filters) {
     ...createQueryOptions(services, ['gallery', 'list', params], client =>
       fetchGalleryPage(client, params, null),
     ),
-    staleTime: LIST_STALE_TIME_MS,
     gcTime: isUnfiltered(params) ? Infinity : GARBAGE_COLLECTION_TIME_MS,
   };
 }
 
-/** The pages that a list shows. They start as a copy of its first page, and ignore invalidation. */
-export function getGalleryPagesQuery(services, filters) {
+/** The pages of the mounted list `listId`. They start as a copy of its first page, and are never refetched. */
+export function getGalleryPagesQuery(services, filters, listId) {
   const params = normalizeFilters(filters);
   return {
     ...createPagedQueryOptions(
       services,
-      ['gallery', 'pages', params],
+      ['gallery', 'pages', params, listId],
       (client, cursor) => fetchGalleryPage(client, params, cursor),
     ),
     enabled: false,
@@ -62,6 +63,11 @@ export const getSharedDesignQuery = (services, id) => ({
     fetchSharedDesign(client, id),
   ),
   gcTime: GARBAGE_COLLECTION_TIME_MS,
+});
+
+export const getBrowseTagsQuery = services => ({
+  ...createQueryOptions(services, ['gallery', 'browseTags'], fetchBrowseTags),
+  staleTime: GARBAGE_COLLECTION_TIME_MS,
 });
 
 export const getMakerQuery = (services, id) => ({
@@ -86,6 +92,12 @@ export async function fetchSharedDesign(client, id) {
     requiredField: 'permissions',
   });
   return response.data;
+}
+
+/** @param {AxiosInstance} client */
+export async function fetchBrowseTags(client) {
+  const response = await client.get('/gallery/tags', { requiredField: 'tags' });
+  return response.data.tags;
 }
 
 /** @param {AxiosInstance} client */

@@ -7,8 +7,8 @@ import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 
-/** The gradient band at the top of a screen. `children` follow the title. */
-export function ScreenHeader({ title, onBack, children }) {
+/** The gradient band at the top of a screen. `children` follow the title, and `footer` is below it. */
+export function ScreenHeader({ title, onBack, footer, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
@@ -16,41 +16,43 @@ export function ScreenHeader({ title, onBack, children }) {
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <Gradient style={StyleSheet.absoluteFill} />
       {isFocused && <StatusBar barStyle="light-content" />}
-      {onBack && (
-        <IconButton
-          isPlain
-          icon="arrow-left"
-          label={strings.common.back}
-          color={colors.textInverse}
-          onPress={onBack}
-          style={styles.backButton}
-        />
-      )}
-      <View style={styles.title}>
-        <AppText
-          role="heading"
-          variant="title"
-          color={colors.textInverse}
-          numberOfLines={1}
-        >
-          {title}
-        </AppText>
+      <View style={styles.row}>
+        {onBack && (
+          <IconButton
+            isPlain
+            icon="arrow-left"
+            label={strings.common.back}
+            color={colors.textInverse}
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        )}
+        <View style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            color={colors.textInverse}
+            numberOfLines={1}
+          >
+            {title}
+          </AppText>
+        </View>
+        {children}
       </View>
-      {children}
+      {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     overflow: 'hidden',
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   backButton: { marginLeft: -spacing.md },
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

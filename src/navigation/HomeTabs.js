@@ -30,6 +30,10 @@ export function HomeTabs() {
         getComponent={() => require('../screens/WorldScreen').WorldScreen}
       />
       <Tab.Screen
+        name="Gallery"
+        getComponent={() => require('../screens/GalleryScreen').GalleryScreen}
+      />
+      <Tab.Screen
         name="Profile"
         getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
       />

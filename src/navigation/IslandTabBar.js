@@ -13,6 +13,7 @@ const ICON_NAMES = {
   Workshop: 'hammer-wrench',
   Challenges: 'lightbulb-on',
   World: 'island',
+  Gallery: 'image-multiple',
   Profile: 'account-circle',
 };
 

@@ -59,6 +59,10 @@ export function RootStack() {
               }
             />
             <Stack.Screen
+              name="Maker"
+              getComponent={() => require('../screens/MakerScreen').MakerScreen}
+            />
+            <Stack.Screen
               name="XpHistory"
               getComponent={() =>
                 require('../screens/XpHistoryScreen').XpHistoryScreen

@@ -4,18 +4,23 @@ import { createKeyedLock } from '../storage/keyedLock';
 import { isCompletePng } from './designs/isCompletePng';
 
 export const MAX_CACHED_IMAGE_COUNT = 400;
+export const MAX_CACHED_BYTE_COUNT = 40 * 1024 * 1024;
 const CONCURRENT_DOWNLOAD_COUNT = 3;
-const MARKER_PATTERN = /^(.+)\.(\d+)\.complete$/;
+const MARKER_PATTERN = /^([^.]+)\.(\d+)(?:\.(\d+))?\.complete$/;
 
 const getFileStem = apiPath => apiPath.replace(/[^A-Za-z0-9-]/g, '_');
+const getByteCount = markerName =>
+  Number(MARKER_PATTERN.exec(markerName)[3] ?? 0);
 
 /**
  * Keeps the PNGs of immutable API paths in files. An image is `<stem>.png`, and counts only once
- * the empty file `<stem>.<time>.complete` follows it, because a kill can truncate a write.
+ * the empty file `<stem>.<time>.<byteCount>.complete` follows it, because a kill can truncate a
+ * write.
  */
 export function createImageCache({ fileSystem, client, directory, getNowMs }) {
   const urisByStem = new Map();
   const loadsByStem = new Map();
+  const pinnedStemsByGroup = new Map();
   const runExclusive = createKeyedLock();
   // Marker names by stem, oldest first.
   let markersPromise = null;
@@ -50,9 +55,27 @@ export function createImageCache({ fileSystem, client, directory, getNowMs }) {
     await fileSystem.removePath(getImagePath(stem));
   }
 
+  /** Removes the oldest downloads that are not pinned, until the cache is within both limits. */
+  async function evictImages(markers) {
+    const pinnedStems = new Set([...pinnedStemsByGroup.values()].flat());
+    let byteCount = [...markers.values()].reduce(
+      (sum, name) => sum + getByteCount(name),
+      0,
+    );
+    for (const [stem, name] of [...markers]) {
+      const isFull =
+        markers.size > MAX_CACHED_IMAGE_COUNT ||
+        byteCount > MAX_CACHED_BYTE_COUNT;
+      if (isFull && !pinnedStems.has(stem)) {
+        byteCount -= getByteCount(name);
+        await removeImage(stem);
+      }
+    }
+  }
+
   async function storeImage(stem, bytes) {
     const markers = await getMarkers();
-    const markerName = `${stem}.${getNowMs()}.complete`;
+    const markerName = `${stem}.${getNowMs()}.${bytes.length}.complete`;
     await removeImage(stem);
     await fileSystem.makeDirectory(directory);
     try {
@@ -63,9 +86,7 @@ export function createImageCache({ fileSystem, client, directory, getNowMs }) {
     }
     await fileSystem.writeText(`${directory}/${markerName}`, '');
     markers.set(stem, markerName);
-    while (markers.size > MAX_CACHED_IMAGE_COUNT) {
-      await removeImage(markers.keys().next().value);
-    }
+    await runExclusive('evict', () => evictImages(markers));
   }
 
   async function readOrDownloadImage(apiPath, stem) {
@@ -122,6 +143,10 @@ export function createImageCache({ fileSystem, client, directory, getNowMs }) {
   return {
     loadImage,
     prefetchImages,
+    /** Exempts `apiPaths` from eviction, in place of the paths that `groupName` had before. */
+    pinImages(groupName, apiPaths) {
+      pinnedStemsByGroup.set(groupName, apiPaths.map(getFileStem));
+    },
     /** The URI of an image that this process has loaded, or null. */
     getLoadedUri: apiPath => urisByStem.get(getFileStem(apiPath)) ?? null,
     removeImage: apiPath => removeImage(getFileStem(apiPath)),

@@ -13,6 +13,7 @@ import { strings } from '../../translations';
 import { BadgeSection } from './components/BadgeSection';
 import { HeroCard } from './components/HeroCard';
 import { HeroSheet } from './components/HeroSheet';
+import { SharedSection } from './components/SharedSection';
 import { SubmissionSection } from './components/SubmissionSection';
 import { TotalsRow } from './components/TotalsRow';
 
@@ -70,6 +71,7 @@ export function ProfileScreen({ navigation }) {
             onOpenHistory={() => navigation.navigate('XpHistory')}
           />
         </HeroCard>
+        <SharedSection userId={user.id} />
         <SubmissionSection query={submissions} isOffline={isOffline} />
         <BadgeSection query={badges} isOffline={isOffline} />
       </ScrollView>

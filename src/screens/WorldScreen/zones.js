@@ -38,6 +38,7 @@ export const ZONES = {
     height: 4,
   },
   gallery: {
+    route: 'Gallery',
     icon: 'image-multiple',
     addLandmark: addGallery,
     position: [3.1, MIDDLE_Y, -1.4],

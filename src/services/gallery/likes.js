@@ -1,3 +1,4 @@
+import { isNotFound } from '../../api/ApiError';
 import { sendLike } from '../../api/gallery';
 import {
   createCardUpdate,
@@ -7,8 +8,6 @@ import {
   transformQuery,
   updateCachedCards,
 } from './cardCache';
-
-const NOT_FOUND_STATUS = 404;
 
 const pendingLikesByServices = new WeakMap();
 
@@ -63,7 +62,7 @@ export async function toggleCardLike({ services, queryClient }, card) {
     updateCachedCards(queryClient, card.id, reply, lateChange);
   } catch (error) {
     showState(confirmedState);
-    if (error.status === NOT_FOUND_STATUS && !error.isNetworkFailure) {
+    if (isNotFound(error)) {
       removeCachedCards(queryClient, ({ id }) => id === card.id);
     }
     throw error;

@@ -4,6 +4,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 
 import { getMeQueryKey } from '../../api/me';
+import { limitStoredQueries } from './limitStoredQueries';
 
 // Change this when a stored reply no longer has the shape that the screens expect.
 const CACHE_VERSION = '1';
@@ -41,7 +42,7 @@ function createPersister(files) {
         writtenQueries = queries;
         const clientState = {
           mutations: [],
-          queries: queries.map(removeFailure),
+          queries: limitStoredQueries(queries).map(removeFailure),
         };
         await files
           .writeValue({ ...persistedClient, clientState })
@@ -76,8 +77,11 @@ export async function restoreQueryCache(
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       // The Redux store keeps the user.
-      shouldDehydrateQuery: ({ queryKey: [ownerId, name], state }) =>
-        ownerId === userId && name !== meKeyName && state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey: [ownerId, name], meta, state }) =>
+        ownerId === userId &&
+        name !== meKeyName &&
+        meta?.isPersisted !== false &&
+        state.data !== undefined,
     },
   });
 }

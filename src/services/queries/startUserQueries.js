@@ -8,6 +8,7 @@ import {
 import { createRetryingTask } from '../sync/retryingTask';
 import { watchAccount } from './watchAccount';
 import { watchChallenges } from './watchChallenges';
+import { watchGallery } from './watchGallery';
 
 /** A task that refetches `query`. A backlog of uploads causes one request at a time, not one each. */
 function createRefetchTask(queryClient, query) {
@@ -38,6 +39,11 @@ export function startUserQueries({ services, store, queryClient }) {
       onTimeZoneChange: tasks.challenges.run,
     }),
     watchChallenges({ services, queryClient }),
+    watchGallery({ services, queryClient }),
+    // The owner sees a publish or a hide in the gallery even with no socket.
+    services.subscribeToSharing(() =>
+      queryClient.invalidateQueries({ queryKey: [services.userId, 'gallery'] }),
+    ),
     ...Object.values(tasks).map(task => task.disable),
   ];
   tasks.badges.run();

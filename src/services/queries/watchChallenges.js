@@ -58,9 +58,11 @@ export function watchChallenges({ services, queryClient }) {
     await services.waitUntilIdle();
     if (!isStopped) {
       const [today = [], ...past] = listChallenges();
-      await services.images.prefetchImages(
-        listImagePaths([today, ...linkedChallenges, ...past].flat()),
+      const paths = listImagePaths(
+        [today, ...linkedChallenges, ...past].flat(),
       );
+      services.images.pinImages('challenges', paths);
+      await services.images.prefetchImages(paths);
     }
   }
 

@@ -22,6 +22,7 @@ export const common = {
     Workshop: 'Workshop',
     Challenges: 'Challenges',
     World: 'World',
+    Gallery: 'Gallery',
     Profile: 'Me',
   },
   level: level => `Level ${level}`,

@@ -8,11 +8,9 @@ export const gallery = {
   clearSearch: 'Clear search',
   tabs: { featured: 'Featured', new: 'New', popular: 'Popular' },
   filters: 'Filters',
-  allModules: 'All',
+  moduleFilter: moduleName => `Only ${moduleName} designs`,
   tag: tag => `#${tag}`,
-  removeTag: tag => `Remove the tag ${tag}`,
   newDesigns: 'New designs',
-  featured: 'Featured',
   openDesign: (title, makerName) => `Open ${title} by ${makerName}`,
   openMaker: makerName => `See designs by ${makerName}`,
   like: (title, count) => `Like ${title}, ${countLikes(count)}`,
@@ -24,7 +22,7 @@ export const gallery = {
     const scale = count < 10 * THOUSAND ? 10 : 1;
     return `${Math.floor((count * scale) / THOUSAND) / scale}k`;
   },
-  offlineMessage: 'Likes and comments will be back soon.',
+  offlineMessage: 'Likes will be back soon.',
   refreshFailed: "We couldn't look for new designs. Try again in a moment.",
   nextPageFailed: "We couldn't load more designs.",
   nextPageOffline: 'Connect to the internet to see more.',
@@ -53,7 +51,7 @@ export const gallery = {
     clear: 'Show everything',
   },
   error: {
-    title: "The Gallery didn't load",
+    title: "These designs didn't load",
     message: 'Something went wrong on our side. Try again in a moment.',
   },
   offline: {
@@ -64,20 +62,18 @@ export const gallery = {
     title: 'Maker',
     sharedDesigns: 'Shared designs',
     sharedCount: count => `${count} shared`,
-    block: 'Block',
+    openGallery: 'Go to Gallery',
     blockMaker: makerName => `Block ${makerName}`,
-    empty: makerName => `${makerName} hasn't shared anything yet.`,
+    emptyTitle: 'Nothing shared yet',
+    empty: 'Come back soon to see what they make.',
     ownEmpty: 'Share a design from your Workshop and it will appear here.',
     notFound: {
       title: "We can't find this maker",
       message: 'There are lots more designs to see in the Gallery.',
     },
-    error: {
-      title: "This page didn't load",
-      message: 'Something went wrong on our side. Try again in a moment.',
-    },
   },
   ownDesigns: 'My shared designs',
+  seeAllOwnDesigns: 'See all my shared designs',
   seeAll: 'See all',
   otherAnswers: 'How others answered',
 };

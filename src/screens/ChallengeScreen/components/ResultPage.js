@@ -2,9 +2,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { GalleryStrip } from '../../../components/gallery/GalleryStrip';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { ThumbnailRenderer } from '../../../components/thumbnails/ThumbnailRenderer';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDesign } from '../../../hooks/useDesign';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -89,6 +91,7 @@ function SubmittedDesign({ design, idea }) {
 /** What was handed in: the star, each goal, the design and the reflection. */
 export function ResultPage({ challenge, onOpenDesign }) {
   const { submission } = challenge;
+  const user = useCurrentUser();
   const design = useDesign(challenge.designId);
 
   return (
@@ -121,6 +124,11 @@ export function ResultPage({ challenge, onOpenDesign }) {
           idea={challenge.ideas.find(({ id }) => id === submission.ideaId)}
         />
         <Reflection reflection={submission.reflection} />
+        <GalleryStrip
+          title={strings.gallery.otherAnswers}
+          filters={{ challengeId: challenge.id }}
+          excludedAuthorId={user?.id}
+        />
         <TeachingNotes challenge={challenge} />
       </PageLayout>
     </>

@@ -1,19 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import { sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { DesignCard, DesignCardSkeleton } from './DesignCard';
 
-const MIN_COLUMN_WIDTH = 190;
 const CELL_PADDING = 6;
 const SKELETON_ROW_COUNT = 3;
-
-function useColumnCount() {
-  const { width } = useWindowDimensions();
-  return Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
-}
 
 export function DesignGrid({ designs, onOpen, onShowOptions, onRefresh }) {
   const listRef = useRef(null);
