@@ -19,6 +19,7 @@ from shapeshore.config import load_config
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
+from shapeshore.gallery import routes as gallery_routes
 from shapeshore.health import routes as health_routes
 from shapeshore.jobs import init_task_producer
 from shapeshore.likes import routes as like_routes
@@ -38,6 +39,7 @@ BLUEPRINTS = (
     challenge_routes.blueprint,
     xp_routes.blueprint,
     badge_routes.blueprint,
+    gallery_routes.blueprint,
     like_routes.blueprint,
     comment_routes.blueprint,
     notification_routes.blueprint,

@@ -7,6 +7,7 @@ sequence order is commit order. A cursor is the last number that a device has se
 import re
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from shapeshore.accounts.models import User
 from shapeshore.database import db
@@ -33,9 +34,10 @@ def list_changes(owner: User, cursor: str, limit: int) -> ChangePage:
         seen_sequence = 0
 
     rows: list[Design | DesignTombstone] = []
-    for model in (Design, DesignTombstone):
+    for model, options in ((Design, [joinedload(Design.shared_snapshot)]), (DesignTombstone, [])):
         rows += db.session.scalars(
             select(model)
+            .options(*options)
             .where(
                 model.owner_id == owner.id,
                 model.change_sequence.between(seen_sequence + 1, last_sequence),

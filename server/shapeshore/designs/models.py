@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
+from typing import Any, Self
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Sequence, Text, UniqueConstraint, false, text
@@ -122,7 +122,7 @@ class Design(Model):
     remix_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("designs.id", ondelete="SET NULL"))
     # The three columns below outlive the original.
     remix_of_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # The original's content hash. First-save XP stays pending while the scene has it.
+    # The original's model hash. First-save XP stays pending while the scene has it.
     remix_scene_hash: Mapped[str | None]
     # The only class to which a remix of a class-only design can be shared.
     remix_class_id: Mapped[UUID | None]
@@ -136,6 +136,23 @@ class Design(Model):
     @property
     def is_original(self) -> bool:
         return not (self.is_duplicate or self.is_conflict_copy)
+
+    @property
+    def is_public(self) -> bool:
+        return self.status is DesignStatus.SHARED and self.visibility is Visibility.PUBLIC
+
+    @property
+    def can_owner_unhide(self) -> bool:
+        return self.status is DesignStatus.HIDDEN and self.hidden_by_user_id == self.owner_id
+
+    @property
+    def has_unshared_changes(self) -> bool:
+        return self.shared_snapshot is not None and self.shared_snapshot.revision != self.revision
+
+    @property
+    def share(self) -> Self | None:
+        """The object that ShareSchema serialises, or None before the first share."""
+        return self if self.shared_snapshot else None
 
     @property
     def media_keys(self) -> set[str]:

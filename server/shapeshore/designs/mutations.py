@@ -45,7 +45,7 @@ def record_response(
 
 
 def erase_design_from_responses(user: User, design_id: UUID) -> None:
-    """Remove a deleted design's title. The rows stay, so that a repeat still changes nothing."""
+    """Remove a deleted design's text. The rows stay, so that a repeat still changes nothing."""
     copy_id = DesignMutation.response_body["conflictCopy"]["id"].astext
     mutations = db.session.scalars(
         select(DesignMutation).where(
@@ -59,7 +59,8 @@ def erase_design_from_responses(user: User, design_id: UUID) -> None:
         else:
             name = "design" if mutation.design_id == design_id else "conflictCopy"
             body = mutation.response_body
-            mutation.response_body = body | {name: body[name] and body[name] | {"title": ""}}
+            erased_fields = {"title": "", "share": None}
+            mutation.response_body = body | {name: body[name] and body[name] | erased_fields}
 
 
 def delete_expired_mutations() -> None:

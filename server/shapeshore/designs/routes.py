@@ -6,18 +6,21 @@ from flask_jwt_extended import jwt_required
 
 from shapeshore.accounts.authentication import get_current_user
 from shapeshore.api.blueprint import Blueprint
-from shapeshore.designs import changes, service
+from shapeshore.designs import changes, service, share_service
 from shapeshore.designs.schemas import (
     DeleteDesignQuerySchema,
     DeleteDesignResponseSchema,
     DesignChangesQuerySchema,
     DesignChangesResponseSchema,
+    DesignResponseSchema,
+    MutationRequestSchema,
     SaveDesignRequestSchema,
     SaveDesignResponseSchema,
     SaveThumbnailRequestSchema,
     SaveThumbnailResponseSchema,
+    ShareDesignRequestSchema,
 )
-from shapeshore.designs.types import ChangePage, SaveRequest, ThumbnailOutcome
+from shapeshore.designs.types import ChangePage, SaveRequest, ShareRequest, ThumbnailOutcome
 
 blueprint = Blueprint("designs", __name__, description="The current user's designs.")
 
@@ -71,3 +74,53 @@ def save_design_thumbnail(body: dict[str, Any], id: UUID) -> dict[str, Thumbnail
 def delete_design(query: dict[str, Any], id: UUID) -> Response:
     """Delete a design, unless it has changed since baseRevision."""
     return jsonify(service.delete_design(get_current_user(), id, **query))
+
+
+@blueprint.put("/designs/<uuid:id>/share")
+@jwt_required()
+@blueprint.operation(
+    "shareDesign",
+    errors={
+        403: "audience_not_allowed",
+        404: "not_found",
+        409: "design_changed, design_hidden, design_removed, mutation_id_reused",
+        422: "validation_failed, text_rejected, design_empty, media_not_found",
+    },
+)
+@blueprint.arguments(ShareDesignRequestSchema)
+@blueprint.response(200, DesignResponseSchema)
+def share_design(body: dict[str, Any], id: UUID) -> Response:
+    """Publish a snapshot of the design, replacing any earlier one."""
+    mutation_id = body.pop("mutation_id")
+    return jsonify(
+        share_service.share_design(get_current_user(), id, mutation_id, ShareRequest(**body))
+    )
+
+
+@blueprint.post("/designs/<uuid:id>/hide")
+@jwt_required()
+@blueprint.operation(
+    "hideDesign", errors={404: "not_found", 409: "mutation_id_reused", 422: "validation_failed"}
+)
+@blueprint.arguments(MutationRequestSchema)
+@blueprint.response(200, DesignResponseSchema)
+def hide_design(body: dict[str, Any], id: UUID) -> Response:
+    """Take a shared design out of the gallery, keeping its snapshot, likes and comments."""
+    return jsonify(share_service.hide_design(get_current_user(), id, **body))
+
+
+@blueprint.post("/designs/<uuid:id>/unhide")
+@jwt_required()
+@blueprint.operation(
+    "unhideDesign",
+    errors={
+        404: "not_found",
+        409: "design_hidden, design_not_shared, design_removed, mutation_id_reused",
+        422: "validation_failed",
+    },
+)
+@blueprint.arguments(MutationRequestSchema)
+@blueprint.response(200, DesignResponseSchema)
+def unhide_design(body: dict[str, Any], id: UUID) -> Response:
+    """Return the snapshot that the owner hid to the gallery."""
+    return jsonify(share_service.unhide_design(get_current_user(), id, **body))

@@ -14,6 +14,7 @@ from shapeshore.challenges.models import Challenge
 from shapeshore.challenges.service import is_challenge_open
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
+from shapeshore.designs.events import publish_share_events
 from shapeshore.designs.models import Design, DesignTombstone, MutationKind
 from shapeshore.designs.mutations import (
     ResponseBody,
@@ -21,7 +22,9 @@ from shapeshore.designs.mutations import (
     find_response,
     record_response,
 )
+from shapeshore.designs.remix_hash import compute_model_hash
 from shapeshore.designs.schemas import DeleteDesignResponseSchema, SaveDesignResponseSchema
+from shapeshore.designs.sharing import lock_design
 from shapeshore.designs.snapshots import delete_snapshots
 from shapeshore.designs.types import (
     DeleteOutcome,
@@ -104,7 +107,7 @@ def _apply_save(owner: User, design_id: UUID, request: SaveRequest) -> SaveResul
         return SaveResult(SaveOutcome.SAVED_AS_COPY, owner, None, copy)
 
     if design is None:
-        _check_design_limit(owner)
+        check_design_limit(owner)
         design = insert_design(owner, design_id, incoming, is_duplicate=request.is_duplicate)
     elif request.base_revision == design.revision or incoming.has_same_content(design):
         update_design(owner, design, incoming)
@@ -140,7 +143,7 @@ def _link_open_challenge(owner: User, design: Design, challenge_id: UUID | None)
 def _award_progress(owner: User, design: Design) -> int:
     """Pay any pending first-save XP, record badge progress and return the XP paid."""
     scene = design.scene
-    if not design.is_original or scene.is_scene_empty:
+    if not design.is_original or scene.is_scene_empty or _is_unchanged_remix(design):
         return 0
     metrics = {
         Metric.MAX_VOXEL_COUNT: scene.scene_voxel_count,
@@ -156,7 +159,13 @@ def _award_progress(owner: User, design: Design) -> int:
     return xp_awarded
 
 
-def _check_design_limit(owner: User) -> None:
+def _is_unchanged_remix(design: Design) -> bool:
+    if design.remix_scene_hash is None or not design.is_first_save_xp_pending:
+        return False
+    return compute_model_hash(design.scene) == design.remix_scene_hash
+
+
+def check_design_limit(owner: User) -> None:
     design_count = db.session.scalars(
         select(func.count())
         .select_from(Design)
@@ -179,7 +188,14 @@ def _find_design_or_tombstone(owner: User, design_id: UUID) -> Design | DesignTo
 
 
 def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
-    """Delete `design`, its snapshots and all their unshared media rows; return the keys."""
+    """Delete `design`, its snapshots and all their unshared media rows; return the keys.
+
+    Likes, comments and notifications follow through their foreign keys.
+    """
+    # Waits for a report in progress, whose snapshot must be kept.
+    lock_design(design.id)
+    if design.shared_snapshot_id:
+        publish_share_events(design, was_public=design.is_public, is_deleted=True)
     media_keys = design.media_keys | set(retention.list_released_keys(design.id))
     media_keys |= delete_snapshots(design)
     erase_design_from_responses(owner, design.id)

@@ -1,12 +1,13 @@
 """Inputs and results of the design operations."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from shapeshore.accounts.models import User
-from shapeshore.designs.models import Design
+from shapeshore.designs.models import Design, Visibility
 from shapeshore.scenes.types import Module
 
 
@@ -38,6 +39,18 @@ class SaveRequest:
     updated_at: datetime
     is_duplicate: bool = False
     challenge_id: UUID | None = None
+
+
+@dataclass(frozen=True)
+class ShareRequest:
+    title: str
+    description: str
+    tags: Sequence[str]
+    visibility: Visibility
+    allow_remix: bool
+    cover_key: str | None = None
+    revision: int | None = None
+    class_id: UUID | None = None
 
 
 @dataclass(frozen=True)

@@ -6,12 +6,14 @@ from typing import Self
 from uuid import UUID, uuid4
 
 from psycopg.errors import UniqueViolation
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
+from shapeshore.designs.events import publish_share_events
 from shapeshore.designs.models import MAX_TITLE_LENGTH, Design
 from shapeshore.designs.snapshots import fill_missing_thumbnails
 from shapeshore.designs.types import SaveRequest
@@ -129,7 +131,10 @@ def update_thumbnail(owner: User, design: Design, thumbnail_key: str) -> None:
     previous_media_keys = design.media_keys
     design.thumbnail_key = lock_owned_media(owner, MediaKind.THUMBNAIL, thumbnail_key).key
     _record_change(owner, design, previous_media_keys)
-    fill_missing_thumbnails(design)
+    if design.shared_snapshot_id in fill_missing_thumbnails(design):
+        # No moderator has seen this picture. A statement, because `design` was read unlocked.
+        db.session.execute(update(Design).filter_by(id=design.id).values(featured_at=None))
+        publish_share_events(design, was_public=design.is_public)
 
 
 def link_challenge(owner: User, design: Design, challenge_id: UUID) -> None:

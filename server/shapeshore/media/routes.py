@@ -11,6 +11,7 @@ from shapeshore.errors import NotFoundError
 from shapeshore.media import service, storage
 from shapeshore.media.models import Media
 from shapeshore.media.schemas import MediaSchema, UploadMediaRequestSchema
+from shapeshore.visibility.viewer import get_current_viewer
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 _BINARY_SCHEMA = {"type": "string", "format": "binary"}
@@ -54,18 +55,24 @@ def upload_media(upload: dict[str, Any]) -> Media:
 @blueprint.alt_response(304, description="If-None-Match equals the ETag.")
 def download_media(key: str) -> Response:
     """Download a file that the current user may read."""
-    media = service.get_readable_media(get_current_user(), key)
+    viewer = get_current_viewer()
+    media = service.get_readable_media(viewer, key)
+    is_owner = media.owner_id == viewer.id
     try:
         response = send_file(
             storage.get_file_path(media.key),
             mimetype=media.content_type,
-            download_name=media.filename,
+            # The uploader's filename is unfiltered text.
+            download_name=media.filename if is_owner else media.kind.value,
             etag=media.content_hash,
         )
     except FileNotFoundError as error:
         # A concurrent request deleted the media after its row was read.
         raise NotFoundError from error
-    response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
+    # Another user's media is revalidated on each use, so that hiding it takes effect at once.
+    response.headers["Cache-Control"] = (
+        "private, max-age=31536000, immutable" if is_owner else "private, no-cache"
+    )
     # Users of a shared device share one HTTP cache.
     response.vary.add("Authorization")
     return response

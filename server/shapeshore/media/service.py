@@ -16,6 +16,8 @@ from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.thumbnails import InvalidThumbnailError, normalize_thumbnail
 from shapeshore.scenes.types import InvalidSceneError, SceneSummary, UnsupportedSceneVersionError
 from shapeshore.scenes.validation import validate_scene
+from shapeshore.visibility.policy import build_media_filter
+from shapeshore.visibility.viewer import Viewer
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_FILENAME_LENGTH = 100
@@ -45,22 +47,35 @@ def create_media(owner: User, kind: MediaKind, content: bytes, filename: str) ->
     else:
         content = _prepare_thumbnail(content)
     media.content_hash = hashlib.sha256(content).hexdigest()
-
-    # The file precedes the commit, so that a committed row always has its file.
-    db.session.add(media)
-    db.session.flush()
-    try:
-        storage.write_file(media.key, content)
-    except OSError:
-        storage.delete_files([media.key])
-        raise
+    _store_media(media, content)
     db.session.commit()
     return media
 
 
-def get_readable_media(user: User, key: str) -> Media:
-    media = db.session.get(Media, key) if _KEY_PATTERN.fullmatch(key) else None
-    if media is None or media.owner_id != user.id:
+def copy_media(owner: User, key: str) -> Media:
+    """Add a copy that belongs to `owner` to the current transaction."""
+    source = db.session.get_one(Media, key)
+    media = Media(
+        key=secrets.token_hex(16),
+        owner_id=owner.id,
+        kind=source.kind,
+        filename=source.kind.value,
+        content_hash=source.content_hash,
+        scene_module=source.scene_module,
+        is_scene_empty=source.is_scene_empty,
+        scene_voxel_count=source.scene_voxel_count,
+        scene_color_count=source.scene_color_count,
+        scene_height=source.scene_height,
+    )
+    _store_media(media, storage.get_file_path(key).read_bytes())
+    return media
+
+
+def get_readable_media(viewer: Viewer, key: str) -> Media:
+    if not _KEY_PATTERN.fullmatch(key):
+        raise NotFoundError
+    media = db.session.scalar(select(Media).where(Media.key == key, build_media_filter(viewer)))
+    if media is None:
         raise NotFoundError
     return media
 
@@ -77,6 +92,17 @@ def lock_owned_media(owner: User, kind: MediaKind, key: str) -> Media:
             422, "media_not_found", "Part of this design didn't upload. Please try again."
         )
     return media
+
+
+def _store_media(media: Media, content: bytes) -> None:
+    """Write the file before the commit, so that a committed row always has its file."""
+    db.session.add(media)
+    db.session.flush()
+    try:
+        storage.write_file(media.key, content)
+    except OSError:
+        storage.delete_files([media.key])
+        raise
 
 
 def _inspect_scene(content: bytes) -> SceneSummary:

@@ -13,14 +13,20 @@ from shapeshore.visibility import policy
 from shapeshore.visibility.viewer import Viewer
 
 
-def get_visible_design(viewer: Viewer, design_id: UUID, *, for_update: bool = False) -> Design:
+def find_visible_design(
+    viewer: Viewer, design_id: UUID, *, for_update: bool = False
+) -> Design | None:
     """With `for_update`, hold the row lock that hiding, removing and deleting also take."""
     statement = select(Design).where(Design.id == design_id, policy.build_design_filter(viewer))
     if for_update:
         statement = statement.with_for_update(of=Design, key_share=True).execution_options(
             populate_existing=True
         )
-    design = db.session.scalar(statement)
+    return db.session.scalar(statement)
+
+
+def get_visible_design(viewer: Viewer, design_id: UUID, *, for_update: bool = False) -> Design:
+    design = find_visible_design(viewer, design_id, for_update=for_update)
     if design is None:
         raise NotFoundError
     return design

@@ -57,11 +57,11 @@ ANONYMOUS_MAKER = Maker(None, "A maker", 0, None)
 ANONYMOUS_YOUNG_MAKER = Maker(None, "A young maker", 0, None)
 
 
-def build_design_filter(viewer: Viewer) -> Predicate:
-    """Match the designs whose shared snapshot `viewer` may see."""
+def build_design_filter(viewer: Viewer, *, is_public_only: bool = False) -> Predicate:
+    """Match the designs whose shared snapshot `viewer` may see, or the public ones among them."""
     return and_(
         IS_SHARED,
-        _build_audience_filter(viewer),
+        _build_public_filter(viewer) if is_public_only else _build_audience_filter(viewer),
         build_not_blocked_filter(viewer, Design.owner_id),
         _build_not_reported_filter(viewer, TargetType.DESIGN, Design.id),
     )
@@ -176,13 +176,14 @@ def list_publishable_class_ids(viewer: Viewer, design: Design) -> frozenset[UUID
     return viewer.class_ids
 
 
+def _build_public_filter(viewer: Viewer) -> Predicate:
+    return and_(IS_PUBLIC, Design.featured_at.is_not(None)) if viewer.is_minor else IS_PUBLIC
+
+
 def _build_audience_filter(viewer: Viewer) -> Predicate:
     if viewer.is_moderator:
         return true()
-    conditions = [
-        and_(IS_PUBLIC, Design.featured_at.is_not(None)) if viewer.is_minor else IS_PUBLIC,
-        Design.owner_id == viewer.id,
-    ]
+    conditions = [_build_public_filter(viewer), Design.owner_id == viewer.id]
     if viewer.class_ids:
         conditions.append(
             and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
