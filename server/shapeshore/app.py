@@ -13,6 +13,7 @@ from shapeshore.accounts import routes as account_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
 from shapeshore.badges import routes as badge_routes
+from shapeshore.blocks import routes as block_routes
 from shapeshore.challenges import routes as challenge_routes
 from shapeshore.comments import routes as comment_routes
 from shapeshore.config import load_config
@@ -24,10 +25,12 @@ from shapeshore.health import routes as health_routes
 from shapeshore.jobs import init_task_producer
 from shapeshore.likes import routes as like_routes
 from shapeshore.media import routes as media_routes
+from shapeshore.moderation import routes as moderation_routes
 from shapeshore.moderation.commands import create_moderator
 from shapeshore.notifications import routes as notification_routes
 from shapeshore.realtime.events import init_event_publisher
 from shapeshore.realtime.server import init_socket_server
+from shapeshore.reports import routes as report_routes
 from shapeshore.xp import routes as xp_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -43,6 +46,9 @@ BLUEPRINTS = (
     like_routes.blueprint,
     comment_routes.blueprint,
     notification_routes.blueprint,
+    report_routes.blueprint,
+    block_routes.blueprint,
+    moderation_routes.blueprint,
 )
 
 

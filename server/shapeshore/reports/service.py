@@ -1,0 +1,62 @@
+"""Filing reports. The visibility policy hides a reported item from its reporter."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from shapeshore.database import db
+from shapeshore.errors import ApiError
+from shapeshore.realtime.events import (
+    MODERATORS_ROOM,
+    EventType,
+    get_user_room,
+    publish_after_commit,
+)
+from shapeshore.reports.models import Report, ReportReason, TargetType
+from shapeshore.reports.targets import lock_design_owner
+from shapeshore.visibility import policy
+from shapeshore.visibility.lookups import get_visible_comment, get_visible_design
+from shapeshore.visibility.viewer import Viewer
+
+
+def create_report(
+    viewer: Viewer, target_type: TargetType, target_id: UUID, reason: ReportReason
+) -> None:
+    """Store a report with the content as it is now. A repeat keeps the first report unchanged."""
+    # Without the lock, the owner could delete the snapshot before the report references it.
+    lock_design_owner(target_type, target_id)
+    # Checked before visibility, because the first report hid the target from `viewer`.
+    if not _has_reported(viewer, target_type, target_id):
+        db.session.add(_build_report(viewer, target_type, target_id, reason))
+        publish_after_commit(EventType.MODERATION, MODERATORS_ROOM)
+        publish_after_commit(EventType.NOTIFICATION, get_user_room(viewer.id))
+    db.session.commit()
+
+
+def _has_reported(viewer: Viewer, target_type: TargetType, target_id: UUID) -> bool:
+    is_reported = exists().where(
+        Report.reporter_id == viewer.id,
+        Report.target_type == target_type,
+        Report.target_id == target_id,
+    )
+    return db.session.scalars(select(is_reported)).one()
+
+
+def _build_report(
+    viewer: Viewer, target_type: TargetType, target_id: UUID, reason: ReportReason
+) -> Report:
+    comment = get_visible_comment(viewer, target_id) if target_type is TargetType.COMMENT else None
+    design = get_visible_design(viewer, comment.design_id if comment else target_id)
+    author_id = comment.author_id if comment else design.owner_id
+    if not policy.can_report(viewer, author_id):
+        raise ApiError(409, "own_content", "This one is yours, so you can take it down yourself.")
+    return Report(
+        target_type=target_type,
+        target_id=target_id,
+        reporter_id=viewer.id,
+        author_id=author_id,
+        reason=reason,
+        design_id=design.id,
+        snapshot_id=design.shared_snapshot_id,
+        comment_body=comment.body if comment else None,
+    )
