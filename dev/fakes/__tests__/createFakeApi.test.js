@@ -8,6 +8,16 @@ import { createApiClient } from '../../../src/api/client';
 import { fetchMe, patchMe } from '../../../src/api/me';
 import { downloadImage } from '../../../src/api/media';
 import {
+  fetchModerationQueue,
+  fetchModerationSummary,
+  postDecision,
+} from '../../../src/api/moderation';
+import {
+  fetchNotifications,
+  fetchUnreadCount,
+  postNotificationsRead,
+} from '../../../src/api/notifications';
+import {
   fetchBadges,
   fetchSubmissions,
   fetchXpHistory,
@@ -84,6 +94,20 @@ beforeAll(async () => {
   await fetchSubmissions(client, null);
   await fetchXpHistory(client, null);
   await fetchBadges(client);
+
+  const notification = fakeApi.database.addNotification();
+  await fetchNotifications(client, null);
+  await fetchUnreadCount(client);
+  await postNotificationsRead(client, [notification.id]);
+  const { targetType, targetId, reportId } = fakeApi.database.addQueueItem();
+  await fetchModerationSummary(client);
+  await fetchModerationQueue(client, null);
+  await postDecision(client, {
+    targetType,
+    targetId,
+    reportId,
+    action: 'dismiss',
+  });
 
   await postLogout(client);
   await expect(fetchMe(client)).rejects.toMatchObject({ status: 401 });

@@ -36,13 +36,16 @@ export function useDecisions() {
         queryKey,
         data => data && removeItem(data, item),
       );
-      // The target returns if another version of it was reported.
-      queryClient.invalidateQueries({ queryKey: [userId, 'moderation'] });
       if (action === 'remove') {
         queryClient.invalidateQueries({ queryKey: galleryKeys.all(userId) });
       }
     },
     onError: () => showToast({ type: 'error', message: outcomes.failed }),
+    // A decision whose reply was lost may have applied, and a dismissed target returns if
+    // another version of it was reported.
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey: [userId, 'moderation'] });
+    },
   });
 
   return {

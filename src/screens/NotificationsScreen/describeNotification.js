@@ -5,6 +5,9 @@ const text = strings.notifications;
 /** Whether this version of the app can show the notification. */
 export const isSupportedType = ({ type }) => type in text.sentences;
 
+export const isRemovedComment = ({ type, commentBody }) =>
+  type === 'removed' && commentBody !== null;
+
 /** `sentenceParts` alternates plain and bold text, starting with plain. */
 export function describeNotification(notification) {
   const { type, actors, actorCount, designTitle, commentBody } = notification;
@@ -12,11 +15,13 @@ export function describeNotification(notification) {
     actors.map(({ displayName }) => displayName),
     actorCount,
   );
+  const kind = isRemovedComment(notification) ? 'removedComment' : type;
   return {
-    sentenceParts: text.sentences[type](
+    sentenceParts: text.sentences[kind](
       actorText,
       designTitle ?? text.untitled,
     ),
-    detail: commentBody ? text.quote(commentBody) : text.details[type] ?? null,
+    detail:
+      type === 'comment' ? text.quote(commentBody) : text.details[kind] ?? null,
   };
 }

@@ -13,7 +13,7 @@ import {
   NotificationRow,
   NotificationRowSkeleton,
 } from './components/NotificationRow';
-import { isSupportedType } from './describeNotification';
+import { isRemovedComment, isSupportedType } from './describeNotification';
 import { useReadMarking } from './useReadMarking';
 
 const text = strings.notifications;
@@ -34,12 +34,13 @@ export function NotificationsScreen({ navigation }) {
   const { isNew, handleViewableItemsChanged } = useReadMarking(items);
   const openWorkshop = () => navigation.popTo('Tabs', { screen: 'Workshop' });
 
-  function openItem({ type, designId }) {
-    if (designId && type !== 'removed') {
-      navigation.navigate('SharedDesign', { designId });
-    } else {
-      openWorkshop();
+  /** The user's own design is in the Workshop once it has left the gallery. */
+  function getPressHandler(notification) {
+    const { designId } = notification;
+    if (designId) {
+      return () => navigation.navigate('SharedDesign', { designId });
     }
+    return isRemovedComment(notification) ? undefined : openWorkshop;
   }
 
   return (
@@ -54,7 +55,7 @@ export function NotificationsScreen({ navigation }) {
           <NotificationRow
             notification={item}
             isNew={isNew(item)}
-            onPress={() => openItem(item)}
+            onPress={getPressHandler(item)}
           />
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}

@@ -10,12 +10,9 @@ import {
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useUserServices } from '../../hooks/useUserServices';
 
-// A group of likes becomes unread again when it grows.
-const getVersionKey = ({ id, actorCount }) => `${id}/${actorCount}`;
-
-function storeReadState(queryClient, services, versionKeys, { unreadCount }) {
+function storeReadState(queryClient, services, ids, { unreadCount }) {
   const markRead = notification =>
-    versionKeys.includes(getVersionKey(notification))
+    ids.includes(notification.id)
       ? { ...notification, isRead: true }
       : notification;
   queryClient.setQueryData(getUnreadCountQuery(services).queryKey, {
@@ -46,38 +43,29 @@ export function useReadMarking(notifications) {
   // Indices, because FlashList reports no change when another item takes a visible row.
   const [visibleIndices, setVisibleIndices] = useState([]);
   const [seenIds, setSeenIds] = useState([]);
-  const sentKeysRef = useRef(new Set());
+  const sentIdsRef = useRef(new Set());
 
-  const { mutate: sendSeen } = useMutation({
-    mutationFn: seen =>
-      postNotificationsRead(
-        services.client,
-        seen.map(({ id }) => id),
-      ),
-    onSuccess(reply, seen) {
-      if (services) {
-        storeReadState(queryClient, services, seen.map(getVersionKey), reply);
-      }
-    },
-    // They are sent again at the next scroll, refetch or reconnect.
-    onError: (error, seen) =>
-      seen.forEach(item => sentKeysRef.current.delete(getVersionKey(item))),
+  const { mutate: sendSeenIds } = useMutation({
+    mutationFn: ids => postNotificationsRead(services.client, ids),
+    onSuccess: (reply, ids) =>
+      storeReadState(queryClient, services, ids, reply),
+    // They are sent again at the next scroll, change or reconnect.
+    onError: (error, ids) => ids.forEach(id => sentIdsRef.current.delete(id)),
   });
 
   useEffect(() => {
-    const seen = visibleIndices
+    const ids = visibleIndices
       .map(index => notifications[index])
       .filter(
-        item =>
-          item?.isRead === false &&
-          !sentKeysRef.current.has(getVersionKey(item)),
-      );
-    if (isFocused && !isOffline && seen.length > 0) {
-      seen.forEach(item => sentKeysRef.current.add(getVersionKey(item)));
-      setSeenIds(ids => [...ids, ...seen.map(({ id }) => id)]);
-      sendSeen(seen);
+        item => item?.isRead === false && !sentIdsRef.current.has(item.id),
+      )
+      .map(({ id }) => id);
+    if (isFocused && !isOffline && ids.length > 0) {
+      ids.forEach(id => sentIdsRef.current.add(id));
+      setSeenIds(previousIds => [...previousIds, ...ids]);
+      sendSeenIds(ids);
     }
-  }, [notifications, visibleIndices, isFocused, isOffline, sendSeen]);
+  }, [notifications, visibleIndices, isFocused, isOffline, sendSeenIds]);
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }) =>

@@ -36,7 +36,7 @@ export const moderation = {
     dismiss: 'Report dismissed',
     remove: 'Removed for everyone',
     alreadyDecided: 'Someone has already dealt with that one.',
-    failed: 'That didn’t go through, so it’s still waiting. Please try again.',
+    failed: 'That didn’t go through. Please try again.',
   },
   loadMore: 'Show more',
   offline: 'You can decide on reports when you’re back online.',

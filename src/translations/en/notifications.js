@@ -2,7 +2,6 @@ export const notifications = {
   title: 'Notifications',
   open: count => (count > 0 ? `Notifications, ${count} new` : 'Notifications'),
   unread: 'New',
-  unreadCount: count => `${count} new`,
   /** `names` holds the first of `count` makers. */
   actors([firstName = 'Someone', secondName], count) {
     if (count <= 1) {
@@ -20,11 +19,14 @@ export const notifications = {
     remix: (actors, title) => ['', actors, ' remixed ', title],
     featured: (actors, title) => ['', title, ' is in Featured!'],
     removed: (actors, title) => ['', title, ' was taken out of the gallery'],
+    removedComment: () => ['', 'Your comment', ' was taken down'],
   },
-  untitled: 'your design',
+  untitled: 'A design',
   details: {
     featured: 'We loved it, so we picked it for everyone to see.',
     removed: 'It didn’t fit the community rules. It’s still in your Workshop.',
+    removedComment:
+      'It didn’t fit the community rules. Kind words are always welcome.',
   },
   quote: body => `“${body}”`,
   loadMore: 'Show older',

@@ -12,8 +12,9 @@ import { ICON_SIZE, NotificationIcon } from './NotificationIcon';
 const THUMBNAIL_SIZE = 60;
 
 export function NotificationRow({ notification, isNew, onPress }) {
-  const { type, actors, designId, thumbnailPath, commentBody } = notification;
+  const { type, actors, designId, thumbnailPath } = notification;
   const { sentenceParts, detail } = describeNotification(notification);
+  const isComment = type === 'comment';
   const age = useRelativeTime(notification.createdAt);
   const newLabel = isNew && strings.notifications.unread;
 
@@ -23,6 +24,8 @@ export function NotificationRow({ notification, isNew, onPress }) {
         .filter(Boolean)
         .join(', ')}
       pressedScale={0.98}
+      role={onPress ? 'button' : 'listitem'}
+      disabled={!onPress}
       onPress={onPress}
       style={[styles.row, isNew && styles.newRow]}
     >
@@ -37,9 +40,9 @@ export function NotificationRow({ notification, isNew, onPress }) {
         </AppText>
         {detail && (
           <AppText
-            variant={commentBody ? 'body' : 'caption'}
+            variant={isComment ? 'body' : 'caption'}
             color={colors.textSecondary}
-            numberOfLines={commentBody ? 2 : undefined}
+            numberOfLines={isComment ? 2 : undefined}
           >
             {detail}
           </AppText>
