@@ -156,6 +156,27 @@ export function createTestDevice({
       await device.services.waitUntilIdle();
     },
 
+    async publishDesign(id, fields, cover) {
+      await device.services.shareActions.publishDesign(
+        id,
+        {
+          title: 'Moon rocket',
+          description: '',
+          tags: [],
+          visibility: 'public',
+          allowRemix: true,
+          ...fields,
+        },
+        cover,
+      );
+      await device.services.waitUntilIdle();
+    },
+
+    async hideDesign(id) {
+      await device.services.shareActions.hideDesign(id);
+      await device.services.waitUntilIdle();
+    },
+
     getChallengeView: challenge =>
       createChallengeView(challenge, {
         designs: device.services.listDesigns(),

@@ -14,6 +14,7 @@ import {
   createFakeInboxRoutes,
   createFakeInboxTables,
 } from './fakeInboxRoutes';
+import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
 
@@ -89,6 +90,7 @@ export function createFakeRoutes(database) {
   return {
     ...createFakeGalleryRoutes(database),
     ...createFakeChallengeRoutes(database),
+    ...createFakeSharingRoutes(database),
     ...createFakeInboxRoutes(database),
 
     'GET /health': () => ({ body: { status: 'ok' } }),
@@ -162,7 +164,16 @@ export function createFakeRoutes(database) {
         id,
         module,
         title,
-        status: 'draft',
+        status: stored?.status ?? 'draft',
+        remixOfId: stored?.remixOfId ?? null,
+        share: stored?.share
+          ? {
+              ...stored.share,
+              hasUnsharedChanges:
+                stored.share.hasUnsharedChanges ||
+                stored.sceneFileKey !== sceneFileKey,
+            }
+          : null,
         challengeId: body.challengeId ?? null,
         revision: baseRevision + 1,
         sceneFileKey,

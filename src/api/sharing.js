@@ -1,4 +1,29 @@
 /** @import { AxiosInstance } from 'axios' */
+import { createQueryOptions } from './queryOptions';
+
+const TAG_STALE_TIME_MS = 5 * 60 * 1000;
+
+export const getTagSuggestionsQuery = (services, searchText) => ({
+  ...createQueryOptions(services, ['tagSuggestions', searchText], client =>
+    fetchTagSuggestions(client, searchText),
+  ),
+  staleTime: TAG_STALE_TIME_MS,
+  gcTime: TAG_STALE_TIME_MS,
+  retry: false,
+  meta: { isPersisted: false },
+});
+
+/**
+ * @param {AxiosInstance} client
+ * @returns {Promise<string[]>}
+ */
+export async function fetchTagSuggestions(client, searchText) {
+  const response = await client.get('/gallery/tags', {
+    params: { q: searchText || null },
+    requiredField: 'tags',
+  });
+  return response.data.tags;
+}
 
 /**
  * Publishes the design at `body.revision`, or replaces its shared version.

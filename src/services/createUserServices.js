@@ -10,6 +10,7 @@ import {
 } from './challenges/submissionMutations';
 import { createSubmissionStore } from './challenges/submissionStore';
 import { createImageCache } from './createImageCache';
+import { createUnsentWorkReport } from './createUnsentWorkReport';
 import { createDesignChanges } from './designs/designChanges';
 import { DesignError } from './designs/DesignError';
 import { createDesignLibrary } from './designs/designLibrary';
@@ -24,11 +25,10 @@ import { createDesignRepository } from './designs/designRepository';
 import { createDesignSummaries } from './designs/designSummaries';
 import { createPendingXpEstimator } from './designs/pendingXp';
 import { createRemixAction } from './sharing/createRemixAction';
+import { createSharing } from './sharing/createSharing';
+import { createShareStore } from './sharing/shareStore';
 import { createSyncQueue } from './sync/syncQueue';
 import { createSyncScheduler } from './sync/syncScheduler';
-import { waitAtMost } from './sync/waitAtMost';
-
-const SIGN_OUT_UPLOAD_WAIT_MS = 5000;
 
 /**
  * Wires up one user's storage, queue and API client. It needs neither React nor a device.
@@ -82,8 +82,12 @@ export function createUserServices(options) {
   const userStorage = createUserStorage(platform, userId);
   const { fileSystem } = platform;
   const submissions = createSubmissionStore(userStorage, notifyListeners);
+  const shares = createShareStore(userStorage);
   const repository = createDesignRepository({
-    getPinnedVersion: submissions.getPinnedVersion,
+    listPinnedVersions: id =>
+      [submissions.getPinnedVersion(id), shares.getPinnedVersion(id)].filter(
+        Boolean,
+      ),
     fileSystem,
     userStorage,
     getNowMs,
@@ -94,12 +98,14 @@ export function createUserServices(options) {
   const summaries = createDesignSummaries({
     repository,
     queue,
+    shares,
     onChange: notifyListeners,
   });
   const xpEstimator = createPendingXpEstimator({ userStorage, getNowMs });
 
   async function readStoredData() {
     await submissions.loadSubmissions();
+    await shares.loadShares();
     await repository.loadDesigns();
     await queue.loadMutations();
     await xpEstimator.loadAwards();
@@ -132,10 +138,23 @@ export function createUserServices(options) {
     queue,
     changes,
     media,
-    enqueuePendingSubmissions: () =>
-      enqueuePendingSubmissions({ submissions, repository, queue }),
+    async enqueuePendingActions() {
+      await enqueuePendingSubmissions({ submissions, repository, queue });
+      await sharing.enqueuePending();
+    },
     onPullSettled: error =>
       updateState({ error, hasPulled: state.hasPulled || !error }),
+  });
+
+  const { requestPush: requestSync, requestPull } = scheduler;
+  const sharing = createSharing({
+    client,
+    shares,
+    repository,
+    queue,
+    loadData,
+    requestSync,
+    requestPull,
   });
 
   async function handleSaveReply({
@@ -165,7 +184,10 @@ export function createUserServices(options) {
       client,
       repository,
       onSaveReply: handleSaveReply,
-      onSaveFailure: submissions.failSubmissionOfDesign,
+      async onSaveFailure(id, failure) {
+        await submissions.failSubmissionOfDesign(id, failure);
+        await sharing.failPublish(id, failure);
+      },
     }),
   );
   queue.registerHandler(
@@ -212,38 +234,18 @@ export function createUserServices(options) {
     scheduler.synchronize();
   }
 
-  async function listUnsentTitles() {
-    await waitAtMost(scheduler.requestPush(), SIGN_OUT_UPLOAD_WAIT_MS);
-    const unsentDesigns = summaries
-      .listSummaries()
-      .filter(summary => summary.syncState !== 'synced');
-    // A submission whose design has been deleted is listed by its challenge's title.
-    const otherSubmissions = submissions
-      .listPending()
-      .filter(
-        ({ designId }) => !unsentDesigns.some(({ id }) => id === designId),
-      );
-    return [...unsentDesigns, ...otherSubmissions].map(({ title }) => title);
-  }
-
-  function getSyncStatus() {
-    const { pendingCount, failedCount, pendingXpDesignCount } =
-      summaries.getCounts();
-    const pendingXp = submissions
-      .listPending()
-      .reduce(
-        (sum, { xpReward }) => sum + xpReward,
-        xpEstimator.getPendingXp(pendingXpDesignCount),
-      );
-    return { isOffline: state.isOffline, pendingCount, failedCount, pendingXp };
-  }
-
-  const requestSync = scheduler.requestPush;
+  const { listUnsentTitles, getPendingCounts } = createUnsentWorkReport({
+    summaries,
+    submissions,
+    xpEstimator,
+    requestSync,
+  });
   const library = createDesignLibrary({
     repository,
     queue,
     media,
     summaries,
+    shares,
     loadData,
     requestSync,
     getNowMs,
@@ -253,6 +255,8 @@ export function createUserServices(options) {
     client,
     queue,
     library,
+    shareActions: sharing.actions,
+    subscribeToSharing: sharing.subscribe,
     createRemix: createRemixAction({ client, library, changes, loadData }),
     challengeActions: createChallengeActions({
       submissions,
@@ -274,14 +278,17 @@ export function createUserServices(options) {
     connect,
     disconnect,
     requestSync,
-    requestPull: scheduler.requestPull,
+    requestPull,
     synchronize: scheduler.synchronize,
     waitUntilIdle: scheduler.waitUntilIdle,
     listUnsentTitles,
     listDesigns: summaries.listSummaries,
     getDesign: summaries.getSummary,
     getLoadState: () => state,
-    getSyncStatus,
+    getSyncStatus: () => ({
+      isOffline: state.isOffline,
+      ...getPendingCounts(),
+    }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

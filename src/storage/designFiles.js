@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { parseScene, SceneError } from '../modeling/scene';
 
 const KEPT_SCENE_COUNT = 2;
+const COVER_PREFIX = 'cover-';
 const SCENE_NAME_PATTERN = /^([1-9]\d*)\.json$/;
 
 export function isNewerVersionError(error) {
@@ -10,7 +11,7 @@ export function isNewerVersionError(error) {
 }
 
 /**
- * The files of one user's designs: `<designId>/<sequence>.json` and `<designId>/<uuid>.png`.
+ * The files of one user's designs: `<sequence>.json`, `<uuid>.png` and `cover-<uuid>.png` in `<designId>/`.
  * No file is ever overwritten or renamed. The caller serialises the calls for one design.
  */
 export function createDesignFiles(fileSystem, userDirectory) {
@@ -99,8 +100,8 @@ export function createDesignFiles(fileSystem, userDirectory) {
     }
   }
 
-  /** Keeps the newest two valid scenes, `pinnedSequence`, and every file that this version cannot judge. */
-  async function pruneScenes(id, pinnedSequence) {
+  /** Keeps the newest two valid scenes, `pinnedSequences`, and every file that this version cannot judge. */
+  async function pruneScenes(id, pinnedSequences) {
     let validCount = 0;
     for (const sequence of await listSequences(id)) {
       const state = await classifyScene(id, sequence);
@@ -109,7 +110,7 @@ export function createDesignFiles(fileSystem, userDirectory) {
         state === 'corrupt' ||
         (state === 'valid' &&
           validCount > KEPT_SCENE_COUNT &&
-          sequence !== pinnedSequence)
+          !pinnedSequences.includes(sequence))
       ) {
         validPaths.delete(getScenePath(id, sequence));
         await fileSystem.removePath(getScenePath(id, sequence));
@@ -118,20 +119,28 @@ export function createDesignFiles(fileSystem, userDirectory) {
   }
 
   // Each picture gets a new name, because <Image> caches by URI.
-  async function addThumbnail(id, write) {
-    const name = `${createUuid()}.png`;
+  async function addThumbnail(id, write, prefix = '') {
+    const name = `${prefix}${createUuid()}.png`;
     const path = getFilePath(id, name);
     await writeNewFile(id, path, () => write(path));
     return name;
   }
 
-  async function pruneThumbnails(id, keptName) {
+  async function removePictures(id, shouldRemove) {
     for (const name of await listNames(getDirectory(id))) {
-      if (name.endsWith('.png') && name !== keptName) {
+      if (name.endsWith('.png') && shouldRemove(name)) {
         await fileSystem.removePath(getFilePath(id, name));
       }
     }
   }
+
+  const isCoverName = name => name.startsWith(COVER_PREFIX);
+
+  const createThumbnailPart = (id, name) =>
+    fileSystem.createUploadPart(getFilePath(id, name), {
+      name: 'thumbnail.png',
+      type: 'image/png',
+    });
 
   return {
     listDesignIds: () => listNames(rootDirectory),
@@ -146,7 +155,15 @@ export function createDesignFiles(fileSystem, userDirectory) {
       addThumbnail(id, path =>
         fileSystem.copyFile(getFilePath(sourceId, name), path),
       ),
-    pruneThumbnails,
+    pruneThumbnails: (id, keptName) =>
+      removePictures(id, name => name !== keptName && !isCoverName(name)),
+    writeCover: (id, bytes) =>
+      addThumbnail(
+        id,
+        path => fileSystem.writeBytes(path, bytes),
+        COVER_PREFIX,
+      ),
+    pruneCovers: id => removePictures(id, isCoverName),
     getThumbnailUri: async (id, name) =>
       fileSystem.getImageUri(getFilePath(id, name)),
     createScenePart: (id, sequence) =>
@@ -154,11 +171,12 @@ export function createDesignFiles(fileSystem, userDirectory) {
         name: 'scene.json',
         type: 'application/json',
       }),
-    createThumbnailPart: (id, name) =>
-      fileSystem.createUploadPart(getFilePath(id, name), {
-        name: 'thumbnail.png',
-        type: 'image/png',
-      }),
+    createThumbnailPart,
+    /** Resolves with null if the file is missing. */
+    createCoverPart: async (id, name) =>
+      (await fileSystem.hasPath(getFilePath(id, name)))
+        ? createThumbnailPart(id, name)
+        : null,
     removeDesign: id => fileSystem.removePath(getDirectory(id)),
   };
 }

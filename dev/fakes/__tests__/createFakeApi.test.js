@@ -22,6 +22,7 @@ import {
   fetchSubmissions,
   fetchXpHistory,
 } from '../../../src/api/progress';
+import { fetchTagSuggestions } from '../../../src/api/sharing';
 import { createFakeApi } from '../createFakeApi';
 import { createPng } from '../createPng';
 import { createTestDevice } from '../createTestDevice';
@@ -85,6 +86,16 @@ beforeAll(async () => {
     today,
     await devices[0].createDesign(3, 'Bookend', today.id),
   );
+  const sharedId = await devices[0].createDesign(4);
+  await devices[0].publishDesign(
+    sharedId,
+    { tags: ['space'] },
+    { angleId: 'top', pngBytes: createPng() },
+  );
+  await devices[0].hideDesign(sharedId);
+  await devices[0].services.shareActions.unhideDesign(sharedId);
+  await devices[0].services.createRemix(sharedId);
+  await fetchTagSuggestions(client, 'sp');
   await devices[0].synchronize();
   await devices[1].start();
   devices.forEach(device => device.stop());

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useChallengeActions } from '../../hooks/useChallengeActions';
+import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { colors, radii, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { AppText } from '../AppText';
@@ -8,12 +9,21 @@ import { showToast } from '../toast';
 
 /** The server's reason for refusing a submission, with a retry. Empty for any other state. */
 export function SubmissionFailure({ challenge, style }) {
+  return challenge.submissionFailureMessage ? (
+    <FailurePanel challenge={challenge} style={style} />
+  ) : null;
+}
+
+function FailurePanel({ challenge, style }) {
   const { retrySubmission } = useChallengeActions();
-  if (!challenge.submissionFailureMessage) {
-    return null;
-  }
+  const { startChallenge } = useEditorNavigation();
 
   async function retryOrExplain() {
+    if (challenge.isReflectionRejected) {
+      // The same words would be refused again. The hand-in sheet still has them.
+      startChallenge(challenge);
+      return;
+    }
     try {
       await retrySubmission(challenge.id);
     } catch (error) {

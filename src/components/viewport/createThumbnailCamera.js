@@ -12,44 +12,51 @@ const MAX_SLOPE =
   Math.tan(MathUtils.degToRad(FIELD_OF_VIEW_DEG / 2)) * FILL_FRACTION;
 const LAST_WORD_OFFSET = GRID_SIZE / CHUNK_SIZE - 1;
 
-const VIEW_ROTATION = new Matrix4().lookAt(
-  new Vector3(0.62, 0.5, 1),
-  new Vector3(),
-  new Vector3(0, 1, 0),
-);
-const [RIGHT, UP, BACKWARD] = [0, 1, 2].map(column =>
-  new Vector3().setFromMatrixColumn(VIEW_ROTATION, column),
-);
+export const THREE_QUARTER_DIRECTION = [0.62, 0.5, 1];
 
 /**
- * The square three-quarter view of every thumbnail. The voxels are centred and
+ * The square view of a thumbnail or a cover. The voxels are centred and
  * span FILL_FRACTION of the frame's width or height, whichever they reach first.
  *
  * @param {import('../../modeling/voxel/VoxelGrid').VoxelGrid} grid not empty
+ * @param {number[]} [direction] From the model to the camera; not vertical.
  */
-export function createThumbnailCamera(grid) {
+export function createThumbnailCamera(
+  grid,
+  direction = THREE_QUARTER_DIRECTION,
+) {
+  const rotation = new Matrix4().lookAt(
+    new Vector3(...direction),
+    new Vector3(),
+    new Vector3(0, 1, 0),
+  );
+  const [right, up, backward] = [0, 1, 2].map(column =>
+    new Vector3().setFromMatrixColumn(rotation, column),
+  );
   const rows = listRowExtents(grid);
   const { min, max } = grid.getBounds();
-  const [nearDepth, farDepth] = [max, min].map(corner =>
-    new Vector3(...corner).dot(BACKWARD),
+  const [nearDepth, farDepth] = [1, -1].map(sign =>
+    new Vector3(
+      ...direction.map((value, axis) => (value * sign > 0 ? max : min)[axis]),
+    ).dot(backward),
   );
   const centerDepth = (nearDepth + farDepth) / 2;
-  const axes = [RIGHT, UP];
+  const axes = [right, up];
   const distances = axes.map(
-    axis => fitViewAxis(rows, axis, MAX_SLOPE).distance,
+    axis => fitViewAxis(rows, axis, backward, MAX_SLOPE).distance,
   );
   const distance = Math.max(...distances);
 
   const camera = new PerspectiveCamera(FIELD_OF_VIEW_DEG, 1);
-  camera.quaternion.setFromRotationMatrix(VIEW_ROTATION);
-  camera.position.addScaledVector(BACKWARD, distance);
+  camera.quaternion.setFromRotationMatrix(rotation);
+  camera.position.addScaledVector(backward, distance);
   axes.forEach((axis, index) => {
     // From `distance`, the shorter axis subtends a smaller slope, which shifts its centre.
     const slope =
       (MAX_SLOPE * (distances[index] - centerDepth)) / (distance - centerDepth);
     camera.position.addScaledVector(
       axis,
-      fitViewAxis(rows, axis, slope).offset,
+      fitViewAxis(rows, axis, backward, slope).offset,
     );
   });
   camera.near = distance - nearDepth - 1;
@@ -105,13 +112,13 @@ function getSupportDistance(rows, { x, y, z }) {
 
 /**
  * Moves two planes, inclined by ±`slope` along `axis`, inward until each touches a voxel.
- * They meet at the camera position: `offset` along `axis` and `distance` along BACKWARD.
+ * They meet at the camera position: `offset` along `axis` and `distance` along `backward`.
  */
-function fitViewAxis(rows, axis, slope) {
+function fitViewAxis(rows, axis, backward, slope) {
   const [positive, negative] = [1, -1].map(sign =>
     getSupportDistance(
       rows,
-      BACKWARD.clone().multiplyScalar(slope).addScaledVector(axis, sign),
+      backward.clone().multiplyScalar(slope).addScaledVector(axis, sign),
     ),
   );
   return {

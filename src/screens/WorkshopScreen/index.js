@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { MessageState } from '../../components/MessageState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ShareSheet } from '../../components/share/ShareSheet';
 import { ThumbnailRenderer } from '../../components/thumbnails/ThumbnailRenderer';
 import { useDesigns } from '../../hooks/useDesigns';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
@@ -22,6 +23,7 @@ export function WorkshopScreen() {
   const { isOffline } = useSyncStatus();
   const { startDesign, openDesign } = useEditorNavigation();
   const [selectedDesign, setSelectedDesign] = useState(null);
+  const [sharingDesignId, setSharingDesignId] = useState(null);
   const startBlockerDesign = () => startDesign('blocker');
 
   function renderContent() {
@@ -85,7 +87,15 @@ export function WorkshopScreen() {
 
   return (
     <View style={styles.screen}>
-      <ThumbnailRenderer designs={designs} />
+      {/* Each of these has a canvas, and the app holds one at a time. */}
+      {sharingDesignId ? (
+        <ShareSheet
+          designId={sharingDesignId}
+          onFinish={() => setSharingDesignId(null)}
+        />
+      ) : (
+        <ThumbnailRenderer designs={designs} />
+      )}
       <View style={styles.opaqueLayer}>
         <ScreenHeader title={text.title}>
           {designs.length > 0 && (
@@ -99,6 +109,7 @@ export function WorkshopScreen() {
         <DesignSheets
           design={selectedDesign}
           onOpen={openDesign}
+          onShare={setSharingDesignId}
           onFinish={() => setSelectedDesign(null)}
         />
       )}
@@ -108,7 +119,7 @@ export function WorkshopScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  // Covers the ThumbnailRenderer, which must be on screen to be captured.
+  // Covers the canvas, which must be on screen to be captured.
   opaqueLayer: { flex: 1, backgroundColor: colors.background },
   banner: {
     marginHorizontal: spacing.lg,

@@ -6,6 +6,7 @@
  *   designId: string | null,
  *   isSubmissionPending: boolean,
  *   submissionFailureMessage: string | null,
+ *   isReflectionRejected: boolean,
  * }} ChallengeView
  */
 
@@ -44,6 +45,8 @@ export function createChallengeView(challenge, { designs, submissionRecords }) {
     designId: design?.id ?? null,
     isSubmissionPending: record?.state === 'pending',
     submissionFailureMessage: isFailureCurrent ? record.failureMessage : null,
+    isReflectionRejected:
+      isFailureCurrent && record.failureCode === 'text_rejected',
   };
 }
 

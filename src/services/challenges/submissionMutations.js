@@ -1,12 +1,8 @@
 import { fetchChallenge, putSubmission } from '../../api/challenges';
 import { SAVE_DESIGN } from '../designs/designMutations';
-import { getRecordAtVersion, hasUnsentEdits } from '../designs/designRecord';
+import { isVersionUnsent } from '../designs/designRecord';
 
 export const SUBMIT_CHALLENGE = 'submitChallenge';
-
-function isVersionUnsent(design, version) {
-  return Boolean(design) && hasUnsentEdits(getRecordAtVersion(design, version));
-}
 
 /**
  * A submission's `entityId` is its design's id, so that it follows that design's save.

@@ -8,6 +8,7 @@
  * @property {string} designId The local design that was handed in.
  * @property {object} version That design's version at the time; see `getVersion`.
  * @property {string} title The challenge's, as are `illustrationPath` and `xpReward`.
+ * @property {string} [failureCode] The refusal's code, while `state` is `failed`.
  * @property {string | null} failureMessage
  */
 
@@ -54,12 +55,13 @@ export function createSubmissionStore(userStorage, onChange) {
     getPinnedVersion: designId => findPendingOfDesign(designId)?.version,
 
     /** Releases the design's pinned version, so that its later edits can upload. */
-    async failSubmissionOfDesign(designId, { userMessage }) {
+    async failSubmissionOfDesign(designId, { code, userMessage }) {
       const record = findPendingOfDesign(designId);
       if (record) {
         await store.putRecord({
           ...record,
           state: 'failed',
+          failureCode: code,
           failureMessage: userMessage,
         });
       }

@@ -2,6 +2,7 @@ import { isRefusal } from '../../api/ApiError';
 import { fetchDesignChanges } from '../../api/designs';
 import { downloadMediaText } from '../../api/media';
 import {
+  getSharingFields,
   hasUnsentEdits,
   mergeServerDesign,
   selectLaterChange,
@@ -47,15 +48,19 @@ export function createDesignChanges({ client, repository, queue }) {
         change.design?.revision === record.revision
       ) {
         // The same revision has the same scene and title, so there is nothing to hold back.
-        const { status, sceneFileKey, thumbnailKey } = change.design;
+        const { sceneFileKey, thumbnailKey } = change.design;
         await repository.updateRecord(record, {
-          status,
+          ...getSharingFields(record, change.design),
           sceneFileKey,
           thumbnailKey,
         });
       } else {
         const deferredChange = selectLaterChange(record.deferredChange, change);
-        await repository.updateRecord(record, { deferredChange });
+        // The status is not part of a revision, so an open design shows a removal at once.
+        await repository.updateRecord(record, {
+          ...(change.design && getSharingFields(record, change.design)),
+          deferredChange,
+        });
       }
     });
   }

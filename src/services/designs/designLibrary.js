@@ -22,6 +22,7 @@ export function createDesignLibrary(dependencies) {
     queue,
     media,
     summaries,
+    shares,
     loadData,
     requestSync,
     getNowMs,
@@ -232,6 +233,8 @@ export function createDesignLibrary(dependencies) {
   function deleteDesign(id) {
     return withDesign(id, async record => {
       if (record && !record.isDeleted) {
+        // A publish that is still queued is cancelled, and no longer pins the design.
+        await shares.removeRecord(id);
         await repository.updateRecord(record, {
           isDeleted: true,
           isRecovered: false,

@@ -46,7 +46,14 @@ function getSaveReplyChanges(
   return {
     ...changes,
     conflictCopyId: null,
-    status: design.status,
+    // A repeated save returns its first reply, so the status is left to the changes feed.
+    ...(record.share &&
+      design.share && {
+        share: {
+          ...record.share,
+          hasUnsharedChanges: design.share.hasUnsharedChanges,
+        },
+      }),
     revision: design.revision,
     sceneFileKey: design.sceneFileKey,
     thumbnailKey: design.thumbnailKey,

@@ -19,6 +19,7 @@ import { MAX_TITLE_LENGTH } from '../../config/limits';
  * @property {{ sequence: number, changes: object } | null} pendingWrite Write-ahead entry: the
  *   changes take effect if that scene file is valid.
  * @property {string | null} challengeId The challenge that the design was started for.
+ * @property {object | null} share The server's description of the shared version, if there is one.
  * @property {string | null} conflictCopyId The server's design that holds the uploaded scene, if
  *   that upload lost a conflict.
  * @property {boolean} isXpSettled No first-save XP is to come.
@@ -40,6 +41,7 @@ const TEXT_FIELDS = ['module', 'title', 'status', 'updatedAt'];
 export function createRecord(fields) {
   return {
     status: 'draft',
+    share: null,
     boundsMm: { x: 0, y: 0, z: 0 },
     ...Object.fromEntries(COUNTER_FIELDS.map(field => [field, 0])),
     sceneFileKey: null,
@@ -154,6 +156,17 @@ export function getRecordAtVersion(record, version) {
     : record;
 }
 
+export const isVersionUnsent = (record, version) =>
+  Boolean(record) && hasUnsentEdits(getRecordAtVersion(record, version));
+
+/** The fields that change without a new revision. A removal is final, whatever a late reply says. */
+export function getSharingFields(record, design) {
+  return {
+    status: record?.status === 'removed' ? 'removed' : design.status,
+    share: design.share ?? null,
+  };
+}
+
 /** Takes over the server's version of a design that has no unsent edits. */
 export function mergeServerDesign(record, design) {
   if (record && design.revision < record.revision) {
@@ -166,7 +179,7 @@ export function mergeServerDesign(record, design) {
     ...(record ?? createRecord({ id: design.id })),
     module: design.module,
     title: design.title,
-    status: design.status,
+    ...getSharingFields(record, design),
     challengeId: design.challengeId ?? record?.challengeId ?? null,
     conflictCopyId: null,
     boundsMm: design.boundsMm,

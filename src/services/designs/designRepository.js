@@ -21,14 +21,14 @@ const UNKNOWN_TIME = '2000-01-01T00:00:00.000Z';
  * Keeps the index and the files of one user's designs consistent across kills and failed writes.
  * Functions that take a record must be called inside `withDesign`.
  *
- * `getPinnedVersion(id)` returns the version that a queued submission refers to. Until it is
- * released, that version is the one that uploads, and later edits and a deletion wait.
+ * `listPinnedVersions(id)` returns the versions that a queued submission or publish refers to.
+ * Until it is released, the oldest is the one that uploads, and later edits and a deletion wait.
  */
 export function createDesignRepository({
   fileSystem,
   userStorage,
   getNowMs,
-  getPinnedVersion,
+  listPinnedVersions,
 }) {
   const files = createDesignFiles(fileSystem, userStorage.directory);
   const index = userStorage.createRecordStore('designs', {
@@ -38,6 +38,11 @@ export function createDesignRepository({
   const runExclusive = createKeyedLock();
   const openCountsById = new Map();
   const removedIds = new Set();
+
+  const getPinnedVersion = id =>
+    listPinnedVersions(id).sort(
+      (first, second) => first.editCount - second.editCount,
+    )[0];
 
   const updateRecord = (record, changes) =>
     index.putRecord({ ...record, ...changes });
@@ -92,7 +97,10 @@ export function createDesignRepository({
     const committed = await updateRecord(record, { ...changes, sequence });
     // The save is complete. The next one prunes whatever this one could not.
     await Promise.allSettled([
-      files.pruneScenes(record.id, getPinnedVersion(record.id)?.sequence),
+      files.pruneScenes(
+        record.id,
+        listPinnedVersions(record.id).map(version => version.sequence),
+      ),
     ]);
     return committed;
   }

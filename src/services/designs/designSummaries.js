@@ -1,3 +1,4 @@
+import { getShareSummary } from '../sharing/getShareSummary';
 import {
   hasUnsentEdits,
   isListed,
@@ -11,6 +12,7 @@ import {
  * @property {string} module
  * @property {string} title
  * @property {string} status
+ * @property {import('../sharing/getShareSummary').ShareSummary} sharing
  * @property {string | null} challengeId
  * @property {string} updatedAt
  * @property {{ x: number, y: number, z: number }} boundsMm
@@ -37,7 +39,7 @@ function setMembership(set, value, isMember) {
 }
 
 /** The screens' view of the designs. A change rebuilds one summary; the rest keep identity. */
-export function createDesignSummaries({ repository, queue, onChange }) {
+export function createDesignSummaries({ repository, queue, shares, onChange }) {
   const summariesById = new Map();
   const thumbnailsById = new Map();
   const pendingIds = new Set();
@@ -48,13 +50,18 @@ export function createDesignSummaries({ repository, queue, onChange }) {
   function buildSummary(record) {
     const mutations = queue.listMutations(record.id);
     const failure = mutations.find(mutation => mutation.failure)?.failure;
-    const isPending = hasUnsentEdits(record) || mutations.length > 0;
+    const shareRecord = shares.getRecord(record.id);
+    const isPending =
+      hasUnsentEdits(record) ||
+      mutations.length > 0 ||
+      Boolean(shareRecord?.intent);
     const unfailedState = isPending ? 'pending' : 'synced';
     return {
       id: record.id,
       module: record.module,
       title: record.title,
       status: record.status,
+      sharing: getShareSummary(record, shareRecord),
       challengeId: record.challengeId ?? null,
       updatedAt: record.updatedAt,
       boundsMm: record.boundsMm,
@@ -128,7 +135,7 @@ export function createDesignSummaries({ repository, queue, onChange }) {
     }
   }
 
-  /** Call once, after the repository and the queue have loaded. */
+  /** Call once, after the repository, the queue and the shares have loaded. */
   async function loadSummaries() {
     const ids = repository.listRecords().map(record => record.id);
     await Promise.all(ids.map(resolveThumbnail));
@@ -138,6 +145,7 @@ export function createDesignSummaries({ repository, queue, onChange }) {
       .sort(compareNewestFirst);
     repository.subscribe(handleRecordChange);
     queue.subscribe(refreshSummary);
+    shares.subscribe(refreshSummary);
   }
 
   return {

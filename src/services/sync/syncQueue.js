@@ -22,8 +22,8 @@ import { createKeyedLock } from '../../storage/keyedLock';
  * @property {(mutation: Mutation, reply: unknown) => Promise<void>} applyReply Must be idempotent.
  * @property {(mutation: Mutation, error: ApiError) => Promise<boolean>} [recoverFromRefusal]
  *   Resolves with true if a newly prepared request may succeed.
- * @property {(mutation: Mutation, failure: object) => Promise<void>} [handleFailure] Runs before
- *   a refusal is stored.
+ * @property {(mutation: Mutation, failure: object, error: Error) => Promise<void>} [handleFailure]
+ *   Runs before a refusal is stored.
  * @property {boolean} [isDiscardedOnFailure] A refused mutation leaves the queue, and so holds
  *   nothing back. `handleFailure` must store what the user needs to see.
  */
@@ -181,7 +181,7 @@ export function createSyncQueue(userStorage) {
         return;
       }
       const failure = { code: error.code, userMessage: error.userMessage };
-      await handler.handleFailure?.(mutation, failure);
+      await handler.handleFailure?.(mutation, failure, error);
       await (handler.isDiscardedOnFailure
         ? store.removeRecord(id)
         : store.putRecord({ ...mutation, request: null, failure }));

@@ -15,7 +15,7 @@ export function createSyncScheduler({
   queue,
   changes,
   media,
-  enqueuePendingSubmissions,
+  enqueuePendingActions,
   onPullSettled,
 }) {
   const mediaTask = createRetryingTask(async () => {
@@ -26,7 +26,7 @@ export function createSyncScheduler({
   const pushTask = createRetryingTask(async () => {
     await loadData();
     await enqueueUnsentDesigns({ repository, queue });
-    await enqueuePendingSubmissions();
+    await enqueuePendingActions();
     try {
       await queue.sendMutations();
     } finally {

@@ -23,6 +23,7 @@ export const share = {
     },
     accept: 'I promise',
     review: 'Read the community rules',
+    back: 'Back to sharing',
   },
   form: {
     title: 'Share your design',
@@ -36,7 +37,7 @@ export const share = {
       back: 'From behind',
       top: 'From above',
     },
-    coverUnavailable: 'This is how your design will look in the Gallery.',
+    coverUnavailable: 'This is how your card will look in the Gallery.',
     titleLabel: 'Title',
     titleTooShort: minLength =>
       `Give it a title of ${minLength} letters or more.`,
@@ -61,9 +62,11 @@ export const share = {
     addTag: tag => `Add tag ${tag}`,
     removeTag: tag => `Remove tag ${tag}`,
     defaultTags: ['animal', 'space', 'house', 'robot', 'vehicle', 'nature'],
-    audienceTitle: 'Everyone on Shapeshore can see it',
+    audienceLabel: 'Who can see it?',
+    audienceTitle: 'Everyone',
+    audienceReminder: 'Everyone on Shapeshore will see this',
     audienceMessage: name =>
-      `They will see your design, these words and your maker name, ${name}.`,
+      `It goes in the public Gallery, with your maker name, ${name}.`,
     allowRemix: 'Let others remix it',
     allowRemixMessage: 'They build on their own copy. You get the credit.',
     submit: 'Share to Gallery',

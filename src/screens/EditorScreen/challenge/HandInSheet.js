@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChallengeActions } from '../../../hooks/useChallengeActions';
 import { useChallengeDraft } from '../../../hooks/useChallengeDraft';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useIsAwaitingReply } from '../../../hooks/useIsAwaitingReply';
 import { useChallengeResultHold } from '../../../hooks/useXpToasts';
 import { strings } from '../../../translations';
 import { ModelSheet } from '../components/ModelSheet';
@@ -14,9 +14,6 @@ import { EmptyStep, TestActions, TestStep } from './TestStep';
 
 const text = strings.goals;
 
-/** After this long without a reply, the result is shown as queued. */
-export const REPLY_TIMEOUT_MS = 5000;
-
 const TITLES = {
   empty: text.test.emptyTitle,
   test: text.test.title,
@@ -26,26 +23,6 @@ const TITLES = {
   done: text.result.doneTitle,
   starred: text.result.starTitle,
 };
-
-/** Whether to keep waiting for the server before a queued submission's result is shown. */
-function useIsAwaitingReply(isPending) {
-  const { isOffline } = useSyncStatus();
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-
-  useEffect(() => {
-    if (!isPending) {
-      setHasTimedOut(false);
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      () => setHasTimedOut(true),
-      isOffline ? 0 : REPLY_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [isOffline, isPending]);
-
-  return isPending && !isOffline && !hasTimedOut;
-}
 
 /** The hand-in flow: the Test step, the reflection, and the result. The model shows above it. */
 export function HandInSheet({
@@ -106,6 +83,9 @@ export function HandInSheet({
       return isAwaitingReply ? 'sending' : challenge.status;
     }
     if (phase === 'submitted') {
+      if (challenge.isReflectionRejected) {
+        return 'reflection';
+      }
       return challenge.submissionFailureMessage ? 'refused' : 'sending';
     }
     return document.isEmpty() ? 'empty' : phase;
@@ -127,6 +107,11 @@ export function HandInSheet({
         return (
           <ReflectionStep
             initialReflection={draft.reflection}
+            rejectionMessage={
+              challenge.isReflectionRejected
+                ? challenge.submissionFailureMessage
+                : null
+            }
             onChange={storeReflection}
             onSubmit={submitDesign}
           />

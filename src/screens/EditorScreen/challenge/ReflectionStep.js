@@ -14,7 +14,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { createTextSchema } from '../../../validation/createTextSchema';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { toggleId } from './goals';
 
 const text = strings.goals.reflection;
@@ -68,8 +68,16 @@ function PresetPicker({ control }) {
   );
 }
 
-/** `onChange` gets every edit, so that closing the sheet loses none. `onSubmit` may reject. */
-export function ReflectionStep({ initialReflection, onChange, onSubmit }) {
+/**
+ * `onChange` gets every edit, so that closing the sheet loses none. `onSubmit` may reject.
+ * `rejectionMessage` is the text filter's, and shows until the text is edited.
+ */
+export function ReflectionStep({
+  initialReflection,
+  rejectionMessage,
+  onChange,
+  onSubmit,
+}) {
   const canWriteText = Boolean(useCurrentUser()?.email);
   // The presets give way to the keyboard, so that the field and the button stay in view.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -89,6 +97,12 @@ export function ReflectionStep({ initialReflection, onChange, onSubmit }) {
       }),
     [onChange, subscribe],
   );
+
+  useEffect(() => {
+    if (rejectionMessage) {
+      setError('text', { message: rejectionMessage });
+    }
+  }, [rejectionMessage, setError]);
 
   const submitForm = handleSubmit(async reflection => {
     try {

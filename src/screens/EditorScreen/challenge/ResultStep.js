@@ -5,11 +5,11 @@ import { Button } from '../../../components/Button';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
+import { RewardBurst } from '../../../components/RewardBurst';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { PersonMessage } from './PersonMessage';
-import { RewardBurst } from './RewardBurst';
 
 const text = strings.goals.result;
 

@@ -20,7 +20,7 @@ const SCRIM_COLORS = ['F0', 'F0', 'F0', 'E0', '00'].map(
   alpha => gradients.editorSky[0] + alpha,
 );
 
-export function EditorHeader({ saver, onExport, onHint }) {
+export function EditorHeader({ saver, onExport, onShare, onHint }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const title = useSyncExternalStore(saver.subscribe, saver.getTitle);
@@ -66,6 +66,11 @@ export function EditorHeader({ saver, onExport, onHint }) {
         <SaveStatus status={status} />
       </PressableScale>
       <IconButton icon="printer-3d" label={text.export} onPress={onExport} />
+      <IconButton
+        icon="share-variant"
+        label={strings.share.action}
+        onPress={onShare}
+      />
       <Button isCompact label={strings.common.save} onPress={saveDesign} />
       <RenameSheet
         isVisible={isRenaming}
@@ -81,13 +86,14 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
   scrim: { position: 'absolute', right: 0, bottom: -spacing.xl, left: 0 },
   titleButton: {
     flexShrink: 1,
     marginRight: 'auto',
+    marginLeft: spacing.xs,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

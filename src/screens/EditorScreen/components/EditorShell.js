@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../../../components/Gradient';
+import { ShareSheet } from '../../../components/share/ShareSheet';
 import { CameraRig } from '../../../components/viewport/CameraRig';
 import { TouchSurface } from '../../../components/viewport/TouchSurface';
 import { ViewCube } from '../../../components/viewport/ViewCube';
@@ -8,7 +10,7 @@ import { Viewport } from '../../../components/viewport/Viewport';
 import { useCelebrationHold } from '../../../hooks/useCelebrationHold';
 import { useSetting } from '../../../hooks/useSetting';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { spacing } from '../../../theme';
+import { gradients, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { getCardLayout } from '../challenge/cardLayout';
 import { ChallengeOverlay } from '../challenge/ChallengeOverlay';
@@ -71,6 +73,16 @@ export function EditorShell({
     });
   const arbiter = useEditorArbiter(camera, tools.activeTool);
 
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function openShareSheet() {
+    if (await saver.save({ shouldUpload: true })) {
+      setIsSharing(true);
+    } else {
+      showHint({ icon: 'alert-circle', message: strings.share.saveFailed });
+    }
+  }
+
   function closeGuide() {
     setHasSeenGuide(true);
     setIsGuideVisible(false);
@@ -82,19 +94,28 @@ export function EditorShell({
       onLayout={onViewportLayout}
       style={styles.screen}
     >
-      <Viewport>
-        <CameraRig camera={camera} />
-        {/* Shows true colours in the Bottom view. */}
-        <directionalLight position={[0, -1, 0]} intensity={1.6} />
-        <SceneContent
-          document={document}
-          tools={tools}
-          looseParts={looseParts}
+      {/* The share sheet renders its covers in the app's one canvas, under this sky. */}
+      {isSharing ? (
+        <Gradient
+          colors={gradients.editorSky}
+          direction="vertical"
+          style={StyleSheet.absoluteFill}
         />
-      </Viewport>
+      ) : (
+        <Viewport>
+          <CameraRig camera={camera} />
+          {/* Shows true colours in the Bottom view. */}
+          <directionalLight position={[0, -1, 0]} intensity={1.6} />
+          <SceneContent
+            document={document}
+            tools={tools}
+            looseParts={looseParts}
+          />
+        </Viewport>
+      )}
       <TouchSurface arbiter={arbiter} aria-label={strings.editor.workArea} />
       <View
-        aria-hidden={isGuideVisible || isExporting}
+        aria-hidden={isGuideVisible || isExporting || isSharing}
         pointerEvents="box-none"
         style={[
           styles.screen,
@@ -109,6 +130,7 @@ export function EditorShell({
         <EditorHeader
           saver={saver}
           onExport={() => setIsExporting(true)}
+          onShare={openShareSheet}
           onHint={showHint}
         />
         <View
@@ -160,6 +182,9 @@ export function EditorShell({
         onLoosePartsChange={setLooseParts}
         onHeightChange={setSheetHeight}
       />
+      {isSharing && (
+        <ShareSheet designId={design.id} onFinish={() => setIsSharing(false)} />
+      )}
       <LeaveGuard saver={saver} />
     </View>
   );

@@ -44,7 +44,7 @@ export function DesignCard({ design, onOpen, onShowOptions }) {
         </AppText>
       </PressableScale>
       <View style={styles.footer}>
-        <DesignStatus design={design} />
+        <DesignStatus design={design} onShowOptions={onShowOptions} />
         <IconButton
           isPlain
           icon="dots-vertical"

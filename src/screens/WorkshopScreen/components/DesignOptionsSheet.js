@@ -17,10 +17,17 @@ export function DesignOptionsSheet({
   onRename,
   onDuplicate,
   onDelete,
+  children,
   ...sheetProps
 }) {
   return (
-    <Sheet title={optionsTitle} {...sheetProps}>
+    <Sheet
+      title={optionsTitle}
+      footer={
+        <Button label={actions.open} icon="cube-outline" onPress={onOpen} />
+      }
+      {...sheetProps}
+    >
       <DesignSummary design={design} />
       {design.syncState === 'failed' && (
         <Notice
@@ -29,6 +36,7 @@ export function DesignOptionsSheet({
           message={design.failureMessage}
         />
       )}
+      {children}
       <View style={styles.tiles}>
         <OptionTile
           label={actions.rename}
@@ -52,7 +60,6 @@ export function DesignOptionsSheet({
           onPress={onDelete}
         />
       </View>
-      <Button label={actions.open} icon="cube-outline" onPress={onOpen} />
     </Sheet>
   );
 }

@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { RenameSheet } from '../../../components/RenameSheet';
 import { showToast } from '../../../components/toast';
+import { useDesign } from '../../../hooks/useDesign';
 import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
+import { useShareActions } from '../../../hooks/useShareActions';
 import { strings } from '../../../translations';
 import { createCopyTitle } from '../createCopyTitle';
 import { useSheetSequence } from '../hooks/useSheetSequence';
+import { DeletionNotices } from './DeletionNotices';
 import { DesignOptionsSheet } from './DesignOptionsSheet';
 import { DesignSummary } from './DesignSummary';
+import { SharingPanel } from './SharingPanel';
 
 const text = strings.workshop;
 
@@ -23,7 +28,16 @@ async function reportOutcome(promise, successMessage) {
 }
 
 /** One design's options, and the sheets that follow from them. */
-export function DesignSheets({ design, onOpen, onFinish }) {
+export function DesignSheets({
+  design: selectedDesign,
+  onOpen,
+  onShare,
+  onFinish,
+}) {
+  // The status can change while a sheet is open, and the design can go.
+  const design = useDesign(selectedDesign.id) ?? selectedDesign;
+  const navigation = useNavigation();
+  const shareActions = useShareActions();
   const library = useDesignLibrary();
   const { getSheetProps, showSheet, finishWith } = useSheetSequence(
     'options',
@@ -37,6 +51,20 @@ export function DesignSheets({ design, onOpen, onFinish }) {
     );
   const deleteDesign = () =>
     reportOutcome(library.deleteDesign(design.id), text.deleted);
+  const hideDesign = () =>
+    reportOutcome(
+      shareActions.hideDesign(design.id),
+      design.status === 'shared'
+        ? text.sharing.hideRequested
+        : text.sharing.cancelled,
+    );
+  const unhideDesign = () =>
+    reportOutcome(
+      shareActions.unhideDesign(design.id),
+      text.sharing.unhideRequested,
+    );
+  const viewDesign = () =>
+    navigation.navigate('SharedDesign', { designId: design.id });
 
   return (
     <>
@@ -47,7 +75,18 @@ export function DesignSheets({ design, onOpen, onFinish }) {
         onRename={() => showSheet('rename')}
         onDuplicate={() => finishWith(duplicateDesign)}
         onDelete={() => showSheet('delete')}
-      />
+      >
+        <SharingPanel
+          design={design}
+          onShare={() => finishWith(() => onShare(design.id))}
+          onView={() => finishWith(viewDesign)}
+          onHide={() => finishWith(hideDesign)}
+          onDismissFailure={() =>
+            Promise.allSettled([shareActions.dismissFailure(design.id)])
+          }
+          onUnhide={() => finishWith(unhideDesign)}
+        />
+      </DesignOptionsSheet>
       <RenameSheet
         {...getSheetProps('rename')}
         title={design.title}
@@ -60,6 +99,7 @@ export function DesignSheets({ design, onOpen, onFinish }) {
         onConfirm={deleteDesign}
       >
         <DesignSummary design={design} />
+        <DeletionNotices design={design} />
       </ConfirmSheet>
     </>
   );

@@ -7,15 +7,16 @@ import { showToast } from '../../../components/toast';
 import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { colors, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
+import { SHARE_STATE_STYLES } from '../shareStateStyles';
 
 const text = strings.workshop;
 
-/** A design's status chip, or its retry chip after a failed upload. */
-export function DesignStatus({ design }) {
+/** A design's status chip, or its retry chip after a failed upload or publish. */
+export function DesignStatus({ design, onShowOptions }) {
   const library = useDesignLibrary();
   // An id, not a flag: FlashList reuses this component for other designs.
   const retriedIdRef = useRef(null);
-  const { id, syncState, failureMessage } = design;
+  const { id, syncState, failureMessage, sharing } = design;
 
   useEffect(() => {
     if (retriedIdRef.current === id && syncState === 'failed') {
@@ -40,15 +41,43 @@ export function DesignStatus({ design }) {
           tone="warning"
           icon="refresh"
           label={text.retryUpload}
-          style={styles.retryChip}
+          style={styles.compactChip}
         />
       </PressableScale>
     );
   }
+  if (sharing.failure) {
+    return (
+      <PressableScale
+        label={text.shareFailureOf(design.title)}
+        onPress={() => onShowOptions(design)}
+        style={styles.row}
+      >
+        <Chip
+          tone="warning"
+          icon="alert-circle"
+          label={text.shareFailed}
+          style={styles.compactChip}
+        />
+      </PressableScale>
+    );
+  }
+  const { tone, chipIcon, isQueued } = SHARE_STATE_STYLES[sharing.state];
+  const hasUpdate = sharing.state === 'shared' && sharing.hasUnsharedChanges;
   return (
     <View style={styles.row}>
-      <Chip label={text.statuses[design.status]} />
-      {syncState === 'pending' && (
+      <Chip
+        tone={tone}
+        icon={chipIcon}
+        label={text.statuses[sharing.state]}
+        style={chipIcon && styles.compactChip}
+      />
+      {hasUpdate && syncState === 'synced' && (
+        <View accessible role="img" aria-label={text.hasUnsharedChanges}>
+          <Icon name="update" color={colors.primary} />
+        </View>
+      )}
+      {syncState === 'pending' && !isQueued && (
         <View accessible role="img" aria-label={text.waitingToUpload}>
           <Icon name="cloud-upload-outline" color={colors.accentText} />
         </View>
@@ -63,7 +92,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
-  retryChip: { flexShrink: 1, paddingHorizontal: spacing.sm },
+  compactChip: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });

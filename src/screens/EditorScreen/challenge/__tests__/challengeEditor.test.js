@@ -14,7 +14,7 @@ import {
   SKY_POINT,
   tapViewport,
 } from '../../__tests__/renderEditor';
-import { REPLY_TIMEOUT_MS } from '../HandInSheet';
+import { REPLY_TIMEOUT_MS } from '../../../../hooks/useIsAwaitingReply';
 
 const SUBMIT_OPERATION = 'PUT /challenges/{id}/submission';
 const TEXT_LABEL = 'Tell us more, if you like';

@@ -5,7 +5,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import { colors, radii } from '../../../theme';
+import { colors, radii } from '../theme';
 
 const PARTICLE_COLORS = [
   colors.xp,

@@ -1,0 +1,201 @@
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, Switch, View } from 'react-native';
+import { MAX_DESCRIPTION_LENGTH } from '../../config/limits';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ControlledTextField } from '../ControlledTextField';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { PressableScale } from '../PressableScale';
+import { TagField } from './TagField';
+
+const text = strings.share.form;
+
+function DescriptionField({ control }) {
+  const description = useWatch({ control, name: 'description' });
+  return (
+    <ControlledTextField
+      control={control}
+      name="description"
+      label={text.descriptionLabel}
+      placeholder={text.descriptionPlaceholder}
+      hint={text.descriptionHint(
+        [...description].length,
+        MAX_DESCRIPTION_LENGTH,
+      )}
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+    />
+  );
+}
+
+function SettingText({ icon, color, title, message }) {
+  return (
+    <>
+      <Icon name={icon} size={28} color={color} />
+      <View style={styles.settingText}>
+        <AppText variant="bodyBold">{title}</AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {message}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function RemixSwitch({ control }) {
+  const { field } = useController({ control, name: 'allowRemix' });
+  return (
+    <PressableScale
+      role="switch"
+      aria-checked={field.value}
+      label={text.allowRemix}
+      pressedScale={0.98}
+      onPress={() => field.onChange(!field.value)}
+      style={styles.setting}
+    >
+      <SettingText
+        icon="source-fork"
+        color={colors.modules.shaper}
+        title={text.allowRemix}
+        message={text.allowRemixMessage}
+      />
+      <View aria-hidden pointerEvents="none">
+        <Switch
+          value={field.value}
+          thumbColor={colors.card}
+          activeThumbColor={colors.card}
+          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+        />
+      </View>
+    </PressableScale>
+  );
+}
+
+/** The share form's fields. `children` are the preview and the cover picker. */
+export function ShareForm({ form, isUpdate, onShowRules, children }) {
+  const { control, setFocus } = form;
+  const user = useCurrentUser();
+  return (
+    <>
+      {isUpdate && (
+        <Notice tone="success" icon="heart" message={text.updateNote} />
+      )}
+      <View style={styles.stage}>{children}</View>
+      <ControlledTextField
+        control={control}
+        name="title"
+        label={text.titleLabel}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('description')}
+      />
+      <DescriptionField control={control} />
+      <TagField control={control} />
+      <AppText variant="bodyBold">{text.audienceLabel}</AppText>
+      <View accessible style={[styles.setting, styles.audience]}>
+        <SettingText
+          icon="earth"
+          color={colors.success}
+          title={text.audienceTitle}
+          message={text.audienceMessage(user?.displayName)}
+        />
+      </View>
+      <RemixSwitch control={control} />
+      <PressableScale
+        label={strings.share.rules.review}
+        onPress={onShowRules}
+        style={styles.link}
+      >
+        <Icon name="shield-check" size={20} color={colors.primary} />
+        <AppText variant="bodyBold" color={colors.primary}>
+          {strings.share.rules.review}
+        </AppText>
+      </PressableScale>
+    </>
+  );
+}
+
+/** The form's button, under a reminder of the audience, which may have scrolled out of view. */
+export function ShareFormFooter({
+  isUpdate,
+  isSending,
+  submitError,
+  onSubmit,
+}) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View style={styles.footer}>
+      {submitError && (
+        <Notice tone="error" icon="alert-circle" message={submitError} />
+      )}
+      {!isKeyboardVisible && !submitError && (
+        <View style={styles.reminder}>
+          <Icon name="earth" size={17} color={colors.success} />
+          <AppText
+            variant="captionBold"
+            color={colors.success}
+            style={styles.reminderText}
+          >
+            {text.audienceReminder}
+          </AppText>
+        </View>
+      )}
+      <Button
+        icon={isUpdate ? 'update' : 'share-variant'}
+        label={isUpdate ? text.submitUpdate : text.submit}
+        isLoading={isSending}
+        onPress={onSubmit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.inset,
+  },
+  setting: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.tints.violet,
+  },
+  audience: { marginTop: -spacing.sm, backgroundColor: colors.tints.green },
+  settingText: { flex: 1 },
+  link: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginHorizontal: -spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  reminder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  reminderText: { flexShrink: 1 },
+});

@@ -1,0 +1,227 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useEffect, useRef, useState } from 'react';
+import { Image, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { images } from '../../assets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDesign } from '../../hooks/useDesign';
+import { useIsAwaitingReply } from '../../hooks/useIsAwaitingReply';
+import { useSetting } from '../../hooks/useSetting';
+import { useShareActions } from '../../hooks/useShareActions';
+import { hasVolume } from '../../services/designs/designRecord';
+import { strings } from '../../translations';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { SceneCapture } from '../thumbnails/SceneCapture';
+import { CardPreview } from './CardPreview';
+import { CommunityRules, RULES_SETTING } from './CommunityRules';
+import { CoverPicker } from './CoverPicker';
+import { ShareForm, ShareFormFooter } from './ShareForm';
+import { PublishResult, UnshareableReason } from './ShareOutcomes';
+import { COVER_ANGLE_IDS, useCovers } from './useCovers';
+import { useShareForm } from './useShareForm';
+
+const text = strings.share;
+const MIN_HEIGHT_FOR_RULES_PICTURE = 760;
+
+function findBlockingStepId(design) {
+  if (design?.status === 'removed') {
+    return 'removed';
+  }
+  // A new design that is still empty has no record.
+  return design && hasVolume(design.boundsMm) ? null : 'empty';
+}
+
+/**
+ * Publishes a design as it was last saved: the rules, the form and the result. It opens on mount,
+ * and calls `onFinish` once it has hidden. It renders covers in a canvas behind its siblings, so
+ * the parent must unmount its own canvas and show an opaque view.
+ */
+export function ShareSheet({ designId, onFinish }) {
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const design = useDesign(designId);
+  const actions = useShareActions();
+  const [hasAcceptedRules, setHasAcceptedRules] = useSetting(RULES_SETTING);
+  const [isVisible, setIsVisible] = useState(true);
+  const [isReviewingRules, setIsReviewingRules] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isUpdate] = useState(Boolean(design?.sharing.hasSharedVersion));
+  const [initialAngleId] = useState(
+    () => actions.getFormState(designId).coverAngleId ?? COVER_ANGLE_IDS[0],
+  );
+  const [angleId, setAngleId] = useState(initialAngleId);
+  const shouldViewOnHideRef = useRef(false);
+
+  const blockingStepId = findBlockingStepId(design);
+  const covers = useCovers(design, initialAngleId, !blockingStepId);
+  const { form, submitForm, isSubmitting, submitError } = useShareForm({
+    designId,
+    design,
+    getCover: async () => ({
+      angleId,
+      pngBytes: await covers.waitForCover(angleId),
+    }),
+    onQueued: () => setHasSubmitted(true),
+  });
+  const isQueued = hasSubmitted && design?.sharing.state === 'waiting';
+  const isAwaitingReply = useIsAwaitingReply(isQueued);
+
+  function getStepId() {
+    if (blockingStepId) {
+      return blockingStepId;
+    }
+    if (!hasAcceptedRules || isReviewingRules) {
+      return 'rules';
+    }
+    if (
+      !hasSubmitted ||
+      isSubmitting ||
+      isAwaitingReply ||
+      design.sharing.failure
+    ) {
+      return 'form';
+    }
+    return isQueued ? 'queued' : 'success';
+  }
+
+  const closeSheet = () => setIsVisible(false);
+
+  function acceptRules() {
+    setHasAcceptedRules(true);
+    setIsReviewingRules(false);
+  }
+
+  // iOS cannot push a screen while it presents a modal, so the sheet closes first.
+  function viewDesign() {
+    shouldViewOnHideRef.current = true;
+    closeSheet();
+  }
+
+  function handleHidden() {
+    if (shouldViewOnHideRef.current) {
+      navigation.navigate('SharedDesign', { designId });
+    }
+    onFinish();
+  }
+
+  const renderCard = style => (
+    <CardPreview
+      control={form.control}
+      design={design}
+      coverUri={covers.urisByAngleId[angleId]}
+      style={style}
+    />
+  );
+
+  const getBlockingStep = ({ title, message, action }, image) => ({
+    title,
+    content: <UnshareableReason image={image} message={message} />,
+    footer: <Button label={action} onPress={closeSheet} />,
+  });
+
+  const stepBuilders = {
+    empty: () => getBlockingStep(text.empty, images.emptyWorkshop),
+    removed: () => getBlockingStep(text.removed, images.communityRules),
+    rules: () => ({
+      title: text.rules.title,
+      content: (
+        <>
+          {height >= MIN_HEIGHT_FOR_RULES_PICTURE && (
+            <Image
+              source={images.communityRules}
+              resizeMode="contain"
+              style={styles.rulesPicture}
+            />
+          )}
+          <CommunityRules />
+        </>
+      ),
+      footer: (
+        <Button
+          icon={hasAcceptedRules ? 'arrow-left' : 'hand-heart'}
+          label={hasAcceptedRules ? text.rules.back : text.rules.accept}
+          onPress={acceptRules}
+        />
+      ),
+    }),
+    form: () => ({
+      title: isUpdate ? text.form.updateTitle : text.form.title,
+      content: (
+        <ShareForm
+          form={form}
+          isUpdate={isUpdate}
+          onShowRules={() => setIsReviewingRules(true)}
+        >
+          {renderCard(styles.preview)}
+          <CoverPicker
+            urisByAngleId={covers.urisByAngleId}
+            selectedAngleId={angleId}
+            onSelect={setAngleId}
+          />
+        </ShareForm>
+      ),
+      footer: (
+        <ShareFormFooter
+          isUpdate={isUpdate}
+          isSending={isSubmitting || isAwaitingReply}
+          submitError={submitError}
+          onSubmit={submitForm}
+        />
+      ),
+    }),
+    queued: () => ({
+      title: text.queued.title,
+      content: <PublishResult isQueued>{renderCard()}</PublishResult>,
+      footer: (
+        <Button icon="check" label={text.success.done} onPress={closeSheet} />
+      ),
+    }),
+    success: () => ({
+      title: isUpdate ? text.success.updateTitle : text.success.title,
+      content: <PublishResult>{renderCard()}</PublishResult>,
+      footer: (
+        <>
+          <Button
+            icon="image-multiple"
+            label={text.success.view}
+            onPress={viewDesign}
+          />
+          <Button
+            variant="secondary"
+            label={text.success.done}
+            onPress={closeSheet}
+          />
+        </>
+      ),
+    }),
+  };
+
+  const stepId = getStepId();
+  const { title, content, footer } = stepBuilders[stepId]();
+  useAnnouncement(title);
+  useEffect(() => {
+    if (stepId !== 'form') {
+      Keyboard.dismiss();
+    }
+  }, [stepId]);
+
+  return (
+    <>
+      {covers.captureProps && <SceneCapture {...covers.captureProps} />}
+      <Sheet
+        isVisible={isVisible}
+        title={title}
+        footer={<Fragment key={stepId}>{footer}</Fragment>}
+        onClose={closeSheet}
+        onHidden={handleHidden}
+      >
+        {content}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: '50%' },
+  rulesPicture: { width: 190, height: 190, alignSelf: 'center' },
+});
