@@ -2,6 +2,7 @@ import { CHALLENGE_ARTWORKS } from '../challenges/artworks';
 import { BADGE_ARTWORKS } from './artworks/badges';
 import { BRANDING_ARTWORKS } from './artworks/branding';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
+import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
 import { HERO_ARTWORKS } from './artworks/heroes';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
@@ -24,6 +25,7 @@ import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 export const ARTWORKS = [
   ...HERO_ARTWORKS,
   ...ILLUSTRATION_ARTWORKS,
+  ...GALLERY_ILLUSTRATION_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,
   ...BADGE_ARTWORKS,

@@ -12,9 +12,10 @@ import { fileURLToPath } from 'node:url';
 
 import { importBundled } from '../modeling/importBundled.mjs';
 
-const SEED_DESIGN_DIRECTORY = fileURLToPath(
-  new URL('../seed/designs', import.meta.url),
-);
+const DESIGN_DIRECTORIES = [
+  '../seed/designs',
+  '../../server/shapeshore/starters/library',
+].map(relativePath => fileURLToPath(new URL(relativePath, import.meta.url)));
 const SLICER_TIMEOUT_MS = 120000;
 const MAX_VOLUME_ERROR = 0.04;
 /** PrusaSlicer exits with 0 on a broken mesh, and prints these fields only when it finds faults. */
@@ -54,14 +55,16 @@ function listSamples() {
       ),
     ),
   );
-  const seedSamples = readdirSync(SEED_DESIGN_DIRECTORY)
-    .filter(name => name.endsWith('.json'))
-    .map(name => ({
-      name,
-      scene: modeling.parseScene(
-        readFileSync(path.join(SEED_DESIGN_DIRECTORY, name), 'utf8'),
-      ),
-    }));
+  const designSamples = DESIGN_DIRECTORIES.flatMap(directory =>
+    readdirSync(directory)
+      .filter(name => name.endsWith('.json'))
+      .map(name => ({
+        name,
+        scene: modeling.parseScene(
+          readFileSync(path.join(directory, name), 'utf8'),
+        ),
+      })),
+  );
   return [
     createSample('letter F', modeling.createLetterFGrid()),
     createSample('terrain', modeling.createTerrainGrid()),
@@ -70,7 +73,7 @@ function listSamples() {
       createSample(name, createGrid()),
     ),
     ...noiseSamples,
-    ...seedSamples,
+    ...designSamples,
   ];
 }
 

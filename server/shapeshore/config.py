@@ -31,6 +31,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "REDIS_CLIENT_OPTIONS": REDIS_CLIENT_OPTIONS,
         "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
         "CHALLENGE_CONTENT_DIRECTORY": Path(__file__).parent / "challenges",
+        "STARTER_DIRECTORY": Path(__file__).parent / "starters",
         "TRUSTED_PROXY_COUNT": _parse_proxy_count(environment.get("TRUSTED_PROXY_COUNT") or "0"),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "PROPAGATE_EXCEPTIONS": False,

@@ -13,6 +13,7 @@ from sqlalchemy import event
 
 from shapeshore import create_app
 from shapeshore.database import db
+from shapeshore.starters.service import IS_LOADED_KEY
 from tests.challenge_support import Library
 from tests.support import Account, build_sign_up_body
 
@@ -32,6 +33,8 @@ def environment(tmp_path_factory):
 @pytest.fixture(scope="session")
 def app(environment):
     app = create_app(environment)
+    # The gallery starts empty; test_starters.py clears this flag.
+    app.extensions[IS_LOADED_KEY] = True
     with app.app_context():
         flask_migrate.upgrade()
     return app

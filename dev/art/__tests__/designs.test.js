@@ -5,11 +5,32 @@ import { parseScene } from '../../../src/modeling/scene';
 import { GRID_SIZE } from '../../../src/modeling/voxel/gridLayout';
 import { encodeVoxelRuns } from '../../../src/modeling/voxel/voxelRuns';
 import { SEED_DESIGNS } from '../designs';
+import { SEED_REMIXES } from '../designs/remixes';
+import {
+  drawCenteredGrid,
+  STARTER_DESIGNS,
+  STARTER_DIRECTORY,
+} from '../starters';
 import { drawGrid } from '../VoxelSketch';
 
-describe.each(Object.entries(SEED_DESIGNS))('%s', (slug, drawDesign) => {
-  const grid = drawGrid(drawDesign);
+const REPOSITORY_DIRECTORY = path.join(__dirname, '../../..');
 
+function listCases(designs, directory, createGrid) {
+  return Object.entries(designs).map(([slug, drawDesign]) => [
+    `${directory}/${slug}.json`,
+    createGrid(drawDesign),
+  ]);
+}
+
+function readRepositoryFile(relativePath) {
+  return readFileSync(path.join(REPOSITORY_DIRECTORY, relativePath), 'utf8');
+}
+
+describe.each([
+  ...listCases(SEED_DESIGNS, 'dev/seed/designs', drawGrid),
+  ...listCases(SEED_REMIXES, 'dev/seed/remixes', drawCenteredGrid),
+  ...listCases(STARTER_DESIGNS, STARTER_DIRECTORY, drawCenteredGrid),
+])('%s', (scenePath, grid) => {
   test('is one piece', () => {
     expect(findLooseParts(grid).connectedComponentCount).toBe(1);
   });
@@ -25,12 +46,18 @@ describe.each(Object.entries(SEED_DESIGNS))('%s', (slug, drawDesign) => {
   });
 
   test('matches its committed scene file', () => {
-    const text = readFileSync(
-      path.join(__dirname, `../../seed/designs/${slug}.json`),
-      'utf8',
-    );
+    const text = readRepositoryFile(scenePath);
     expect(parseScene(text).voxelRuns).toEqual(encodeVoxelRuns(grid));
   });
+});
+
+test('the manifest lists exactly the starter designs', () => {
+  const manifest = JSON.parse(
+    readRepositoryFile(`${STARTER_DIRECTORY}/../manifest.json`),
+  );
+  expect(manifest.map(({ slug }) => slug).sort()).toEqual(
+    Object.keys(STARTER_DESIGNS).sort(),
+  );
 });
 
 test('an unknown colour name is refused', () => {

@@ -5,19 +5,27 @@ import { createVoxelMaterial } from '../../../src/components/viewport/createVoxe
 import { createEmptyScene, serializeScene } from '../../../src/modeling/scene';
 import { encodeVoxelRuns } from '../../../src/modeling/voxel/voxelRuns';
 import { SEED_DESIGNS } from '../designs';
+import { SEED_REMIXES } from '../designs/remixes';
+import {
+  drawCenteredGrid,
+  STARTER_DESIGNS,
+  STARTER_DIRECTORY,
+  STARTER_EXPORT_SCALE,
+} from '../starters';
 import { drawGrid } from '../VoxelSketch';
 
 /** An artwork that writes a design's scene file and its thumbnail. */
-export function defineVoxelArtwork(name, directory, drawDesign) {
+function defineVoxelArtwork(name, directory, createGrid, sceneFields) {
   return {
     name,
     directory,
     width: 512,
     height: 512,
     build() {
-      const grid = drawGrid(drawDesign);
+      const grid = createGrid();
       const scene = {
         ...createEmptyScene('blocker'),
+        ...sceneFields,
         voxelRuns: encodeVoxelRuns(grid),
       };
       const root = new Group();
@@ -35,7 +43,24 @@ export function defineVoxelArtwork(name, directory, drawDesign) {
   };
 }
 
-export const VOXEL_DESIGN_ARTWORKS = Object.entries(SEED_DESIGNS).map(
-  ([slug, drawDesign]) =>
-    defineVoxelArtwork(slug, 'dev/seed/designs', drawDesign),
-);
+export const VOXEL_DESIGN_ARTWORKS = [
+  ...Object.entries(SEED_DESIGNS).map(([slug, drawDesign]) =>
+    defineVoxelArtwork(slug, 'dev/seed/designs', () => drawGrid(drawDesign)),
+  ),
+  ...Object.entries(SEED_REMIXES).map(([slug, drawDesign]) =>
+    defineVoxelArtwork(
+      slug,
+      'dev/seed/remixes',
+      () => drawCenteredGrid(drawDesign),
+      { exportScale: STARTER_EXPORT_SCALE },
+    ),
+  ),
+  ...Object.entries(STARTER_DESIGNS).map(([slug, drawDesign]) =>
+    defineVoxelArtwork(
+      slug,
+      STARTER_DIRECTORY,
+      () => drawCenteredGrid(drawDesign),
+      { exportScale: STARTER_EXPORT_SCALE },
+    ),
+  ),
+];

@@ -17,6 +17,7 @@ from shapeshore.gallery.schemas import (
     TagSuggestionsSchema,
 )
 from shapeshore.gallery.types import GalleryPage, GalleryQuery, MakerProfile, SharedDesign
+from shapeshore.starters.service import ensure_starters_loaded
 from shapeshore.visibility.viewer import get_current_viewer
 
 blueprint = Blueprint("gallery", __name__, description="Shared designs and their makers.")
@@ -29,6 +30,7 @@ blueprint = Blueprint("gallery", __name__, description="Shared designs and their
 @blueprint.response(200, GalleryPageSchema)
 def list_gallery_designs(query: GalleryQuery) -> GalleryPage:
     """List the shared designs that the current user may see."""
+    ensure_starters_loaded()
     return lists.list_designs(get_current_viewer(), query)
 
 
@@ -39,6 +41,7 @@ def list_gallery_designs(query: GalleryQuery) -> GalleryPage:
 @blueprint.response(200, TagSuggestionsSchema)
 def suggest_tags(query: dict[str, Any]) -> dict[str, list[str]]:
     """List the curated and Featured tags that start with q."""
+    ensure_starters_loaded()
     return {"tags": tags.suggest_tags(get_current_viewer(), query["q"])}
 
 

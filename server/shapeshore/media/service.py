@@ -32,6 +32,13 @@ class SceneTooLargeError(ApiError):
 
 
 def create_media(owner: User, kind: MediaKind, content: bytes, filename: str) -> Media:
+    media = insert_media(owner, kind, content, filename)
+    db.session.commit()
+    return media
+
+
+def insert_media(owner: User, kind: MediaKind, content: bytes, filename: str) -> Media:
+    """Validate `content` and add it to the current transaction."""
     media = Media(
         key=secrets.token_hex(16),
         owner_id=owner.id,
@@ -48,7 +55,6 @@ def create_media(owner: User, kind: MediaKind, content: bytes, filename: str) ->
         content = _prepare_thumbnail(content)
     media.content_hash = hashlib.sha256(content).hexdigest()
     _store_media(media, content)
-    db.session.commit()
     return media
 
 

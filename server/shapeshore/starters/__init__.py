@@ -1,0 +1,1 @@
+"""The designs that ship with the server, so that a new gallery is not empty."""
