@@ -7,6 +7,14 @@ import { uploadSampleDesign } from './designs';
 import { getField, selectTab } from './screens';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/seed/designs');
+const SAMPLE_NAMES = [
+  'moon-rocket',
+  'cloud-castle',
+  'bath-duck',
+  'homework-bot',
+  'tiny-house',
+  'desk-cactus',
+];
 const UNIQUE_WORD_LETTERS = 'bdghjlmqrvwz';
 
 /** A word that no other test uses. It has no digit or vowel, so the text filter passes it. */
@@ -67,4 +75,29 @@ export function getGalleryCard(page, title) {
 export async function searchGallery(page, searchText) {
   await selectTab(page, 'Gallery');
   await getField(page, 'Search titles and tags').fill(searchText);
+}
+
+const getVisibleGrid = page =>
+  page.locator('[data-testid="gallery-grid"]:not([aria-hidden="true"] *)');
+
+/** Scrolls the grid that is on screen. `Infinity` reaches the end of its loaded cards. */
+export function scrollGallery(page, offset) {
+  return getVisibleGrid(page).evaluate((grid, top) => {
+    grid.scrollTop = Math.min(top, grid.scrollHeight);
+  }, offset);
+}
+
+export function getGalleryOffset(page) {
+  return getVisibleGrid(page).evaluate(grid => grid.scrollTop);
+}
+
+/** Publishes `count` samples, titled "<prefix> 1" and up, so that the highest is the newest. */
+export async function publishNumberedDesigns(account, prefix, count) {
+  const designIds = [];
+  for (let number = 1; number <= count; number += 1) {
+    const sampleName = SAMPLE_NAMES[number % SAMPLE_NAMES.length];
+    const title = `${prefix} ${number}`;
+    designIds.push(await publishSampleDesign(account, sampleName, { title }));
+  }
+  return designIds;
 }

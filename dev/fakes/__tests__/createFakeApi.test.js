@@ -5,6 +5,11 @@ import openApi from '../../../server/openapi.json';
 import { postLogin, postLogout, postSignUp } from '../../../src/api/auth';
 import { fetchChallenge, fetchChallenges } from '../../../src/api/challenges';
 import { createApiClient } from '../../../src/api/client';
+import {
+  fetchGalleryPage,
+  fetchMaker,
+  sendLike,
+} from '../../../src/api/gallery';
 import { fetchMe, patchMe } from '../../../src/api/me';
 import { downloadImage } from '../../../src/api/media';
 import {
@@ -105,6 +110,12 @@ beforeAll(async () => {
   await fetchSubmissions(client, null);
   await fetchXpHistory(client, null);
   await fetchBadges(client);
+
+  const likedCard = fakeApi.database.addCard();
+  await fetchGalleryPage(client, { tab: 'new', q: 'moon', tag: 'space' }, null);
+  await fetchMaker(client, likedCard.author.id);
+  await sendLike(client, likedCard.id, true);
+  await sendLike(client, likedCard.id, false);
 
   const notification = fakeApi.database.addNotification();
   await fetchNotifications(client, null);

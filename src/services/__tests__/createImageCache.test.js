@@ -1,5 +1,8 @@
 import { createErrorReply } from '../../../dev/fakes/createErrorReply';
-import { MAX_CACHED_IMAGE_COUNT } from '../createImageCache';
+import {
+  MAX_CACHED_BYTE_COUNT,
+  MAX_CACHED_IMAGE_COUNT,
+} from '../createImageCache';
 import { setUpDevice } from '../designs/__tests__/setUpDevice';
 
 const GET_IMAGE = 'GET /challenge-images/{hash}.png';
@@ -59,6 +62,24 @@ test('the oldest image leaves a full cache', async () => {
   );
   expect(names).toHaveLength(MAX_CACHED_IMAGE_COUNT);
   expect(images.getLoadedUri(getPath(0))).toBeNull();
+});
+
+test('the byte limit holds across a restart, and spares pinned images', async () => {
+  const { device } = await setUpDevice();
+  await device.services.images.prefetchImages(['a', 'b'].map(getPath));
+  const { files, fileSystem } = device.platform;
+  const listStoredNames = () =>
+    [...files.keys()].flatMap(path => /_(\w)_png\.png$/.exec(path)?.[1] ?? []);
+  // A marker's name records its image's size.
+  for (const path of [...files.keys()].filter(key => /complete$/.test(key))) {
+    const suffix = `${MAX_CACHED_BYTE_COUNT / 2}.complete`;
+    await fileSystem.removePath(path);
+    await fileSystem.writeText(path.replace(/\d+\.complete$/, suffix), '');
+  }
+  await device.start();
+  device.services.images.pinImages('test', [getPath('a')]);
+  await loadImage(device, 'c');
+  expect(listStoredNames()).toEqual(['a', 'c']);
 });
 
 test('a prefetch skips a missing image and stops at an outage', async () => {
