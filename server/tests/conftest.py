@@ -4,6 +4,7 @@ import os
 import shutil
 from datetime import UTC, datetime
 from itertools import count
+from threading import Event
 from uuid import uuid4
 
 import flask_migrate
@@ -12,9 +13,12 @@ import time_machine
 from sqlalchemy import event
 
 from shapeshore import create_app
+from shapeshore.after_commit import call_after_commit
 from shapeshore.database import db
+from shapeshore.realtime.events import EventPublisher
 from shapeshore.starters.service import IS_LOADED_KEY
 from tests.challenge_support import Library
+from tests.moderation_support import make_moderator
 from tests.support import Account, build_sign_up_body
 
 START_TIME = datetime(2030, 6, 15, 12, tzinfo=UTC)
@@ -47,8 +51,7 @@ def clock():
         yield traveller
 
 
-@pytest.fixture
-def client(app):
+def create_empty_client(app):
     """A client of an empty server, with its own address so that rate limits never carry over."""
     with app.app_context():
         for table in reversed(db.metadata.sorted_tables):
@@ -58,6 +61,11 @@ def client(app):
     client = app.test_client(use_cookies=False)
     client.environ_base["REMOTE_ADDR"] = uuid4().hex
     return client
+
+
+@pytest.fixture
+def client(app):
+    return create_empty_client(app)
 
 
 @pytest.fixture
@@ -81,6 +89,11 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account()
+
+
+@pytest.fixture
+def moderator(create_account):
+    return make_moderator(create_account())
 
 
 @pytest.fixture
@@ -118,3 +131,20 @@ def statements(engine):
     event.listen(engine, "before_cursor_execute", record_statement)
     yield recorded
     event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def published_events(app, monkeypatch):
+    """A function that returns the (type, room, id) of each socket event committed from now on."""
+    recorded = []
+    monkeypatch.setattr(EventPublisher, "publish_event", lambda _, *event: recorded.append(event))
+
+    def wait_for_events():
+        queue_drained = Event()
+        with app.app_context():
+            call_after_commit(queue_drained.set)
+            db.session.commit()
+        assert queue_drained.wait(timeout=10)
+        return recorded
+
+    return wait_for_events
