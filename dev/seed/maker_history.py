@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, time, timedelta
 from itertools import cycle
-from uuid import uuid4
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 import time_machine
@@ -63,8 +63,15 @@ def seed_early_saves(user: User, save_count: int, end_date: date) -> None:
 
 def seed_submission(user: User, challenge: Challenge, index: int) -> None:
     """Hand in a temporary design, so that the Workshop holds only the sample designs."""
-    template, design_id = challenge.template, uuid4()
+    design_id = uuid4()
     upload_design(user, design_id, SCENE_PATHS[0], is_duplicate=True)
+    submit_answer(user, challenge, design_id, index)
+    delete_design(user, design_id, uuid4(), base_revision=1)
+
+
+def submit_answer(user: User, challenge: Challenge, design_id: UUID, index: int) -> None:
+    """Submit a design. `index` varies the results, the idea and the reflection."""
+    template = challenge.template
     is_met_values = cycle([True, index % 3 != 0])
     preset_id = REFLECTION_PRESET_IDS[index % len(REFLECTION_PRESET_IDS)]
     request = SubmitRequest(
@@ -78,7 +85,6 @@ def seed_submission(user: User, challenge: Challenge, index: int) -> None:
         reflection={"preset_ids": [preset_id], "text": ""},
     )
     submit_design(user, challenge.id, request)
-    delete_design(user, design_id, uuid4(), base_revision=1)
 
 
 def travel_to(user: User, day: date, *, minutes: int) -> time_machine.travel:

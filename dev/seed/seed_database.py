@@ -1,4 +1,4 @@
-"""Creates the development accounts, their history and sample designs. Safe to run repeatedly.
+"""Creates the development accounts, their designs and the gallery. Safe to run repeatedly.
 
 Run from the repository root, with the server's environment variables set:
 
@@ -9,6 +9,7 @@ import json
 from pathlib import Path
 from typing import Any
 
+from gallery_activity import seed_gallery
 from maker_history import seed_history
 from sample_designs import SCENE_PATHS, seed_design
 
@@ -18,21 +19,26 @@ from shapeshore.accounts.service import Registration, create_user, find_user_by_
 from shapeshore.challenges.schedule import fill_schedule
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
+from shapeshore.moderation.accounts import create_moderator
 
 ACCOUNTS_PATH = Path(__file__).parent / "accounts.json"
 
 
 def seed_database() -> None:
+    users_by_label = {}
     for account in json.loads(ACCOUNTS_PATH.read_bytes()):
         fill_schedule(get_local_date(account["timeZone"]))
         user = find_user_by_email(account["email"]) or create_account(account)
+        users_by_label[account["label"]] = user
         if account["ownsSampleDesigns"]:
             for scene_path in SCENE_PATHS:
                 seed_design(user, scene_path)
+    seed_gallery(users_by_label["Level 8 maker"], users_by_label["Moderator"])
 
 
 def create_account(account: dict[str, Any]) -> User:
-    user = create_user(
+    create = create_moderator if account["role"] == Role.MODERATOR else create_user
+    user = create(
         Registration(
             email=account["email"],
             password=account["password"],
