@@ -11,6 +11,10 @@ import {
   createFakeGalleryTables,
 } from './fakeGalleryRoutes';
 import {
+  createFakeCommentRoutes,
+  createFakeCommentTables,
+} from './fakeCommentRoutes';
+import {
   createFakeInboxRoutes,
   createFakeInboxTables,
 } from './fakeInboxRoutes';
@@ -44,6 +48,7 @@ export function createFakeDatabase() {
     ...createFakeChallengeTables(),
     ...createFakeGalleryTables(),
     ...createFakeInboxTables(),
+    ...createFakeCommentTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -92,6 +97,7 @@ export function createFakeRoutes(database) {
     ...createFakeChallengeRoutes(database),
     ...createFakeSharingRoutes(database),
     ...createFakeInboxRoutes(database),
+    ...createFakeCommentRoutes(database),
 
     'GET /health': () => ({ body: { status: 'ok' } }),
 

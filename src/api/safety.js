@@ -5,7 +5,7 @@ export const getBlockedMakersQuery = services =>
   createPagedQueryOptions(services, ['blockedMakers'], fetchBlockedMakers);
 
 /** @param {AxiosInstance} client */
-async function fetchBlockedMakers(client, cursor) {
+export async function fetchBlockedMakers(client, cursor) {
   const response = await client.get('/me/blocks', {
     params: { cursor },
     requiredField: 'makers',

@@ -28,6 +28,7 @@ import {
   fetchXpHistory,
 } from '../../../src/api/progress';
 import { fetchTagSuggestions } from '../../../src/api/sharing';
+import { callSharedDesignRoutes } from './callSharedDesignRoutes';
 import { createFakeApi } from '../createFakeApi';
 import { createPng } from '../createPng';
 import { createTestDevice } from '../createTestDevice';
@@ -130,6 +131,8 @@ beforeAll(async () => {
     reportId,
     action: 'dismiss',
   });
+
+  await callSharedDesignRoutes(client, fakeApi.database);
 
   await postLogout(client);
   await expect(fetchMe(client)).rejects.toMatchObject({ status: 401 });

@@ -1,6 +1,12 @@
 const countOf = (count, noun, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`;
 
+const loadFailure = {
+  title: "This design didn't load",
+  message: 'Something went wrong on our side. Please try again.',
+  offlineMessage: 'Connect to the internet to see it.',
+};
+
 export const sharedDesign = {
   options: 'Report or block',
   moderatorOptions: 'Moderate',
@@ -17,29 +23,12 @@ export const sharedDesign = {
   findTag: tag => `Find designs tagged ${tag}`,
   offline: 'Likes, comments and remixing will be back when you are online.',
   networkFailure: "That didn't go through. Check the internet and try again.",
-  /** `date` and `now` are dayjs objects. */
-  age(date, now) {
-    const [minutes, hours, days] = ['minute', 'hour', 'day'].map(unit =>
-      now.diff(date, unit),
-    );
-    if (days >= 7) {
-      return date.format(date.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
-    }
-    if (hours >= 1) {
-      return `${days >= 1 ? countOf(days, 'day') : countOf(hours, 'hour')} ago`;
-    }
-    return minutes >= 1 ? `${countOf(minutes, 'minute')} ago` : 'Just now';
-  },
   unavailable: {
     title: "This design isn't here any more",
     message: 'There are lots of other designs to explore in the gallery.',
     action: 'Explore the gallery',
   },
-  loadFailure: {
-    title: "This design didn't load",
-    message: 'Something went wrong on our side. Please try again.',
-    offlineMessage: 'Connect to the internet to see it.',
-  },
+  loadFailure,
   viewer: {
     label: '3D view. Drag to turn, pinch to zoom.',
     hint: 'Drag to turn',
@@ -143,7 +132,6 @@ export const sharedDesign = {
   blockedMakers: {
     title: 'Blocked makers',
     loadMore: 'Show more',
-    introduction: "You and these makers can't see each other's work.",
     unblock: 'Unblock',
     unblockLabel: name => `Unblock ${name}`,
     unblocked: name => `${name} is unblocked`,
@@ -153,6 +141,6 @@ export const sharedDesign = {
       message:
         'If someone bothers you, you can block them from their design, comment or profile.',
     },
-    loadFailureTitle: "The list didn't load",
+    error: { ...loadFailure, title: "The list didn't load" },
   },
 };

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { HeroAvatar } from '../../../components/HeroAvatar';
 import { showToast } from '../../../components/toast';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { restoreMaker } from '../../../services/gallery/evictContent';
 import { colors, radii, shadows, spacing } from '../../../theme';
@@ -13,7 +14,8 @@ import { strings } from '../../../translations';
 
 const text = strings.sharedDesign.blockedMakers;
 
-export function BlockedMakerRow({ maker, isDisabled }) {
+export function BlockedMakerRow({ maker }) {
+  const { isOffline } = useSyncStatus();
   const services = useUserServices();
   const queryClient = useQueryClient();
   const { mutate, isPending } = useMutation({
@@ -40,7 +42,7 @@ export function BlockedMakerRow({ maker, isDisabled }) {
         variant="secondary"
         label={text.unblock}
         aria-label={text.unblockLabel(maker.displayName)}
-        isDisabled={isDisabled}
+        isDisabled={isOffline}
         isLoading={isPending}
         onPress={() => mutate()}
       />

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { HeroAvatar } from '../../../components/HeroAvatar';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
+import { RelativeTime } from '../../../components/RelativeTime';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { getTextDirectionStyle } from '../getTextDirectionStyle';
@@ -30,9 +30,7 @@ export function CommentBubble({ comment, isByDesigner = false }) {
             {text.comments.makerBadge}
           </AppText>
         )}
-        <AppText variant="caption" color={colors.textSecondary}>
-          {text.age(dayjs(createdAt), dayjs())}
-        </AppText>
+        <RelativeTime timestamp={createdAt} />
       </View>
       <AppText style={getTextDirectionStyle(body)}>{body}</AppText>
     </View>

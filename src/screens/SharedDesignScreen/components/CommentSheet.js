@@ -53,9 +53,7 @@ export function CommentSheet({
     }
     onClose();
     reset({ body: '' });
-    if (hasDraft) {
-      setDraft(null);
-    }
+    setDraft(null);
   }
 
   function closeWithDraft() {

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
@@ -7,6 +6,7 @@ import { GalleryStrip } from '../../../components/gallery/GalleryStrip';
 import { MakerLink } from '../../../components/gallery/MakerLink';
 import { Notice } from '../../../components/Notice';
 import { PressableScale } from '../../../components/PressableScale';
+import { useRelativeTime } from '../../../hooks/useRelativeTime';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { colors, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -19,8 +19,7 @@ const text = strings.sharedDesign;
 const formatSize = ({ x, y, z }) =>
   strings.editor.size([x, y, z].map(value => Math.round(value * 10) / 10));
 
-function formatMakerCaption({ author: { level }, sharedAt }) {
-  const age = text.age(dayjs(sharedAt), dayjs());
+function formatMakerCaption({ level }, age) {
   return level ? `${strings.common.level(level)} · ${age}` : age;
 }
 
@@ -48,6 +47,7 @@ function TagLinks({ tags }) {
 export function DesignDetails({ design }) {
   const navigation = useNavigation();
   const { isOffline } = useSyncStatus();
+  const age = useRelativeTime(design.sharedAt);
   const { id, title, description, tags, remixOf, remixCount, challenge } =
     design;
   const pushScreen = (name, params) =>
@@ -70,7 +70,7 @@ export function DesignDetails({ design }) {
       <View style={styles.makerRow}>
         <MakerLink
           maker={design.author}
-          caption={formatMakerCaption(design)}
+          caption={formatMakerCaption(design.author, age)}
           style={styles.makerLink}
         />
         {design.isFeatured && (
