@@ -44,8 +44,16 @@ function FailurePanel({ challenge, style }) {
       <Button
         isCompact
         variant="secondary"
-        label={strings.common.tryAgain}
-        aria-label={strings.challenges.retrySubmissionOf(challenge.title)}
+        label={
+          challenge.isReflectionRejected
+            ? strings.challenges.changeReflection
+            : strings.common.tryAgain
+        }
+        aria-label={
+          challenge.isReflectionRejected
+            ? strings.challenges.changeReflectionOf(challenge.title)
+            : strings.challenges.retrySubmissionOf(challenge.title)
+        }
         onPress={retryOrExplain}
       />
     </View>

@@ -30,6 +30,8 @@ export const challenges = {
   keepBuildingOf: title => `Keep building ${title}`,
   seeResult: 'See how you did',
   retrySubmissionOf: title => `Try handing in ${title} again`,
+  changeReflection: 'Change',
+  changeReflectionOf: title => `Change my words for ${title}`,
   submissionFailed: "This couldn't be handed in",
 
   list: {

@@ -17,10 +17,10 @@ function listCells(min, max, isInside = () => true) {
 }
 
 /** Returns the bounds of every voxel corner in normalised device coordinates. */
-function projectCells(cells) {
+function projectCells(cells, direction) {
   const grid = new VoxelGrid();
   cells.forEach(cell => grid.setVoxel(...cell, 1));
-  const camera = createThumbnailCamera(grid);
+  const camera = createThumbnailCamera(grid, direction);
   camera.updateMatrixWorld();
   const bounds = new Box3();
   const corner = new Vector3();
@@ -64,3 +64,14 @@ describe.each([
     expect(Math.max(-bounds.min.z, bounds.max.z)).toBeLessThan(1);
   });
 });
+
+test.each([[[-0.62, 0.5, 1]], [[0.62, 0.5, -1]], [[0, 1, 0.35]]])(
+  'from direction %j the model fills the frame and is not clipped',
+  direction => {
+    const cells = listCells([0, 0, 0], [40, 30, 20], isInsideCorner);
+    const bounds = projectCells(cells, direction);
+    const { x, y } = bounds.getSize(new Vector3());
+    expect(Math.max(x, y) / 2).toBeCloseTo(0.84);
+    expect(Math.max(-bounds.min.z, bounds.max.z)).toBeLessThan(1);
+  },
+);

@@ -231,6 +231,25 @@ describe('handing in', () => {
     expectText('Challenge done!');
   });
 
+  test('text that the filter refuses stays in its field and can be corrected', async () => {
+    const { fakeApi, listSubmissions } = await renderReflection();
+    const message = 'Please change some words and try again';
+    fakeApi.overrideOnce(SUBMIT_OPERATION, () =>
+      createErrorReply(422, 'text_rejected', message),
+    );
+    await typeReflection('Refused words');
+    await pressAndWait('Hand it in');
+    expectText(message);
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(
+      'Refused words',
+    );
+
+    await typeReflection('Kind words');
+    await pressAndWait('Hand it in');
+    expectText('Challenge done!');
+    expect(listSubmissions()[1].reflection.text).toBe('Kind words');
+  });
+
   test('without a reply, the result says that the hand-in is queued', async () => {
     const { fakeApi } = await renderReflection();
     fakeApi.override(SUBMIT_OPERATION, () =>
