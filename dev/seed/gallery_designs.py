@@ -61,10 +61,11 @@ def seed_maker(index: int, entry: Entry) -> User:
 
 
 def share_sample_designs(owner: User) -> list[Design]:
-    """Share some of the level 8 maker's samples, skipping any that a developer has deleted."""
+    """Share some of the level 8 maker's samples, skipping any that was edited or deleted."""
     designs = []
     for entry, days_ago in zip(CONTENT["sampleDesigns"], (8, 6, 3), strict=True):
-        if design := db.session.get(Design, uuid5(owner.id, entry["slug"])):
+        design = db.session.get(Design, uuid5(owner.id, entry["slug"]))
+        if design and design.revision == 1:
             with time_machine.travel(get_current_time() - timedelta(days=days_ago)):
                 share_design(owner, design, entry)
             designs.append(design)
