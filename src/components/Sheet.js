@@ -19,6 +19,7 @@ import { ToastHost } from './ToastHost';
 /**
  * A bottom sheet on a phone and a centred panel on a tablet. iOS presents one
  * modal at a time, so open a following sheet from `onHidden`. `footer` does not scroll.
+ * A change of `contentKey` scrolls back to the top.
  */
 export function Sheet({
   isVisible,
@@ -28,6 +29,7 @@ export function Sheet({
   onLayout,
   backdropOpacity = 0.45,
   footer,
+  contentKey,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -89,6 +91,7 @@ export function Sheet({
             />
           </View>
           <ScrollView
+            key={contentKey}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -211,6 +211,7 @@ export function ShareSheet({ designId, onFinish }) {
       <Sheet
         isVisible={isVisible}
         title={title}
+        contentKey={stepId}
         footer={<Fragment key={stepId}>{footer}</Fragment>}
         onClose={closeSheet}
         onHidden={handleHidden}
