@@ -7,7 +7,7 @@ import {
   selectOption,
   waitForEditor,
 } from './editor';
-import { getButton, selectTab } from './screens';
+import { getButton } from './screens';
 import { dragFinger, getPoint } from './touch';
 
 const LIST_LAYOUT_TIMEOUT_MS = 500;
@@ -101,7 +101,11 @@ export async function findChallengeRow(page, { title }) {
 
 /** Goes from any tab through a past challenge's brief to its editor, choosing the first idea. */
 export async function startChallenge(page, challenge) {
-  await selectTab(page, 'Challenges');
+  const tab = page.getByRole('tab', { name: 'Challenges' });
+  // A tap on the selected tab would scroll the list to its top during the search.
+  if ((await tab.getAttribute('aria-selected')) !== 'true') {
+    await tab.tap();
+  }
   await (await findChallengeRow(page, challenge)).tap();
   await getButton(page, 'How can I help?').tap();
   await getButton(page, challenge.ideas[0].label).tap();
