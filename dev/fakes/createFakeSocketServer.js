@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 /**
  * A Socket.IO server and its clients in memory. Hand `createSocket` to `createMemoryPlatform`.
  *
- * - `isRefusing = true` fails every connection attempt.
+ * - `connectError`, while it is set, fails every connection attempt.
  * - `sockets` lists the clients, each with its `token`, `attemptCount` and subscribed `designIds`.
  * - `emitChange(type, id)` reaches connected clients; a `design` event reaches only subscribers.
  * - `dropConnections()` disconnects them.
@@ -16,8 +16,12 @@ export function createFakeSocketServer() {
     function finishAttempt() {
       if (isConnecting) {
         isConnecting = false;
-        socket.connected = !server.isRefusing;
-        events.emit(socket.connected ? 'connect' : 'connect_error');
+        socket.connected = !server.connectError;
+        if (socket.connected) {
+          events.emit('connect');
+        } else {
+          events.emit('connect_error', server.connectError);
+        }
       }
     }
 
@@ -54,7 +58,7 @@ export function createFakeSocketServer() {
   const server = {
     createSocket,
     sockets: [],
-    isRefusing: false,
+    connectError: null,
     emitChange(type, id = null) {
       server.sockets
         .filter(({ connected }) => connected)

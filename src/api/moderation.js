@@ -7,7 +7,8 @@ export const getModerationQueueQuery = services => ({
     ['moderation', 'queue'],
     fetchModerationQueue,
   ),
-  // Reported text is not stored on the device.
+  // Reported text is neither stored on the device nor kept once the screen has closed.
+  gcTime: 0,
   meta: { isPersisted: false },
 });
 

@@ -1,19 +1,16 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getNotificationsQuery } from '../../api/notifications';
 import { images } from '../../assets';
 import { Button } from '../../components/Button';
 import { MessageState } from '../../components/MessageState';
 import { PagedList } from '../../components/PagedList';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useUserServices } from '../../hooks/useUserServices';
 import { strings } from '../../translations';
 import {
   NotificationRow,
   NotificationRowSkeleton,
 } from './components/NotificationRow';
-import { isRemovedComment, isSupportedType } from './describeNotification';
+import { isRemovedComment } from './describeNotification';
+import { useNotificationList } from './useNotificationList';
 import { useReadMarking } from './useReadMarking';
 
 const text = strings.notifications;
@@ -26,12 +23,8 @@ const VIEWABILITY_CONFIG = {
 const CONTENT_POSITION = { autoscrollToTopThreshold: 40 };
 
 export function NotificationsScreen({ navigation }) {
-  const list = usePagedQuery(
-    getNotificationsQuery(useUserServices()),
-    'notifications',
-  );
-  const items = useMemo(() => list.items.filter(isSupportedType), [list.items]);
-  const { isNew, handleViewableItemsChanged } = useReadMarking(items);
+  const list = useNotificationList();
+  const { isNew, handleViewableItemsChanged } = useReadMarking(list.items);
   const openWorkshop = () => navigation.popTo('Tabs', { screen: 'Workshop' });
 
   /** The user's own design is in the Workshop once it has left the gallery. */
@@ -48,7 +41,7 @@ export function NotificationsScreen({ navigation }) {
       <ScreenHeader title={text.title} onBack={navigation.goBack} />
       <PagedList
         testID="notification-list"
-        list={{ ...list, items }}
+        list={list}
         text={text}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { DesignViewer } from '../../components/viewport/DesignViewer';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { strings } from '../../translations';
 
 const text = strings.moderation;
@@ -49,10 +49,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.tints.violet },
   viewer: { flex: 1 },
   panel: {
-    width: '100%',
-    maxWidth: sizes.tabletMinWidth,
     maxHeight: '35%',
-    alignSelf: 'center',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,

@@ -1,11 +1,19 @@
 import { galleryKeys } from '../../api/gallery';
+import { getNotificationsQuery } from '../../api/notifications';
 import { handleGalleryChange } from '../gallery/galleryChanges';
 
 /** What each type of `change` event refreshes. Events carry no content, only a type and an id. */
 export function createChangeHandlers({ services, queryClient, invalidateKey }) {
   const { userId } = services;
   return {
-    notification: () => invalidateKey([userId, 'notifications']),
+    notification() {
+      // A closed list may quote a removed comment, which must not show when the list next opens.
+      queryClient.removeQueries({
+        queryKey: getNotificationsQuery(services).queryKey,
+        type: 'inactive',
+      });
+      invalidateKey([userId, 'notifications']);
+    },
     moderation: () => invalidateKey([userId, 'moderation']),
     design(designId) {
       invalidateKey(galleryKeys.detail(userId, designId));

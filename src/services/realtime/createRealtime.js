@@ -1,3 +1,4 @@
+import { getMeQueryKey } from '../../api/me';
 import { createChangeHandlers } from './createChangeHandlers';
 import { createConnection } from './createConnection';
 import { createInvalidator } from './createInvalidator';
@@ -46,10 +47,16 @@ export function createRealtime({ platform, queryClient }) {
       subscriberCountsByDesignId.forEach((_, designId) =>
         emitSubscribe(designId),
       );
-      handlers.notification();
+      invalidateKey([services.userId, 'notifications']);
       handlers.moderation();
       handlers.gallery(null);
       handlers.own_design();
+    });
+    socket.on('connect_error', error => {
+      // A 401 from the API is what ends a session.
+      if (error.message === 'unauthorized') {
+        invalidateKey(getMeQueryKey(services.userId));
+      }
     });
     active = {
       socket,

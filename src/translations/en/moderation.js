@@ -35,7 +35,7 @@ export const moderation = {
   outcomes: {
     dismiss: 'Report dismissed',
     remove: 'Removed for everyone',
-    alreadyDecided: 'Someone has already dealt with that one.',
+    alreadyDecided: 'That was already dealt with.',
     failed: 'That didn’t go through. Please try again.',
   },
   loadMore: 'Show more',

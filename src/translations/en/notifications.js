@@ -34,7 +34,7 @@ export const notifications = {
   empty: {
     title: 'All quiet on the shore',
     message:
-      'When someone likes, comments on or remixes a design that you share, you’ll see it here.',
+      'Share a design, and its likes, comments and remixes will show up here.',
     action: 'Open my Workshop',
   },
   error: {

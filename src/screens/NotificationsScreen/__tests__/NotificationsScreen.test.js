@@ -131,12 +131,20 @@ test('an event replaces the empty state', async () => {
   expect(await screen.findByText('Maya liked Moon rocket')).toBeOnTheScreen();
 });
 
-test('loads the next page', async () => {
-  await renderNotifications([{}, { designTitle: 'Bath duck' }], fakeApi => {
-    fakeApi.database.pageSize = 1;
-  });
+test('loads the next page, and drops it on leaving', async () => {
+  const { navigation } = await renderNotifications(
+    [{}, { designTitle: 'Bath duck' }],
+    fakeApi => {
+      fakeApi.database.pageSize = 1;
+    },
+  );
   fireEvent.press(await screen.findByRole('button', { name: 'Show older' }));
   expect(await screen.findByText('Maya liked Bath duck')).toBeOnTheScreen();
+
+  await act(async () => navigation.goBack());
+  await act(async () => navigation.navigate('Notifications'));
+  expect(screen.getByText('Maya liked Moon rocket')).toBeOnTheScreen();
+  expect(screen.queryByText('Maya liked Bath duck')).toBeNull();
 });
 
 test('an error offers a retry', async () => {

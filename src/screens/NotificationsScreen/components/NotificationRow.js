@@ -31,7 +31,7 @@ export function NotificationRow({ notification, isNew, onPress }) {
     >
       <NotificationIcon type={type} actors={actors} />
       <View style={styles.text}>
-        <AppText>
+        <AppText style={styles.sentence}>
           {sentenceParts.map((part, index) => (
             <AppText key={index} variant={index % 2 ? 'bodyBold' : 'body'}>
               {part}
@@ -63,7 +63,7 @@ export function NotificationRow({ notification, isNew, onPress }) {
       {thumbnailPath && (
         <SharedThumbnail
           design={{ id: designId, thumbnailPath }}
-          style={styles.thumbnail}
+          style={[styles.thumbnail, isNew && styles.newThumbnail]}
         />
       )}
     </PressableScale>
@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
   },
   newRow: { backgroundColor: colors.tints.blue },
   text: { flex: 1, gap: 2 },
+  // The sentence may start with a right-to-left name.
+  sentence: { writingDirection: 'ltr' },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -115,6 +117,7 @@ const styles = StyleSheet.create({
     height: THUMBNAIL_SIZE,
     borderRadius: radii.control,
   },
+  newThumbnail: { borderWidth: 2, borderColor: colors.card },
   iconSkeleton: {
     width: ICON_SIZE,
     height: ICON_SIZE,

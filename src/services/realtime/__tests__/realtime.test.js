@@ -59,6 +59,17 @@ describe('events', () => {
     expect(queryFn).toHaveBeenCalledTimes(1);
   });
 
+  test('a closed notification list survives a reconnect but not an event', async () => {
+    const queryKey = [USER_ID, 'notifications', 'list'];
+    queryClient.setQueryData(queryKey, { pages: [] });
+    server.dropConnections();
+    await advanceTime(MAX_BACKOFF_MS);
+    expect(queryClient.getQueryData(queryKey)).toBeDefined();
+
+    server.emitChange('notification');
+    expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+  });
+
   test('own_design pulls the change feed', () => {
     server.emitChange('own_design', DESIGN_ID);
     expect(services.requestPull).toHaveBeenCalledTimes(1);
@@ -147,7 +158,7 @@ describe('connection', () => {
     'with a random value of %d, retries wait %j ms',
     async (random, delaysMs) => {
       jest.spyOn(Math, 'random').mockReturnValue(random);
-      server.isRefusing = true;
+      server.connectError = new Error('websocket error');
       server.dropConnections();
       for (const delayMs of delaysMs) {
         const { attemptCount } = socket;
@@ -158,6 +169,14 @@ describe('connection', () => {
       }
     },
   );
+
+  test('a refused token refetches the account', async () => {
+    const fetchMe = await observeQuery(['me']);
+    server.connectError = new Error('unauthorized');
+    server.dropConnections();
+    await advanceTime(1001);
+    expect(fetchMe).toHaveBeenCalledTimes(1);
+  });
 
   test('the return of the network skips the backoff', async () => {
     server.dropConnections();
