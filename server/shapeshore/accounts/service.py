@@ -15,7 +15,7 @@ from shapeshore.accounts.sessions import start_session
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
 from shapeshore.errors import ApiError
-from shapeshore.text_filter import check_text_fields
+from shapeshore.text_filter import check_display_name
 
 FRIEND_CODE_LENGTH = 8
 
@@ -38,7 +38,7 @@ class AuthResult:
 
 
 def sign_up(registration: Registration) -> AuthResult:
-    check_text_fields({"displayName": registration.display_name})
+    check_display_name(registration.display_name)
     user = create_user(registration)
     token = start_session(user)
     db.session.commit()

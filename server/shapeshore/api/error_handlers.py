@@ -51,9 +51,8 @@ def _handle_rate_limit(error: RateLimitExceeded) -> Response:
     retry_after_seconds: float = error.limit.limit.get_expiry()
     if breached_limit := limiter.current_limit:
         retry_after_seconds = min(retry_after_seconds, breached_limit.reset_at - time.time())
-    return build_error_response(
-        TooManyAttemptsError("rate_limited", retry_after_seconds, error.limit.error_message)
-    )
+    reason = error.description if error.limit.error_message else None
+    return build_error_response(TooManyAttemptsError("rate_limited", retry_after_seconds, reason))
 
 
 def _handle_database_outage(error: exc.SQLAlchemyError) -> Response:

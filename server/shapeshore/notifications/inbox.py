@@ -6,8 +6,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, case, exists, func, or_, select, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy import Row, Select, Uuid, and_, case, exists, func, or_, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.orm import aliased
 
 from shapeshore.accounts.models import User
@@ -75,19 +75,20 @@ def count_unread_notifications(viewer: Viewer) -> int:
 def mark_notifications_read(viewer: Viewer, notification_ids: Sequence[UUID]) -> int:
     """Return the new unread count. A like's id also covers the earlier likes of its design."""
     named = aliased(Notification)
-    is_covered = or_(
-        Notification.id.in_(notification_ids),
-        and_(
+    earlier_likes = (
+        select(Notification.id)
+        .join(named, named.design_id == Notification.design_id)
+        .where(
             _IS_LIKE,
-            exists().where(
-                named.id.in_(notification_ids),
-                named.user_id == viewer.id,
-                named.type == NotificationType.LIKE,
-                named.design_id == Notification.design_id,
-                named.sequence >= Notification.sequence,
-            ),
-        ),
+            Notification.read_at.is_(None),
+            Notification.sequence < named.sequence,
+            named.id.in_(notification_ids),
+            named.type == NotificationType.LIKE,
+            named.user_id == viewer.id,
+        )
+        .correlate(None)
     )
+    is_covered = or_(Notification.id.in_(notification_ids), Notification.id.in_(earlier_likes))
     updated_ids = db.session.scalars(
         update(Notification)
         .where(Notification.user_id == viewer.id, Notification.read_at.is_(None), is_covered)
@@ -136,7 +137,9 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
 def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[*tuple[Any, ...]]:
     """Select the newest row of each group, with the group's totals."""
     last_sequence = func.max(Notification.sequence)
-    actor_ids = array_agg(aggregate_order_by(Notification.actor_id, Notification.sequence.desc()))
+    actor_ids = func.array_agg(
+        aggregate_order_by(Notification.actor_id, Notification.sequence.desc()), type_=ARRAY(Uuid)
+    )
     group_query = (
         _select_visible_rows(
             viewer,

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from shapeshore.accounts.system_account import SYSTEM_USER_ID
 from shapeshore.database import db
 from shapeshore.jobs import enqueue_after_commit
 from shapeshore.notifications.models import Notification, NotificationType
@@ -22,12 +23,12 @@ def add_notification(
     actor_id: UUID | None = None,
     comment_id: UUID | None = None,
 ) -> None:
-    """Add a row to the current transaction, unless `user_id` is the actor.
+    """Add a row to the current transaction, unless `user_id` is the actor or the system account.
 
     `actor_id` is None for a moderator's action. For a like or a feature, the caller must hold the
     design's row lock, which serialises the check for an earlier row.
     """
-    if actor_id == user_id:
+    if user_id in {actor_id, SYSTEM_USER_ID}:
         return
     values = {
         "user_id": user_id,

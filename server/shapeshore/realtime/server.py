@@ -54,4 +54,4 @@ def init_socket_server(app: Flask) -> None:
     socket_server.on_event("connect", handlers.authenticate_socket)
     socket_server.on_event("subscribe", handlers.subscribe_to_design)
     socket_server.on_event("unsubscribe", handlers.unsubscribe_from_design)
-    app.wsgi_app = SocketLimitMiddleware(app.wsgi_app, MAX_SOCKETS_PER_PROCESS)  # type: ignore[method-assign,assignment]
+    app.wsgi_app = SocketLimitMiddleware(app.wsgi_app, MAX_SOCKETS_PER_PROCESS)  # type: ignore[method-assign]

@@ -1,5 +1,5 @@
 """Refuses profanity and contact details in text that other people read."""
 
-from shapeshore.text_filter.service import check_text_fields, is_text_allowed
+from shapeshore.text_filter.service import check_display_name, check_text_fields, is_text_allowed
 
-__all__ = ["check_text_fields", "is_text_allowed"]
+__all__ = ["check_display_name", "check_text_fields", "is_text_allowed"]

@@ -17,6 +17,7 @@ _LINK_OR_EMAIL = re.compile(
     | \bdot\W{{0,3}}(?:com|net|org|co|io|gg)\b
     | \w\ ?@\ ?[a-z][\w-]{{0,62}}\.[a-z]{{2}}
     | (?:@|\bat\W{{1,3}})\ ?(?:gmail|hotmail|outlook|yahoo|icloud)\b
+    | (?<!\w)@[a-z0-9]{{1,30}}[_.][a-z0-9]
     | \b(?:\d{{1,3}}\.){{3}}\d{{1,3}}[:/]\w
     """,
     re.VERBOSE,

@@ -14,6 +14,7 @@ _LEET_LETTERS = str.maketrans("@4(3691|!0$57+2", "aaceggiiiossttz")
 _LEET_TOKEN = re.compile(r"[a-z0-9@(|!$+]+")
 _MEASUREMENT = re.compile(r"[a-z]?\d+(?:x\d+)*(?:mm|cm|m|s|g|st|nd|rd|th|d)?")
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z]{2})")
+_CONTRACTED_ARE = re.compile(r"'re\b", re.IGNORECASE)
 _WORD = re.compile(r"[^\W\d_]+")
 _REPEATED_LETTER = re.compile(r"([a-z])\1+")
 # The letters that patterns spell doubled.
@@ -31,7 +32,7 @@ def fold_characters(text: str) -> str:
 
 def list_word_sequences(folded_text: str) -> set[tuple[str, ...]]:
     """Return the lower-case words of each reading: as typed, camelCase split, and leetspeak."""
-    text = folded_text.replace("'", "")
+    text = _CONTRACTED_ARE.sub(" are", folded_text).replace("'", "")
     readings = (
         text.lower(),
         _CAMEL_CASE_BOUNDARY.sub(" ", text).lower(),

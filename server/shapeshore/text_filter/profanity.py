@@ -16,6 +16,7 @@ MAX_SPLIT_PART_COUNT = 4
 
 _PATTERN_SYNTAX = {"|": r"\b", "?": r"[a-z]", "[": "(?:", "]": ")?"}
 _SUFFIXES = ("", "s", "es", "ed", "er", "ing", "y")
+_OFFENSIVE_EMOJI = "\N{REVERSED HAND WITH MIDDLE FINGER EXTENDED}"
 _MASKED_WORD = re.compile(r"\b[a-z]++[*#][a-z*#]*+")
 
 
@@ -52,8 +53,10 @@ _BLOCKED_WORDS = frozenset(
 
 
 def has_profanity(folded_text: str) -> bool:
-    return _has_masked_word(folded_text.lower()) or any(
-        _has_blocked_word(words) for words in list_word_sequences(folded_text)
+    return (
+        _OFFENSIVE_EMOJI in folded_text
+        or _has_masked_word(folded_text.lower())
+        or any(_has_blocked_word(words) for words in list_word_sequences(folded_text))
     )
 
 
