@@ -1,6 +1,7 @@
 """The socket events of a change to a shared design. They are sent after the commit."""
 
 from shapeshore.designs.models import Design
+from shapeshore.notifications.service import publish_notification_change
 from shapeshore.realtime.events import (
     EVERYONE_ROOM,
     EventType,
@@ -12,13 +13,11 @@ from shapeshore.realtime.events import (
 
 def publish_share_events(design: Design, *, was_public: bool, is_deleted: bool = False) -> None:
     """`was_public` is the value of `design.is_public` before the change."""
-    owner_room = get_user_room(design.owner_id)
-    publish_after_commit(EventType.OWN_DESIGN, owner_room, design.id)
+    publish_after_commit(EventType.OWN_DESIGN, get_user_room(design.owner_id), design.id)
+    publish_notification_change(design.owner_id)
     publish_after_commit(EventType.DESIGN, get_design_room(design.id), design.id)
     if design.is_public and not is_deleted:
         publish_after_commit(EventType.GALLERY, EVERYONE_ROOM)
     elif was_public:
         # The id lets every open list drop the card without a request.
         publish_after_commit(EventType.GALLERY, EVERYONE_ROOM, design.id)
-    if is_deleted:
-        publish_after_commit(EventType.NOTIFICATION, owner_room)
