@@ -16,6 +16,7 @@ function runRuff(args) {
     'pyproject.toml',
     '.',
     '../dev',
+    '../bench',
   ]);
 }
 

@@ -20,6 +20,8 @@ const PROFILES = {
   e2e: { redisIndex: 12, isTemporary: true },
   screenshots: { redisIndex: 13, isTemporary: true },
   schema: { redisIndex: 14, isTemporary: true },
+  benchSmall: { redisIndex: 15, isTemporary: true },
+  benchLarge: { redisIndex: 15, isTemporary: true },
 };
 
 const FLASK_ARGUMENTS = ['flask', '--app', 'shapeshore'];
