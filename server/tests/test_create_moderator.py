@@ -49,6 +49,7 @@ def test_prompted_password_is_confirmed_and_not_echoed(client, run_command):
         ({"stdin": "short"}, "password"),
         ({"stdin": ""}, "password"),
         ({"name": "M"}, "displayName"),
+        ({"name": "www.example.com"}, "displayName"),
         ({"birth_year": 2015}, "birthYear"),
         ({"birth_year": 2025}, "birthYear"),
         ({"birth_year": 2999}, "birthYear"),

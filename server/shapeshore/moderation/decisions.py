@@ -11,8 +11,8 @@ from shapeshore.audit.service import record_action
 from shapeshore.clock import get_current_time
 from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.database import db
-from shapeshore.designs import sharing
 from shapeshore.designs.models import Design, DesignStatus
+from shapeshore.designs.sharing import lock_design_with_owner, remove_design
 from shapeshore.designs.snapshots import delete_unused_snapshots
 from shapeshore.errors import NotFoundError
 from shapeshore.media import storage
@@ -65,7 +65,7 @@ def _lock_target(target_type: TargetType, target_id: UUID) -> Design | Comment |
     """Return the target, or None if it is deleted or is a design that was never shared."""
     if target_type is TargetType.COMMENT:
         return db.session.get(Comment, target_id, with_for_update={"key_share": True})
-    design = sharing.lock_design_with_owner(target_id)
+    design = lock_design_with_owner(target_id)
     return design if design and design.status is not DesignStatus.DRAFT else None
 
 
@@ -97,8 +97,9 @@ def _has_same_content(report: Report, other: Report) -> bool:
 def _remove_target(moderator: User, target: Design | Comment | None) -> bool:
     """Return whether there was anything left to remove."""
     if isinstance(target, Design) and target.status is not DesignStatus.REMOVED:
-        sharing.remove_design(target, moderator.id)
+        remove_design(target, moderator.id)
         add_notification(target.owner_id, NotificationType.REMOVED, design_id=target.id)
+        publish_notification_change(target.owner_id)
         return True
     if isinstance(target, Comment) and target.status is not CommentStatus.REMOVED:
         _remove_comment(moderator, target)

@@ -15,7 +15,9 @@ blueprint = Blueprint("reports", __name__, description="Reports of designs and c
 
 @blueprint.post("/reports")
 @jwt_required()
-@limiter.limit(REPORTS_PER_ACCOUNT, key_func=get_jwt_identity)
+@limiter.limit(
+    REPORTS_PER_ACCOUNT, key_func=get_jwt_identity, error_message="That's a lot of reports!"
+)
 @blueprint.operation(
     "createReport",
     errors={404: "not_found", 409: "own_content", 422: "validation_failed", 429: "rate_limited"},
