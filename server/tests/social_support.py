@@ -9,27 +9,19 @@ from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.models import Design
+from tests.gallery_support import post_action, put_share
 
 
 def create_shared_design(owner, title="Moon rocket"):
     """Publish a new design and return its id."""
     design = owner.add_thumbnail(owner.create_design())
-    body = {
-        "mutationId": str(uuid4()),
-        "title": title,
-        "description": "",
-        "tags": [],
-        "visibility": "public",
-        "allowRemix": True,
-        "coverKey": None,
-    }
-    response = owner.send_request("PUT", f"/designs/{design['id']}/share", json=body)
+    response = put_share(owner, design["id"], title=title)
     assert response.status_code == 200, response.json
     return design["id"]
 
 
 def hide_design(owner, design_id):
-    owner.send_request("POST", f"/designs/{design_id}/hide", json={"mutationId": str(uuid4())})
+    post_action(owner, design_id, "hide")
 
 
 def update_row(account, model, row_id, **values):
