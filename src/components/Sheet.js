@@ -30,6 +30,7 @@ export function Sheet({
   backdropOpacity = 0.45,
   footer,
   contentKey,
+  scrollRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -92,6 +93,7 @@ export function Sheet({
           </View>
           <ScrollView
             key={contentKey}
+            ref={scrollRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -12,6 +12,8 @@ import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { PressableScale } from '../PressableScale';
 import { TagField } from './TagField';
+import { useScrollToError } from './useScrollToError';
+import { TEXT_FIELD_NAMES } from './useShareForm';
 
 const text = strings.share.form;
 
@@ -78,25 +80,42 @@ function RemixSwitch({ control }) {
 }
 
 /** The share form's fields. `children` are the preview and the cover picker. */
-export function ShareForm({ form, isUpdate, onShowRules, children }) {
+export function ShareForm({
+  form,
+  scrollRef,
+  isUpdate,
+  onShowRules,
+  children,
+}) {
   const { control, setFocus } = form;
   const user = useCurrentUser();
+  const getLayoutHandler = useScrollToError({
+    control,
+    scrollRef,
+    fieldNames: TEXT_FIELD_NAMES,
+  });
   return (
     <>
       {isUpdate && (
         <Notice tone="success" icon="heart" message={text.updateNote} />
       )}
       <View style={styles.stage}>{children}</View>
-      <ControlledTextField
-        control={control}
-        name="title"
-        label={text.titleLabel}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('description')}
-      />
-      <DescriptionField control={control} />
-      <TagField control={control} />
+      <View onLayout={getLayoutHandler('title')}>
+        <ControlledTextField
+          control={control}
+          name="title"
+          label={text.titleLabel}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('description')}
+        />
+      </View>
+      <View onLayout={getLayoutHandler('description')}>
+        <DescriptionField control={control} />
+      </View>
+      <View onLayout={getLayoutHandler('tags')}>
+        <TagField control={control} />
+      </View>
       <AppText variant="bodyBold">{text.audienceLabel}</AppText>
       <View accessible style={[styles.setting, styles.audience]}>
         <SettingText

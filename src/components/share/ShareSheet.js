@@ -34,9 +34,15 @@ function findBlockingStepId(design) {
 /**
  * Publishes a design as it was last saved: the rules, the form and the result. It opens on mount,
  * and calls `onFinish` once it has hidden. It renders covers in a canvas behind its siblings, so
- * the parent must unmount its own canvas and show an opaque view.
+ * the parent must unmount its own canvas and show an opaque view. A parent that does so only
+ * between `onCapturingChange(true)` and `(false)` passes `canCapture` once it has.
  */
-export function ShareSheet({ designId, onFinish }) {
+export function ShareSheet({
+  designId,
+  canCapture = true,
+  onCapturingChange,
+  onFinish,
+}) {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const design = useDesign(designId);
@@ -50,10 +56,16 @@ export function ShareSheet({ designId, onFinish }) {
     () => actions.getFormState(designId).coverAngleId ?? COVER_ANGLE_IDS[0],
   );
   const [angleId, setAngleId] = useState(initialAngleId);
+  const scrollRef = useRef(null);
   const shouldViewOnHideRef = useRef(false);
 
   const blockingStepId = findBlockingStepId(design);
   const covers = useCovers(design, initialAngleId, !blockingStepId);
+  useEffect(() => {
+    onCapturingChange?.(covers.isCapturing);
+    return () => onCapturingChange?.(false);
+  }, [covers.isCapturing, onCapturingChange]);
+
   const { form, submitForm, isSubmitting, submitError } = useShareForm({
     designId,
     design,
@@ -149,6 +161,7 @@ export function ShareSheet({ designId, onFinish }) {
       content: (
         <ShareForm
           form={form}
+          scrollRef={scrollRef}
           isUpdate={isUpdate}
           onShowRules={() => setIsReviewingRules(true)}
         >
@@ -207,11 +220,14 @@ export function ShareSheet({ designId, onFinish }) {
 
   return (
     <>
-      {covers.captureProps && <SceneCapture {...covers.captureProps} />}
+      {canCapture && covers.captureProps && (
+        <SceneCapture {...covers.captureProps} />
+      )}
       <Sheet
         isVisible={isVisible}
         title={title}
         contentKey={stepId}
+        scrollRef={scrollRef}
         footer={<Fragment key={stepId}>{footer}</Fragment>}
         onClose={closeSheet}
         onHidden={handleHidden}

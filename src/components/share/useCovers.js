@@ -109,6 +109,7 @@ export function useCovers(design, firstAngleId, isEnabled) {
 
   return {
     urisByAngleId,
+    isCapturing: isEnabled && Boolean(nextAngleId),
     captureProps: job?.captureProps,
     /** Resolves with the PNG bytes, or with null. Never rejects. */
     waitForCover: async angleId =>

@@ -6,7 +6,7 @@ import { strings } from '../../translations';
 import { shareSchema } from '../../validation/shareSchema';
 
 const DRAFT_SAVE_DELAY_MS = 400;
-const FILTERED_FIELD_NAMES = ['title', 'description', 'tags'];
+export const TEXT_FIELD_NAMES = ['title', 'description', 'tags'];
 const resolver = joiResolver(shareSchema);
 
 function getDefaultValues(design, fields) {
@@ -71,7 +71,7 @@ export function useShareForm({ designId, design, getCover, onQueued }) {
     if (failure?.action !== 'publish') {
       return;
     }
-    const fieldNames = FILTERED_FIELD_NAMES.filter(
+    const fieldNames = TEXT_FIELD_NAMES.filter(
       name => failure.fieldErrors[name],
     );
     fieldNames.forEach((name, index) =>

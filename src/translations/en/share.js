@@ -74,7 +74,7 @@ export const share = {
   },
   empty: {
     title: 'Nothing to share yet',
-    message: 'This design is empty. Build something, then show it off!',
+    message: 'This design is empty. Add some blocks first!',
     action: 'Keep building',
   },
   removed: {

@@ -74,6 +74,7 @@ export function EditorShell({
   const arbiter = useEditorArbiter(camera, tools.activeTool);
 
   const [isSharing, setIsSharing] = useState(false);
+  const [isCapturingCovers, setIsCapturingCovers] = useState(false);
 
   async function openShareSheet() {
     if (await saver.save({ shouldUpload: true })) {
@@ -95,7 +96,7 @@ export function EditorShell({
       style={styles.screen}
     >
       {/* The share sheet renders its covers in the app's one canvas, under this sky. */}
-      {isSharing ? (
+      {isCapturingCovers ? (
         <Gradient
           colors={gradients.editorSky}
           direction="vertical"
@@ -183,7 +184,12 @@ export function EditorShell({
         onHeightChange={setSheetHeight}
       />
       {isSharing && (
-        <ShareSheet designId={design.id} onFinish={() => setIsSharing(false)} />
+        <ShareSheet
+          designId={design.id}
+          canCapture={isCapturingCovers}
+          onCapturingChange={setIsCapturingCovers}
+          onFinish={() => setIsSharing(false)}
+        />
       )}
       <LeaveGuard saver={saver} />
     </View>

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
+
+// Below this window width, the header has room for the longest label but not for its icon too.
+const MIN_WIDTH_FOR_ICON = 380;
 
 const APPEARANCES = {
   new: { icon: 'creation', color: colors.textSecondary },
@@ -15,9 +18,12 @@ const APPEARANCES = {
 
 export function SaveStatus({ status }) {
   const { icon, color } = APPEARANCES[status];
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={14} color={color} />
+      {width >= MIN_WIDTH_FOR_ICON && (
+        <Icon name={icon} size={14} color={color} />
+      )}
       <AppText
         testID="save-status"
         variant="caption"

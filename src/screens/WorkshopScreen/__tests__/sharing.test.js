@@ -162,6 +162,25 @@ test('a refusal that arrives after the sheet has closed shows beside the typed t
   expect(screen.queryByText(FILTER_MESSAGE)).toBeNull();
 });
 
+test('an immediate refusal keeps the form and its covers', async () => {
+  const { fakeApi } = await renderForm();
+  await finishCaptures();
+  fakeApi.overrideOnce(PUT_SHARE, () => ({
+    status: 422,
+    body: {
+      code: 'text_rejected',
+      message: FILTER_MESSAGE,
+      fieldErrors: { tags: FILTER_MESSAGE },
+    },
+  }));
+  await typeText('Tags', 'refused,');
+  await pressButtons('Share to Gallery');
+  expectText(FILTER_MESSAGE);
+  expect(screen.getAllByTestId('cover-picture')).toHaveLength(4);
+  await pressButtons('Remove tag refused');
+  expect(screen.queryByText(FILTER_MESSAGE)).toBeNull();
+});
+
 test('an empty design says why it cannot be shared', async () => {
   await renderWorkshop({ voxelCount: 0 });
   await pressButtons('Options for Boat', 'Share');
