@@ -80,6 +80,7 @@ export const sharedDesign = {
     feature: 'Add to Featured',
     unfeature: 'Take out of Featured',
     featured: 'Added to Featured',
+    changed: 'This design has just changed. Please look at it again.',
     unfeatured: 'Taken out of Featured',
     remove: { design: 'Remove design', comment: 'Remove comment' },
     removed: { design: 'Design removed', comment: 'Comment removed' },

@@ -187,6 +187,17 @@ test('a moderator features and unfeatures a design', async () => {
   expect(card.isFeatured).toBe(false);
 });
 
+test('an update that the moderator has not seen is shown, and not featured', async () => {
+  const { card } = await renderSharedDesign({ detail: MODERATOR_DETAIL });
+  await pressButtons('Moderate');
+
+  card.title = 'Another rocket';
+  await pressButtons('Add to Featured');
+
+  await screen.findByRole('heading', { name: 'Another rocket' });
+  expect(card.isFeatured).toBe(false);
+});
+
 test('a moderator removes a design only after confirming', async () => {
   const { card, fakeApi } = await renderSharedDesign({
     detail: MODERATOR_DETAIL,

@@ -34,7 +34,7 @@ export function ContentSheets({ sheets }) {
   const { subject, getSheetProps, closeSheet, replaceSheet } = sheets;
   const { design, comment } = subject;
   const navigation = useNavigation();
-  const actions = useContentActions(design.id);
+  const actions = useContentActions(design);
   const { id, author } = comment ?? design;
   const target = { type: comment ? 'comment' : 'design', id };
   const { canModerate } = design.permissions;

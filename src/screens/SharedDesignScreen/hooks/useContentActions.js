@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { ApiError } from '../../../api/ApiError';
 import { deleteComment } from '../../../api/comments';
 import { describeRequestFailure } from '../../../api/describeRequestFailure';
 import { sendFeatured } from '../../../api/featured';
-import { galleryKeys } from '../../../api/gallery';
+import { galleryKeys, getSharedDesignQuery } from '../../../api/gallery';
 import { postDecision } from '../../../api/moderation';
 import { showToast } from '../../../components/toast';
 import { useUserServices } from '../../../hooks/useUserServices';
@@ -31,8 +32,17 @@ function ignoreNotFound(error) {
   }
 }
 
+const getContentKey = ({
+  title,
+  description,
+  tags,
+  scenePath,
+  thumbnailPath,
+}) => JSON.stringify([title, description, tags, scenePath, thumbnailPath]);
+
 /** Deletion and moderation. Each action reports its outcome in a toast and never rejects. */
-export function useContentActions(designId) {
+export function useContentActions(design) {
+  const designId = design.id;
   const services = useUserServices();
   const queryClient = useQueryClient();
 
@@ -41,6 +51,20 @@ export function useContentActions(designId) {
       evictDesign(queryClient, services, id);
     } else {
       evictComments(queryClient, services, comment => comment.id === id);
+    }
+  }
+
+  /** Rejects if the owner has updated the design since the moderator opened its options. */
+  async function checkDesignUnchanged() {
+    const currentDesign = await queryClient.fetchQuery({
+      ...getSharedDesignQuery(services, designId),
+      retry: false,
+    });
+    if (getContentKey(currentDesign) !== getContentKey(design)) {
+      throw new ApiError({
+        code: 'design_changed',
+        userMessage: text.moderation.changed,
+      });
     }
   }
 
@@ -70,6 +94,9 @@ export function useContentActions(designId) {
       runWithToast(
         isFeatured ? text.moderation.featured : text.moderation.unfeatured,
         async () => {
+          if (isFeatured) {
+            await checkDesignUnchanged();
+          }
           await sendFeatured(services.client, designId, isFeatured);
           updateCachedCards(queryClient, designId, { isFeatured });
           queryClient.invalidateQueries({
