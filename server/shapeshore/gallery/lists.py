@@ -109,16 +109,15 @@ def _build_filters(viewer: Viewer, query: GalleryQuery) -> Iterator[policy.Predi
 
 
 def _build_newest_filter() -> policy.Predicate:
-    oldest_time = (
+    """Read the bound in its own query: given a subquery, the planner scans the whole table."""
+    oldest_time = db.session.scalar(
         select(Design.shared_at)
         .where(policy.IS_SHARED)
         .order_by(Design.shared_at.desc())
         .offset(SHORT_SEARCH_DESIGN_COUNT - 1)
         .limit(1)
-        .correlate(None)
-        .scalar_subquery()
     )
-    return Design.shared_at >= func.coalesce(oldest_time, _UNIX_EPOCH)
+    return Design.shared_at >= (oldest_time or _UNIX_EPOCH)
 
 
 def _configure_search_transaction() -> None:
