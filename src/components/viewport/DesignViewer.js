@@ -49,8 +49,14 @@ export function DesignViewer({ scenePath, thumbnailPath, insets = NO_INSETS }) {
 }
 
 const styles = StyleSheet.create({
-  visibleArea: { position: 'absolute', left: 0, right: 0 },
-  thumbnail: { width: '100%', height: '100%' },
+  visibleArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+  },
+  // About the size at which the camera frames the model.
+  thumbnail: { width: '100%', height: '90%' },
   status: {
     position: 'absolute',
     left: spacing.lg,

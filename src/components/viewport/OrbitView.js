@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureArbiter } from '../../modeling/camera/GestureArbiter';
-import { colors, spacing } from '../../theme';
+import { colors, radii, shadows, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -97,22 +97,21 @@ export function OrbitView({ model, insets, onCreated }) {
       />
       <View
         pointerEvents="box-none"
-        style={[styles.controls, { bottom: bottom + spacing.xs }]}
+        style={[styles.controls, { bottom: bottom + spacing.sm }]}
       >
         {hasMoved ? (
           <IconButton
-            isPlain
             icon="fit-to-screen"
             label={text.frame}
             color={colors.textSecondary}
             onPress={() => camera.frameBounds(bounds, insets)}
           />
         ) : (
-          <View pointerEvents="none" style={styles.hint}>
+          <View pointerEvents="none">
             <Chip tone="plain" icon="rotate-3d-variant" label={text.hint} />
           </View>
         )}
-        <View>
+        <View style={styles.zoomButtons}>
           <IconButton
             isPlain
             icon="magnify-plus-outline"
@@ -136,11 +135,15 @@ export function OrbitView({ model, insets, onCreated }) {
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  hint: { margin: spacing.xs },
+  zoomButtons: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
 });

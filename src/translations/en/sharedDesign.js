@@ -80,7 +80,6 @@ export const sharedDesign = {
     feature: 'Add to Featured',
     unfeature: 'Take out of Featured',
     featured: 'Added to Featured',
-    changed: 'This design has just changed. Please look at it again.',
     unfeatured: 'Taken out of Featured',
     remove: { design: 'Remove design', comment: 'Remove comment' },
     removed: { design: 'Design removed', comment: 'Comment removed' },
@@ -103,11 +102,11 @@ export const sharedDesign = {
   report: {
     open: { design: 'Report design', comment: 'Report comment' },
     title: "What's wrong?",
-    message: "Pick one. They won't know it was you who told us.",
+    message: "Pick one. They won't know who told us.",
     reasons: {
       unkind: "It's unkind",
       rude: "It's rude",
-      personal_info: 'It has private details',
+      personal_info: 'Private details',
       scary: "It's scary",
       copied: "It's copied",
       other: 'Something else',

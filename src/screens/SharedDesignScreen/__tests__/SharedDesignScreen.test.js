@@ -188,13 +188,23 @@ test('a moderator features and unfeatures a design', async () => {
 });
 
 test('an update that the moderator has not seen is shown, and not featured', async () => {
-  const { card } = await renderSharedDesign({ detail: MODERATOR_DETAIL });
+  const { card, fakeApi } = await renderSharedDesign({
+    detail: MODERATOR_DETAIL,
+  });
+  fakeApi.override('PUT /moderation/designs/{id}/feature', () => ({
+    status: 409,
+    body: { code: 'design_changed', message: 'Look again.' },
+  }));
   await pressButtons('Moderate');
 
   card.title = 'Another rocket';
   await pressButtons('Add to Featured');
 
   await screen.findByRole('heading', { name: 'Another rocket' });
+  const [request] = fakeApi.listRequests(
+    'PUT /moderation/designs/{id}/feature',
+  );
+  expect(request.body).toEqual({ version: card.id });
   expect(card.isFeatured).toBe(false);
 });
 

@@ -46,7 +46,7 @@ function ListStatus({ comments, canComment }) {
   }
   return items.length > 0 ? null : (
     <View style={styles.message}>
-      <Icon name="comment-heart-outline" size={30} color={colors.primary} />
+      <Icon name="chat-outline" size={30} color={colors.primary} />
       <AppText color={colors.textSecondary} style={styles.messageText}>
         {canComment ? text.empty : text.emptyReadOnly}
       </AppText>

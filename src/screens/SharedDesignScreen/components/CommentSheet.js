@@ -1,9 +1,6 @@
 import Joi from 'joi';
-import { useWatch } from 'react-hook-form';
 import { describeRequestFailure } from '../../../api/describeRequestFailure';
 import { Button } from '../../../components/Button';
-import { ControlledTextField } from '../../../components/ControlledTextField';
-import { Notice } from '../../../components/Notice';
 import {
   CommunityRules,
   RULES_SETTING,
@@ -14,6 +11,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useSetting } from '../../../hooks/useSetting';
 import { strings } from '../../../translations';
 import { createTextSchema } from '../../../validation/createTextSchema';
+import { CommentField } from './CommentField';
 
 const text = strings.sharedDesign.comments;
 
@@ -35,13 +33,11 @@ export function CommentSheet({
   const [hasAcceptedRules, setHasAcceptedRules] = useSetting(RULES_SETTING);
   const [draft, setDraft] = useSetting('commentDraft');
   const hasDraft = draft?.designId === designId;
-  const { control, reset, formState, submitForm, submitError } = useApiForm({
+  const { control, reset, getValues, submitForm, submitError } = useApiForm({
     schema,
     defaultValues: { body: hasDraft ? draft.body : '' },
     sendValues: sendComment,
   });
-  const body = useWatch({ control, name: 'body' });
-  const length = [...body.normalize('NFC').trim()].length;
 
   async function sendComment(content) {
     try {
@@ -57,20 +53,14 @@ export function CommentSheet({
   }
 
   function closeWithDraft() {
+    const body = getValues('body');
     if (body || hasDraft) {
       setDraft({ designId, body });
     }
     onClose();
   }
 
-  const footer = hasAcceptedRules ? (
-    <Button
-      icon="send"
-      label={text.send}
-      isLoading={formState.isSubmitting}
-      onPress={submitForm}
-    />
-  ) : (
+  const acceptButton = (
     <Button
       icon="hand-heart"
       label={strings.share.rules.accept}
@@ -82,28 +72,15 @@ export function CommentSheet({
     <Sheet
       title={hasAcceptedRules ? text.writeLabel : text.rulesTitle}
       onClose={closeWithDraft}
-      footer={footer}
+      footer={!hasAcceptedRules && acceptButton}
       {...sheetProps}
     >
       {hasAcceptedRules ? (
-        <>
-          {submitError && (
-            <Notice
-              tone="error"
-              icon="alert-circle-outline"
-              message={submitError}
-            />
-          )}
-          <ControlledTextField
-            control={control}
-            name="body"
-            label={text.fieldLabel}
-            placeholder={text.placeholder}
-            hint={text.lengthHint(length, MAX_COMMENT_LENGTH)}
-            autoFocus
-            multiline
-          />
-        </>
+        <CommentField
+          control={control}
+          submitError={submitError}
+          onSubmit={submitForm}
+        />
       ) : (
         <CommunityRules />
       )}

@@ -125,8 +125,9 @@ export function DesignDetails({ design }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm, paddingTop: spacing.lg },
+  details: { gap: spacing.md, paddingTop: spacing.lg },
   makerRow: {
+    marginVertical: -spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

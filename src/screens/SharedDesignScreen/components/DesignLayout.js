@@ -7,17 +7,24 @@ import { colors, radii, sizes, spacing } from '../../../theme';
 const SHORT_SCREEN_HEIGHT = 700;
 const SIDE_PANEL_WIDTH = 420;
 
+/** The width of the panel beside the viewer, or 0 while the panel is below it. */
+export function useSidePanelWidth() {
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= sizes.tabletMinWidth ? SIDE_PANEL_WIDTH : 0;
+}
+
 /**
  * The viewer, with `children` on a panel below it, or beside it in landscape. The viewer is outside
  * the panel's scroll view, so no touch belongs to both.
  */
 export function DesignLayout({ designId, design, children }) {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
-  const isSideBySide = width > height && width >= sizes.tabletMinWidth;
-  const heightFraction = height < SHORT_SCREEN_HEIGHT ? 0.36 : 0.41;
+  const isSideBySide = useSidePanelWidth() > 0;
+  const heightFraction = height < SHORT_SCREEN_HEIGHT ? 0.37 : 0.42;
   const viewerInsets = {
-    top: safeArea.top + spacing.sm,
+    // Framing leaves a margin of its own, which keeps the model clear of the status bar.
+    top: Math.max(0, safeArea.top - spacing.md),
     bottom: isSideBySide ? safeArea.bottom + spacing.sm : radii.sheet,
   };
 

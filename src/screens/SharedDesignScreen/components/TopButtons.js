@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
+import { useSidePanelWidth } from './DesignLayout';
 
 const text = strings.sharedDesign;
 
 export function TopButtons({ permissions, onOpenOptions }) {
   const navigation = useNavigation();
   const top = useSafeAreaInsets().top + spacing.sm;
+  const right = useSidePanelWidth() + spacing.lg;
   const { canModerate, canReport } = permissions ?? {};
 
   return (
@@ -25,7 +27,7 @@ export function TopButtons({ permissions, onOpenOptions }) {
           icon={canModerate ? 'shield-star-outline' : 'flag-outline'}
           label={canModerate ? text.moderatorOptions : text.options}
           onPress={onOpenOptions}
-          style={[styles.optionsButton, { top }]}
+          style={[styles.optionsButton, { top, right }]}
         />
       )}
     </>
@@ -34,5 +36,5 @@ export function TopButtons({ permissions, onOpenOptions }) {
 
 const styles = StyleSheet.create({
   backButton: { position: 'absolute', left: spacing.lg },
-  optionsButton: { position: 'absolute', right: spacing.lg },
+  optionsButton: { position: 'absolute' },
 });

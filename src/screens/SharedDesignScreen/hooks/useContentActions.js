@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ApiError } from '../../../api/ApiError';
 import { deleteComment } from '../../../api/comments';
 import { describeRequestFailure } from '../../../api/describeRequestFailure';
 import { sendFeatured } from '../../../api/featured';
@@ -32,14 +31,6 @@ function ignoreNotFound(error) {
   }
 }
 
-const getContentKey = ({
-  title,
-  description,
-  tags,
-  scenePath,
-  thumbnailPath,
-}) => JSON.stringify([title, description, tags, scenePath, thumbnailPath]);
-
 /** Deletion and moderation. Each action reports its outcome in a toast and never rejects. */
 export function useContentActions(design) {
   const designId = design.id;
@@ -54,18 +45,12 @@ export function useContentActions(design) {
     }
   }
 
-  /** Rejects if the owner has updated the design since the moderator opened its options. */
-  async function checkDesignUnchanged() {
-    const currentDesign = await queryClient.fetchQuery({
-      ...getSharedDesignQuery(services, designId),
-      retry: false,
+  /** A refusal usually means that the owner has updated the design, so it is read again. */
+  function refetchAndRethrow(error) {
+    queryClient.invalidateQueries({
+      queryKey: getSharedDesignQuery(services, designId).queryKey,
     });
-    if (getContentKey(currentDesign) !== getContentKey(design)) {
-      throw new ApiError({
-        code: 'design_changed',
-        userMessage: text.moderation.changed,
-      });
-    }
+    throw error;
   }
 
   return {
@@ -94,10 +79,9 @@ export function useContentActions(design) {
       runWithToast(
         isFeatured ? text.moderation.featured : text.moderation.unfeatured,
         async () => {
-          if (isFeatured) {
-            await checkDesignUnchanged();
-          }
-          await sendFeatured(services.client, designId, isFeatured);
+          await sendFeatured(services.client, design, isFeatured).catch(
+            refetchAndRethrow,
+          );
           updateCachedCards(queryClient, designId, { isFeatured });
           queryClient.invalidateQueries({
             queryKey: galleryKeys.list(services.userId),
