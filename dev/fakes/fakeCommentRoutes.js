@@ -58,6 +58,7 @@ export function createFakeCommentRoutes(database) {
       description: '',
       tags: [],
       boundsMm: { x: 17, y: 16, z: 15 },
+      version: card.id,
       scenePath: `/media/${card.id}`,
       allowRemix: true,
       commentCount: comments.length,

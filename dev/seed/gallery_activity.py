@@ -4,7 +4,7 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 from functools import partial
 from random import Random
-from uuid import uuid5
+from uuid import UUID, uuid5
 
 import time_machine
 from gallery_designs import (
@@ -63,7 +63,7 @@ def seed_gallery(sample_owner: User, moderator: User) -> None:
     ]
     if samples and samples[0].status is DesignStatus.SHARED:
         feature_time = get_current_time() - timedelta(days=2)
-        events.append((feature_time, partial(feature_design, moderator, samples[0].id)))
+        events.append((feature_time, partial(feature_current_version, moderator, samples[0].id)))
     for index, entry in enumerate(CONTENT["remixes"]):
         remix_time = get_current_time() - timedelta(hours=5 + 22 * index)
         owner = makers_by_name[entry["maker"]]
@@ -150,3 +150,8 @@ def seed_reports(makers: list[User], designs: list[Design]) -> None:
         for reporter, reason in zip(reporters, reasons, strict=True):
             clock.shift(timedelta(hours=1))
             create_report(reporter, TargetType.DESIGN, reported.id, reason)
+
+
+def feature_current_version(moderator: User, design_id: UUID) -> None:
+    snapshot = db.session.get_one(Design, design_id).shared_snapshot
+    feature_design(moderator, design_id, snapshot.version)

@@ -64,7 +64,7 @@ def seed_early_saves(user: User, save_count: int, end_date: date) -> None:
 def seed_submission(user: User, challenge: Challenge, index: int) -> None:
     """Hand in a temporary design, so that the Workshop holds only the sample designs."""
     design_id = uuid4()
-    upload_design(user, design_id, SCENE_PATHS[0], is_duplicate=True)
+    upload_design(user, design_id, SCENE_PATHS[0], duplicate_of_id=uuid4())
     submit_answer(user, challenge, design_id, index)
     delete_design(user, design_id, uuid4(), base_revision=1)
 

@@ -31,10 +31,10 @@ def seed_design(owner: User, scene_path: Path) -> None:
 
 
 def upload_design(
-    owner: User, design_id: UUID, scene_path: Path, *, is_duplicate: bool = False
+    owner: User, design_id: UUID, scene_path: Path, *, duplicate_of_id: UUID | None = None
 ) -> None:
     title = scene_path.stem.replace("-", " ").capitalize()
-    save_scene(owner, design_id, title, scene_path.read_bytes(), is_duplicate=is_duplicate)
+    save_scene(owner, design_id, title, scene_path.read_bytes(), duplicate_of_id=duplicate_of_id)
 
 
 def save_scene(
@@ -44,7 +44,7 @@ def save_scene(
     scene_bytes: bytes,
     *,
     base_revision: int = 0,
-    is_duplicate: bool = False,
+    duplicate_of_id: UUID | None = None,
 ) -> None:
     scene = json.loads(scene_bytes)
     request = SaveRequest(
@@ -55,7 +55,7 @@ def save_scene(
         scene_file_key=create_media(owner, MediaKind.SCENE, scene_bytes, "scene.json").key,
         bounds_mm=compute_bounds_mm(scene),
         updated_at=get_current_time(),
-        is_duplicate=is_duplicate,
+        duplicate_of_id=duplicate_of_id,
     )
     save_design(owner, design_id, request)
 

@@ -47,7 +47,11 @@ test('every type of notification', async ({ page, account }) => {
   await sendLike(fox, duckId);
   await sendDecision(moderator, 'design', robotId, 'remove');
   await sendRemix(captain, duckId);
+  const { version } = await requestApi('GET', `/gallery/${rocketId}`, {
+    account,
+  });
   await requestApi('PUT', `/moderation/designs/${rocketId}/feature`, {
+    body: { version },
     account: moderator,
   });
   const { notifications } = await requestApi('GET', '/notifications', {

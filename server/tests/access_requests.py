@@ -65,7 +65,7 @@ def build_moderator_writes(design):
     decision = {"targetType": "design", "targetId": design.id, "action": "remove"}
     return [
         ("POST", "/moderation/decisions", decision),
-        ("PUT", f"/moderation/designs/{design.id}/feature", None),
+        ("PUT", f"/moderation/designs/{design.id}/feature", {"version": "unknown"}),
         ("DELETE", f"/moderation/designs/{design.id}/feature", None),
     ]
 

@@ -95,7 +95,9 @@ def decide_item(moderator, action, item):
 
 
 def send_feature(moderator, design_id, method="PUT"):
-    return moderator.send_request(method, f"/moderation/designs/{design_id}/feature")
+    version = get_shared_design(moderator, design_id).json.get("version", "")
+    path = f"/moderation/designs/{design_id}/feature"
+    return moderator.send_request(method, path, json={"version": version})
 
 
 def list_audit_entries(app):

@@ -116,7 +116,7 @@ class Account:
             "title": "Rocket",
             "boundsMm": {"x": 10, "y": 1, "z": 1},
             "updatedAt": format_past_time(minutes=10),
-            "isDuplicate": False,
+            "duplicateOfId": None,
         } | overrides
 
     def put_design(self, design_id, body):
@@ -159,7 +159,7 @@ class Account:
     def build_submission_body(self, challenge, *, is_met=True, **overrides):
         """The default design is a duplicate, which earns no XP or badge progress of its own."""
         if "designId" not in overrides:
-            overrides["designId"] = self.create_design(isDuplicate=True)["id"]
+            overrides["designId"] = self.create_design(duplicateOfId=str(uuid4()))["id"]
         return {
             "mutationId": str(uuid4()),
             "results": [

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -76,7 +77,7 @@ def test_progress_is_the_best_design_not_the_sum_or_the_latest(account):
 
 
 def test_duplicate_earns_no_progress(account):
-    design = account.create_design(isDuplicate=True)
+    design = account.create_design(duplicateOfId=str(uuid4()))
 
     account.save_design(design["id"], baseRevision=1, voxel_count=500)
 

@@ -29,7 +29,7 @@ def test_later_saves_keep_the_link(account, challenge, past_challenges):
 
 
 def test_duplicate_has_no_link(account, challenge):
-    design = account.create_design(challengeId=challenge["id"], isDuplicate=True)
+    design = account.create_design(challengeId=challenge["id"], duplicateOfId=str(uuid4()))
 
     assert design["challengeId"] is None
 

@@ -29,7 +29,7 @@ def test_delete_leaves_only_a_tombstone(app, account):
 
 def test_media_that_another_design_references_is_kept(app, account):
     design = account.add_thumbnail(account.create_design())
-    account.create_design(sceneFileKey=design["sceneFileKey"], isDuplicate=True)
+    account.create_design(sceneFileKey=design["sceneFileKey"], duplicateOfId=str(uuid4()))
 
     account.delete_design(design["id"])
 

@@ -58,7 +58,7 @@ def test_only_the_first_non_empty_save_pays(account):
 
 
 def test_duplicate_never_pays(account):
-    design = account.create_design(isDuplicate=True)
+    design = account.create_design(duplicateOfId=str(uuid4()))
 
     response = account.save_design(design["id"], baseRevision=1, voxel_count=11)
 

@@ -1,7 +1,9 @@
-/** @param {import('axios').AxiosInstance} client */
-export async function sendFeatured(client, designId, isFeatured) {
-  await client.request({
-    method: isFeatured ? 'put' : 'delete',
-    url: `/moderation/designs/${designId}/feature`,
-  });
+/**
+ * `version` is the one that the moderator reviewed; the server refuses to feature any other.
+ *
+ * @param {import('axios').AxiosInstance} client
+ */
+export async function sendFeatured(client, { id, version }, isFeatured) {
+  const url = `/moderation/designs/${id}/feature`;
+  await (isFeatured ? client.put(url, { version }) : client.delete(url));
 }

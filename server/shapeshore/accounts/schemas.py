@@ -6,7 +6,7 @@ from marshmallow import fields, post_load, validate
 from shapeshore.accounts.models import DEFAULT_HERO_COUNT, Role
 from shapeshore.accounts.service import Registration
 from shapeshore.accounts.time_zones import resolve_time_zone
-from shapeshore.api.fields import StrictBoolean, Text, Timestamp, build_error_messages
+from shapeshore.api.fields import StrictBoolean, Text, Timestamp, VisibleText, build_error_messages
 from shapeshore.api.schemas import CamelCaseSchema
 
 _BIRTH_YEAR_MESSAGE = "Please choose the year you were born."
@@ -41,7 +41,7 @@ class TimeZone(fields.String):
 class SignUpRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
     password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
-    display_name = Text(2, 24, required=True, message="Your name needs 2 to 24 characters.")
+    display_name = VisibleText(2, 24, required=True, message="Your name needs 2 to 24 characters.")
     birth_year = fields.Integer(
         required=True,
         strict=True,

@@ -12,6 +12,9 @@ from werkzeug.datastructures import FileStorage
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 _CONTROL_OR_SURROGATE = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 _TAB_OR_LINE_BREAK = re.compile(r"[\t\n\r]")
+_INVISIBLE_CATEGORIES = {"Cf", "Me", "Mn", "Zl", "Zp", "Zs"}
+# The Hangul fillers and the blank Braille pattern draw nothing, despite their categories.
+_BLANK_CHARACTERS = set("\u115f\u1160\u2800\u3164\uffa0")
 
 
 def build_error_messages(message: str) -> dict[str, Any]:
@@ -35,6 +38,16 @@ class Text(fields.String):
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         text = self.normalize_text(super()._deserialize(value, *args, **kwargs))
         if _CONTROL_OR_SURROGATE.search(text):
+            raise self.make_error("invalid")
+        return text
+
+
+class VisibleText(Text):
+    """Text that other users read, which needs at least one character that draws something."""
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        text = super()._deserialize(value, *args, **kwargs)
+        if set(map(unicodedata.category, set(text) - _BLANK_CHARACTERS)) <= _INVISIBLE_CATEGORIES:
             raise self.make_error("invalid")
         return text
 

@@ -54,7 +54,7 @@ def get_challenge(id: UUID) -> UserChallenge:
     errors={
         404: "not_found, design_not_found",
         409: "already_submitted, challenge_not_open, design_already_submitted, mutation_id_reused",
-        422: "validation_failed, design_empty, text_rejected, wrong_module",
+        422: "validation_failed, design_empty, design_not_original, text_rejected, wrong_module",
     },
 )
 @blueprint.arguments(SubmitChallengeRequestSchema)

@@ -22,6 +22,7 @@ from shapeshore.challenges.types import SubmissionPage, SubmitRequest, SubmitRes
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
 from shapeshore.designs.models import Design
+from shapeshore.designs.remix_hash import is_unchanged_remix
 from shapeshore.designs.snapshots import create_snapshot
 from shapeshore.designs.versions import link_challenge
 from shapeshore.errors import ApiError, InvalidRequestError, MutationIdReusedError, NotFoundError
@@ -132,6 +133,10 @@ def _get_submittable_design(user: User, design_id: UUID, template: ChallengeTemp
     if design.scene.is_scene_empty:
         raise ApiError(
             422, "design_empty", "Your design is empty. Build something, then hand it in!"
+        )
+    if is_unchanged_remix(design):
+        raise ApiError(
+            422, "design_not_original", "Someone else built this. Add your own ideas first!"
         )
     if _has_submission(design_id=design_id):
         raise ApiError(

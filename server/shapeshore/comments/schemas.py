@@ -1,28 +1,21 @@
-import unicodedata
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates, validates_schema
+from marshmallow import ValidationError, fields, validate, validates_schema
 
-from shapeshore.api.fields import Text, Timestamp
+from shapeshore.api.fields import Timestamp, VisibleText
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.comments.models import MAX_COMMENT_LENGTH
 from shapeshore.comments.presets import PRESET_BODIES
 from shapeshore.visibility.schemas import MakerSchema
 
 _BODY_MESSAGE = f"Your comment needs 1 to {MAX_COMMENT_LENGTH} characters."
-_INVISIBLE_CATEGORIES = {"Cf", "Me", "Mn", "Zl", "Zp", "Zs"}
 
 
 class AddCommentRequestSchema(CamelCaseSchema):
     """Has either `presetId` or `body`."""
 
     preset_id = fields.String(validate=validate.OneOf(list(PRESET_BODIES)))
-    body = Text(1, MAX_COMMENT_LENGTH, message=_BODY_MESSAGE)
-
-    @validates("body")
-    def check_body_is_visible(self, body: str, **kwargs: Any) -> None:
-        if set(map(unicodedata.category, body)) <= _INVISIBLE_CATEGORIES:
-            raise ValidationError(_BODY_MESSAGE)
+    body = VisibleText(1, MAX_COMMENT_LENGTH, message=_BODY_MESSAGE)
 
     @validates_schema
     def check_single_content(self, values: dict[str, str], **kwargs: Any) -> None:

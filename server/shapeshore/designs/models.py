@@ -179,6 +179,11 @@ class DesignSnapshot(Model):
     bounds_mm: Mapped[dict[str, float]] = mapped_column(JSONB)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    @property
+    def version(self) -> str:
+        """Identifies what a viewer saw. The thumbnail is the one field that can be set later."""
+        return f"{self.id.hex}-{int(self.thumbnail_key is not None)}"
+
 
 class DesignTombstone(Model):
     """Tells the owner's other devices that a design was deleted."""

@@ -4,7 +4,7 @@ from typing import Any
 from marshmallow import fields, post_load, validate
 
 from shapeshore.accounts.schemas import UserSchema
-from shapeshore.api.fields import StrictBoolean, StrictFloat, Text, Timestamp
+from shapeshore.api.fields import StrictBoolean, StrictFloat, Text, Timestamp, VisibleText
 from shapeshore.api.pagination import MAX_PAGE_SIZE
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.designs.models import MAX_TITLE_LENGTH, DesignStatus, Visibility
@@ -22,7 +22,7 @@ _EXTENT_RANGE = validate.Range(0, 1_000_000)
 _MEDIA_KEY_MESSAGE = "Not a valid media key."
 
 
-class Tag(Text):
+class Tag(VisibleText):
     def normalize_text(self, text: str) -> str:
         """Lower the case, collapse spaces and drop a leading '#'."""
         words = super().normalize_text(text).lstrip("# ").lower().split()
@@ -82,7 +82,12 @@ class SaveDesignRequestSchema(CamelCaseSchema):
     scene_file_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
     bounds_mm = fields.Nested(BoundsSchema, required=True)
     updated_at = Timestamp(required=True)
-    is_duplicate = StrictBoolean(metadata={"description": "A duplicate earns no first-save XP."})
+    duplicate_of_id = fields.UUID(
+        allow_none=True,
+        metadata={
+            "description": "A duplicate earns no first-save XP, and keeps its source's remix credit."
+        },
+    )
     challenge_id = fields.UUID(
         allow_none=True,
         metadata={"description": "Links an unlinked design; ignored unless the challenge is open."},
@@ -120,7 +125,7 @@ class MutationRequestSchema(CamelCaseSchema):
 
 
 class ShareDesignRequestSchema(MutationRequestSchema):
-    title = Text(
+    title = VisibleText(
         MIN_SHARED_TITLE_LENGTH,
         MAX_TITLE_LENGTH,
         required=True,

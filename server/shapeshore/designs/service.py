@@ -22,7 +22,7 @@ from shapeshore.designs.mutations import (
     find_response,
     record_response,
 )
-from shapeshore.designs.remix_hash import compute_model_hash
+from shapeshore.designs.remix_hash import is_unchanged_remix
 from shapeshore.designs.schemas import DeleteDesignResponseSchema, SaveDesignResponseSchema
 from shapeshore.designs.sharing import lock_design
 from shapeshore.designs.snapshots import delete_snapshots
@@ -36,6 +36,7 @@ from shapeshore.designs.types import (
 )
 from shapeshore.designs.versions import (
     DesignVersion,
+    copy_remix_credit,
     insert_conflict_copy,
     insert_design,
     link_challenge,
@@ -108,7 +109,11 @@ def _apply_save(owner: User, design_id: UUID, request: SaveRequest) -> SaveResul
 
     if design is None:
         check_design_limit(owner)
-        design = insert_design(owner, design_id, incoming, is_duplicate=request.is_duplicate)
+        source_id = request.duplicate_of_id
+        design = insert_design(owner, design_id, incoming, is_duplicate=source_id is not None)
+        source = db.session.get(Design, source_id) if source_id else None
+        if source and source.owner_id == owner.id:
+            copy_remix_credit(source, design)
     elif request.base_revision == design.revision or incoming.has_same_content(design):
         update_design(owner, design, incoming)
     else:
@@ -122,6 +127,7 @@ def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> S
     """Keep the newer version under the design's id and the other as a copy; `design` wins a tie."""
     if incoming.updated_at > design.updated_at:
         copy = insert_conflict_copy(owner, DesignVersion.from_design(design))
+        copy_remix_credit(design, copy)
         update_design(owner, design, incoming)
         xp_awarded = _award_progress(owner, design)
         return SaveResult(SaveOutcome.CONFLICT_WON, owner, design, copy, xp_awarded)
@@ -129,6 +135,7 @@ def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> S
     if incoming.has_same_scene(design):
         incoming = replace(incoming, thumbnail_key=design.thumbnail_key)
     copy = insert_conflict_copy(owner, incoming)
+    copy_remix_credit(design, copy)
     return SaveResult(SaveOutcome.CONFLICT_LOST, owner, design, copy)
 
 
@@ -143,7 +150,7 @@ def _link_open_challenge(owner: User, design: Design, challenge_id: UUID | None)
 def _award_progress(owner: User, design: Design) -> int:
     """Pay any pending first-save XP, record badge progress and return the XP paid."""
     scene = design.scene
-    if not design.is_original or scene.is_scene_empty or _is_unchanged_remix(design):
+    if not design.is_original or scene.is_scene_empty or is_unchanged_remix(design):
         return 0
     metrics = {
         Metric.MAX_VOXEL_COUNT: scene.scene_voxel_count,
@@ -157,12 +164,6 @@ def _award_progress(owner: User, design: Design) -> int:
         metrics[Metric.DESIGN_COUNT] = get_metric(owner, Metric.DESIGN_COUNT) + 1
     record_metrics(owner, metrics)
     return xp_awarded
-
-
-def _is_unchanged_remix(design: Design) -> bool:
-    if design.remix_scene_hash is None or not design.is_first_save_xp_pending:
-        return False
-    return compute_model_hash(design.scene) == design.remix_scene_hash
 
 
 def check_design_limit(owner: User) -> None:

@@ -10,12 +10,18 @@ from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.events import publish_share_events
-from shapeshore.designs.models import SHARE_SEQUENCE, Design, DesignStatus, Visibility
+from shapeshore.designs.models import (
+    SHARE_SEQUENCE,
+    Design,
+    DesignSnapshot,
+    DesignStatus,
+    Visibility,
+)
 from shapeshore.designs.snapshots import create_snapshot, release_snapshot
 from shapeshore.designs.types import ShareRequest
 from shapeshore.errors import ApiError, InvalidRequestError
 from shapeshore.gallery.search import build_search_text, fold_text
-from shapeshore.media.models import MediaKind
+from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.service import lock_owned_media
 from shapeshore.text_filter import check_text_fields
 from shapeshore.visibility import policy
@@ -112,12 +118,26 @@ def remove_design(design: Design, moderator_id: UUID) -> None:
 
 
 def _check_not_taken_down(design: Design) -> None:
-    if design.status is DesignStatus.REMOVED:
+    if design.status is DesignStatus.REMOVED or _is_copy_of_removed_design(design):
         raise ApiError(
             409, "design_removed", "A moderator removed this design, so it can't be shared again."
         )
     if design.status is DesignStatus.HIDDEN and not design.can_owner_unhide:
         raise ApiError(409, "design_hidden", "Your teacher hid this design. Ask them about it.")
+
+
+def _is_copy_of_removed_design(design: Design) -> bool:
+    query = (
+        select(Design.id)
+        .join(DesignSnapshot, DesignSnapshot.id == Design.shared_snapshot_id)
+        .join(Media, Media.key == DesignSnapshot.scene_file_key)
+        .where(
+            Design.owner_id == design.owner_id,
+            Design.status == DesignStatus.REMOVED,
+            Media.content_hash == design.scene.content_hash,
+        )
+    )
+    return db.session.scalar(query.limit(1)) is not None
 
 
 def _resolve_audience(owner: User, design: Design, request: ShareRequest) -> UUID | None:

@@ -37,7 +37,7 @@ class SaveRequest:
     scene_file_key: str
     bounds_mm: dict[str, float]
     updated_at: datetime
-    is_duplicate: bool = False
+    duplicate_of_id: UUID | None = None
     challenge_id: UUID | None = None
 
 

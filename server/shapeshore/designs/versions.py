@@ -113,6 +113,14 @@ def insert_conflict_copy(owner: User, version: DesignVersion) -> Design:
     return insert_design(owner, uuid4(), replace(version, title=title), is_conflict_copy=True)
 
 
+def copy_remix_credit(source: Design, copy: Design) -> None:
+    """A copy of a remix credits the same original, and keeps its class restriction."""
+    copy.remix_of_id = source.remix_of_id
+    copy.remix_of_author_id = source.remix_of_author_id
+    copy.remix_scene_hash = source.remix_scene_hash
+    copy.remix_class_id = source.remix_class_id
+
+
 def update_design(owner: User, design: Design, version: DesignVersion) -> None:
     previous_media_keys = design.media_keys
     if not version.has_same_content(design):

@@ -34,6 +34,7 @@ def get_shared_design(viewer: Viewer, design_id: UUID) -> SharedDesign:
     design, snapshot = row.Design, row.DesignSnapshot
     return SharedDesign(
         **vars(build_card(viewer, row)),
+        version=snapshot.version,
         description=snapshot.description,
         tags=snapshot.tags,
         bounds_mm=snapshot.bounds_mm,

@@ -105,6 +105,7 @@ class DesignPermissionsSchema(CamelCaseSchema):
 
 
 class SharedDesignSchema(CardSchema):
+    version = fields.String(required=True, metadata={"description": "Changes with the content."})
     description = fields.String(required=True)
     tags = fields.List(fields.String(), required=True)
     bounds_mm = fields.Nested(BoundsSchema, required=True)

@@ -81,6 +81,7 @@ class Permissions:
 
 @dataclass(frozen=True)
 class SharedDesign(Card):
+    version: str
     description: str
     tags: list[str]
     bounds_mm: dict[str, float]

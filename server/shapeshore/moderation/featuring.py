@@ -23,8 +23,13 @@ from shapeshore.visibility.lookups import get_visible_design
 from shapeshore.visibility.viewer import load_viewer
 
 
-def feature_design(moderator: User, design_id: UUID) -> None:
+def feature_design(moderator: User, design_id: UUID, version: str) -> None:
+    """Feature the `version` that the moderator reviewed, and never a later one."""
     design = get_visible_design(load_viewer(moderator), design_id, for_update=True)
+    if design.shared_snapshot is None or design.shared_snapshot.version != version:
+        raise ApiError(
+            409, "design_changed", "This design has just changed. Please look at it again."
+        )
     if not policy.can_feature(design):
         raise ApiError(
             409, "not_featurable", "Only public designs by makers aged 13 or over can be featured."

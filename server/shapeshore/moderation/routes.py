@@ -11,6 +11,7 @@ from shapeshore.moderation.authorization import require_moderator
 from shapeshore.moderation.schemas import (
     DecisionRequestSchema,
     DecisionResponseSchema,
+    FeatureRequestSchema,
     ModerationQueuePageSchema,
     ModerationSummarySchema,
 )
@@ -57,11 +58,15 @@ def create_decision(decision: Decision) -> dict[str, DecisionOutcome]:
 @blueprint.put("/moderation/designs/<uuid:id>/feature")
 @jwt_required()
 @require_moderator
-@blueprint.operation("featureDesign", errors={404: "not_found", 409: "not_featurable"})
+@blueprint.operation(
+    "featureDesign",
+    errors={404: "not_found", 409: "not_featurable, design_changed", 422: "validation_failed"},
+)
+@blueprint.arguments(FeatureRequestSchema)
 @blueprint.response(204)
-def feature_design(id: UUID) -> None:
+def feature_design(body: dict[str, str], id: UUID) -> None:
     """Add a shared design to Featured. Idempotent."""
-    featuring.feature_design(get_current_user(), id)
+    featuring.feature_design(get_current_user(), id, body["version"])
 
 
 @blueprint.delete("/moderation/designs/<uuid:id>/feature")

@@ -65,3 +65,7 @@ class DecisionRequestSchema(TargetSchema):
 
 class DecisionResponseSchema(CamelCaseSchema):
     outcome = fields.Enum(DecisionOutcome, by_value=fields.String, required=True)
+
+
+class FeatureRequestSchema(CamelCaseSchema):
+    version = fields.String(required=True, metadata={"description": "The reviewed version."})

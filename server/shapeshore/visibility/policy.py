@@ -20,6 +20,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
+from sqlalchemy.orm import aliased
 
 from shapeshore.accounts.models import User
 from shapeshore.accounts.system_account import SYSTEM_USER_ID
@@ -74,6 +75,8 @@ def build_comment_filter(viewer: Viewer) -> Predicate:
         build_not_blocked_filter(viewer, Comment.author_id),
         _build_not_reported_filter(viewer, TargetType.COMMENT, Comment.id),
     ]
+    if not viewer.is_moderator:
+        conditions.append(_build_owner_can_read_filter(viewer))
     if viewer.is_minor:
         conditions.append(
             or_(Comment.preset_id.is_not(None), Comment.author_id.in_(viewer.teacher_ids))
@@ -189,6 +192,33 @@ def _build_audience_filter(viewer: Viewer) -> Predicate:
             and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
         )
     return or_(*conditions)
+
+
+def _build_owner_can_read_filter(viewer: Viewer) -> Predicate:
+    """Exclude a comment that the design's owner cannot read, and so cannot delete.
+
+    That follows from a block between its author and the owner, or from the owner's open report.
+    The author still reads a reported comment, so that the report stays confidential.
+    """
+    design, block, report = aliased(Design), aliased(Block), aliased(Report)
+    is_blocked = exists().where(
+        design.id == Comment.design_id,
+        or_(
+            and_(block.blocker_id == design.owner_id, block.blocked_id == Comment.author_id),
+            and_(block.blocker_id == Comment.author_id, block.blocked_id == design.owner_id),
+        ),
+    )
+    is_reported = exists().where(
+        design.id == Comment.design_id,
+        report.reporter_id == design.owner_id,
+        report.target_type == TargetType.COMMENT,
+        report.target_id == Comment.id,
+        report.status == ReportStatus.OPEN,
+    )
+    return and_(
+        ~is_blocked.correlate(Comment),
+        or_(Comment.author_id == viewer.id, ~is_reported.correlate(Comment)),
+    )
 
 
 def _build_not_reported_filter(

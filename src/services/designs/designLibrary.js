@@ -213,7 +213,7 @@ export function createDesignLibrary(dependencies) {
         id,
         module: source.module,
         title,
-        isDuplicate: true,
+        duplicateOfId: sourceId,
         isXpSettled: true,
       };
       const record = await writeEdit(createDraftRecord(fields), {

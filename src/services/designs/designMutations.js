@@ -146,7 +146,7 @@ export function createSaveHandler({
           : record.sceneFileKey,
         boundsMm: record.boundsMm,
         updatedAt: record.updatedAt,
-        isDuplicate: record.isDuplicate,
+        duplicateOfId: record.duplicateOfId,
         challengeId: record.challengeId ?? null,
       },
     };

@@ -51,7 +51,7 @@ export function createRecord(fields) {
     pendingWrite: null,
     challengeId: null,
     conflictCopyId: null,
-    isDuplicate: false,
+    duplicateOfId: null,
     isXpSettled: false,
     isRecovered: false,
     isDeleted: false,

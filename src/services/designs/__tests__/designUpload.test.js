@@ -16,7 +16,7 @@ test('a save uploads the scene and then the design', async () => {
       baseRevision: 0,
       title: 'Rocket',
       boundsMm: { x: 3, y: 1, z: 1 },
-      isDuplicate: false,
+      duplicateOfId: null,
     },
   ]);
   expect(readServerVoxelCount(id)).toBe(3);
