@@ -14,6 +14,8 @@ export const getSharedSceneQuery = (services, scenePath) => ({
       : skipToken,
   staleTime: Infinity,
   gcTime: 0,
+  // The viewer offers a retry, which a pending automatic one would delay.
+  retry: false,
 });
 
 async function downloadScene(client, scenePath) {

@@ -22,7 +22,7 @@ export function useSharedScene(scenePath) {
     select: decodeModel,
     structuralSharing: false,
   });
-  const error = query.error ?? query.failureReason;
+  const { error } = query;
   return {
     model: query.data,
     error,
