@@ -111,6 +111,8 @@ export function ShareSheet({
 
   function handleHidden() {
     if (shouldViewOnHideRef.current) {
+      // Closes the editor, because the detail can lead to a second editor of the same design.
+      navigation.navigate('Tabs', undefined, { pop: true });
       navigation.navigate('SharedDesign', { designId });
     }
     onFinish();

@@ -3,6 +3,7 @@ import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { createPng } from '../../../../dev/fakes/createPng';
 import { createScene } from '../../../../dev/fakes/createTestDevice';
 import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
+import { ShareSheet } from '../../../components/share/ShareSheet';
 import { SceneCapture } from '../../../components/thumbnails/SceneCapture';
 import { WorkshopScreen } from '../index';
 
@@ -42,10 +43,14 @@ async function finishCaptures(createPromise = async () => createPng()) {
   }
 }
 
+function SharingEditor() {
+  return <ShareSheet designId={DESIGN_ID} onFinish={() => {}} />;
+}
+
 async function renderWorkshop({ voxelCount = 1, ...designFields } = {}) {
   const fakeApi = createFakeApi();
   const result = await renderWithNavigation({
-    screens: { Workshop: WorkshopScreen },
+    screens: { Workshop: WorkshopScreen, Editor: SharingEditor },
     fakeApi,
   });
   const services = result.getServices();
@@ -102,6 +107,15 @@ test('a publish sends the fields with a cover and leads to the shared design', a
     name: 'SharedDesign',
     params: { designId: DESIGN_ID },
   });
+});
+
+test('viewing a design that was shared from the editor closes the editor', async () => {
+  const { navigation } = await renderWorkshop();
+  await pressButtons('Open Boat', 'I promise');
+  await finishCaptures();
+  await pressButtons('Share to Gallery', 'See in Gallery');
+  const routeNames = navigation.getRootState().routes.map(({ name }) => name);
+  expect(routeNames).toEqual(['Tabs', 'SharedDesign']);
 });
 
 test('failed captures do not fail the publish', async () => {
@@ -192,7 +206,9 @@ test('a removed design explains itself, and opens but cannot be shared', async (
   expectText('Removed');
   await pressButtons('Options for Boat');
   expectText(/still yours to build on/);
-  expect(screen.queryByRole('button', { name: /^Share/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Share|Duplicate)/ }),
+  ).toBeNull();
   expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
 });
 

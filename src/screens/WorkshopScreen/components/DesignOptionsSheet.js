@@ -45,13 +45,15 @@ export function DesignOptionsSheet({
           color={colors.primary}
           onPress={onRename}
         />
-        <OptionTile
-          label={actions.duplicate}
-          icon="content-copy"
-          tint={colors.tints.green}
-          color={colors.success}
-          onPress={onDuplicate}
-        />
+        {design.status !== 'removed' && (
+          <OptionTile
+            label={actions.duplicate}
+            icon="content-copy"
+            tint={colors.tints.green}
+            color={colors.success}
+            onPress={onDuplicate}
+          />
+        )}
         <OptionTile
           label={actions.delete}
           icon="trash-can-outline"
