@@ -1,6 +1,8 @@
 /** @import { AxiosInstance } from 'axios' */
 import { createPagedQueryOptions, createQueryOptions } from './queryOptions';
 
+const PAGE_SIZE = 20;
+
 export const getModerationQueueQuery = services => ({
   ...createPagedQueryOptions(
     services,
@@ -22,7 +24,7 @@ export const getModerationSummaryQuery = services =>
 /** @param {AxiosInstance} client */
 export async function fetchModerationQueue(client, cursor) {
   const response = await client.get('/moderation/queue', {
-    params: { cursor },
+    params: { cursor, limit: PAGE_SIZE },
     requiredField: 'items',
   });
   return response.data;

@@ -1,6 +1,8 @@
 /** @import { AxiosInstance } from 'axios' */
 import { createPagedQueryOptions, createQueryOptions } from './queryOptions';
 
+const PAGE_SIZE = 20;
+
 export const getNotificationsQuery = services =>
   createPagedQueryOptions(
     services,
@@ -18,7 +20,7 @@ export const getUnreadCountQuery = services =>
 /** @param {AxiosInstance} client */
 export async function fetchNotifications(client, cursor) {
   const response = await client.get('/notifications', {
-    params: { cursor },
+    params: { cursor, limit: PAGE_SIZE },
     requiredField: 'notifications',
   });
   return response.data;
