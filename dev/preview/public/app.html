@@ -34,6 +34,11 @@
       [aria-modal] :focus {
         outline: none;
       }
+      /* On a phone a covered screen keeps its layout, and so its lists keep their positions. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
