@@ -8,18 +8,27 @@ import {
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 
+const MIN_PICTURE_SIZE = 96;
 const MAX_PICTURE_SIZE = 260;
 
-/** A full-area empty, error or offline state. `children` are its buttons. */
+/**
+ * A full-area empty, error or offline state. `children` are its buttons. The picture shrinks to
+ * leave `reservedHeight` of the window for everything else.
+ */
 export function MessageState({
   image,
   tint = colors.tints.blue,
   title,
   message,
+  reservedHeight = 0,
   children,
 }) {
   const { height } = useWindowDimensions();
-  const pictureSize = Math.min(MAX_PICTURE_SIZE, height * 0.28);
+  const pictureSize = Math.min(
+    MAX_PICTURE_SIZE,
+    height * 0.28,
+    Math.max(MIN_PICTURE_SIZE, height - reservedHeight),
+  );
   const pictureStyle = { width: pictureSize, height: pictureSize };
 
   return (

@@ -1,8 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLikeToggle } from '../../hooks/useLikeToggle';
-import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import {
+  colors,
+  MAX_FONT_SIZE_MULTIPLIER,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../theme';
 import { strings } from '../../translations';
 import { AppText } from '../AppText';
 import { DesignTile, FallbackPicture } from '../DesignThumbnail';
@@ -13,25 +20,41 @@ import { Skeleton } from '../Skeleton';
 import { AnimatedHeart } from './AnimatedHeart';
 
 const text = strings.gallery;
-const AVATAR_SIZE = 22;
-const THUMBNAIL_ASPECT_RATIO = 1.08;
+const AVATAR_SIZE = 20;
+const HEART_SIZE = 18;
+const DIGIT_WIDTH = 8;
+const CONTENT_PADDING = 10;
+const THUMBNAIL_ASPECT_RATIO = 1.04;
 
 function LikeCount({ card, isDisabled = false }) {
   const color = isDisabled ? colors.textSecondary : colors.like;
   return (
-    <>
-      <AnimatedHeart key={card.id} isLiked={card.isLiked} color={color} />
+    <View style={styles.likeCount}>
+      <AnimatedHeart
+        key={card.id}
+        isLiked={card.isLiked}
+        size={HEART_SIZE}
+        color={color}
+      />
       <AppText
         variant="captionBold"
         color={card.isLiked ? color : colors.textSecondary}
       >
         {text.shortCount(card.likeCount)}
       </AppText>
-    </>
+    </View>
   );
 }
 
 function CardContent({ card }) {
+  const { fontScale } = useWindowDimensions();
+  // The heart lies over the footer, because a button cannot contain another.
+  const likeWidth =
+    HEART_SIZE +
+    text.shortCount(card.likeCount).length *
+      DIGIT_WIDTH *
+      Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER);
+
   return (
     <>
       <DesignTile designId={card.id} style={styles.thumbnail}>
@@ -62,7 +85,7 @@ function CardContent({ card }) {
           variant="caption"
           color={colors.textSecondary}
           numberOfLines={1}
-          style={styles.makerName}
+          style={[styles.makerName, { marginRight: likeWidth + spacing.xs }]}
         >
           {card.author.displayName}
         </AppText>
@@ -102,9 +125,7 @@ export const GalleryCard = memo(function GalleryCard({ card, style }) {
         onPress={toggleLike}
         style={styles.likeButton}
       >
-        <View style={styles.likePill}>
-          <LikeCount card={card} isDisabled={isDisabled} />
-        </View>
+        <LikeCount card={card} isDisabled={isDisabled} />
       </PressableScale>
     </View>
   );
@@ -116,9 +137,7 @@ export function GalleryCardPreview({ card, style }) {
     <View style={[styles.card, style]}>
       <CardContent card={card} />
       <View style={styles.likeButton}>
-        <View style={styles.likePill}>
-          <LikeCount card={card} />
-        </View>
+        <LikeCount card={card} />
       </View>
     </View>
   );
@@ -154,34 +173,29 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: { marginTop: spacing.sm, marginHorizontal: spacing.md },
+  title: { marginTop: spacing.sm, marginHorizontal: CONTENT_PADDING },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
+    padding: CONTENT_PADDING,
     paddingTop: spacing.xs,
-    paddingBottom: 10,
-    paddingHorizontal: spacing.md,
   },
   makerName: { flex: 1 },
   likeButton: {
     position: 'absolute',
-    top: 0,
     right: 0,
+    bottom: 0,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    padding: spacing.sm,
+    justifyContent: 'flex-end',
+    padding: CONTENT_PADDING,
   },
-  likePill: {
+  likeCount: {
+    minHeight: AVATAR_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
-    paddingVertical: spacing.xs,
-    paddingLeft: 7,
-    paddingRight: 9,
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    ...shadows.card,
+    gap: 2,
   },
   thumbnailSkeleton: { borderRadius: 0 },
   titleSkeleton: {
@@ -189,7 +203,7 @@ const styles = StyleSheet.create({
     height: 15,
     marginTop: 11,
     marginBottom: 3,
-    marginLeft: spacing.md,
+    marginLeft: CONTENT_PADDING,
   },
   avatarSkeleton: { width: AVATAR_SIZE, height: AVATAR_SIZE },
   nameSkeleton: { width: '45%', height: 12 },

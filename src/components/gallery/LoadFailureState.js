@@ -5,6 +5,9 @@ import { strings } from '../../translations';
 import { Button } from '../Button';
 import { MessageState } from '../MessageState';
 
+/** The height of the Gallery's bars, filters and a state's text and button. */
+export const STATE_RESERVED_HEIGHT = 540;
+
 /** Stands for gallery data that failed to load and is not cached. */
 export function LoadFailureState({ onRetry }) {
   const { isOffline } = useSyncStatus();
@@ -13,6 +16,7 @@ export function LoadFailureState({ onRetry }) {
     <MessageState
       image={isOffline ? images.offlineState : images.errorState}
       tint={colors.tints.orange}
+      reservedHeight={STATE_RESERVED_HEIGHT}
       title={title}
       message={message}
     >

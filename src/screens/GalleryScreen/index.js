@@ -2,12 +2,10 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GalleryList } from '../../components/gallery/GalleryList';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { strings } from '../../translations';
 import { EmptyGallery } from './components/EmptyGallery';
 import { FilterRow } from './components/FilterRow';
+import { GalleryHeader } from './components/GalleryHeader';
 import { GalleryTabs } from './components/GalleryTabs';
-import { SearchField } from './components/SearchField';
 import { useGalleryFilters } from './hooks/useGalleryFilters';
 import { useMountedLists } from './hooks/useMountedLists';
 
@@ -34,9 +32,9 @@ export function GalleryScreen({ navigation, route }) {
 
   return (
     <View testID="gallery-screen" style={styles.fill}>
-      <ScreenHeader
-        title={strings.gallery.title}
-        footer={<SearchField value={searchText} onChangeText={setSearchText} />}
+      <GalleryHeader
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
       />
       <GalleryTabs selectedTab={filters.tab} onSelect={selectTab} />
       <View style={styles.fill}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isUnfiltered } from '../../../api/gallery';
 import { images } from '../../../assets';
 import { Button } from '../../../components/Button';
+import { STATE_RESERVED_HEIGHT } from '../../../components/gallery/LoadFailureState';
 import { MessageState } from '../../../components/MessageState';
 import { colors } from '../../../theme';
 import { strings } from '../../../translations';
@@ -14,6 +15,7 @@ function NoResults({ tab, onShowNew, onClearFilters }) {
   const isEveryDesign = tab === 'new';
   return (
     <MessageState
+      reservedHeight={STATE_RESERVED_HEIGHT}
       image={images.noResults}
       tint={colors.tints.yellow}
       title={title}
@@ -42,6 +44,7 @@ export function EmptyGallery({ filters, onShowNew, onClearFilters }) {
   }
   return (
     <MessageState
+      reservedHeight={STATE_RESERVED_HEIGHT}
       image={images.emptyGallery}
       tint={colors.tints.violet}
       {...text.empty[filters.tab]}

@@ -14,9 +14,9 @@ import { strings } from '../../../translations';
 const text = strings.gallery;
 const MAX_SEARCH_LENGTH = 40;
 
-export function SearchField({ value, onChangeText }) {
+export function SearchField({ value, onChangeText, style }) {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <Icon name="magnify" color={colors.textSecondary} style={styles.icon} />
       <TextInput
         aria-label={text.search}
@@ -29,7 +29,7 @@ export function SearchField({ value, onChangeText }) {
         autoComplete="off"
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-        style={styles.input}
+        style={[styles.input, value.length > 0 && styles.filledInput]}
       />
       {value.length > 0 && (
         <IconButton
@@ -48,18 +48,19 @@ export function SearchField({ value, onChangeText }) {
 const styles = StyleSheet.create({
   field: {
     justifyContent: 'center',
-    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  icon: { position: 'absolute', left: spacing.lg },
+  icon: { position: 'absolute', left: spacing.md },
   input: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: sizes.touchTarget,
+    paddingLeft: 42,
+    paddingRight: spacing.md,
     borderRadius: radii.pill,
     fontFamily: fonts.body,
     fontSize: 16,
     color: colors.text,
   },
+  filledInput: { paddingRight: sizes.touchTarget },
   clearButton: { position: 'absolute', right: 0 },
 });
