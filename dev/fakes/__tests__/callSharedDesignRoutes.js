@@ -17,13 +17,13 @@ import {
 export async function callSharedDesignRoutes(client, database) {
   const { id, author } = database.addCard();
   const commentId = randomUUID();
-  await fetchSharedDesign(client, id);
+  const design = await fetchSharedDesign(client, id);
   await putComment(client, id, commentId, { body: 'Lovely fins' });
   await putComment(client, id, randomUUID(), { presetId: 'love_it' });
   await fetchComments(client, id, null);
   await deleteComment(client, id, commentId);
-  await sendFeatured(client, id, true);
-  await sendFeatured(client, id, false);
+  await sendFeatured(client, { id, version: id }, true);
+  await sendFeatured(client, { id, version: id }, false);
   await createReport(client, {
     targetType: 'comment',
     targetId: database.addComment().id,

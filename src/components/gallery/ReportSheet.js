@@ -99,7 +99,7 @@ export function ReportSheet({
     <Sheet
       isVisible={isVisible}
       title={report.isSuccess ? text.thanksTitle : text.title}
-      onClose={onClose}
+      onClose={() => !report.isPending && onClose()}
       onHidden={handleHidden}
       footer={footer}
     >

@@ -33,11 +33,13 @@ export function CommentSheet({
   const [hasAcceptedRules, setHasAcceptedRules] = useSetting(RULES_SETTING);
   const [draft, setDraft] = useSetting('commentDraft');
   const hasDraft = draft?.designId === designId;
-  const { control, reset, getValues, submitForm, submitError } = useApiForm({
-    schema,
-    defaultValues: { body: hasDraft ? draft.body : '' },
-    sendValues: sendComment,
-  });
+  const { control, reset, getValues, formState, submitForm, submitError } =
+    useApiForm({
+      schema,
+      defaultValues: { body: hasDraft ? draft.body : '' },
+      sendValues: sendComment,
+    });
+  const { isSubmitting } = formState;
 
   async function sendComment(content) {
     try {
@@ -49,7 +51,9 @@ export function CommentSheet({
     }
     onClose();
     reset({ body: '' });
-    setDraft(null);
+    if (hasDraft) {
+      setDraft(null);
+    }
   }
 
   function closeWithDraft() {
@@ -71,7 +75,7 @@ export function CommentSheet({
   return (
     <Sheet
       title={hasAcceptedRules ? text.writeLabel : text.rulesTitle}
-      onClose={closeWithDraft}
+      onClose={() => !isSubmitting && closeWithDraft()}
       footer={!hasAcceptedRules && acceptButton}
       {...sheetProps}
     >
