@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { images } from '../assets';
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import { colors, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { strings } from '../translations';
 import { Button } from './Button';
-import { MessageState } from './MessageState';
+import { RetryState } from './RetryState';
 import { Notice } from './Notice';
 
 /**
@@ -45,18 +44,11 @@ export function PagedList({
   }
   if (list.error) {
     return (
-      <MessageState
-        image={isOffline ? images.offlineState : images.errorState}
-        tint={colors.tints.orange}
+      <RetryState
         title={text.error.title}
         message={isOffline ? text.error.offlineMessage : text.error.message}
-      >
-        <Button
-          label={strings.common.tryAgain}
-          icon="refresh"
-          onPress={list.refresh}
-        />
-      </MessageState>
+        onRetry={list.refresh}
+      />
     );
   }
   return (

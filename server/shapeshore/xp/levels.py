@@ -1,4 +1,4 @@
-"""The level curve: going from level n to n + 1 costs 100 * n XP."""
+"""The level curve: each level costs 100 XP more than the one before it."""
 
 from dataclasses import dataclass
 

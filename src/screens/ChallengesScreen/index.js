@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { images } from '../../assets';
-import { Button } from '../../components/Button';
 import { isChallengeCompleted } from '../../components/challenges/challengeState';
 import { Chip } from '../../components/Chip';
-import { MessageState } from '../../components/MessageState';
+import { RetryState } from '../../components/RetryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useChallenges } from '../../hooks/useChallenges';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { colors } from '../../theme';
 import { strings } from '../../translations';
 import { ChallengeList } from './components/ChallengeList';
 import { ChallengeListSkeleton } from './components/ChallengeListSkeleton';
@@ -35,20 +32,7 @@ export function ChallengesScreen() {
       return <ChallengeListSkeleton />;
     }
     const { title, message } = isOffline ? text.list.offline : text.list.error;
-    return (
-      <MessageState
-        image={isOffline ? images.offlineState : images.errorState}
-        tint={colors.tints.orange}
-        title={title}
-        message={message}
-      >
-        <Button
-          label={strings.common.tryAgain}
-          icon="refresh"
-          onPress={refresh}
-        />
-      </MessageState>
-    );
+    return <RetryState title={title} message={message} onRetry={refresh} />;
   }
 
   return (

@@ -4,6 +4,7 @@ import { images } from '../../assets';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { MessageState } from '../../components/MessageState';
+import { RetryState } from '../../components/RetryState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareSheet } from '../../components/share/ShareSheet';
@@ -50,24 +51,18 @@ export function WorkshopScreen() {
     }
     if (error) {
       return (
-        <MessageState
-          image={isOffline ? images.offlineState : images.errorState}
-          tint={colors.tints.orange}
+        <RetryState
           title={text.error.title}
           message={text.error.message}
+          onRetry={refresh}
         >
-          <Button
-            label={strings.common.tryAgain}
-            icon="refresh"
-            onPress={refresh}
-          />
           <Button
             variant="secondary"
             label={text.newDesign}
             icon="plus"
             onPress={startBlockerDesign}
           />
-        </MessageState>
+        </RetryState>
       );
     }
     return (

@@ -3,6 +3,7 @@ import { images } from '../../assets';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { MessageState } from '../../components/MessageState';
+import { RetryState } from '../../components/RetryState';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -41,18 +42,11 @@ export function XpHistoryScreen({ navigation }) {
     }
     if (history.error) {
       return (
-        <MessageState
-          image={isOffline ? images.offlineState : images.errorState}
-          tint={colors.tints.orange}
+        <RetryState
           title={text.error.title}
           message={isOffline ? text.error.offlineMessage : text.error.message}
-        >
-          <Button
-            label={strings.common.tryAgain}
-            icon="refresh"
-            onPress={history.refresh}
-          />
-        </MessageState>
+          onRetry={history.refresh}
+        />
       );
     }
     return (

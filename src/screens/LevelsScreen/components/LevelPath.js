@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
@@ -47,21 +47,12 @@ function ScrollingPath({ size, user, onSelectReward }) {
   const { stops } = layout;
   const heroPoint = getHeroPoint(layout, user);
 
-  function scrollToHero({ animated }) {
+  function scrollToHero() {
     const y = Math.max(0, heroPoint.y - size.height * HERO_VIEW_FRACTION);
-    scrollRef.current?.scrollTo({ y, animated });
+    scrollRef.current?.scrollTo({ y, animated: false });
   }
 
-  // Tapping the selected tab returns to the hero, not to level 1.
-  const tabPressTarget = useRef(null);
-  useEffect(() => {
-    tabPressTarget.current = {
-      scrollToTop: () => scrollToHero({ animated: true }),
-    };
-  });
-  useScrollToTop(tabPressTarget);
-
-  const jumpToHero = useEffectEvent(() => scrollToHero({ animated: false }));
+  const jumpToHero = useEffectEvent(scrollToHero);
   useEffect(() => {
     if (isFocused) {
       jumpToHero();
@@ -72,7 +63,7 @@ function ScrollingPath({ size, user, onSelectReward }) {
     <ScrollView
       ref={scrollRef}
       showsVerticalScrollIndicator={false}
-      onContentSizeChange={() => scrollToHero({ animated: false })}
+      onContentSizeChange={scrollToHero}
       contentContainerStyle={{ height: layout.height }}
     >
       {LEVEL_REWARDS.map(({ level }) => (
@@ -105,7 +96,7 @@ export function LevelPath({ user, onSelectReward }) {
   const [size, setSize] = useState(null);
 
   function storeSize({ nativeEvent: { layout } }) {
-    // A hidden tab can report an empty layout.
+    // A covered screen can report an empty layout.
     if (layout.width > 0) {
       setSize(layout);
     }
