@@ -1,5 +1,8 @@
 require('react-native-reanimated').setUpTests();
 
+// The default of 1 s is too short while a busy machine loads React Native's lazy modules.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10000 });
+
 // With the default timer, a query would update its components after act() has ended.
 require('@tanstack/react-query').notifyManager.setScheduler(callback =>
   Promise.resolve().then(callback),
