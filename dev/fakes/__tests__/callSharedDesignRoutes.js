@@ -22,8 +22,8 @@ export async function callSharedDesignRoutes(client, database) {
   await putComment(client, id, randomUUID(), { presetId: 'love_it' });
   await fetchComments(client, id, null);
   await deleteComment(client, id, commentId);
-  await sendFeatured(client, { id, version: id }, true);
-  await sendFeatured(client, { id, version: id }, false);
+  await sendFeatured(client, design, true);
+  await sendFeatured(client, design, false);
   await createReport(client, {
     targetType: 'comment',
     targetId: database.addComment().id,
