@@ -160,3 +160,29 @@ test('an update that is refused later', async ({ signedInPage: page }) => {
   await getWorkshopCard(page, 'My design 1').getByText('Try again').tap();
   await captureBothSizes(page, 'options-refused');
 });
+
+test('a failed cover capture and a slow server', async ({ page, account }) => {
+  await page.addInitScript(() => {
+    window.OffscreenCanvas.prototype.convertToBlob = () =>
+      Promise.reject(new Error('the capture failed'));
+  });
+  await page.route(/\/share$/, () => {});
+  await uploadSampleDesign(account, 'tiny-house', 'Tiny house');
+  await openWorkshop(page, account);
+  await selectDesignOption(page, 'Tiny house', 'Share');
+  await getButton(page, 'I promise').tap();
+  await page.getByText('This is how your card will look').waitFor();
+  await captureScreenshot(page, 'share', 'no-covers');
+  await getButton(page, 'Share to Gallery').tap();
+  await captureScreenshot(page, 'share', 'sending');
+});
+
+test('hiding while offline', async ({ page, account }) => {
+  await publishSampleDesign(account, 'moon-rocket', { title: 'Moon rocket' });
+  await openWorkshop(page, account);
+  await page.getByTestId('design-thumbnail').waitFor();
+  await goOffline(page);
+  await selectDesignOption(page, 'Moon rocket', 'Hide');
+  await getWorkshopCard(page, 'Moon rocket').getByText('Hiding').waitFor();
+  await captureScreenshot(page, 'share', 'hiding');
+});

@@ -10,6 +10,7 @@ import {
   getGalleryCard,
   goOffline,
   hideSharedDesign,
+  holdThenFailRequests,
   openAppSignedIn,
   openSettings,
   publishSampleDesign,
@@ -275,4 +276,47 @@ test('blocked makers', async ({ page, account }) => {
   await getButton(page, 'Unblock Swift Panda').tap();
   await page.getByText('Nobody is blocked').waitFor();
   await captureScreenshot(page, 'blocked-makers', 'empty');
+});
+
+test('blocked makers that do not load', async ({ page, account }) => {
+  const failRequests = await holdThenFailRequests(page, /\/me\/blocks/);
+  await openAppSignedIn(page, account);
+  await openSettings(page);
+  await getButton(page, 'Blocked makers').tap();
+  await captureScreenshot(page, 'blocked-makers', 'loading');
+  failRequests();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'blocked-makers', 'error');
+  await goOffline(page);
+  await captureScreenshot(page, 'blocked-makers', 'offline');
+});
+
+test('presets only, a damaged scene and the rate limit', async ({
+  page,
+  account,
+}) => {
+  const design = await publishCastle({ hasComments: false });
+  const detail = await requestApi('GET', `/gallery/${design.id}`, { account });
+  const permissions = { ...detail.permissions, commentMode: 'preset' };
+  const answerWith = (path, reply) =>
+    page.route(`${API_URL}${path}`, route =>
+      route.fulfill({ headers: CORS_HEADERS, ...reply }),
+    );
+  await answerWith(`/gallery/${design.id}`, {
+    json: { ...detail, permissions },
+  });
+  await answerWith(detail.scenePath, { json: { formatVersion: 1 } });
+  await answerWith(`/gallery/${design.id}/comments/*`, {
+    status: 429,
+    json: {
+      code: 'rate_limited',
+      message: 'That is a lot of comments! Wait a minute.',
+    },
+  });
+  await openCard(page, account, design);
+  await page.getByText("This design can't be shown in 3D.").waitFor();
+  await capture(page, 'presets-only-damaged-scene');
+  await page.getByRole('button', { name: /Great colours!/ }).tap();
+  await page.getByText('That is a lot of comments!').waitFor();
+  await capture(page, 'rate-limited');
 });

@@ -84,9 +84,7 @@ class SaveDesignRequestSchema(CamelCaseSchema):
     updated_at = Timestamp(required=True)
     duplicate_of_id = fields.UUID(
         allow_none=True,
-        metadata={
-            "description": "A duplicate earns no first-save XP, and keeps its source's remix credit."
-        },
+        metadata={"description": "A duplicate earns no XP, and keeps its source's remix credit."},
     )
     challenge_id = fields.UUID(
         allow_none=True,

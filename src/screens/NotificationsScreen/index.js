@@ -22,6 +22,12 @@ const VIEWABILITY_CONFIG = {
 // A new row appears at the top of a list that is not scrolled, and otherwise moves nothing.
 const CONTENT_POSITION = { autoscrollToTopThreshold: 40 };
 
+function NotificationListSkeleton() {
+  return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+    <NotificationRowSkeleton key={index} />
+  ));
+}
+
 export function NotificationsScreen({ navigation }) {
   const list = useNotificationList();
   const { isNew, handleViewableItemsChanged } = useReadMarking(list.items);
@@ -54,9 +60,7 @@ export function NotificationsScreen({ navigation }) {
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <NotificationRowSkeleton key={index} />
-        ))}
+        skeleton={<NotificationListSkeleton />}
         emptyState={
           <MessageState
             image={images.emptyNotifications}

@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { putComment } from '../../../api/comments';
 import { galleryKeys } from '../../../api/gallery';
 import { useUserServices } from '../../../hooks/useUserServices';
+
+// Outlives the screen, because a draft can be sent again after the screen has been reopened.
+const idsByContent = new Map();
 
 /** The socket may have caused a refetch that already contains `comment`. */
 function prependComment(data, comment) {
@@ -27,11 +29,10 @@ function prependComment(data, comment) {
 export function usePostComment(designId, onPosted) {
   const services = useUserServices();
   const queryClient = useQueryClient();
-  const idsByContent = useRef(new Map()).current;
 
   return async function postComment(content) {
     const { client, userId } = services;
-    const contentKey = JSON.stringify([designId, content]);
+    const contentKey = JSON.stringify([userId, designId, content]);
     const commentId = idsByContent.get(contentKey) ?? createUuid();
     idsByContent.set(contentKey, commentId);
     try {
