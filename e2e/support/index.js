@@ -2,7 +2,11 @@ export { createAccount, createCredentials, requestApi } from './api';
 export { goOffline, goOnline, openApp, openAppSignedIn } from './app';
 export { API_URL } from './environment';
 export { expect, test } from './fixtures';
-export { captureScreenshot } from './screenshots';
+export {
+  captureAllSizes,
+  captureScreenshot,
+  holdThenFailRequests,
+} from './screenshots';
 export {
   dragFinger,
   dragTwoFingers,
