@@ -13,6 +13,7 @@ import time_machine
 from sqlalchemy import event
 
 from shapeshore import create_app
+from shapeshore.accounts import passwords
 from shapeshore.after_commit import call_after_commit
 from shapeshore.database import db
 from shapeshore.realtime.events import EventPublisher
@@ -32,6 +33,15 @@ def environment(tmp_path_factory):
         "SECRET_KEY": "a-test-secret-that-is-at-least-32-bytes",
         "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
     }
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashing():
+    """Use bcrypt's lowest cost; at the real one, sign-ups take most of the suite's time."""
+    context = passwords._context.copy(bcrypt_sha256__rounds=4)
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(passwords, "_context", context)
+        yield
 
 
 @pytest.fixture(scope="session")
