@@ -89,6 +89,8 @@ async function publishCastle({ hasComments = true, ...fields } = {}) {
 async function openCard(page, account, { title, tag }) {
   await openAppSignedIn(page, account);
   await searchGallery(page, tag);
+  // Featured has a seeded design of the same title until the search moves to New.
+  await page.getByRole('tab', { name: 'New', selected: true }).waitFor();
   await getGalleryCard(page, title).tap();
 }
 
