@@ -14,6 +14,7 @@ import {
   searchGallery,
   selectTab,
   test,
+  waitUntilCached,
 } from './support';
 import {
   getGalleryOffset,
@@ -173,6 +174,7 @@ test('an offline cold start shows the last page with its thumbnails and disabled
   await getButton(page, 'Visit Gallery').tap();
   await selectTab(page, 'New');
   await expect(thumbnail).toBeVisible();
+  await waitUntilCached(page, title);
 
   await goOffline(page);
   await page.reload();

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { API_URL, PREVIEW_URL } from './environment';
 
 const APP_URL = `${PREVIEW_URL}/app.html?apiUrl=${encodeURIComponent(API_URL)}`;
@@ -46,4 +48,28 @@ export async function goOnline(page) {
   const context = page.context();
   await context.setOffline(false);
   await context.unroute(isPreviewUrl);
+}
+
+/** Waits until the query cache's file holds `text`. It is written after the screen has updated. */
+export async function waitUntilCached(page, text) {
+  const readQueryCache = () =>
+    page.evaluate(async () => {
+      const getResult = request =>
+        new Promise(resolve => {
+          request.onsuccess = () => resolve(request.result);
+        });
+      const database = await getResult(indexedDB.open('shapeshore-files'));
+      const store = database.transaction('entries').objectStore('entries');
+      const paths = await getResult(store.getAllKeys());
+      const files = await Promise.all(
+        paths
+          .filter(path => path.includes('/queryCache/'))
+          .map(path => getResult(store.get(path))),
+      );
+      database.close();
+      return files.map(bytes => new TextDecoder().decode(bytes)).join();
+    });
+  await expect
+    .poll(async () => (await readQueryCache()).includes(text))
+    .toBe(true);
 }

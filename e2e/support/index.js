@@ -1,5 +1,11 @@
 export { createAccount, createCredentials, requestApi } from './api';
-export { goOffline, goOnline, openApp, openAppSignedIn } from './app';
+export {
+  goOffline,
+  goOnline,
+  openApp,
+  openAppSignedIn,
+  waitUntilCached,
+} from './app';
 export { API_URL } from './environment';
 export { expect, test } from './fixtures';
 export {
