@@ -289,7 +289,10 @@ test('blocked makers that do not load', async ({ page, account }) => {
   failRequests();
   await getButton(page, 'Try again').waitFor();
   await captureScreenshot(page, 'blocked-makers', 'error');
+  await page.unrouteAll();
   await goOffline(page);
+  await getButton(page, 'Try again').tap();
+  await page.getByText(/internet|online/).waitFor();
   await captureScreenshot(page, 'blocked-makers', 'offline');
 });
 
