@@ -150,7 +150,10 @@ def _link_open_challenge(owner: User, design: Design, challenge_id: UUID | None)
 def _award_progress(owner: User, design: Design) -> int:
     """Pay any pending first-save XP, record badge progress and return the XP paid."""
     scene = design.scene
-    if not design.is_original or scene.is_scene_empty or is_unchanged_remix(design):
+    if not design.is_original or scene.is_scene_empty:
+        return 0
+    # The comparison reads the scene file, so it stops once a save has counted as a change.
+    if design.is_first_save_xp_pending and is_unchanged_remix(design):
         return 0
     metrics = {
         Metric.MAX_VOXEL_COUNT: scene.scene_voxel_count,
