@@ -7,6 +7,7 @@ from sqlalchemy import select
 from shapeshore.accounts.models import Role, User
 from shapeshore.audit.models import AuditEntry
 from shapeshore.database import db
+from tests.gallery_support import get_detail, put_share
 from tests.social_support import update_row
 
 
@@ -22,16 +23,13 @@ def send_successfully(account, method, path, body=None):
 
 
 def share_design(owner, design_id, **overrides):
-    body = {
-        "mutationId": str(uuid4()),
-        "title": "Moon rocket",
+    fields = {
         "description": "It has three fins.",
         "tags": ["space"],
-        "visibility": "public",
-        "allowRemix": True,
         "coverKey": owner.upload_thumbnail(),
     }
-    send_successfully(owner, "PUT", f"/designs/{design_id}/share", body | overrides)
+    response = put_share(owner, design_id, **(fields | overrides))
+    assert response.status_code == 200, response.json
 
 
 def create_shared_design(owner, **overrides):
@@ -39,15 +37,6 @@ def create_shared_design(owner, **overrides):
     design_id = owner.create_design()["id"]
     share_design(owner, design_id, **overrides)
     return design_id
-
-
-def get_shared_design(account, design_id):
-    return account.send_request("GET", f"/gallery/{design_id}")
-
-
-def list_gallery_ids(account, **query):
-    response = account.send_request("GET", "/gallery", query_string=query)
-    return [card["id"] for card in response.json["designs"]]
 
 
 def add_comment(account, design_id, text="Nice fins", *, preset_id=None):
@@ -95,7 +84,7 @@ def decide_item(moderator, action, item):
 
 
 def send_feature(moderator, design_id, method="PUT"):
-    version = get_shared_design(moderator, design_id).json.get("version", "")
+    version = get_detail(moderator, design_id).json.get("version", "")
     path = f"/moderation/designs/{design_id}/feature"
     return moderator.send_request(method, path, json={"version": version})
 

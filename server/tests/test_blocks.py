@@ -6,11 +6,8 @@ import pytest
 
 from shapeshore.accounts.system_account import ensure_system_user
 from shapeshore.database import db
-from tests.moderation_support import (
-    create_shared_design,
-    list_gallery_ids,
-    send_block,
-)
+from tests.gallery_support import list_ids
+from tests.moderation_support import create_shared_design, send_block
 from tests.social_support import make_minor
 from tests.support import assert_error, run_concurrently
 
@@ -28,8 +25,8 @@ def test_block_hides_designs_in_both_directions(account, other_account):
 
     assert send_block(account, other_account).status_code == 204
 
-    assert list_gallery_ids(account) == [own_id]
-    assert list_gallery_ids(other_account) == [other_id]
+    assert list_ids(account) == [own_id]
+    assert list_ids(other_account) == [other_id]
 
 
 def test_unblock_restores_designs(account, other_account):
@@ -38,7 +35,7 @@ def test_unblock_restores_designs(account, other_account):
 
     assert send_block(account, other_account, "DELETE").status_code == 204
 
-    assert list_gallery_ids(account) == [design_id]
+    assert list_ids(account) == [design_id]
 
 
 def test_blocked_user_cannot_remove_the_block(account, other_account):
@@ -62,7 +59,7 @@ def test_mutual_block_lasts_until_both_unblock(account, other_account):
 
     send_block(account, other_account, "DELETE")
 
-    assert list_gallery_ids(account) == []
+    assert list_ids(account) == []
 
 
 def test_concurrent_repeats_store_one_block(account, other_account):

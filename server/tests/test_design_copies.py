@@ -4,13 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.gallery_support import post_remix
-from tests.moderation_support import (
-    create_shared_design,
-    get_shared_design,
-    send_decision,
-    share_design,
-)
+from tests.gallery_support import get_detail, post_remix
+from tests.moderation_support import create_shared_design, send_decision, share_design
 from tests.support import assert_error
 
 
@@ -28,7 +23,7 @@ def test_duplicate_of_a_remix_credits_the_original(account, original_id, remix):
     duplicate = account.create_design(duplicateOfId=remix["id"])
     share_design(account, duplicate["id"])
 
-    assert get_shared_design(account, duplicate["id"]).json["remixOf"]["id"] == original_id
+    assert get_detail(account, duplicate["id"]).json["remixOf"]["id"] == original_id
 
 
 def test_another_users_design_gives_a_duplicate_no_credit(other_account, remix):

@@ -1,10 +1,11 @@
-from tests.moderation_support import create_shared_design, get_shared_design, share_design
+from tests.gallery_support import get_detail
+from tests.moderation_support import create_shared_design, share_design
 from tests.support import assert_error
 
 
 def test_update_after_the_review_is_not_featured(account, moderator):
     design_id = create_shared_design(account)
-    version = get_shared_design(moderator, design_id).json["version"]
+    version = get_detail(moderator, design_id).json["version"]
     share_design(account, design_id, title="Something else")
 
     response = moderator.send_request(

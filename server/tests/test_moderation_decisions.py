@@ -6,11 +6,11 @@ import pytest
 
 from shapeshore.designs.models import DesignSnapshot
 from shapeshore.moderation import decisions
+from tests.gallery_support import get_detail
 from tests.moderation_support import (
     add_comment,
     create_shared_design,
     decide_item,
-    get_shared_design,
     list_audit_entries,
     list_notifications,
     list_queue,
@@ -64,14 +64,14 @@ def test_failed_audit_write_rolls_back_the_decision(
     monkeypatch.setattr(decisions, "record_action", raise_error)
 
     assert send_decision(moderator, "remove", "design", design_id).status_code == 500
-    assert get_shared_design(account, design_id).status_code == 200
+    assert get_detail(account, design_id).status_code == 200
     assert (list_queue(moderator), list_notifications(account)) == ([item], [])
 
 
 def test_dismissal_leaves_the_design_shared_and_the_owner_unnotified(account, moderator, item):
     decide_item(moderator, "dismiss", item)
 
-    assert get_shared_design(account, item["targetId"]).status_code == 200
+    assert get_detail(account, item["targetId"]).status_code == 200
     assert list_notifications(account) == []
 
 
@@ -81,7 +81,7 @@ def test_removal_from_a_stale_queue_does_not_override_a_dismissal(
     decide_item(moderator, "dismiss", item)
 
     assert decide_item(other_moderator, "remove", item) == "already_decided"
-    assert get_shared_design(account, item["targetId"]).status_code == 200
+    assert get_detail(account, item["targetId"]).status_code == 200
 
 
 def test_stale_dismissal_leaves_a_later_report_open(create_account, moderator, item):

@@ -5,10 +5,10 @@ from uuid import uuid4
 import pytest
 
 from shapeshore.designs.models import Design, Visibility
+from tests.gallery_support import list_ids
 from tests.moderation_support import (
     create_shared_design,
     list_audit_entries,
-    list_gallery_ids,
     list_notifications,
     send_feature,
     share_design,
@@ -25,7 +25,7 @@ def design_id(account):
 def test_feature_adds_the_design_to_featured(account, moderator, design_id):
     assert send_feature(moderator, design_id).status_code == 204
 
-    assert list_gallery_ids(account, tab="featured") == [design_id]
+    assert list_ids(account, tab="featured") == [design_id]
 
 
 def test_feature_notifies_the_owner(account, moderator, design_id):
@@ -39,8 +39,8 @@ def test_unfeature_keeps_the_design_shared(account, moderator, design_id):
 
     assert send_feature(moderator, design_id, "DELETE").status_code == 204
 
-    assert list_gallery_ids(account, tab="featured") == []
-    assert list_gallery_ids(account, tab="new") == [design_id]
+    assert list_ids(account, tab="featured") == []
+    assert list_ids(account, tab="new") == [design_id]
 
 
 def test_only_changes_are_audited(app, moderator, design_id):
@@ -59,7 +59,7 @@ def test_updated_version_is_not_shown_to_under_13s(account, other_account, moder
     share_design(account, design_id, title="Not reviewed")
 
     make_minor(other_account)
-    assert list_gallery_ids(other_account, tab="featured") == []
+    assert list_ids(other_account, tab="featured") == []
 
 
 def test_under_13s_design_is_409(account, moderator, design_id):

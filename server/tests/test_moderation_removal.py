@@ -4,12 +4,11 @@ from uuid import uuid4
 
 import pytest
 
+from tests.gallery_support import get_detail, list_ids
 from tests.moderation_support import (
     add_comment,
     create_shared_design,
-    get_shared_design,
     list_comments,
-    list_gallery_ids,
     list_notifications,
     send_decision,
     send_feature,
@@ -37,15 +36,15 @@ def remove_target(moderator, target_type, target_id):
 def test_design_leaves_a_list_that_was_just_read(other_account, moderator, design_id, tab):
     send_feature(moderator, design_id)
     send_successfully(other_account, "PUT", f"/gallery/{design_id}/like")
-    assert list_gallery_ids(other_account, tab=tab) == [design_id]
+    assert list_ids(other_account, tab=tab) == [design_id]
 
     remove_target(moderator, "design", design_id)
 
-    assert list_gallery_ids(other_account, tab=tab) == []
+    assert list_ids(other_account, tab=tab) == []
 
 
 def test_cached_media_fails_revalidation(other_account, moderator, design_id):
-    path = get_shared_design(other_account, design_id).json["thumbnailPath"]
+    path = get_detail(other_account, design_id).json["thumbnailPath"]
     etag = other_account.send_request("GET", path).headers["ETag"]
 
     remove_target(moderator, "design", design_id)
@@ -116,7 +115,7 @@ def test_comment_leaves_lists_and_counts_for_everyone(
 
     for viewer in (account, other_account, moderator):
         assert list_comments(viewer, design_id)["comments"] == []
-        assert get_shared_design(viewer, design_id).json["commentCount"] == 0
+        assert get_detail(viewer, design_id).json["commentCount"] == 0
 
 
 def test_comment_leaves_the_design_owners_notifications(account, moderator, comment_id):

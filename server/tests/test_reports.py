@@ -6,12 +6,11 @@ from uuid import uuid4
 import pytest
 
 from shapeshore.reports.models import Report
+from tests.gallery_support import get_detail, list_ids
 from tests.moderation_support import (
     add_comment,
     create_shared_design,
-    get_shared_design,
     list_comments,
-    list_gallery_ids,
     list_notifications,
     list_queue,
     send_decision,
@@ -30,17 +29,17 @@ def design_id(account):
 def test_reported_design_is_hidden_from_the_reporter_only(account, other_account, design_id):
     assert send_report(other_account, "design", design_id).status_code == 204
 
-    assert_error(get_shared_design(other_account, design_id), 404, "not_found")
-    assert list_gallery_ids(other_account) == []
-    assert list_gallery_ids(account) == [design_id]
+    assert_error(get_detail(other_account, design_id), 404, "not_found")
+    assert list_ids(other_account) == []
+    assert list_ids(account) == [design_id]
 
 
 def test_reported_comment_leaves_the_reporters_list_and_count(account, other_account, design_id):
     send_report(account, "comment", add_comment(other_account, design_id))
 
     assert list_comments(account, design_id)["comments"] == []
-    assert get_shared_design(account, design_id).json["commentCount"] == 0
-    assert get_shared_design(other_account, design_id).json["commentCount"] == 1
+    assert get_detail(account, design_id).json["commentCount"] == 0
+    assert get_detail(other_account, design_id).json["commentCount"] == 1
 
 
 def test_reported_comment_leaves_the_reporters_notifications(account, other_account, design_id):
@@ -53,7 +52,7 @@ def test_dismissed_design_stays_hidden_from_the_reporter(other_account, moderato
     send_report(other_account, "design", design_id)
     send_decision(moderator, "dismiss", "design", design_id)
 
-    assert list_gallery_ids(other_account) == []
+    assert list_ids(other_account) == []
 
 
 def test_repeat_succeeds_and_keeps_the_first_reason(other_account, moderator, design_id):
@@ -142,7 +141,7 @@ def delete_design(owner, design_id):
 def test_report_keeps_the_design_as_reported(
     account, other_account, moderator, design_id, change_design
 ):
-    reported = get_shared_design(other_account, design_id).json
+    reported = get_detail(other_account, design_id).json
     send_report(other_account, "design", design_id)
 
     change_design(account, design_id)
