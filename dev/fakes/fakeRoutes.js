@@ -18,6 +18,31 @@ import {
   createFakeInboxRoutes,
   createFakeInboxTables,
 } from './fakeInboxRoutes';
+import {
+  createFakeClassRoutes,
+  createFakeClassTables,
+} from './fakeClassRoutes';
+import {
+  createFakeClassAccountRoutes,
+  createFakeClassAccountTables,
+} from './fakeClassAccountRoutes';
+import {
+  createFakeAssignmentRoutes,
+  createFakeAssignmentTables,
+} from './fakeAssignmentRoutes';
+import {
+  createFakeDashboardRoutes,
+  createFakeDashboardTables,
+} from './fakeDashboardRoutes';
+import {
+  createFakeInsightRoutes,
+  createFakeInsightTables,
+} from './fakeInsightRoutes';
+import { createFakeHeroRoutes, createFakeHeroTables } from './fakeHeroRoutes';
+import {
+  createFakePasswordResetRoutes,
+  createFakePasswordResetTables,
+} from './fakePasswordResetRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
@@ -49,6 +74,13 @@ export function createFakeDatabase() {
     ...createFakeGalleryTables(),
     ...createFakeInboxTables(),
     ...createFakeCommentTables(),
+    ...createFakeClassTables(),
+    ...createFakeClassAccountTables(),
+    ...createFakeAssignmentTables(),
+    ...createFakeDashboardTables(),
+    ...createFakeInsightTables(),
+    ...createFakeHeroTables(),
+    ...createFakePasswordResetTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -96,6 +128,13 @@ export function createFakeRoutes(database) {
     ...createFakeGalleryRoutes(database),
     ...createFakeChallengeRoutes(database),
     ...createFakeSharingRoutes(database),
+    ...createFakeClassRoutes(database),
+    ...createFakeClassAccountRoutes(database),
+    ...createFakeAssignmentRoutes(database),
+    ...createFakeDashboardRoutes(database),
+    ...createFakeInsightRoutes(database),
+    ...createFakeHeroRoutes(database),
+    ...createFakePasswordResetRoutes(database),
     ...createFakeInboxRoutes(database),
     ...createFakeCommentRoutes(database),
 

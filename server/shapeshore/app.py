@@ -12,22 +12,29 @@ from shapeshore import models  # noqa: F401
 from shapeshore.accounts import routes as account_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
+from shapeshore.assignments import routes as assignment_routes
 from shapeshore.badges import routes as badge_routes
 from shapeshore.blocks import routes as block_routes
 from shapeshore.challenges import routes as challenge_routes
+from shapeshore.class_accounts import routes as class_account_routes
+from shapeshore.classes import routes as class_routes
 from shapeshore.comments import routes as comment_routes
 from shapeshore.config import load_config
+from shapeshore.dashboard import routes as dashboard_routes
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, migrate
 from shapeshore.gallery import routes as gallery_routes
 from shapeshore.health import routes as health_routes
+from shapeshore.heroes import routes as hero_routes
+from shapeshore.insights import routes as insight_routes
 from shapeshore.jobs import init_task_producer
 from shapeshore.likes import routes as like_routes
 from shapeshore.media import routes as media_routes
 from shapeshore.moderation import routes as moderation_routes
 from shapeshore.moderation.commands import create_moderator
 from shapeshore.notifications import routes as notification_routes
+from shapeshore.password_reset import routes as password_reset_routes
 from shapeshore.realtime.events import init_event_publisher
 from shapeshore.realtime.server import init_socket_server
 from shapeshore.reports import routes as report_routes
@@ -49,6 +56,13 @@ BLUEPRINTS = (
     report_routes.blueprint,
     block_routes.blueprint,
     moderation_routes.blueprint,
+    class_account_routes.blueprint,
+    class_routes.blueprint,
+    assignment_routes.blueprint,
+    dashboard_routes.blueprint,
+    insight_routes.blueprint,
+    hero_routes.blueprint,
+    password_reset_routes.blueprint,
 )
 
 

@@ -1,31 +1,37 @@
 """Imports every model, so that the metadata is complete for migrations and media retention."""
 
 from shapeshore.accounts import models as accounts
+from shapeshore.assignments import models as assignments
 from shapeshore.audit import models as audit
 from shapeshore.badges import models as badges
 from shapeshore.blocks import models as blocks
 from shapeshore.challenges import models as challenges
+from shapeshore.classes import models as classes
 from shapeshore.comments import models as comments
 from shapeshore.designs import models as designs
 from shapeshore.gallery import models as gallery
 from shapeshore.likes import models as likes
 from shapeshore.media import models as media
 from shapeshore.notifications import models as notifications
+from shapeshore.password_reset import models as password_reset
 from shapeshore.reports import models as reports
 from shapeshore.xp import models as xp
 
 __all__ = [
     "accounts",
+    "assignments",
     "audit",
     "badges",
     "blocks",
     "challenges",
+    "classes",
     "comments",
     "designs",
     "gallery",
     "likes",
     "media",
     "notifications",
+    "password_reset",
     "reports",
     "xp",
 ]

@@ -5,8 +5,19 @@ import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { colors } from '../theme';
 import { HomeTabs } from './HomeTabs';
+import { ASSIGNMENT_ROUTES } from './routes/assignmentRoutes';
+import { MAKER_ROUTES } from './routes/makerRoutes';
+import { MODERATOR_ROUTES } from './routes/moderatorRoutes';
+import { SIGNED_OUT_ROUTES } from './routes/signedOutRoutes';
+import { TEACHER_ROUTES } from './routes/teacherRoutes';
 
 const Stack = createNativeStackNavigator();
+
+const ROUTES_BY_ROLE = {
+  maker: [],
+  teacher: [...TEACHER_ROUTES, ...ASSIGNMENT_ROUTES],
+  moderator: MODERATOR_ROUTES,
+};
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -19,6 +30,10 @@ const navigationTheme = {
 };
 
 SplashScreen.preventAutoHideAsync();
+
+function renderRoute(route) {
+  return <Stack.Screen key={route.name} {...route} />;
+}
 
 /** Screens load through inline `require`, so start-up evaluates only the first one. */
 export function RootStack() {
@@ -34,104 +49,11 @@ export function RootStack() {
         {user ? (
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Tabs" component={HomeTabs} />
-            <Stack.Screen
-              name="Challenge"
-              getComponent={() =>
-                require('../screens/ChallengeScreen').ChallengeScreen
-              }
-            />
-            <Stack.Screen
-              name="DesignThinking"
-              getComponent={() =>
-                require('../screens/DesignThinkingScreen').DesignThinkingScreen
-              }
-            />
-            <Stack.Screen
-              name="Editor"
-              getComponent={() =>
-                require('../screens/EditorScreen').EditorScreen
-              }
-            />
-            <Stack.Screen
-              name="Levels"
-              getComponent={() =>
-                require('../screens/LevelsScreen').LevelsScreen
-              }
-            />
-            <Stack.Screen
-              name="Maker"
-              getComponent={() => require('../screens/MakerScreen').MakerScreen}
-            />
-            <Stack.Screen
-              name="XpHistory"
-              getComponent={() =>
-                require('../screens/XpHistoryScreen').XpHistoryScreen
-              }
-            />
-            <Stack.Screen
-              name="SharedDesign"
-              getComponent={() =>
-                require('../screens/SharedDesignScreen').SharedDesignScreen
-              }
-            />
-            <Stack.Screen
-              name="BlockedMakers"
-              getComponent={() =>
-                require('../screens/BlockedMakersScreen').BlockedMakersScreen
-              }
-            />
-            <Stack.Screen
-              name="Account"
-              getComponent={() =>
-                require('../screens/AccountScreen').AccountScreen
-              }
-            />
-            <Stack.Screen
-              name="Notifications"
-              getComponent={() =>
-                require('../screens/NotificationsScreen').NotificationsScreen
-              }
-            />
-            {user.role === 'moderator' && (
-              <Stack.Group>
-                <Stack.Screen
-                  name="Moderation"
-                  getComponent={() =>
-                    require('../screens/ModerationScreen').ModerationScreen
-                  }
-                />
-                <Stack.Screen
-                  name="ReportedDesign"
-                  options={{ fullScreenGestureEnabled: false }}
-                  getComponent={() =>
-                    require('../screens/ReportedDesignScreen')
-                      .ReportedDesignScreen
-                  }
-                />
-              </Stack.Group>
-            )}
+            {MAKER_ROUTES.map(renderRoute)}
+            {ROUTES_BY_ROLE[user.role].map(renderRoute)}
           </Stack.Group>
         ) : (
-          <Stack.Group>
-            <Stack.Screen
-              name="Welcome"
-              getComponent={() =>
-                require('../screens/WelcomeScreen').WelcomeScreen
-              }
-            />
-            <Stack.Screen
-              name="SignUp"
-              getComponent={() =>
-                require('../screens/SignUpScreen').SignUpScreen
-              }
-            />
-            <Stack.Screen
-              name="SignIn"
-              getComponent={() =>
-                require('../screens/SignInScreen').SignInScreen
-              }
-            />
-          </Stack.Group>
+          SIGNED_OUT_ROUTES.map(renderRoute)
         )}
       </Stack.Navigator>
       {user && <ProgressAnnouncer key={user.id} />}

@@ -14,6 +14,13 @@ import { rewards } from './en/rewards';
 import { sharedDesign } from './en/sharedDesign';
 import { share } from './en/share';
 import { sync } from './en/sync';
+import { assignments } from './en/assignments';
+import { character } from './en/character';
+import { classAccounts } from './en/classAccounts';
+import { classroom } from './en/classroom';
+import { insights } from './en/insights';
+import { shaper } from './en/shaper';
+import { teaching } from './en/teaching';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
 
@@ -35,6 +42,13 @@ export const strings = {
   sharedDesign,
   share,
   sync,
+  assignments,
+  character,
+  classAccounts,
+  classroom,
+  insights,
+  shaper,
+  teaching,
   workshop,
   world,
 };

@@ -28,6 +28,13 @@ import {
   fetchXpHistory,
 } from '../../../src/api/progress';
 import { fetchTagSuggestions } from '../../../src/api/sharing';
+import { callClassRoutes } from './callClassRoutes';
+import { callClassAccountRoutes } from './callClassAccountRoutes';
+import { callAssignmentRoutes } from './callAssignmentRoutes';
+import { callDashboardRoutes } from './callDashboardRoutes';
+import { callInsightRoutes } from './callInsightRoutes';
+import { callHeroRoutes } from './callHeroRoutes';
+import { callPasswordResetRoutes } from './callPasswordResetRoutes';
 import { callSharedDesignRoutes } from './callSharedDesignRoutes';
 import { createFakeApi } from '../createFakeApi';
 import { createPng } from '../createPng';
@@ -133,6 +140,13 @@ beforeAll(async () => {
   });
 
   await callSharedDesignRoutes(client, fakeApi.database);
+  await callPasswordResetRoutes(client, fakeApi.database);
+  await callHeroRoutes(client, fakeApi.database);
+  await callInsightRoutes(client, fakeApi.database);
+  await callDashboardRoutes(client, fakeApi.database);
+  await callAssignmentRoutes(client, fakeApi.database);
+  await callClassAccountRoutes(client, fakeApi.database);
+  await callClassRoutes(client, fakeApi.database);
 
   await postLogout(client);
   await expect(fetchMe(client)).rejects.toMatchObject({ status: 401 });

@@ -1,0 +1,7 @@
+export function createFakeAssignmentTables() {
+  return {};
+}
+
+export function createFakeAssignmentRoutes() {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function createFakeClassAccountTables() {
+  return {};
+}
+
+export function createFakeClassAccountRoutes() {
+  return {};
+}

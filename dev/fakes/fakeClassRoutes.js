@@ -1,0 +1,7 @@
+export function createFakeClassTables() {
+  return {};
+}
+
+export function createFakeClassRoutes() {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function createFakeDashboardTables() {
+  return {};
+}
+
+export function createFakeDashboardRoutes() {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function createFakeHeroTables() {
+  return {};
+}
+
+export function createFakeHeroRoutes() {
+  return {};
+}

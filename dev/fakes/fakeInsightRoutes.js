@@ -1,0 +1,7 @@
+export function createFakeInsightTables() {
+  return {};
+}
+
+export function createFakeInsightRoutes() {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function createFakePasswordResetTables() {
+  return {};
+}
+
+export function createFakePasswordResetRoutes() {
+  return {};
+}

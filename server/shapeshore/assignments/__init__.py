@@ -1,0 +1,1 @@
+"""Assignments, feedback and lesson plans."""

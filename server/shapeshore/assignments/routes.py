@@ -1,0 +1,5 @@
+from shapeshore.api.blueprint import Blueprint
+
+blueprint = Blueprint(
+    "assignments", __name__, description="Assignments, feedback and lesson plans."
+)

@@ -1,0 +1,1 @@
+"""Joining a class and signing in with pictures."""

@@ -1,0 +1,1 @@
+"""Classes, join codes and members."""

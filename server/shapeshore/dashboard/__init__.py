@@ -1,0 +1,1 @@
+"""The teacher's student table and student pages."""

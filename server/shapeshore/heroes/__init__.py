@@ -1,0 +1,1 @@
+"""The character that represents a user."""

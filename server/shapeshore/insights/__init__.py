@@ -1,0 +1,1 @@
+"""Class analytics and exports."""

@@ -1,0 +1,2 @@
+/** The teacher's assignments and lesson plans. */
+export const ASSIGNMENT_ROUTES = [];

@@ -1,0 +1,13 @@
+export const MODERATOR_ROUTES = [
+  {
+    name: 'Moderation',
+    getComponent: () =>
+      require('../../screens/ModerationScreen').ModerationScreen,
+  },
+  {
+    name: 'ReportedDesign',
+    options: { fullScreenGestureEnabled: false },
+    getComponent: () =>
+      require('../../screens/ReportedDesignScreen').ReportedDesignScreen,
+  },
+];

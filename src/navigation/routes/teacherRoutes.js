@@ -1,0 +1,2 @@
+/** The teacher's classes and students. */
+export const TEACHER_ROUTES = [];
