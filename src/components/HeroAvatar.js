@@ -9,8 +9,8 @@ const { blue, green, orange, violet, yellow } = colors.tints;
 const BACKGROUND_COLORS = [yellow, green, orange, blue, violet, blue];
 
 /** A decorative round portrait of a default hero, `size` points wide. */
-export function HeroAvatar({ heroIndex, size, style }) {
-  const index = resolveHeroIndex(heroIndex);
+export function HeroAvatar({ maker, size, style }) {
+  const index = resolveHeroIndex(maker.defaultHeroIndex);
   const dimensions = { width: size, height: size };
   return (
     <View

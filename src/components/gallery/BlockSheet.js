@@ -55,11 +55,7 @@ export function BlockSheet({ maker, isVisible, onClose, onHidden, onBlocked }) {
       onClose={() => !block.isPending && onClose()}
       onHidden={handleHidden}
     >
-      <HeroAvatar
-        heroIndex={maker.defaultHeroIndex}
-        size={72}
-        style={styles.avatar}
-      />
+      <HeroAvatar maker={maker} size={72} style={styles.avatar} />
       {EFFECTS.map(({ icon, message }) => (
         <View key={icon} style={styles.effect}>
           <View style={styles.iconDisc}>

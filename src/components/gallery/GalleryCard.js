@@ -77,10 +77,7 @@ function CardContent({ card }) {
         {card.title}
       </AppText>
       <View style={styles.footer}>
-        <HeroAvatar
-          heroIndex={card.author.defaultHeroIndex}
-          size={AVATAR_SIZE}
-        />
+        <HeroAvatar maker={card.author} size={AVATAR_SIZE} />
         <AppText
           variant="caption"
           color={colors.textSecondary}

@@ -11,7 +11,7 @@ export function MakerLink({ maker, caption, avatarSize = 40, style }) {
   const navigation = useNavigation();
   const content = (
     <>
-      <HeroAvatar heroIndex={maker.defaultHeroIndex} size={avatarSize} />
+      <HeroAvatar maker={maker} size={avatarSize} />
       <View style={styles.details}>
         <AppText variant="bodyBold" numberOfLines={1}>
           {maker.displayName}

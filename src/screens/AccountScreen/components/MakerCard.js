@@ -9,7 +9,7 @@ const text = strings.account;
 export function MakerCard({ user }) {
   return (
     <View style={styles.card}>
-      <HeroAvatar heroIndex={user.defaultHeroIndex} size={72} />
+      <HeroAvatar maker={user} size={72} />
       <View style={styles.details}>
         <AppText variant="heading">{user.displayName}</AppText>
         <AppText variant="captionBold" color={colors.textSecondary}>

@@ -33,7 +33,7 @@ export function BlockedMakerRow({ maker }) {
 
   return (
     <View style={styles.row}>
-      <HeroAvatar heroIndex={maker.defaultHeroIndex} size={48} />
+      <HeroAvatar maker={maker} size={48} />
       <AppText variant="bodyBold" numberOfLines={2} style={styles.name}>
         {maker.displayName}
       </AppText>

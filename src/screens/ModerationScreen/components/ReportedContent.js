@@ -41,7 +41,7 @@ function ReportedDesign({ item: { design, author }, onView }) {
       <View style={styles.text}>
         <AppText variant="subheading">{design.title}</AppText>
         <View style={styles.author}>
-          <HeroAvatar heroIndex={author.defaultHeroIndex} size={24} />
+          <HeroAvatar maker={author} size={24} />
           <AppText
             variant="captionBold"
             color={colors.textSecondary}
@@ -65,7 +65,7 @@ function ReportedComment({ item: { design, author, commentBody }, onView }) {
   return (
     <View style={styles.comment}>
       <View style={styles.row}>
-        <HeroAvatar heroIndex={author.defaultHeroIndex} size={44} />
+        <HeroAvatar maker={author} size={44} />
         <View style={styles.bubble}>
           <AppText variant="captionBold" color={colors.textSecondary}>
             {author.displayName}

@@ -35,14 +35,14 @@ export function NotificationIcon({ type, actors }) {
     <View style={styles.frame}>
       {secondActor && (
         <HeroAvatar
-          heroIndex={secondActor.defaultHeroIndex}
+          maker={secondActor}
           size={GROUP_AVATAR_SIZE}
           style={styles.backAvatar}
         />
       )}
       <View style={secondActor && styles.frontAvatar}>
         <HeroAvatar
-          heroIndex={firstActor.defaultHeroIndex}
+          maker={firstActor}
           size={secondActor ? GROUP_AVATAR_SIZE : ICON_SIZE}
         />
       </View>

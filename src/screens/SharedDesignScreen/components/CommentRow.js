@@ -41,9 +41,7 @@ export function CommentRow({ comment, design, onOpenOptions }) {
   const navigation = useNavigation();
   const { author, canDelete, canReport } = comment;
   const hasOptions = canDelete || canReport || design.permissions.canModerate;
-  const avatar = (
-    <HeroAvatar heroIndex={author.defaultHeroIndex} size={AVATAR_SIZE} />
-  );
+  const avatar = <HeroAvatar maker={author} size={AVATAR_SIZE} />;
 
   return (
     <View testID="comment">

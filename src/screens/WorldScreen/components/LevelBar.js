@@ -24,7 +24,7 @@ export function LevelBar({ user, onPress }) {
       style={styles.bar}
     >
       <XpRing size={56} progress={progress}>
-        <HeroAvatar heroIndex={user.defaultHeroIndex} size={45} />
+        <HeroAvatar maker={user} size={45} />
       </XpRing>
       <View style={styles.details}>
         <View style={styles.textRow}>
