@@ -1,6 +1,7 @@
 import { CHALLENGE_ARTWORKS } from '../challenges/artworks';
 import { BADGE_ARTWORKS } from './artworks/badges';
 import { BRANDING_ARTWORKS } from './artworks/branding';
+import { CLASS_ACCOUNT_ARTWORKS } from './artworks/classAccounts';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
 import { HERO_ARTWORKS } from './artworks/heroes';
@@ -26,6 +27,7 @@ export const ARTWORKS = [
   ...HERO_ARTWORKS,
   ...ILLUSTRATION_ARTWORKS,
   ...GALLERY_ILLUSTRATION_ARTWORKS,
+  ...CLASS_ACCOUNT_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,
   ...BADGE_ARTWORKS,

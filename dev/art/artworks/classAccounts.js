@@ -1,0 +1,88 @@
+import {
+  STANDING_POSE,
+  WAVING_POSE,
+} from '../../../src/components/viewport/hero/poseHero';
+import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { defineSceneArtwork } from '../defineSceneArtwork';
+import { buildPerson, HOLDING_POSE } from '../people';
+import { addQuestionMark } from '../props/galleryProps';
+import { LOGIN_PICTURE_MODELS } from '../props/loginPictureModels';
+import { addHeart } from '../props/reliefs';
+import { addBuildPlate, addFigure, addHero, addSparkles } from '../props/stage';
+
+function addFloor(batch) {
+  batch.addGroup({ rotation: [0, 0.6, 0] }, () => addBuildPlate(batch, 2));
+}
+
+/** The group transform of a batch does not apply to a figure, so its root is scaled. */
+function addAdult(assembler, portraitId, placement) {
+  const figure = buildPerson(portraitId);
+  addFigure(assembler, figure, { ...placement, pose: HOLDING_POSE });
+  figure.root.scale.set(1.1, 1.25, 1.1);
+}
+
+function addAskGrownUp(assembler) {
+  const { batch } = assembler;
+  addFloor(batch);
+  addAdult(assembler, 'librarian', { position: [0.85, 0, -0.2], yaw: -0.35 });
+  batch.addGroup({ position: [-1.15, 0, 0.6], scale: 0.85 }, () =>
+    addHero(assembler, 0, {
+      position: [0, 0, 0],
+      yaw: 0.45,
+      pose: { ...STANDING_POSE, rightArmLift: 2.3, headRoll: -0.1 },
+    }),
+  );
+  addQuestionMark(batch, sceneColors.orange, {
+    position: [-1.2, 3.35, 0.4],
+    rotation: [-0.2, 0, 0.15],
+    scale: 0.45,
+  });
+  addHeart(batch, {
+    position: [2.2, 3.5, 0],
+    rotation: [-0.2, 0, -0.3],
+    scale: 0.3,
+  });
+}
+
+function addClassmates(assembler) {
+  const { batch } = assembler;
+  addFloor(batch);
+  addAdult(assembler, 'teacher', { position: [0, 0, -1], yaw: 0 });
+  [
+    [1, -1.4, 0.3, { ...STANDING_POSE, rightArmLift: 2.3 }],
+    [0, 1.4, -0.3, WAVING_POSE],
+  ].forEach(([heroIndex, x, yaw, pose]) =>
+    batch.addGroup({ position: [x, 0, 0.6], scale: 0.8 }, () =>
+      addHero(assembler, heroIndex, { position: [0, 0, 0], yaw, pose }),
+    ),
+  );
+  addSparkles(batch, [
+    [1.7, 3.5, 0, 0.26],
+    [-1.6, 3.3, 0, 0.18],
+  ]);
+}
+
+export const CLASS_ACCOUNT_ARTWORKS = [
+  ...Object.entries(LOGIN_PICTURE_MODELS).map(([pictureId, addModel]) =>
+    defineSceneArtwork({
+      name: `login-${pictureId}`,
+      directory: 'src/assets/classAccounts',
+      size: 256,
+      direction: [0, 0.18, 1],
+      fillIntensity: 0.6,
+      addContents: ({ batch }) => addModel(batch),
+    }),
+  ),
+  ...Object.entries({
+    'ask-grown-up': addAskGrownUp,
+    classmates: addClassmates,
+  }).map(([name, addContents]) =>
+    defineSceneArtwork({
+      name,
+      directory: 'src/assets/classAccounts',
+      size: 600,
+      direction: [0, 0.36, 1],
+      addContents,
+    }),
+  ),
+];
