@@ -18,13 +18,22 @@ class Role(StrEnum):
     MODERATOR = "moderator"
 
 
+class AccountType(StrEnum):
+    EMAIL = "email"
+    CLASS = "class"
+
+
 class User(Model):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # Both are null for an account with no login; see accounts.system_account.
+    # Both are null for a class account and for the system account.
     email: Mapped[str | None] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
+    # Set for a class account only; see class_accounts.
+    login_code: Mapped[str | None] = mapped_column(unique=True)
+    picture_hash: Mapped[str | None]
+    join_mutation_id: Mapped[UUID | None] = mapped_column(unique=True)
     display_name: Mapped[str]
     role: Mapped[Role]
     birth_year: Mapped[int]
@@ -45,10 +54,21 @@ class User(Model):
     failed_login_count: Mapped[int] = mapped_column(default=0)
     login_delayed_until: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Accurate to sessions.ACTIVITY_INTERVAL.
+    last_active_at: Mapped[datetime | None]
+
+    @property
+    def account_type(self) -> AccountType:
+        return AccountType.CLASS if self.login_code else AccountType.EMAIL
+
+    @property
+    def is_under_thirteen(self) -> bool:
+        return get_local_date(self.time_zone) < self.minor_until
 
     @property
     def is_minor(self) -> bool:
-        return get_local_date(self.time_zone) < self.minor_until
+        """Whether the under-13 rules apply, which they do to a class account of any age."""
+        return self.account_type is AccountType.CLASS or self.is_under_thirteen
 
     @property
     def level_progress(self) -> LevelProgress:

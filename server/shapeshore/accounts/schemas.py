@@ -3,14 +3,16 @@ from typing import Any
 
 from marshmallow import fields, post_load, validate
 
-from shapeshore.accounts.models import DEFAULT_HERO_COUNT, Role
+from shapeshore.accounts.models import DEFAULT_HERO_COUNT, AccountType, Role, User
 from shapeshore.accounts.service import Registration
 from shapeshore.accounts.time_zones import resolve_time_zone
 from shapeshore.api.fields import StrictBoolean, Text, Timestamp, VisibleText, build_error_messages
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.classes.memberships import list_user_classes
+from shapeshore.classes.models import MemberStatus
 
 _BIRTH_YEAR_MESSAGE = "Please choose the year you were born."
-_HERO_INDEX_RANGE = validate.Range(0, DEFAULT_HERO_COUNT - 1)
+HERO_INDEX_RANGE = validate.Range(0, DEFAULT_HERO_COUNT - 1)
 
 
 class EmailAddress(Text):
@@ -38,16 +40,21 @@ class TimeZone(fields.String):
         return resolve_time_zone(super()._deserialize(value, *args, **kwargs))
 
 
+class BirthYear(fields.Integer):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            strict=True,
+            validate=validate.Range(min=1900, error=_BIRTH_YEAR_MESSAGE),
+            error_messages=build_error_messages(_BIRTH_YEAR_MESSAGE),
+            **kwargs,
+        )
+
+
 class SignUpRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
     password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
     display_name = VisibleText(2, 24, required=True, message="Your name needs 2 to 24 characters.")
-    birth_year = fields.Integer(
-        required=True,
-        strict=True,
-        validate=validate.Range(min=1900, error=_BIRTH_YEAR_MESSAGE),
-        error_messages=build_error_messages(_BIRTH_YEAR_MESSAGE),
-    )
+    birth_year = BirthYear(required=True)
     has_had_birthday = StrictBoolean(
         allow_none=True,
         metadata={"description": "Required in the year the user turns 13, or a teacher 18."},
@@ -66,7 +73,7 @@ class LoginRequestSchema(CamelCaseSchema):
 
 
 class UpdateUserRequestSchema(CamelCaseSchema):
-    default_hero_index = fields.Integer(strict=True, validate=_HERO_INDEX_RANGE)
+    default_hero_index = fields.Integer(strict=True, validate=HERO_INDEX_RANGE)
     time_zone = TimeZone()
     celebrated_level = fields.Integer(
         strict=True,
@@ -75,12 +82,34 @@ class UpdateUserRequestSchema(CamelCaseSchema):
     )
 
 
+class UserClassSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    name = fields.String(required=True)
+    status = fields.Enum(MemberStatus, by_value=fields.String, required=True)
+
+
+class UserClasses(fields.List[Any]):
+    """Queries the classes of the user that is being serialised."""
+
+    def get_value(self, obj: User, *args: Any, **kwargs: Any) -> Any:
+        return list_user_classes(obj)
+
+
 class UserSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
     display_name = fields.String(required=True)
-    email = fields.String(required=True)
+    account_type = fields.Enum(AccountType, by_value=fields.String, required=True)
+    email = fields.String(required=True, allow_none=True)
+    login_code = fields.String(required=True, allow_none=True)
+    classes = UserClasses(
+        fields.Nested(UserClassSchema),
+        required=True,
+        metadata={"description": "The unarchived classes that the user is in or teaches."},
+    )
     role = fields.Enum(Role, by_value=fields.String, required=True)
-    is_minor = fields.Boolean(required=True)
+    is_minor = fields.Boolean(
+        required=True, metadata={"description": "Whether the under-13 rules apply."}
+    )
     level = fields.Integer(required=True, attribute="level_progress.level")
     xp = fields.Integer(required=True)
     xp_into_level = fields.Integer(required=True, attribute="level_progress.xp_into_level")
@@ -89,7 +118,7 @@ class UserSchema(CamelCaseSchema):
         attribute="level_progress.xp_for_next_level",
         metadata={"description": "The whole cost of the current level, not the remainder."},
     )
-    default_hero_index = fields.Integer(required=True, validate=_HERO_INDEX_RANGE)
+    default_hero_index = fields.Integer(required=True, validate=HERO_INDEX_RANGE)
     celebrated_level = fields.Integer(required=True)
     time_zone = fields.String(required=True)
     friend_code = fields.String(required=True)

@@ -44,6 +44,9 @@ class Notification(Model):
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
     )
+    class_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("classes.id", ondelete="CASCADE"), index=True
+    )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]
     # Null until a worker has delivered the notification.

@@ -20,6 +20,8 @@ class EventType(StrEnum):
     GALLERY = "gallery"
     OWN_DESIGN = "own_design"
     MODERATION = "moderation"
+    CLASS = "class.changed"
+    MEMBERSHIP = "membership"
 
 
 def get_user_room(user_id: UUID) -> str:
