@@ -16,6 +16,7 @@ import {
   seedDatabase,
   startApi,
   startBeat,
+  startMailSink,
   startWorker,
 } from './lib/server.mjs';
 
@@ -75,6 +76,7 @@ runCommand(async () => {
     startMetro({ port: metroPort, apiUrl }),
     startWorker(server),
     startBeat(server),
+    startMailSink(server),
   ]);
   await printSummary({ lanHost, metroPort, apiUrl });
   await superviseServices(services);

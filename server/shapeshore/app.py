@@ -23,7 +23,7 @@ from shapeshore.config import load_config
 from shapeshore.dashboard import routes as dashboard_routes
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
-from shapeshore.extensions import jwt, limiter, migrate
+from shapeshore.extensions import jwt, limiter, mail, migrate
 from shapeshore.gallery import routes as gallery_routes
 from shapeshore.health import routes as health_routes
 from shapeshore.heroes import routes as hero_routes
@@ -75,6 +75,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
+    mail.init_app(app)
     init_task_producer(app)
     init_event_publisher(app)
     init_socket_server(app)

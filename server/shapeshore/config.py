@@ -3,12 +3,21 @@
 from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
+from urllib.parse import unquote, urlsplit
 
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
-REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+REQUIRED_VARIABLES = (
+    "DATABASE_URL",
+    "REDIS_URL",
+    "SECRET_KEY",
+    "MEDIA_DIRECTORY",
+    "SMTP_URL",
+    "MAIL_SENDER",
+)
 MAX_JSON_BODY_BYTES = 256 * 1024
+SMTP_PORTS_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 REDIS_CLIENT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 
@@ -35,6 +44,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "TRUSTED_PROXY_COUNT": _parse_proxy_count(environment.get("TRUSTED_PROXY_COUNT") or "0"),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "PROPAGATE_EXCEPTIONS": False,
+        **_parse_smtp_url(environment["SMTP_URL"]),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
         "CORS_ORIGINS": _parse_list(environment.get("CORS_ORIGINS", "")),
         "CORS_EXPOSE_HEADERS": ["ETag", "Retry-After"],
         "CORS_MAX_AGE": 7200,
@@ -65,6 +76,29 @@ def _parse_database_url(value: str) -> URL:
     if url.get_backend_name() not in {"postgres", "postgresql"}:
         raise error
     return url.set(drivername="postgresql+psycopg")
+
+
+def _parse_smtp_url(value: str) -> dict[str, Any]:
+    error = ConfigurationError(
+        "SMTP_URL must have the form scheme://user:password@host:port, "
+        f"with a scheme among {', '.join(SMTP_PORTS_BY_SCHEME)}."
+    )
+    try:
+        url = urlsplit(value)
+        default_port = SMTP_PORTS_BY_SCHEME[url.scheme]
+        port = url.port or default_port
+    except (KeyError, ValueError):
+        raise error from None
+    if not url.hostname:
+        raise error
+    return {
+        "MAIL_SERVER": url.hostname,
+        "MAIL_PORT": port,
+        "MAIL_USE_SSL": url.scheme == "smtps",
+        "MAIL_USE_TLS": url.scheme == "smtp+starttls",
+        "MAIL_USERNAME": unquote(url.username or ""),
+        "MAIL_PASSWORD": unquote(url.password or ""),
+    }
 
 
 def _parse_proxy_count(value: str) -> int:

@@ -11,8 +11,10 @@ from shapeshore.comments import models as comments
 from shapeshore.designs import models as designs
 from shapeshore.gallery import models as gallery
 from shapeshore.likes import models as likes
+from shapeshore.mail import models as mail
 from shapeshore.media import models as media
 from shapeshore.notifications import models as notifications
+from shapeshore.password_reset import models as password_reset
 from shapeshore.password_reset import models as password_reset
 from shapeshore.reports import models as reports
 from shapeshore.xp import models as xp
@@ -29,8 +31,10 @@ __all__ = [
     "designs",
     "gallery",
     "likes",
+    "mail",
     "media",
     "notifications",
+    "password_reset",
     "password_reset",
     "reports",
     "xp",

@@ -30,6 +30,9 @@ def environment(tmp_path_factory):
     return {
         "DATABASE_URL": os.environ.get("DATABASE_URL", ""),
         "REDIS_URL": os.environ.get("REDIS_URL", ""),
+        # The tests of delivery replace the port with that of their own server.
+        "SMTP_URL": "smtp://127.0.0.1:2525",
+        "MAIL_SENDER": "Shapeshore <hello@example.com>",
         "SECRET_KEY": "a-test-secret-that-is-at-least-32-bytes",
         "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
     }

@@ -11,6 +11,7 @@ import {
   prepareServer,
   seedDatabase,
   startApi,
+  startMailSink,
   startWorker,
 } from './server.mjs';
 import { buildStaticPreview, serveStaticPreview } from './staticPreview.mjs';
@@ -44,6 +45,7 @@ async function startServers(projectName) {
   const getLogPath = name =>
     path.join(ARTIFACTS_DIRECTORY, 'logs', `${projectName}-${name}.log`);
   const apiPort = await getPort({ host: HOST });
+  startMailSink(server, { logPath: getLogPath('mail') });
   startWorker(server, { logPath: getLogPath('worker') });
   await startApi(server, {
     host: HOST,
@@ -53,6 +55,7 @@ async function startServers(projectName) {
   return {
     // e2e/support/xp.js runs a script against this server's database.
     ...server.env,
+    E2E_MAIL_LOG_PATH: getLogPath('mail'),
     E2E_PREVIEW_URL: previewUrl,
     E2E_API_URL: `http://${HOST}:${apiPort}`,
   };

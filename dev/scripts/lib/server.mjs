@@ -3,6 +3,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import getPort from 'get-port';
+
 import { addCleanup } from './command.mjs';
 import { DATA_DIRECTORY, SERVER_DIRECTORY } from './paths.mjs';
 import { runProcess, startService, waitUntilReady } from './processes.mjs';
@@ -70,6 +72,7 @@ export async function prepareServer(profileName, { corsOrigins = [] } = {}) {
   const env = {
     CORS_ORIGINS: corsOrigins.join(','),
     DATABASE_URL: databaseUrl,
+    MAIL_SENDER: 'Shapeshore <hello@example.com>',
     MEDIA_DIRECTORY: mediaDirectory,
     PYTHONUNBUFFERED: '1',
     REDIS_URL: redisUrl,
@@ -78,6 +81,7 @@ export async function prepareServer(profileName, { corsOrigins = [] } = {}) {
       path.join(stateDirectory, 'secret-key'),
       32,
     ),
+    SMTP_URL: `smtp://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`,
   };
   return { env, stateDirectory };
 }
@@ -130,6 +134,13 @@ export async function startApi(
 export function startWorker(server, { logPath } = {}) {
   const args = [...CELERY_ARGUMENTS, 'worker', '--pool=solo'];
   return startPythonService('worker', server, args, { logPath });
+}
+
+export function startMailSink(server, { logPath } = {}) {
+  return startService('mail', PYTHON_PATH, ['dev/mail/smtp_sink.py'], {
+    env: server.env,
+    logPath,
+  });
 }
 
 export function startBeat(server) {

@@ -1,0 +1,1 @@
+"""The outbox of email messages, and its delivery over SMTP."""
