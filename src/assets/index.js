@@ -12,6 +12,8 @@ export const images = {
   communityRules: require('./illustrations/community-rules.png'),
   sharedSuccess: require('./illustrations/shared-success.png'),
   contentGone: require('./illustrations/content-gone.png'),
+  askGrownUp: require('./classAccounts/ask-grown-up.png'),
+  classmates: require('./classAccounts/classmates.png'),
   heroes: [
     require('./heroes/hero-0.png'),
     require('./heroes/hero-1.png'),
