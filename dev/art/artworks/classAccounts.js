@@ -14,7 +14,6 @@ function addFloor(batch) {
   batch.addGroup({ rotation: [0, 0.6, 0] }, () => addBuildPlate(batch, 2));
 }
 
-/** The group transform of a batch does not apply to a figure, so its root is scaled. */
 function addAdult(assembler, portraitId, placement) {
   const figure = buildPerson(portraitId);
   addFigure(assembler, figure, { ...placement, pose: HOLDING_POSE });
