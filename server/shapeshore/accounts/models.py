@@ -1,8 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shapeshore.clock import get_current_time, get_local_date
@@ -41,6 +43,11 @@ class User(Model):
     minor_until: Mapped[date]
     time_zone: Mapped[str]
     default_hero_index: Mapped[int]
+    hero_design_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("designs.id", ondelete="SET NULL", use_alter=True), index=True
+    )
+    # That design's part ids and colours, so that a list reads no scene; see heroes.appearance.
+    hero: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     friend_code: Mapped[str] = mapped_column(unique=True)
     # The sum of the user's ledger entries, maintained by xp.service.award_xp.
     xp: Mapped[int] = mapped_column(default=0)
@@ -73,6 +80,10 @@ class User(Model):
     @property
     def level_progress(self) -> LevelProgress:
         return compute_level_progress(self.xp)
+
+    def clear_hero(self) -> None:
+        self.hero_design_id = None
+        self.hero = None
 
 
 class LoginSession(Model):

@@ -18,6 +18,7 @@ from shapeshore.designs.models import MAX_TITLE_LENGTH, Design
 from shapeshore.designs.snapshots import fill_missing_thumbnails
 from shapeshore.designs.types import SaveRequest
 from shapeshore.errors import InvalidRequestError, NotFoundError
+from shapeshore.heroes.appearance import refresh_hero
 from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.retention import release_media
 from shapeshore.media.service import lock_owned_media
@@ -133,6 +134,7 @@ def update_design(owner: User, design: Design, version: DesignVersion) -> None:
     design.scene = version.scene
     design.bounds_mm = version.bounds_mm
     _record_change(owner, design, previous_media_keys)
+    refresh_hero(owner, design)
 
 
 def update_thumbnail(owner: User, design: Design, thumbnail_key: str) -> None:
