@@ -1,7 +1,10 @@
-export function createFakePasswordResetTables() {
-  return {};
+export function createFakePasswordResetRoutes() {
+  return {
+    'POST /auth/password-reset': () => ({ status: 204 }),
+    'POST /auth/password-reset/confirm': () => ({ status: 204 }),
+  };
 }
 
-export function createFakePasswordResetRoutes() {
+export function createFakePasswordResetTables() {
   return {};
 }

@@ -5,22 +5,13 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SIGNED_IN_ROUTES_BY_ROLE } from '../../src/navigation/routes';
 import { renderWithProviders } from './renderWithProviders';
 
 const TAB_NAMES = ['World', 'Workshop', 'Challenges', 'Gallery', 'Profile'];
-const STACK_NAMES = [
-  'Editor',
-  'Challenge',
-  'Levels',
-  'XpHistory',
-  'Account',
-  'SharedDesign',
-  'Maker',
-  'Notifications',
-  'Moderation',
-  'ReportedDesign',
-  'BlockedMakers',
-];
+const STACK_NAMES = Object.values(SIGNED_IN_ROUTES_BY_ROLE)
+  .flat()
+  .map(route => route.name);
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -42,6 +33,10 @@ export function renderWithNavigation({ screens = {}, overlay, ...options }) {
     ? [{ name: 'Tabs', params: { screen: initialName } }]
     : [{ name: 'Tabs' }, { name: initialName }];
 
+  const stackNames = [
+    ...new Set([...STACK_NAMES, ...Object.keys(screens)]),
+  ].filter(name => !TAB_NAMES.includes(name));
+
   function renderScreens(Screen, names) {
     return names.map(name => (
       <Screen key={name} name={name} component={screens[name] ?? EmptyScreen} />
@@ -60,7 +55,7 @@ export function renderWithNavigation({ screens = {}, overlay, ...options }) {
     <NavigationContainer ref={navigation} initialState={{ routes }}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {renderScreens(Stack.Screen, STACK_NAMES)}
+        {renderScreens(Stack.Screen, stackNames)}
       </Stack.Navigator>
       {overlay}
     </NavigationContainer>,

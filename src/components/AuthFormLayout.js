@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  Image,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -9,10 +8,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { HeroAvatar } from './HeroAvatar';
 import { ScreenHeader } from './ScreenHeader';
 
-/** The frame of the sign-up and sign-in forms. It scrolls clear of the keyboard. */
-export function AuthFormLayout({ title, introduction, heroImage, children }) {
+/** The frame of the account forms. It scrolls clear of the keyboard. */
+export function AuthFormLayout({ title, introduction, heroIndex, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
@@ -28,7 +28,11 @@ export function AuthFormLayout({ title, introduction, heroImage, children }) {
       >
         <View style={styles.introduction}>
           <View style={styles.cornerCircle} />
-          <Image source={heroImage} resizeMode="contain" style={styles.hero} />
+          <HeroAvatar
+            maker={{ defaultHeroIndex: heroIndex }}
+            size={64}
+            style={styles.hero}
+          />
           <AppText variant="subheading" style={styles.introductionText}>
             {introduction}
           </AppText>
@@ -69,6 +73,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     opacity: 0.5,
   },
-  hero: { width: 84, height: 84, marginTop: spacing.xs, alignSelf: 'flex-end' },
+  hero: {
+    margin: spacing.sm,
+    marginLeft: spacing.xs,
+    backgroundColor: colors.card,
+  },
   introductionText: { flex: 1, paddingVertical: spacing.sm },
 });

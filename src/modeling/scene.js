@@ -1,4 +1,6 @@
+import { characterSceneFormat } from './character/characterSceneFormat';
 import { createFieldError, SceneError } from './SceneError';
+import { shaperSceneFormat } from './solid/shaperSceneFormat';
 import { blockerSceneFormat } from './voxel/blockerSceneFormat';
 
 export { SceneError };
@@ -8,7 +10,11 @@ export const MAX_SCENE_BYTES = 5 * 1024 * 1024;
 export const MIN_EXPORT_SCALE = 0.001;
 export const MAX_EXPORT_SCALE = 10000;
 
-const FORMATS_BY_MODULE = new Map([['blocker', blockerSceneFormat]]);
+const FORMATS_BY_MODULE = new Map([
+  ['blocker', blockerSceneFormat],
+  ['shaper', shaperSceneFormat],
+  ['character', characterSceneFormat],
+]);
 
 function getSceneFormat(module) {
   const format = FORMATS_BY_MODULE.get(module);

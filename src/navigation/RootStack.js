@@ -5,19 +5,9 @@ import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { colors } from '../theme';
 import { HomeTabs } from './HomeTabs';
-import { ASSIGNMENT_ROUTES } from './routes/assignmentRoutes';
-import { MAKER_ROUTES } from './routes/makerRoutes';
-import { MODERATOR_ROUTES } from './routes/moderatorRoutes';
-import { SIGNED_OUT_ROUTES } from './routes/signedOutRoutes';
-import { TEACHER_ROUTES } from './routes/teacherRoutes';
+import { SIGNED_IN_ROUTES_BY_ROLE, SIGNED_OUT_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
-
-const ROUTES_BY_ROLE = {
-  maker: [],
-  teacher: [...TEACHER_ROUTES, ...ASSIGNMENT_ROUTES],
-  moderator: MODERATOR_ROUTES,
-};
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -49,8 +39,7 @@ export function RootStack() {
         {user ? (
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Tabs" component={HomeTabs} />
-            {MAKER_ROUTES.map(renderRoute)}
-            {ROUTES_BY_ROLE[user.role].map(renderRoute)}
+            {SIGNED_IN_ROUTES_BY_ROLE[user.role].map(renderRoute)}
           </Stack.Group>
         ) : (
           SIGNED_OUT_ROUTES.map(renderRoute)

@@ -28,6 +28,13 @@ const emailSchema = Joi.string()
   .required()
   .messages({ 'string.empty': text.email.empty, '*': text.email.invalid });
 
+const newPasswordSchema = limitCodePointCount(Joi.string(), {
+  minLength: MIN_PASSWORD_LENGTH,
+  maxLength: MAX_PASSWORD_LENGTH,
+  tooShortMessage: text.password.tooShort(MIN_PASSWORD_LENGTH),
+  tooLongMessage: text.password.tooLong(MAX_PASSWORD_LENGTH),
+});
+
 export const signInSchema = Joi.object({
   email: emailSchema,
   password: Joi.string().required().messages({ '*': text.password.empty }),
@@ -52,10 +59,15 @@ export const signUpSchema = Joi.object({
   // The server requires it in a boundary year, and names the field if it is missing.
   hasHadBirthday: Joi.boolean(),
   email: emailSchema,
-  password: limitCodePointCount(Joi.string(), {
-    minLength: MIN_PASSWORD_LENGTH,
-    maxLength: MAX_PASSWORD_LENGTH,
-    tooShortMessage: text.password.tooShort(MIN_PASSWORD_LENGTH),
-    tooLongMessage: text.password.tooLong(MAX_PASSWORD_LENGTH),
-  }),
+  password: newPasswordSchema,
+});
+
+export const resetCodeRequestSchema = Joi.object({ email: emailSchema });
+
+export const passwordResetSchema = Joi.object({
+  code: Joi.string()
+    .trim()
+    .required()
+    .messages({ '*': text.passwordReset.code.empty }),
+  password: newPasswordSchema,
 });

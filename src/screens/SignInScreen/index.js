@@ -1,8 +1,7 @@
-import { Image, StyleSheet, View } from 'react-native';
-import { images } from '../../assets';
 import { AuthFormLayout } from '../../components/AuthFormLayout';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
+import { IslandFiller } from '../../components/IslandFiller';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -10,19 +9,20 @@ import { useSession } from '../../hooks/useSession';
 import { strings } from '../../translations';
 import { signInSchema } from '../../validation/accountSchemas';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { signIn } = useSession();
-  const { control, formState, setFocus, submitForm, submitError } = useApiForm({
-    schema: signInSchema,
-    defaultValues: { email: '', password: '' },
-    sendValues: signIn,
-  });
+  const { control, formState, getValues, setFocus, submitForm, submitError } =
+    useApiForm({
+      schema: signInSchema,
+      defaultValues: { email: '', password: '' },
+      sendValues: signIn,
+    });
 
   return (
     <AuthFormLayout
       title={strings.auth.signInTitle}
       introduction={strings.auth.signInIntroduction}
-      heroImage={images.heroPortraits[1]}
+      heroIndex={1}
     >
       <EmailField
         control={control}
@@ -42,19 +42,14 @@ export function SignInScreen() {
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
-      <View style={styles.pictureArea}>
-        <Image
-          source={images.welcomeIsland}
-          resizeMode="contain"
-          style={styles.picture}
-        />
-      </View>
+      <Button
+        variant="secondary"
+        label={strings.auth.passwordReset.link}
+        onPress={() =>
+          navigation.navigate('PasswordReset', { email: getValues('email') })
+        }
+      />
+      <IslandFiller />
     </AuthFormLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  // Takes only the height that the form and the keyboard leave free.
-  pictureArea: { flexGrow: 1, maxHeight: 480 },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
-});

@@ -40,6 +40,18 @@ export const auth = {
     maker: 'Maker',
     teacher: 'Teacher or parent',
   },
+  passwordReset: {
+    link: 'Forgot your password?',
+    title: 'New password',
+    emailIntroduction: 'No problem! We can email you a code.',
+    sendCode: 'Email me a code',
+    codeIntroduction: email =>
+      `If ${email} has an account, a code is on its way.`,
+    code: { label: 'Code from the email', empty: 'Type the code we sent you.' },
+    newPassword: 'New password',
+    save: 'Save and sign in',
+    resend: 'Send another code',
+  },
   discard: {
     title: 'Leave sign-up?',
     message: 'What you have typed here will be cleared.',
