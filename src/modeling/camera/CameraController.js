@@ -7,6 +7,7 @@ import {
   interpolatePose,
   orbitPose,
   panPose,
+  projectPoint,
   zoomPose,
 } from './orbitCamera';
 
@@ -48,6 +49,10 @@ export class CameraController {
 
   getRay(screenPoint) {
     return getRay(this.pose, this.size, screenPoint);
+  }
+
+  projectPoint(scenePoint) {
+    return projectPoint(this.pose, this.size, scenePoint);
   }
 
   getFrustum() {

@@ -24,6 +24,9 @@ function measurePointerPair([first, second]) {
  * Routes touches to the active tool or the camera. One finger draws a stroke where the tool has a
  * target and orbits elsewhere. Two fingers pan (drag), zoom (pinch) and orbit (twist).
  *
+ * A tool's methods get the finger's ray and its screen point. A tap where it has no target calls
+ * its optional `handleBackgroundTap`.
+ *
  * Every handler takes the changed touches, `{ id, x, y }[]`. Ids are reused between gestures.
  */
 export class GestureArbiter {
@@ -35,6 +38,7 @@ export class GestureArbiter {
     this.stroke = null;
     this.twistAngle = 0;
     this.orbitTravel = 0;
+    this.isBackgroundTap = false;
   }
 
   /** Sets the tool of the next stroke. Without a tool, as in a viewer, one finger always orbits. */
@@ -54,6 +58,7 @@ export class GestureArbiter {
     if (this.pointers.size === 1) {
       this.beginStroke(touches[0]);
     }
+    this.isBackgroundTap = this.pointers.size === 1 && !this.stroke;
   }
 
   handleTouchesMove(touches) {
@@ -81,12 +86,16 @@ export class GestureArbiter {
     this.orbitTravel = 0;
     if (this.stroke && this.pointers.size === 0) {
       this.finishStroke({ shouldCommit: true });
+    } else if (this.isBackgroundTap) {
+      this.isBackgroundTap = false;
+      this.tool?.handleBackgroundTap?.();
     }
   }
 
   /** Forgets every pointer and rolls back a running stroke, as when the system takes the touch. */
   cancelGesture() {
     this.pointers.clear();
+    this.isBackgroundTap = false;
     if (this.stroke) {
       this.finishStroke({ shouldCommit: false });
     }
@@ -99,9 +108,9 @@ export class GestureArbiter {
   beginStroke(point) {
     const { tool } = this;
     const ray = this.camera.getRay(point);
-    if (tool?.hasTarget(ray)) {
+    if (tool?.hasTarget(ray, point)) {
       this.stroke = { tool, startPoint: { x: point.x, y: point.y }, travel: 0 };
-      tool.beginStroke(ray);
+      tool.beginStroke(ray, point);
     }
   }
 
@@ -112,7 +121,7 @@ export class GestureArbiter {
       getDistance(stroke.startPoint, point),
     );
     if (stroke.travel > TAP_SLOP_PT) {
-      stroke.tool.moveStroke(this.camera.getRay(point));
+      stroke.tool.moveStroke(this.camera.getRay(point), point);
     }
   }
 
@@ -130,6 +139,7 @@ export class GestureArbiter {
   orbitCamera(previous, current) {
     this.orbitTravel += getDistance(previous, current);
     if (this.orbitTravel > TAP_SLOP_PT) {
+      this.isBackgroundTap = false;
       this.camera.orbit(current.x - previous.x, current.y - previous.y);
     }
   }

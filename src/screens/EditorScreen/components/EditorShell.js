@@ -43,7 +43,8 @@ export function EditorShell({
   wasRecovered,
   initialToolId,
 }) {
-  const { SceneContent, Toolbar, useTools, guide } = editorModule;
+  const { SceneContent, Toolbar, Overlay, Notices, useTools, guide } =
+    editorModule;
   const { device } = usePlatform();
   const insets = useSafeAreaInsets();
   const [document] = useState(() =>
@@ -52,7 +53,6 @@ export function EditorShell({
     }),
   );
   const saver = useDesignSaver(design, document);
-  const tools = useTools(document);
   const [hint, showHint] = useHint();
   const [hasSeenGuide, setHasSeenGuide] = useSetting(guide.settingName);
   const [isGuideVisible, setIsGuideVisible] = useState(!hasSeenGuide);
@@ -66,11 +66,19 @@ export function EditorShell({
   const [sheetHeight, setSheetHeight] = useState(0);
   const isModelPresented = isExporting || isHandingIn;
   const [looseParts, setLooseParts] = useState(null);
-  const { camera, frameModel, onViewportLayout, onWorkAreaLayout } =
+  const { camera, workArea, frameModel, onViewportLayout, onWorkAreaLayout } =
     useEditorCamera(editorModule, document, {
       sheetHeight: isModelPresented ? sheetHeight : 0,
       topInset: isChallenge ? framingInset : 0,
     });
+  const tools = useTools(document, {
+    camera,
+    saver,
+    workArea,
+    isModelPresented,
+    frameModel,
+    onHint: showHint,
+  });
   const arbiter = useEditorArbiter(camera, tools.activeTool);
 
   const [isSharing, setIsSharing] = useState(false);
@@ -140,6 +148,7 @@ export function EditorShell({
           onLayout={onWorkAreaLayout}
           style={styles.workArea}
         >
+          {Overlay && <Overlay document={document} tools={tools} />}
           <ViewCube camera={camera} style={styles.viewCube} />
           {isChallenge && (
             <ChallengeOverlay
@@ -153,6 +162,7 @@ export function EditorShell({
           )}
           <View pointerEvents="box-none" style={styles.messages}>
             {hint && <HintBubble {...hint} />}
+            {Notices && <Notices tools={tools} />}
             <EditorNotices saver={saver} wasRecovered={wasRecovered} />
             <StatusChips document={document} isChallenge={isChallenge} />
           </View>

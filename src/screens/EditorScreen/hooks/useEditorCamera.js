@@ -82,6 +82,7 @@ export function useEditorCamera(
 
   return {
     camera,
+    workArea,
     frameModel: () => frameModel(),
     onViewportLayout: ({ nativeEvent: { layout } }) =>
       setSize({ width: layout.width, height: layout.height }),
