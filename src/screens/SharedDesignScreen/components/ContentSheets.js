@@ -4,11 +4,11 @@ import { getMakerQuery } from '../../../api/gallery';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { BlockSheet } from '../../../components/gallery/BlockSheet';
 import { ReportSheet } from '../../../components/gallery/ReportSheet';
+import { OptionsSheet } from '../../../components/OptionsSheet';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { strings } from '../../../translations';
 import { useContentActions } from '../hooks/useContentActions';
 import { CommentBubble } from './CommentRow';
-import { OptionsSheet } from './OptionsSheet';
 
 const text = strings.sharedDesign;
 

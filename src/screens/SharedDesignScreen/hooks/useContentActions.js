@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { deleteComment } from '../../../api/comments';
-import { describeRequestFailure } from '../../../api/describeRequestFailure';
 import { sendFeatured } from '../../../api/featured';
 import { galleryKeys, getSharedDesignQuery } from '../../../api/gallery';
 import { postDecision } from '../../../api/moderation';
-import { showToast } from '../../../components/toast';
+import { runWithToast } from '../../../components/runWithToast';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { updateCachedCards } from '../../../services/gallery/cardCache';
 import {
@@ -14,15 +13,6 @@ import {
 import { strings } from '../../../translations';
 
 const text = strings.sharedDesign;
-
-async function runWithToast(successMessage, runAction) {
-  try {
-    await runAction();
-    showToast({ type: 'success', message: successMessage });
-  } catch (error) {
-    showToast({ type: 'error', message: describeRequestFailure(error) });
-  }
-}
 
 /** Something that is already gone counts as deleted. */
 function ignoreNotFound(error) {

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { PressableScale } from '../../../components/PressableScale';
-import { Sheet } from '../../../components/Sheet';
-import { colors, radii, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Sheet } from './Sheet';
+import { colors, radii, spacing } from '../theme';
 
 const TONES = {
+  info: { tint: colors.tints.blue, color: colors.primary },
   safety: { tint: colors.tints.violet, color: colors.modules.shaper },
   feature: { tint: colors.tints.yellow, color: colors.accentText },
   danger: { tint: colors.tints.orange, color: colors.danger },
