@@ -6,10 +6,16 @@ import { RemoteImage } from '../RemoteImage';
 const TINTS = Object.values(colors.tints);
 const MILLISECONDS_PER_DAY = 86400000;
 
-/** A tint that depends only on the challenge's date, so consecutive days differ. */
-export function getChallengeTint({ date }) {
-  const dayIndex = Math.floor(Date.parse(date) / MILLISECONDS_PER_DAY);
-  return TINTS[dayIndex % TINTS.length];
+/**
+ * A daily challenge's tint depends on its date, so consecutive days differ. That of a template or
+ * an assignment depends on the slug, so a teacher and the class see the same one.
+ */
+export function getChallengeTint({ date, slug, assignment }) {
+  const index =
+    date && !assignment
+      ? Math.floor(Date.parse(date) / MILLISECONDS_PER_DAY)
+      : [...slug].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return TINTS[index % TINTS.length];
 }
 
 /** A challenge's image on its tint. A faded block stands in until the image is cached. */

@@ -2,12 +2,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { GoalList } from './GoalList';
+import { GoalList } from '../../../components/challenges/GoalList';
 import { IdeaPicker } from './IdeaPicker';
 import { IllustrationBanner } from './IllustrationBanner';
 import { PageLayout } from './PageLayout';
 import { PersonQuote } from './PersonQuote';
-import { SectionCard } from './SectionCard';
+import { SectionCard } from '../../../components/challenges/SectionCard';
 import { StarHint } from './StarHint';
 import { StepHeading } from './StepHeading';
 

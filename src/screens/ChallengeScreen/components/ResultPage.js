@@ -11,11 +11,14 @@ import { useDesign } from '../../../hooks/useDesign';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ChallengeSummary } from './ChallengeSummary';
-import { GoalList, isCriterionMet } from './GoalList';
+import {
+  GoalList,
+  isCriterionMet,
+} from '../../../components/challenges/GoalList';
 import { IllustrationBanner, useBannerHeight } from './IllustrationBanner';
 import { PageLayout } from './PageLayout';
-import { Reflection } from './Reflection';
-import { SectionCard } from './SectionCard';
+import { Reflection } from '../../../components/challenges/Reflection';
+import { SectionCard } from '../../../components/challenges/SectionCard';
 import { TeachingNotes } from './TeachingNotes';
 
 const text = strings.challenges.result;

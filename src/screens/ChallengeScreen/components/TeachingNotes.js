@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { CurriculumNotes } from '../../../components/challenges/CurriculumNotes';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, sizes, spacing } from '../../../theme';
@@ -8,23 +9,9 @@ import { strings } from '../../../translations';
 
 const text = strings.challenges.teaching;
 
-function NoteGroup({ title, children }) {
-  return (
-    <View style={styles.group}>
-      <AppText role="heading" variant="bodyBold">
-        {title}
-      </AppText>
-      {children}
-    </View>
-  );
-}
-
-/** The learning objective, discussion questions and curriculum references, collapsed at first. */
+/** `CurriculumNotes`, collapsed at first. */
 export function TeachingNotes({ challenge }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const frameworks = Object.entries(text.frameworks).filter(
-    ([frameworkId]) => challenge.curriculum[frameworkId].length > 0,
-  );
 
   return (
     <View style={styles.panel}>
@@ -49,33 +36,7 @@ export function TeachingNotes({ challenge }) {
         />
       </PressableScale>
       {isExpanded && (
-        <View style={styles.notes}>
-          <NoteGroup title={text.objective}>
-            <AppText>{challenge.learningObjective}</AppText>
-          </NoteGroup>
-          <NoteGroup title={text.questions}>
-            {challenge.discussionQuestions.map((question, index) => (
-              <View key={question} style={styles.question}>
-                <AppText variant="bodyBold" color={colors.textSecondary}>
-                  {index + 1}
-                </AppText>
-                <AppText style={styles.flexible}>{question}</AppText>
-              </View>
-            ))}
-          </NoteGroup>
-          <NoteGroup title={text.curriculum}>
-            {frameworks.map(([frameworkId, name]) => (
-              <View key={frameworkId}>
-                <AppText variant="caption" color={colors.textSecondary}>
-                  {name}
-                </AppText>
-                <AppText selectable>
-                  {challenge.curriculum[frameworkId].join(', ')}
-                </AppText>
-              </View>
-            ))}
-          </NoteGroup>
-        </View>
+        <CurriculumNotes challenge={challenge} style={styles.notes} />
       )}
     </View>
   );
@@ -95,7 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   flexible: { flex: 1 },
-  notes: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  group: { gap: spacing.xs },
-  question: { flexDirection: 'row', gap: spacing.sm },
+  notes: { padding: spacing.lg, paddingTop: spacing.xs },
 });

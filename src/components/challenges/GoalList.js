@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.challenges.result;
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { colors, radii, shadows, spacing } from '../../../theme';
+import { AppText } from '../AppText';
+import { colors, radii, shadows, spacing } from '../../theme';
 
 export function SectionCard({ title, children }) {
   return (

@@ -1,0 +1,13 @@
+import { Chip } from '../Chip';
+import { countDaysUntil, formatDueDate } from './dueDates';
+
+export function DueDateChip({ dueDate, tone, style }) {
+  return (
+    <Chip
+      tone={tone ?? (countDaysUntil(dueDate) < 0 ? 'warning' : 'info')}
+      icon="calendar-clock"
+      label={formatDueDate(dueDate)}
+      style={style}
+    />
+  );
+}
