@@ -25,6 +25,7 @@ export function TextField({
   isPassword = false,
   onBlur,
   style,
+  inputStyle,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
@@ -60,7 +61,11 @@ export function TextField({
           secureTextEntry={isPassword && !isPasswordVisible}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {suffix && (
