@@ -1,5 +1,6 @@
 import { Group } from 'three';
 import { ChunkMeshes } from '../../src/components/viewport/ChunkMeshes';
+import { createVoxelHull } from '../../src/components/viewport/convexHulls';
 import { createThumbnailCamera } from '../../src/components/viewport/createThumbnailCamera';
 import { createVoxelMaterial } from '../../src/components/viewport/createVoxelMaterial';
 import { DEFAULT_PALETTE } from '../../src/modeling/voxel/palette';
@@ -12,7 +13,7 @@ function buildIllustration(drawIllustration) {
   const root = new Group();
   const material = createVoxelMaterial(DEFAULT_PALETTE);
   new ChunkMeshes(root, sketch.grid, material).remeshDirtyChunks();
-  return { root, camera: createThumbnailCamera(sketch.grid) };
+  return { root, camera: createThumbnailCamera(createVoxelHull(sketch.grid)) };
 }
 
 /** The `library/` prefix is part of each name, so that it works as a filter of `art:render`. */

@@ -1,5 +1,6 @@
 import { Group } from 'three';
 import { ChunkMeshes } from '../../../src/components/viewport/ChunkMeshes';
+import { createVoxelHull } from '../../../src/components/viewport/convexHulls';
 import { createThumbnailCamera } from '../../../src/components/viewport/createThumbnailCamera';
 import { createVoxelMaterial } from '../../../src/components/viewport/createVoxelMaterial';
 import { createEmptyScene, serializeScene } from '../../../src/modeling/scene';
@@ -36,7 +37,7 @@ function defineVoxelArtwork(name, directory, createGrid, sceneFields) {
       ).remeshDirtyChunks();
       return {
         root,
-        camera: createThumbnailCamera(grid),
+        camera: createThumbnailCamera(createVoxelHull(grid)),
         sceneText: serializeScene(scene),
       };
     },

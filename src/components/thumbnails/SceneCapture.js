@@ -1,6 +1,7 @@
 import { useFrame, useThree } from '@react-three/fiber';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { createVoxelHull } from '../viewport/convexHulls';
 import { createThumbnailCamera } from '../viewport/createThumbnailCamera';
 import { Viewport } from '../viewport/Viewport';
 import { VoxelModel } from '../viewport/VoxelModel';
@@ -49,7 +50,7 @@ function ThumbnailScene({ designScene, direction, onPresented }) {
     [designScene],
   );
   const camera = useMemo(
-    () => createThumbnailCamera(grid, direction),
+    () => createThumbnailCamera(createVoxelHull(grid), direction),
     [grid, direction],
   );
   const timerRef = useRef(null);

@@ -1,38 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 import { createStlExport } from '../../modeling/export';
+import { runSteps } from '../runSteps';
 
 /** Bounds the base64 copy that each native write makes. */
 export const WRITE_CHUNK_BYTES = 512 * 1024;
-
-/** The longest time that meshing holds the JavaScript thread before touches are handled. */
-const TIME_SLICE_MS = 24;
 
 /** The share of the reported progress that meshing takes; writing takes the rest. */
 const MESHING_FRACTION = 0.6;
 
 class FileWriteError extends Error {
   code = 'write_failed';
-}
-
-function yieldToEventLoop() {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
-async function createStlBytes(scene, signal, onProgress) {
-  const steps = createStlExport(scene);
-  let sliceStartMs = Date.now();
-  while (!signal.aborted) {
-    const { done, value } = steps.next();
-    if (done) {
-      return value;
-    }
-    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
-      onProgress(value * MESHING_FRACTION);
-      await yieldToEventLoop();
-      sliceStartMs = Date.now();
-    }
-  }
-  return null;
 }
 
 async function writeChunks(fileSystem, path, bytes, signal, onProgress) {
@@ -68,7 +45,10 @@ export async function writeStlFile({
   signal,
   onProgress,
 }) {
-  const bytes = await createStlBytes(scene, signal, onProgress);
+  const bytes = await runSteps(createStlExport(scene), {
+    signal,
+    onProgress: fraction => onProgress(fraction * MESHING_FRACTION),
+  });
   if (!bytes) {
     return null;
   }

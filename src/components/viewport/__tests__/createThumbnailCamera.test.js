@@ -1,5 +1,6 @@
 import { Box3, Vector3 } from 'three';
 import { VoxelGrid } from '../../../modeling/voxel/VoxelGrid';
+import { createVoxelHull } from '../convexHulls';
 import { createThumbnailCamera } from '../createThumbnailCamera';
 
 function listCells(min, max, isInside = () => true) {
@@ -20,7 +21,7 @@ function listCells(min, max, isInside = () => true) {
 function projectCells(cells, direction) {
   const grid = new VoxelGrid();
   cells.forEach(cell => grid.setVoxel(...cell, 1));
-  const camera = createThumbnailCamera(grid, direction);
+  const camera = createThumbnailCamera(createVoxelHull(grid), direction);
   camera.updateMatrixWorld();
   const bounds = new Box3();
   const corner = new Vector3();
