@@ -64,12 +64,19 @@ export async function openWorkshop(page) {
   await page.getByRole('tab', { name: 'Workshop' }).tap();
 }
 
-/** Starts a Blocker design from any tab. Takes `waitForEditor`'s options. */
-export async function startNewDesign(page, options) {
+/** Starts a design from any tab. Takes `moduleName`, and `waitForEditor`'s options. */
+export async function startNewDesign(
+  page,
+  { moduleName = 'Blocker', ...options } = {},
+) {
   await openWorkshop(page);
   await page
     .getByRole('button', { name: /^(Start building|New design)$/ })
     .first()
+    .tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: moduleName, exact: true })
     .tap();
   await waitForEditor(page, options);
 }

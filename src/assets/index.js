@@ -5,6 +5,8 @@ export const images = {
   errorState: require('./illustrations/error-state.png'),
   offlineState: require('./illustrations/offline-state.png'),
   moduleBlocker: require('./illustrations/module-blocker.png'),
+  moduleShaper: require('./illustrations/module-shaper.png'),
+  moduleCharacter: require('./illustrations/module-character.png'),
   emptyGallery: require('./illustrations/empty-gallery.png'),
   noResults: require('./illustrations/no-results.png'),
   emptyNotifications: require('./illustrations/empty-notifications.png'),

@@ -137,6 +137,43 @@ function defineIllustration(name, addContents, direction) {
   });
 }
 
+function addPrimitives(assembler) {
+  const { batch } = assembler;
+  assembler.addDecal({ position: [0, 0, 0.1], radius: 2, ...SHADOW });
+  batch.addBox(violet, {
+    position: [-0.6, 0.65, -0.3],
+    size: [1.3, 1.3, 1.3],
+    radius: 0.08,
+    rotation: [0, 0.5, 0],
+  });
+  batch.addSphere(yellow, { position: [-0.6, 1.88, -0.3], radius: 0.6 });
+  batch.addCylinder(teal, {
+    position: [0.9, 0, -0.3],
+    radius: 0.55,
+    height: 0.9,
+  });
+  batch.addCylinder(orange, {
+    position: [0.9, 0.9, -0.3],
+    radius: 0.68,
+    height: 1.2,
+    taper: 0,
+  });
+  batch.addTorus(pink, {
+    position: [0.25, 0.66, 0.85],
+    radius: 0.48,
+    tubeRadius: 0.2,
+    rotation: [-0.3, 0, 0],
+  });
+}
+
+function addWavingHero(assembler) {
+  addHero(assembler, 3, { position: [0, 0, 0], yaw: 0.15, pose: WAVING_POSE });
+  addSparkles(assembler.batch, [
+    [-1.25, 2.6, 0.2, 0.26],
+    [-1.2, 1.3, 0.2, 0.16],
+  ]);
+}
+
 function buildWelcomeIsland(size) {
   const island = buildIsland({ detail: STILL_DETAIL, hasSurroundings: false });
   const { root } = buildHubScene([island], DEFAULT_HEROES[0], {
@@ -157,4 +194,6 @@ export const ILLUSTRATION_ARTWORKS = [
   defineIllustration('error-state', addToppledTower, [0, 0.36, 1]),
   defineIllustration('offline-state', addIslet, [0, 0.36, 1]),
   defineIllustration('module-blocker', addBlockStack, [0.7, 0.62, 1]),
+  defineIllustration('module-shaper', addPrimitives, [0, 0.4, 1]),
+  defineIllustration('module-character', addWavingHero, [0, 0.2, 1]),
 ];

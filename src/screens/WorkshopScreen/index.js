@@ -11,11 +11,13 @@ import { ShareSheet } from '../../components/share/ShareSheet';
 import { ThumbnailRenderer } from '../../components/thumbnails/ThumbnailRenderer';
 import { useDesigns } from '../../hooks/useDesigns';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
+import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { DesignGrid, DesignGridSkeleton } from './components/DesignGrid';
 import { DesignSheets } from './components/DesignSheets';
+import { ModulePickerSheet } from './components/ModulePickerSheet';
 
 const text = strings.workshop;
 
@@ -25,7 +27,8 @@ export function WorkshopScreen() {
   const { startDesign, openDesign } = useEditorNavigation();
   const [selectedDesign, setSelectedDesign] = useState(null);
   const [sharingDesignId, setSharingDesignId] = useState(null);
-  const startBlockerDesign = () => startDesign('blocker');
+  const { openSheet, closeSheet, getSheetProps } = useNamedSheets();
+  const openModulePicker = () => openSheet('modulePicker');
 
   function renderContent() {
     if (designs.length > 0) {
@@ -40,7 +43,7 @@ export function WorkshopScreen() {
           <Button
             label={text.newDesign}
             icon="plus"
-            onPress={startBlockerDesign}
+            onPress={openModulePicker}
             style={styles.newButton}
           />
         </>
@@ -60,7 +63,7 @@ export function WorkshopScreen() {
             variant="secondary"
             label={text.newDesign}
             icon="plus"
-            onPress={startBlockerDesign}
+            onPress={openModulePicker}
           />
         </RetryState>
       );
@@ -74,7 +77,7 @@ export function WorkshopScreen() {
         <Button
           label={text.empty.action}
           icon="cube-outline"
-          onPress={startBlockerDesign}
+          onPress={openModulePicker}
         />
       </MessageState>
     );
@@ -100,6 +103,10 @@ export function WorkshopScreen() {
         {isOffline && <OfflineBanner style={styles.banner} />}
         {renderContent()}
       </View>
+      <ModulePickerSheet
+        {...getSheetProps('modulePicker')}
+        onSelect={module => closeSheet(() => startDesign(module))}
+      />
       {selectedDesign && (
         <DesignSheets
           design={selectedDesign}

@@ -17,7 +17,7 @@ export const common = {
   offlineMessage: 'Your work is safe on this device.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  modules: { blocker: 'Blocker' },
+  modules: { blocker: 'Blocker', shaper: 'Shaper', character: 'Character' },
   tabs: {
     Workshop: 'Workshop',
     Challenges: 'Challenges',

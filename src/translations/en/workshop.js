@@ -4,6 +4,14 @@ export const workshop = {
   defaultTitle: number => `My design ${number}`,
   copySuffix: ' copy',
   newDesign: 'New design',
+  modulePicker: {
+    title: 'What will you make?',
+    descriptions: {
+      blocker: 'Build with colourful blocks',
+      shaper: 'Join shapes and letters, to the millimetre',
+      character: 'Dress up a hero of your own',
+    },
+  },
   statuses: {
     draft: 'Draft',
     shared: 'Shared',
