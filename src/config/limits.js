@@ -8,3 +8,5 @@ export const MAX_DESCRIPTION_LENGTH = 300;
 export const MAX_TAG_COUNT = 5;
 export const MIN_TAG_LENGTH = 2;
 export const MAX_TAG_LENGTH = 20;
+export const MAX_CLASS_NAME_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 40;
