@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -14,6 +15,7 @@ import { strings } from '../translations';
 import { AppText } from './AppText';
 import { getModalHiddenProps } from './getModalHiddenProps';
 import { IconButton } from './IconButton';
+import { SheetSuppressionContext } from './SheetSuppressionContext';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -37,14 +39,16 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const isCentered = width >= sizes.tabletMinWidth;
   const shouldFade = useReducedMotion() || isCentered;
+  const isSuppressed = useContext(SheetSuppressionContext);
+  const isShown = isVisible && !isSuppressed;
   useCelebrationHold(isVisible);
 
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isShown}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      {...getModalHiddenProps(onHidden)}
+      {...getModalHiddenProps(isSuppressed ? undefined : onHidden)}
       animationIn={shouldFade ? 'fadeIn' : 'slideInUp'}
       animationOut={shouldFade ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationsMs.standard}
@@ -103,7 +107,7 @@ export function Sheet({
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      {isVisible && <ToastHost />}
+      {isShown && <ToastHost />}
     </Modal>
   );
 }

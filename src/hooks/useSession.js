@@ -8,16 +8,21 @@ import { SessionContext } from '../state/SessionContext';
 export function useSession() {
   const session = useContext(SessionContext);
   const wasSessionExpired = useSelector(selectWasSessionExpired);
-  return useMemo(() => {
-    const { signUp, signIn, signOut, listUnsentTitles, updateProfile } =
-      session;
-    return {
-      signUp,
-      signIn,
-      signOut,
-      listUnsentTitles,
-      updateProfile,
+  return useMemo(
+    () => ({
+      signUp: session.signUp,
+      signIn: session.signIn,
+      signInWithPictures: session.signInWithPictures,
+      previewClass: session.previewClass,
+      createClassAccount: session.createClassAccount,
+      joinClass: session.joinClass,
+      requestResetCode: session.requestResetCode,
+      resetPassword: session.resetPassword,
+      signOut: session.signOut,
+      listUnsentTitles: session.listUnsentTitles,
+      updateProfile: session.updateProfile,
       wasSessionExpired,
-    };
-  }, [session, wasSessionExpired]);
+    }),
+    [session, wasSessionExpired],
+  );
 }

@@ -1,8 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { StyleSheet, View } from 'react-native';
 import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
+import { SheetSuppressionContext } from '../components/SheetSuppressionContext';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useIdentityCheck } from '../hooks/useIdentityCheck';
+import { StillYouScreen } from '../screens/StillYouScreen';
 import { colors } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { SIGNED_IN_ROUTES_BY_ROLE, SIGNED_OUT_ROUTES } from './routes';
@@ -28,6 +32,7 @@ function renderRoute(route) {
 /** Screens load through inline `require`, so start-up evaluates only the first one. */
 export function RootStack() {
   const user = useCurrentUser();
+  const { isPending, confirmIdentity } = useIdentityCheck(user);
 
   return (
     <NavigationContainer
@@ -35,17 +40,24 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {user ? (
-          <Stack.Group navigationKey={user.id}>
-            <Stack.Screen name="Tabs" component={HomeTabs} />
-            {SIGNED_IN_ROUTES_BY_ROLE[user.role].map(renderRoute)}
-          </Stack.Group>
-        ) : (
-          SIGNED_OUT_ROUTES.map(renderRoute)
-        )}
-      </Stack.Navigator>
+      <SheetSuppressionContext.Provider value={isPending}>
+        <View aria-hidden={isPending} collapsable={false} style={styles.stack}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {user ? (
+              <Stack.Group navigationKey={user.id}>
+                <Stack.Screen name="Tabs" component={HomeTabs} />
+                {SIGNED_IN_ROUTES_BY_ROLE[user.role].map(renderRoute)}
+              </Stack.Group>
+            ) : (
+              SIGNED_OUT_ROUTES.map(renderRoute)
+            )}
+          </Stack.Navigator>
+        </View>
+      </SheetSuppressionContext.Provider>
+      {isPending && <StillYouScreen user={user} onConfirm={confirmIdentity} />}
       {user && <ProgressAnnouncer key={user.id} />}
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ stack: { flex: 1 } });

@@ -1,7 +1,14 @@
 import { ApiError } from '../api/ApiError';
 import { postLogin, postLogout, postSignUp } from '../api/auth';
+import {
+  postClassLogin,
+  postJoinClass,
+  postJoinPreview,
+  postMyClass,
+} from '../api/classAccounts';
 import { createApiClient } from '../api/client';
 import { getMeQueryKey, patchMe } from '../api/me';
+import { postPasswordReset, postResetCodeRequest } from '../api/passwordReset';
 import { getTimeZone } from '../config/localDate';
 import {
   progressReceived,
@@ -10,6 +17,7 @@ import {
   sessionStarted,
   userReceived,
 } from '../state/currentUserSlice';
+import { deviceAccountCreated } from '../state/deviceAccountsSlice';
 import { syncStatusChanged } from '../state/syncStatusSlice';
 import {
   clearCredentials,
@@ -154,7 +162,8 @@ export function createSession({ platform, store, persistor, queryClient }) {
     }
   }
 
-  async function updateProfile(changes) {
+  /** Sends a request whose reply is the changed user. */
+  async function changeUser(sendRequest) {
     if (!active) {
       throw new ApiError({
         code: 'signed_out',
@@ -162,11 +171,21 @@ export function createSession({ platform, store, persistor, queryClient }) {
       });
     }
     const { client, userId } = active.services;
-    const user = await patchMe(client, changes);
+    const user = await sendRequest(client);
     // A GET /me that started before the change would undo it on screen.
     await queryClient.cancelQueries({ queryKey: getMeQueryKey(userId) });
     store.dispatch(userReceived(user));
     return user;
+  }
+
+  /** Lists the new account on this device. Its session starts when the result's `signIn` is called. */
+  async function createClassAccount(body) {
+    const credentials = await postJoinClass(anonymousClient, {
+      timeZone: getTimeZone(),
+      ...body,
+    });
+    store.dispatch(deviceAccountCreated(credentials.user));
+    return { user: credentials.user, signIn: () => startSession(credentials) };
   }
 
   return {
@@ -179,8 +198,15 @@ export function createSession({ platform, store, persistor, queryClient }) {
       ),
     signIn: async ({ email, password }) =>
       startSession(await postLogin(anonymousClient, { email, password })),
+    signInWithPictures: async body =>
+      startSession(await postClassLogin(anonymousClient, body)),
+    previewClass: joinCode => postJoinPreview(anonymousClient, joinCode),
+    createClassAccount,
+    joinClass: joinCode => changeUser(client => postMyClass(client, joinCode)),
+    requestResetCode: body => postResetCodeRequest(anonymousClient, body),
+    resetPassword: body => postPasswordReset(anonymousClient, body),
     signOut,
-    updateProfile,
+    updateProfile: changes => changeUser(client => patchMe(client, changes)),
     listUnsentTitles: async () => active?.services.listUnsentTitles() ?? [],
     synchronize: () => active?.services.synchronize(),
     /** Stops all network use and keeps the stored session. */

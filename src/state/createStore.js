@@ -9,6 +9,7 @@ import {
 
 import { challengeDraftsSlice } from './challengeDraftsSlice';
 import { currentUserSlice } from './currentUserSlice';
+import { deviceAccountsSlice } from './deviceAccountsSlice';
 import { settingsSlice } from './settingsSlice';
 import { syncStatusSlice } from './syncStatusSlice';
 
@@ -20,6 +21,7 @@ export function createStore(keyValueStore) {
     storage: keyValueStore,
     whitelist: [
       currentUserSlice.name,
+      deviceAccountsSlice.name,
       settingsSlice.name,
       challengeDraftsSlice.name,
     ],
@@ -31,6 +33,7 @@ export function createStore(keyValueStore) {
       persistConfig,
       combineSlices(
         currentUserSlice,
+        deviceAccountsSlice,
         settingsSlice,
         challengeDraftsSlice,
         syncStatusSlice,

@@ -22,6 +22,14 @@ export function isBoundaryBirthYear(birthYear, role) {
   );
 }
 
+/** Whether the answers so far show that the user is too young for an email account. */
+export function isUnderEmailAccountAge(birthYear, hasHadBirthday) {
+  const ageAtYearEnd = dayjs().year() - Number(birthYear);
+  return ageAtYearEnd === EMAIL_ACCOUNT_MIN_AGE
+    ? hasHadBirthday === false
+    : ageAtYearEnd >= 0 && ageAtYearEnd < EMAIL_ACCOUNT_MIN_AGE;
+}
+
 const emailSchema = Joi.string()
   .trim()
   .email({ tlds: false })

@@ -12,4 +12,29 @@ export const SIGNED_OUT_ROUTES = [
     name: 'SignIn',
     getComponent: () => require('../../screens/SignInScreen').SignInScreen,
   },
+  {
+    name: 'PasswordReset',
+    getComponent: () =>
+      require('../../screens/PasswordResetScreen').PasswordResetScreen,
+  },
+  {
+    name: 'ClassStart',
+    getComponent: () =>
+      require('../../screens/ClassStartScreen').ClassStartScreen,
+  },
+  {
+    name: 'JoinClass',
+    getComponent: () =>
+      require('../../screens/JoinClassScreen').JoinClassScreen,
+  },
+  {
+    name: 'ClassSignIn',
+    getComponent: () =>
+      require('../../screens/ClassSignInScreen').ClassSignInScreen,
+  },
+  {
+    name: 'AskGrownUp',
+    getComponent: () =>
+      require('../../screens/AskGrownUpScreen').AskGrownUpScreen,
+  },
 ];

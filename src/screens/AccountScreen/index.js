@@ -1,15 +1,17 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { LoginCodeCard } from '../../components/classAccounts/LoginCodeCard';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SignOutButton } from '../../components/SignOutButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
+import { ClassSection } from './components/ClassSection';
 import { MakerCard } from './components/MakerCard';
-import { SignOutButton } from './components/SignOutButton';
 
 const text = strings.account;
 
@@ -30,6 +32,8 @@ export function AccountScreen({ navigation }) {
       >
         {isOffline && <OfflineBanner />}
         <MakerCard user={user} />
+        {user.loginCode && <LoginCodeCard loginCode={user.loginCode} />}
+        {user.role === 'maker' && <ClassSection user={user} />}
         {unsentCount > 0 ? (
           <Notice
             icon="cloud-upload-outline"

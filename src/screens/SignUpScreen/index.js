@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { images } from '../../assets';
 import { AuthFormLayout } from '../../components/AuthFormLayout';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -13,6 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import { strings } from '../../translations';
 import {
   isBoundaryBirthYear,
+  isUnderEmailAccountAge,
   MIN_PASSWORD_LENGTH,
   signUpSchema,
 } from '../../validation/accountSchemas';
@@ -21,7 +21,6 @@ import { ChoiceField } from './components/ChoiceField';
 const text = strings.auth;
 
 const DEFAULT_VALUES = {
-  role: 'maker',
   displayName: '',
   birthYear: '',
   hasHadBirthday: undefined,
@@ -37,16 +36,21 @@ const BIRTHDAY_OPTIONS = [
   { value: false, label: text.birthday.no, icon: 'calendar-clock' },
 ];
 
-export function SignUpScreen({ navigation }) {
+export function SignUpScreen({ navigation, route }) {
   const { signUp } = useSession();
   const { control, formState, setFocus, submitForm, submitError, watch } =
     useApiForm({
       schema: signUpSchema,
-      defaultValues: DEFAULT_VALUES,
+      defaultValues: { ...DEFAULT_VALUES, role: route.params?.role ?? 'maker' },
       sendValues: signUp,
     });
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const leaveActionRef = useRef(null);
+  const needsClassCode = isUnderEmailAccountAge(
+    watch('birthYear'),
+    watch('hasHadBirthday'),
+  );
+  const openAskGrownUp = () => navigation.navigate('AskGrownUp');
   usePreventRemove(formState.isDirty, ({ data }) => {
     leaveActionRef.current = data.action;
     setIsConfirmingLeave(true);
@@ -56,7 +60,7 @@ export function SignUpScreen({ navigation }) {
     <AuthFormLayout
       title={text.signUpTitle}
       introduction={text.signUpIntroduction}
-      heroImage={images.heroPortraits[0]}
+      heroIndex={0}
     >
       <ChoiceField
         control={control}
@@ -85,7 +89,9 @@ export function SignUpScreen({ navigation }) {
         inputMode="numeric"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        onSubmitEditing={
+          needsClassCode ? openAskGrownUp : () => setFocus('email')
+        }
       />
       {isBoundaryBirthYear(watch('birthYear'), watch('role')) && (
         <ChoiceField
@@ -95,24 +101,41 @@ export function SignUpScreen({ navigation }) {
           options={BIRTHDAY_OPTIONS}
         />
       )}
-      <EmailField
-        control={control}
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <PasswordField
-        control={control}
-        hint={text.password.hint(MIN_PASSWORD_LENGTH)}
-        autoComplete="new-password"
-        onSubmitEditing={submitForm}
-      />
-      {submitError && (
-        <Notice tone="error" icon="alert-circle" message={submitError} />
+      {needsClassCode ? (
+        <>
+          <Notice
+            tone="info"
+            icon="school"
+            message={strings.classAccounts.signUpNeedsCode}
+          />
+          <Button
+            icon="arrow-right"
+            label={strings.classAccounts.next}
+            onPress={openAskGrownUp}
+          />
+        </>
+      ) : (
+        <>
+          <EmailField
+            control={control}
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <PasswordField
+            control={control}
+            hint={text.password.hint(MIN_PASSWORD_LENGTH)}
+            autoComplete="new-password"
+            onSubmitEditing={submitForm}
+          />
+          {submitError && (
+            <Notice tone="error" icon="alert-circle" message={submitError} />
+          )}
+          <Button
+            label={text.createAccount}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       )}
-      <Button
-        label={text.createAccount}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
       <ConfirmSheet
         isVisible={isConfirmingLeave}
         text={text.discard}

@@ -5,14 +5,19 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Gradient';
 import { Notice } from '../../components/Notice';
+import { PressableScale } from '../../components/PressableScale';
+import { useDeviceAccounts } from '../../hooks/useDeviceAccounts';
 import { useSession } from '../../hooks/useSession';
 import { colors, gradients, radii, sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { Cloud } from './components/Cloud';
+import { DeviceAccountsButton } from './components/DeviceAccountsButton';
 
 export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { wasSessionExpired } = useSession();
+  const deviceAccounts = useDeviceAccounts();
+  const openClassStart = () => navigation.navigate('ClassStart');
 
   return (
     <Gradient
@@ -41,10 +46,16 @@ export function WelcomeScreen({ navigation }) {
         />
       </View>
       <View
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         {wasSessionExpired && (
           <Notice icon="shield-check" message={strings.auth.sessionExpired} />
+        )}
+        {deviceAccounts.length > 0 && (
+          <DeviceAccountsButton
+            accounts={deviceAccounts}
+            onPress={openClassStart}
+          />
         )}
         <Button
           label={strings.auth.startMaking}
@@ -53,10 +64,22 @@ export function WelcomeScreen({ navigation }) {
         />
         <Button
           variant="secondary"
-          label={strings.auth.signIn}
-          icon="login"
-          onPress={() => navigation.navigate('SignIn')}
+          label={strings.classAccounts.joinWithCode}
+          icon="school"
+          onPress={openClassStart}
         />
+        <PressableScale
+          label={strings.auth.signIn}
+          onPress={() => navigation.navigate('SignIn')}
+          style={styles.signInLink}
+        >
+          <AppText color={colors.textSecondary} align="center">
+            {strings.classAccounts.hasEmailAccount}{' '}
+            <AppText variant="bodyBold" color={colors.primary}>
+              {strings.auth.signIn}
+            </AppText>
+          </AppText>
+        </PressableScale>
       </View>
     </Gradient>
   );
@@ -69,6 +92,11 @@ const styles = StyleSheet.create({
   titles: { alignItems: 'center', paddingTop: spacing.xxl },
   pictureArea: { flex: 1, width: '100%', maxWidth: 760, padding: spacing.xs },
   picture: { width: '100%', height: '100%' },
+  signInLink: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginTop: -spacing.sm,
+  },
   panel: {
     width: '100%',
     maxWidth: sizes.panelMaxWidth,

@@ -1,7 +1,8 @@
 export const classAccounts = {
   joinWithCode: 'Join class with code',
   findHero: 'Find your hero',
-  findHeroMessage: 'Been here before? Tap here.',
+  hasEmailAccount: 'Have an email account?',
+  signUpNeedsCode: 'Makers your age join with a class code. No email needed!',
   next: 'Next',
   pictures: {
     apple: 'Apple',
@@ -84,7 +85,6 @@ export const classAccounts = {
     codePrompt: 'Type the code on your card',
     codeHint: 'No card? Ask your teacher for your maker code.',
     picturesPrompt: 'Tap your 3 pictures',
-    namedPicturesPrompt: name => `Hi, ${name}! Tap your 3 pictures`,
     forgotten: 'Forgotten them? Your teacher can help.',
     signingIn: 'Signing in',
   },

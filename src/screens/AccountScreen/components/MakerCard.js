@@ -15,9 +15,11 @@ export function MakerCard({ user }) {
         <AppText variant="captionBold" color={colors.textSecondary}>
           {text.roles[user.role]}
         </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {text.signedInAs(user.email)}
-        </AppText>
+        {user.email && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {text.signedInAs(user.email)}
+          </AppText>
+        )}
       </View>
     </View>
   );

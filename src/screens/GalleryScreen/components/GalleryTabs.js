@@ -8,7 +8,11 @@ const ICON_NAMES = {
   class: 'school',
 };
 
-export function GalleryTabs({ tabIds = ['featured', 'new', 'popular'], selectedTab, onSelect }) {
+export function GalleryTabs({
+  tabIds = ['featured', 'new', 'popular'],
+  selectedTab,
+  onSelect,
+}) {
   const tabs = tabIds.map(id => ({
     id,
     label: strings.gallery.tabs[id],

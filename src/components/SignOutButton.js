@@ -1,16 +1,18 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Notice } from '../../../components/Notice';
-import { showToast } from '../../../components/toast';
-import { useSession } from '../../../hooks/useSession';
-import { strings } from '../../../translations';
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useSession } from '../hooks/useSession';
+import { strings } from '../translations';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Notice } from './Notice';
+import { showToast } from './toast';
 
 const text = strings.account;
 
 /** Sends the queue, and asks before signing out if any design is still only on this device. */
 export function SignOutButton() {
   const { listUnsentTitles, signOut } = useSession();
+  const isClassAccount = useCurrentUser()?.accountType === 'class';
   const [isSending, setIsSending] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [unsentTitles, setUnsentTitles] = useState([]);
@@ -37,8 +39,12 @@ export function SignOutButton() {
     <>
       <Button
         variant="secondary"
-        icon="logout"
-        label={text.signOut}
+        icon={isClassAccount ? 'account-switch' : 'logout'}
+        label={
+          isClassAccount
+            ? strings.classAccounts.stillYou.switchMaker
+            : text.signOut
+        }
         isLoading={isSending}
         onPress={requestSignOut}
       />
