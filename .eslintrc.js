@@ -59,7 +59,14 @@ module.exports = {
   plugins: ['import'],
   env: { es2022: true },
   parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
-  ignorePatterns: ['android/', 'artifacts/', 'ios/', 'server/', '*.d.ts'],
+  ignorePatterns: [
+    'android/',
+    'artifacts/',
+    'ios/',
+    'server/',
+    'src/modeling/solid/generated/',
+    '*.d.ts',
+  ],
   rules: {
     'import/no-restricted-paths': ['error', { zones: layerZones }],
     // Voxel indices and binary formats are bit arithmetic.

@@ -3,7 +3,7 @@ export const MAX_EXPORT_TRIANGLES = 1000000;
 /** A design that cannot be exported. `message` is for developers; screens translate `code`. */
 export class ExportError extends Error {
   /**
-   * @param {'design_empty' | 'too_many_triangles'} code
+   * @param {'design_empty' | 'holes_remove_everything' | 'too_many_triangles'} code
    * @param {string} message
    */
   constructor(code, message) {

@@ -31,18 +31,22 @@ export function countExposedFaces({ occupancy }) {
   return negativeFaceCount * 2;
 }
 
-/**
- * Builds the watertight surface of a grid, in print coordinates. Yields progress from 0 to 1.
- * @returns {Generator<number, import('./writeStl').TriangleMesh>}
- * @throws {ExportError}
- */
-export function* buildVoxelSurface(grid, scale) {
+export function validateVoxelCount(grid) {
   if (grid.voxelCount === 0) {
     throw new ExportError(
       'design_empty',
       'scene must contain at least one voxel, got 0',
     );
   }
+}
+
+/**
+ * Builds the watertight surface of a grid, in print coordinates. Yields progress from 0 to 1.
+ * @returns {Generator<number, import('./writeStl').TriangleMesh>}
+ * @throws {ExportError}
+ */
+export function* buildVoxelSurface(grid, scale) {
+  validateVoxelCount(grid);
   const faceCount = countExposedFaces(grid);
   validateTriangleCount(faceCount * 2);
   yield 0;

@@ -1,3 +1,5 @@
+export { analyzePrint } from './analyzePrint';
+export { buildSceneSolid } from './buildSceneSolid';
 export { createStlExport, runAllSteps } from './createStlExport';
 export { ExportError, MAX_EXPORT_TRIANGLES } from './ExportError';
 export { findLooseParts } from './looseParts';

@@ -1,3 +1,5 @@
+import { addNormals } from '../solid/addNormals';
+import { concatenateSurfaces } from '../solid/surfaces';
 import { visitConnectedComponents } from '../voxel/connectedComponents';
 import { findConnectedRegion } from '../voxel/connectedRegion';
 
@@ -25,4 +27,19 @@ export function findLooseParts(grid) {
     looseGrid.writeWord(wordIndex, mask, 0),
   );
   return { connectedComponentCount, looseGrid };
+}
+
+/**
+ * Returns the components of a solid other than the largest, or null if there are none.
+ * @param {import('../solid/evaluateExpression').Solid} solid
+ * @returns {import('../solid/primitiveMeshes').ShadedMesh | null}
+ */
+export function createLooseMesh({ shells }) {
+  const looseShells = shells
+    .filter(({ volume }) => volume > 0)
+    .sort((a, b) => b.volume - a.volume)
+    .slice(1);
+  return looseShells.length > 0
+    ? addNormals(concatenateSurfaces(looseShells))
+    : null;
 }

@@ -1,5 +1,7 @@
 /** @typedef {{ min: number[], max: number[] }} Bounds */
 
+const CONTACT_TOLERANCE_MM = 1e-3;
+
 /** @returns {Bounds | null} null for an empty list */
 export function mergeBounds(boundsList) {
   if (boundsList.length === 0) {
@@ -16,16 +18,17 @@ export function mergeBounds(boundsList) {
   return { min, max };
 }
 
-/** Boxes that only touch count as overlapping. */
+/** Boxes that touch, or are within `CONTACT_TOLERANCE_MM` of it, count as overlapping. */
 export function doBoundsOverlap(first, second) {
-  return (
-    first.min[0] <= second.max[0] &&
-    second.min[0] <= first.max[0] &&
-    first.min[1] <= second.max[1] &&
-    second.min[1] <= first.max[1] &&
-    first.min[2] <= second.max[2] &&
-    second.min[2] <= first.max[2]
-  );
+  for (let axis = 0; axis < 3; axis++) {
+    if (
+      first.min[axis] - second.max[axis] > CONTACT_TOLERANCE_MM ||
+      second.min[axis] - first.max[axis] > CONTACT_TOLERANCE_MM
+    ) {
+      return false;
+    }
+  }
+  return true;
 }
 
 export function getBoundsSize({ min, max }) {
