@@ -1,5 +1,5 @@
-/** Outfits that only the people in briefs wear, in the format of hero/parts/outfits.js. */
-import { SIDES } from '../../../src/components/viewport/hero/parts/heads';
+/** Outfits that only the people in briefs wear, in the format of character/parts/outfits.js. */
+import { SIDES } from '../../../src/modeling/character/parts/skull';
 import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addHeart, addStroke } from '../props/reliefs';
 

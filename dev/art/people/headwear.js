@@ -1,12 +1,12 @@
-/** Hair, hats and faces that only the people in briefs have; see hero/parts/heads.js for the axes. */
+/** Hair, hats and faces that only the people in briefs have; see character/parts/skull.js for the axes. */
 import {
   addLock,
   addScalp,
-} from '../../../src/components/viewport/hero/parts/hairstyles';
+} from '../../../src/modeling/character/parts/hair/hairShapes';
 import {
   EYE_Y,
   SIDES,
-} from '../../../src/components/viewport/hero/parts/heads';
+} from '../../../src/modeling/character/parts/skull';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
 import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addHardHat } from '../props/objects';

@@ -1,8 +1,8 @@
 import { assembleHero } from '../../../src/components/viewport/hero/buildHero';
-import { BODIES } from '../../../src/components/viewport/hero/parts/bodies';
-import { HAIRSTYLES } from '../../../src/components/viewport/hero/parts/hairstyles';
-import { HEADS } from '../../../src/components/viewport/hero/parts/heads';
-import { OUTFITS } from '../../../src/components/viewport/hero/parts/outfits';
+import { BODIES } from '../../../src/modeling/character/parts/bodies';
+import { defineHairstyle, HAIRSTYLES } from '../../../src/modeling/character/parts/hair';
+import { HEADS } from '../../../src/modeling/character/parts/heads';
+import { OUTFITS } from '../../../src/modeling/character/parts/outfits';
 import { STANDING_POSE } from '../../../src/components/viewport/hero/poseHero';
 import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { STILL_DETAIL } from '../frameObject';
@@ -43,96 +43,96 @@ const wearSpectacles = color => batch => headwear.addSpectacles(batch, color);
 /** By portrait id. Each of `headParts` is called with the batch and the person's colours. */
 export const PEOPLE = {
   librarian: {
-    face: lashes,
-    addHair: HAIRSTYLES.headscarf,
+    head: lashes,
+    hair: HAIRSTYLES.headscarf,
     headParts: [wearSpectacles(navy)],
     outfit: CLOTHES.cardigan,
     addProp: HELD_PROPS.books,
     colors: { skin: SKIN.olive, hair: '#1FB39E', outfit: violet },
   },
   grandad: {
-    face: plain,
-    addHair: headwear.addSideHair,
+    head: plain,
+    hair: defineHairstyle(headwear.addSideHair),
     headParts: [headwear.addMoustache, wearSpectacles(navy)],
     outfit: CLOTHES.cardigan,
     addProp: HELD_PROPS.mug,
     colors: { skin: SKIN.brown, hair: '#EEF0F8', outfit: green },
   },
   grandma: {
-    face: lashes,
-    addHair: headwear.addBun,
+    head: lashes,
+    hair: defineHairstyle(headwear.addBun),
     headParts: [wearSpectacles('#C2277F'), headwear.addEarrings],
     outfit: CLOTHES.pearls,
     addProp: HELD_PROPS.knitting,
     colors: { skin: SKIN.fair, hair: HAIR.grey, outfit: violet },
   },
   teacher: {
-    face: plain,
-    addHair: headwear.addTurban,
+    head: plain,
+    hair: defineHairstyle(headwear.addTurban),
     headParts: [headwear.addBeard],
     outfit: CLOTHES.shirtAndTie,
     addProp: HELD_PROPS.chalkboard,
     colors: { skin: SKIN.olive, hair: HAIR.black, outfit: sky },
   },
   gardener: {
-    face: freckles,
-    addHair: headwear.addPlaits,
+    head: freckles,
+    hair: defineHairstyle(headwear.addPlaits),
     headParts: [headwear.addStrawHat],
     outfit: OUTFITS.dungarees,
     addProp: HELD_PROPS.pottedFlower,
     colors: { skin: SKIN.fair, hair: HAIR.ginger, outfit: green },
   },
   chef: {
-    face: plain,
-    addHair: headwear.addSideHair,
+    head: plain,
+    hair: defineHairstyle(headwear.addSideHair),
     headParts: [headwear.addChefHat, headwear.addMoustache],
     outfit: CLOTHES.chefJacket,
     addProp: HELD_PROPS.woodenSpoon,
     colors: { skin: SKIN.tan, hair: HAIR.black, outfit: white },
   },
   vet: {
-    face: lashes,
-    addHair: HAIRSTYLES.bob,
+    head: lashes,
+    hair: HAIRSTYLES.bob,
     headParts: [],
     outfit: CLOTHES.scrubs,
     addProp: HELD_PROPS.puppy,
     colors: { skin: SKIN.light, hair: HAIR.black, outfit: teal },
   },
   builder: {
-    face: lashes,
-    addHair: headwear.addPlaits,
+    head: lashes,
+    hair: defineHairstyle(headwear.addPlaits),
     headParts: [headwear.addBuilderHat],
     outfit: CLOTHES.safetyVest,
     addProp: HELD_PROPS.hammer,
     colors: { skin: SKIN.brown, hair: HAIR.black, outfit: orange },
   },
   sailor: {
-    face: plain,
-    addHair: headwear.addSideHair,
+    head: plain,
+    hair: defineHairstyle(headwear.addSideHair),
     headParts: [headwear.addCaptainHat, headwear.addBeard],
     outfit: CLOTHES.blazer,
     addProp: HELD_PROPS.lifebuoy,
     colors: { skin: SKIN.fair, hair: '#C9642B', outfit: '#2F3F8F' },
   },
   astronaut: {
-    face: lashes,
-    addHair: headwear.addPartedHair,
+    head: lashes,
+    hair: defineHairstyle(headwear.addPartedHair),
     headParts: [headwear.addSpaceHelmet],
     outfit: OUTFITS.spacesuit,
     addProp: HELD_PROPS.rocket,
     colors: { skin: SKIN.deep, hair: HAIR.black, outfit: blue },
   },
   toddler: {
-    face: plain,
-    addHair: HAIRSTYLES.swept,
+    head: plain,
+    hair: HAIRSTYLES.swept,
     headParts: [],
     outfit: CLOTHES.bib,
     addProp: HELD_PROPS.teddy,
     colors: { skin: SKIN.fair, hair: HAIR.blond, outfit: sky },
   },
   pupil: {
-    face: plain,
-    addHair: HAIRSTYLES.curls,
+    head: plain,
+    hair: HAIRSTYLES.curls,
     headParts: [headwear.addHearingAid],
     outfit: CLOTHES.shirtAndTie,
     addProp: HELD_PROPS.pencil,

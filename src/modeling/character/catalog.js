@@ -77,7 +77,7 @@ const toChoices = hexById =>
 /** The editor's swatches. A scene may hold any colour. The headscarf and the patka take `hair`. */
 export const COLOR_CHOICES = {
   skin: toChoices({
-    tone1: '#FFE3D0',
+    tone1: '#FFDFC4',
     tone2: '#FFD2B0',
     tone3: '#F9D0A4',
     tone4: '#E3AC7E',

@@ -1,5 +1,6 @@
 import { createFieldError } from '../SceneError';
 import { COLOR_CHOICES, findPart, PART_CATALOG } from './catalog';
+import { getCharacterBounds } from './measureCharacter';
 
 const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 const SINGLE_PART_KINDS = ['body', 'head', 'hair', 'outfit'];
@@ -64,7 +65,8 @@ export const characterSceneFormat = {
     });
   },
 
-  measureSize() {
-    return [38, 60, 38];
+  measureSize(scene) {
+    const { min, max } = getCharacterBounds(scene);
+    return max.map((value, axis) => value - min[axis]);
   },
 };

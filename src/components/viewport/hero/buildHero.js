@@ -1,90 +1,61 @@
 import { Group } from 'three';
+import { CharacterRig } from '../../../modeling/character/CharacterRig';
+import { getCharacterParts } from '../../../modeling/character/getCharacterParts';
+import { EYE_Y, SIDES } from '../../../modeling/character/parts/skull';
+import { ShapeList } from '../../../modeling/shapes/ShapeList';
 import { buildMesh } from '../shapes/ShapeBatch';
-import { ACCESSORIES } from './parts/accessories';
-import { BODIES } from './parts/bodies';
-import { HAIRSTYLES } from './parts/hairstyles';
-import { EYE_Y, HEADS, SIDES } from './parts/heads';
-import { OUTFITS } from './parts/outfits';
 import { applyHeroPose, STANDING_POSE } from './poseHero';
 
-function getPart(parts, kind, partId) {
-  if (!parts[partId]) {
-    throw new RangeError(
-      `partIds.${kind} must be one of [${Object.keys(parts)}], got ${partId}`,
-    );
+const MIN_DETAIL = 0.7;
+const DETAIL_STEP = 0.1;
+
+function countTriangles(rig, detail) {
+  const list = new ShapeList({ detail });
+  rig.addFigure(list);
+  return list.shapes.reduce((sum, { template }) => sum + template.indices.length / 3, 0);
+}
+
+function chooseDetail(rig, { detail = 1, maxTriangleCount }) {
+  let chosenDetail = detail;
+  while (maxTriangleCount && chosenDetail > MIN_DETAIL && countTriangles(rig, chosenDetail) > maxTriangleCount) {
+    chosenDetail -= DETAIL_STEP;
   }
-  return parts[partId];
+  return chosenDetail;
 }
 
 /**
  * Builds a hero about 3 units tall, standing on y = 0 and facing +Z, as five meshes.
  * @param {{ partIds: object, colors: { skin: string, hair: string, outfit: string } }} character
- * @param {{ detail?: number, expression?: 'happy' | 'surprised' }} [options]
+ * @param {object} [options] those of `CharacterRig`, and:
+ * @param {number} [options.detail] multiplies segment counts
+ * @param {number} [options.maxTriangleCount] lowers `detail` until the hero fits
  * @returns the `root` group and the joints that `applyHeroPose` moves
  */
 export function buildHero({ partIds, colors }, options) {
-  const parts = {
-    body: getPart(BODIES, 'body', partIds.body),
-    face: getPart(HEADS, 'head', partIds.head),
-    addHair: getPart(HAIRSTYLES, 'hair', partIds.hair),
-    outfit: getPart(OUTFITS, 'outfit', partIds.outfit),
-    accessories: partIds.accessories.map(partId =>
-      getPart(ACCESSORIES, 'accessories', partId),
-    ),
-  };
-  return assembleHero(parts, colors, options);
+  return assembleHero(getCharacterParts(partIds), colors, options);
 }
 
-/** As `buildHero`, from the parts themselves, which need not be in the part tables. */
-export function assembleHero(
-  { body, face, addHair, outfit, accessories },
-  colors,
-  { detail = 1, expression = 'happy' } = {},
-) {
-  const bodyColors = { ...outfit.getGarmentColors(colors), skin: colors.skin };
+/** As `buildHero`, from the parts themselves, which need not be in the catalogue. */
+export function assembleHero(parts, colors, options = {}) {
+  const rig = new CharacterRig(parts, colors, options);
+  const detail = chooseDetail(rig, options);
+  const buildJoint = addShapes => buildMesh(addShapes, { detail });
 
-  const buildJoint = (joint, addShapes) =>
-    buildMesh(
-      batch => {
-        addShapes(batch);
-        accessories
-          .filter(accessory => accessory.joint === joint)
-          .forEach(accessory => accessory.addShapes(batch));
-      },
-      { detail },
-    );
-
-  const torso = buildJoint('torso', batch => {
-    body.addTorso(batch, bodyColors);
-    outfit.addDetails(batch, colors);
-  });
-  const head = buildJoint('head', batch => {
-    face.addFace(batch, colors, expression);
-    addHair(batch, colors);
-  });
-  const eyes = buildJoint('eyes', batch =>
-    batch.addGroup({ position: [0, -EYE_Y, 0] }, () => face.addEyes(batch)),
-  );
+  const torso = buildJoint(batch => rig.addBody(batch));
+  const head = buildJoint(batch => rig.addHead(batch));
+  const eyes = buildJoint(batch => batch.addGroup({ position: [0, -EYE_Y, 0] }, () => rig.addEyes(batch)));
   const [rightArm, leftArm] = SIDES.map(side => {
-    const arm = buildJoint('arm', batch =>
-      body.addArm(batch, bodyColors, side),
-    );
-    arm.position.fromArray(body.shoulderPosition).x *= side;
+    const arm = buildJoint(batch => rig.addArm(batch, side));
+    arm.position.fromArray(rig.getShoulderPosition(side));
+    arm.userData.minLift = rig.getMinArmLift(side);
     return arm;
   });
 
   eyes.position.y = EYE_Y;
-  head.position.fromArray(body.headPosition);
+  head.position.fromArray(rig.headPosition);
   torso.add(head.add(eyes), rightArm, leftArm);
 
-  const hero = {
-    root: new Group().add(torso),
-    torso,
-    head,
-    eyes,
-    leftArm,
-    rightArm,
-  };
+  const hero = { root: new Group().add(torso), torso, head, eyes, leftArm, rightArm };
   applyHeroPose(hero, STANDING_POSE);
   return hero;
 }

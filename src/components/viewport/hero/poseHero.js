@@ -1,4 +1,5 @@
 import { MathUtils } from 'three';
+import { RESTING_ARM } from '../../../modeling/character/CharacterRig';
 
 const WAVE_PERIOD_SECONDS = 7;
 const WAVE_DURATION_SECONDS = 2.6;
@@ -7,9 +8,9 @@ const BLINK_DURATION_SECONDS = 0.14;
 
 /** Arm and head values are radians; an arm at 0 hangs straight down. */
 export const STANDING_POSE = {
-  leftArmLift: 0.38,
-  rightArmLift: 0.38,
-  armReach: 0.5,
+  leftArmLift: RESTING_ARM.lift,
+  rightArmLift: RESTING_ARM.lift,
+  armReach: RESTING_ARM.reach,
   headRoll: 0,
   stretch: 1,
   eyeOpenness: 1,
@@ -20,9 +21,13 @@ export const WAVING_POSE = {
   headRoll: 0.1,
 };
 
+function poseArm(arm, side, lift, reach) {
+  arm.rotation.set(0, -side * reach, side * Math.max(lift, arm.userData.minLift));
+}
+
 export function applyHeroPose(hero, pose) {
-  hero.leftArm.rotation.set(0, -pose.armReach, pose.leftArmLift);
-  hero.rightArm.rotation.set(0, pose.armReach, -pose.rightArmLift);
+  poseArm(hero.leftArm, 1, pose.leftArmLift, pose.armReach);
+  poseArm(hero.rightArm, -1, pose.rightArmLift, pose.armReach);
   hero.head.rotation.z = pose.headRoll;
   hero.torso.scale.y = pose.stretch;
   hero.eyes.scale.y = pose.eyeOpenness;
