@@ -24,6 +24,7 @@ import {
 import { createDesignRepository } from './designs/designRepository';
 import { createDesignSummaries } from './designs/designSummaries';
 import { createPendingXpEstimator } from './designs/pendingXp';
+import { createHeroChoice } from './hero/createHeroChoice';
 import { createRemixAction } from './sharing/createRemixAction';
 import { createSharing } from './sharing/createSharing';
 import { createShareStore } from './sharing/shareStore';
@@ -106,6 +107,7 @@ export function createUserServices(options) {
   async function readStoredData() {
     await submissions.loadSubmissions();
     await shares.loadShares();
+    await heroChoice.loadChoice();
     await repository.loadDesigns();
     await queue.loadMutations();
     await xpEstimator.loadAwards();
@@ -141,6 +143,7 @@ export function createUserServices(options) {
     async enqueuePendingActions() {
       await enqueuePendingSubmissions({ submissions, repository, queue });
       await sharing.enqueuePending();
+      await heroChoice.enqueuePending();
     },
     onPullSettled: error =>
       updateState({ error, hasPulled: state.hasPulled || !error }),
@@ -155,6 +158,16 @@ export function createUserServices(options) {
     loadData,
     requestSync,
     requestPull,
+  });
+
+  const heroChoice = createHeroChoice({
+    client,
+    userStorage,
+    repository,
+    queue,
+    loadData,
+    requestSync,
+    onChange: notifyListeners,
   });
 
   async function handleSaveReply({
@@ -255,6 +268,7 @@ export function createUserServices(options) {
     client,
     queue,
     library,
+    heroChoice,
     shareActions: sharing.actions,
     subscribeToSharing: sharing.subscribe,
     createRemix: createRemixAction({ client, library, changes, loadData }),

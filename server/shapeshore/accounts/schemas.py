@@ -8,6 +8,7 @@ from shapeshore.accounts.service import Registration
 from shapeshore.accounts.time_zones import resolve_time_zone
 from shapeshore.api.fields import StrictBoolean, Text, Timestamp, VisibleText, build_error_messages
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.heroes.schemas import HeroSchema
 from shapeshore.classes.memberships import list_user_classes
 from shapeshore.classes.models import MemberStatus
 
@@ -119,6 +120,8 @@ class UserSchema(CamelCaseSchema):
         metadata={"description": "The whole cost of the current level, not the remainder."},
     )
     default_hero_index = fields.Integer(required=True, validate=HERO_INDEX_RANGE)
+    hero_design_id = fields.UUID(required=True, allow_none=True)
+    hero = fields.Nested(HeroSchema, required=True, allow_none=True)
     celebrated_level = fields.Integer(required=True)
     time_zone = fields.String(required=True)
     friend_code = fields.String(required=True)

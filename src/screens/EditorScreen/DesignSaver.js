@@ -45,7 +45,7 @@ export class DesignSaver {
     return this.hasFile ? 'saved' : 'new';
   };
 
-  /** A new design gets no file while it is empty. */
+  /** A new design gets no file while it is empty or untouched. */
   hasUnsavedChanges = () =>
     this.savedVersion !== this.document.getVersion() &&
     (this.hasFile || !this.document.isEmpty());
@@ -60,6 +60,14 @@ export class DesignSaver {
       () => true,
       () => !this.hasUnsavedChanges(),
     );
+  }
+
+  /** As `save` with an upload, but also writes a new design that has content and no edits. */
+  async saveOnRequest() {
+    if (!this.hasFile && !this.document.isEmpty()) {
+      this.savedVersion = null;
+    }
+    return this.save({ shouldUpload: true });
   }
 
   /** Rejects, and keeps the previous title, if the write fails. */

@@ -5,6 +5,7 @@ import {
   getSubmissionsQuery,
   getXpHistoryQuery,
 } from '../../api/progress';
+import { watchOwnHero } from '../hero/watchOwnHero';
 import { createRetryingTask } from '../sync/retryingTask';
 import { watchAccount } from './watchAccount';
 import { watchChallenges } from './watchChallenges';
@@ -40,6 +41,7 @@ export function startUserQueries({ services, store, queryClient }) {
     }),
     watchChallenges({ services, queryClient }),
     watchGallery({ services, queryClient }),
+    watchOwnHero({ services, store, queryClient }),
     // The owner sees a publish or a hide in the gallery even with no socket.
     services.subscribeToSharing(() =>
       queryClient.invalidateQueries({ queryKey: [services.userId, 'gallery'] }),

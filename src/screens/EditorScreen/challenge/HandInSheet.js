@@ -49,7 +49,7 @@ export function HandInSheet({
   );
 
   async function submitDesign(reflection) {
-    if (!(await saver.save({ shouldUpload: true }))) {
+    if (!(await saver.saveOnRequest())) {
       throw new Error(
         `design ${design.id} must be saved before it is submitted`,
       );

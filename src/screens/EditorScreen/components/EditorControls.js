@@ -7,8 +7,14 @@ import { strings } from '../../../translations';
 
 const text = strings.editor;
 
-/** History, guide and camera buttons, in a row above the toolbar. */
-export function EditorControls({ document, camera, onFrame, onOpenGuide }) {
+/** The row above the toolbar: history, then `actions` or else the guide and camera buttons. */
+export function EditorControls({
+  document,
+  camera,
+  actions,
+  onFrame,
+  onOpenGuide,
+}) {
   const canUndo = useSyncExternalStore(document.subscribe, () =>
     document.canUndo(),
   );
@@ -30,14 +36,18 @@ export function EditorControls({ document, camera, onFrame, onOpenGuide }) {
         isDisabled={!canRedo}
         onPress={() => document.redo()}
       />
-      <IconButton
-        icon="help"
-        label={text.guide.open}
-        color={colors.primary}
-        onPress={onOpenGuide}
-        style={styles.guideButton}
-      />
-      <ZoomControls camera={camera} onFrame={onFrame} />
+      {actions ?? (
+        <>
+          <IconButton
+            icon="help"
+            label={text.guide.open}
+            color={colors.primary}
+            onPress={onOpenGuide}
+            style={styles.guideButton}
+          />
+          <ZoomControls camera={camera} onFrame={onFrame} />
+        </>
+      )}
     </View>
   );
 }

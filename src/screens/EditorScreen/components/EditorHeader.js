@@ -31,9 +31,9 @@ export function EditorHeader({ saver, onExport, onShare, onHint }) {
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function saveDesign() {
-    if (localStatus === 'new') {
+    if (localStatus === 'new' && saver.document.isEmpty()) {
       onHint({ icon: 'gesture-tap', message: text.nothingToSave });
-    } else if (await saver.save({ shouldUpload: true })) {
+    } else if (await saver.saveOnRequest()) {
       onHint({ icon: 'check-bold', message: text.saved });
     }
   }

@@ -43,7 +43,7 @@ export function EditorShell({
   wasRecovered,
   initialToolId,
 }) {
-  const { SceneContent, Toolbar, Overlay, Notices, useTools, guide } =
+  const { SceneContent, Toolbar, Overlay, Notices, Actions, useTools, guide } =
     editorModule;
   const { device } = usePlatform();
   const insets = useSafeAreaInsets();
@@ -54,8 +54,10 @@ export function EditorShell({
   );
   const saver = useDesignSaver(design, document);
   const [hint, showHint] = useHint();
-  const [hasSeenGuide, setHasSeenGuide] = useSetting(guide.settingName);
-  const [isGuideVisible, setIsGuideVisible] = useState(!hasSeenGuide);
+  const [hasSeenGuide, setHasSeenGuide] = useSetting(guide?.settingName);
+  const [isGuideVisible, setIsGuideVisible] = useState(
+    Boolean(guide) && !hasSeenGuide,
+  );
   useCelebrationHold(isGuideVisible);
 
   const isChallenge = Boolean(saver.design.challengeId);
@@ -66,17 +68,24 @@ export function EditorShell({
   const [sheetHeight, setSheetHeight] = useState(0);
   const isModelPresented = isExporting || isHandingIn;
   const [looseParts, setLooseParts] = useState(null);
-  const { camera, workArea, frameModel, onViewportLayout, onWorkAreaLayout } =
-    useEditorCamera(editorModule, document, {
-      sheetHeight: isModelPresented ? sheetHeight : 0,
-      topInset: isChallenge ? framingInset : 0,
-    });
+  const {
+    camera,
+    workArea,
+    frameModel,
+    frameBounds,
+    onViewportLayout,
+    onWorkAreaLayout,
+  } = useEditorCamera(editorModule, document, {
+    sheetHeight: isModelPresented ? sheetHeight : 0,
+    topInset: isChallenge ? framingInset : 0,
+  });
   const tools = useTools(document, {
     camera,
     saver,
     workArea,
     isModelPresented,
     frameModel,
+    frameBounds,
     onHint: showHint,
   });
   const arbiter = useEditorArbiter(camera, tools.activeTool);
@@ -85,7 +94,7 @@ export function EditorShell({
   const [isCapturingCovers, setIsCapturingCovers] = useState(false);
 
   async function openShareSheet() {
-    if (await saver.save({ shouldUpload: true })) {
+    if (await saver.saveOnRequest()) {
       setIsSharing(true);
     } else {
       showHint({ icon: 'alert-circle', message: strings.share.saveFailed });
@@ -170,6 +179,9 @@ export function EditorShell({
         <EditorControls
           document={document}
           camera={camera}
+          actions={
+            Actions && <Actions tools={tools} saver={saver} onHint={showHint} />
+          }
           onFrame={frameModel}
           onOpenGuide={() => setIsGuideVisible(true)}
         />

@@ -2,12 +2,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
-import { getXpAtLevel } from '../../../config/levelRewards';
 import { getToolMinLevel } from '../../../config/toolUnlocks';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii, sizes } from '../../../theme';
 import { strings } from '../../../translations';
-import { useReturnToChallenges } from '../hooks/useReturnToChallenges';
+import { useUnlockHint } from '../hooks/useUnlockHint';
 
 export const TOOL_BUTTON_HEIGHT = 58;
 /** Six labels share the width of the narrowest phone. */
@@ -28,25 +27,15 @@ export function ToolButton({
   onHint,
 }) {
   const minLevel = getToolMinLevel(toolId);
-  const { level = 1, xp = 0 } = useCurrentUser() ?? {};
-  const returnToChallenges = useReturnToChallenges();
+  const level = useCurrentUser()?.level ?? 1;
+  const getUnlockHint = useUnlockHint();
   const isLocked = level < minLevel;
 
   if (isLocked) {
     return (
       <PressableScale
         label={strings.editor.lockedTool(label, minLevel)}
-        onPress={() =>
-          onHint({
-            icon: 'lock',
-            message: strings.editor.unlocksAtLevel(minLevel),
-            detail: strings.editor.xpRemaining(getXpAtLevel(minLevel) - xp),
-            action: {
-              label: strings.editor.earnXp,
-              onPress: returnToChallenges,
-            },
-          })
-        }
+        onPress={() => onHint(getUnlockHint(minLevel))}
         style={[styles.button, styles.locked]}
       >
         <ToolFace

@@ -37,16 +37,12 @@ export function useEditorCamera(
   const poseBeforeSheet = useRef(null);
 
   const frameModel = useCallback(
-    options => {
+    ({ bounds = editorModule.getFramingBounds(document), ...options } = {}) => {
       const insets = {
         top: workArea.y + topInset,
         bottom: size.height - workArea.y - workArea.height,
       };
-      camera.frameBounds(
-        editorModule.getFramingBounds(document),
-        insets,
-        options,
-      );
+      camera.frameBounds(bounds, insets, options);
     },
     [camera, document, editorModule, size, topInset, workArea],
   );
@@ -84,6 +80,7 @@ export function useEditorCamera(
     camera,
     workArea,
     frameModel: () => frameModel(),
+    frameBounds: bounds => frameModel({ bounds }),
     onViewportLayout: ({ nativeEvent: { layout } }) =>
       setSize({ width: layout.width, height: layout.height }),
     onWorkAreaLayout: event => setWorkArea(event.nativeEvent.layout),
