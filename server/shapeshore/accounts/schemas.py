@@ -8,9 +8,9 @@ from shapeshore.accounts.service import Registration
 from shapeshore.accounts.time_zones import resolve_time_zone
 from shapeshore.api.fields import StrictBoolean, Text, Timestamp, VisibleText, build_error_messages
 from shapeshore.api.schemas import CamelCaseSchema
-from shapeshore.heroes.schemas import HeroSchema
 from shapeshore.classes.memberships import list_user_classes
 from shapeshore.classes.models import MemberStatus
+from shapeshore.heroes.schemas import HeroSchema
 
 _BIRTH_YEAR_MESSAGE = "Please choose the year you were born."
 HERO_INDEX_RANGE = validate.Range(0, DEFAULT_HERO_COUNT - 1)
@@ -30,6 +30,11 @@ class Password(Text):
     def normalize_text(self, text: str) -> str:
         """Keep surrounding spaces, which are part of a password."""
         return unicodedata.normalize("NFC", text)
+
+
+class NewPassword(Password):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(8, 128, message="Your password needs 8 to 128 characters.", **kwargs)
 
 
 class TimeZone(fields.String):
@@ -53,7 +58,7 @@ class BirthYear(fields.Integer):
 
 class SignUpRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
-    password = Password(8, 128, required=True, message="Your password needs 8 to 128 characters.")
+    password = NewPassword(required=True)
     display_name = VisibleText(2, 24, required=True, message="Your name needs 2 to 24 characters.")
     birth_year = BirthYear(required=True)
     has_had_birthday = StrictBoolean(

@@ -1,15 +1,14 @@
 """Validator for Blocker scenes: a palette and a run-length encoded voxel grid."""
 
-import re
 import reprlib
 from typing import Any
 
+from shapeshore.scenes.fields import check_color
 from shapeshore.scenes.types import InvalidSceneError, Module, SceneSummary
 
 GRID_SIZE = 64
 CELL_COUNT = GRID_SIZE**3
 PALETTE_SIZE = 16
-_HEX_COLOR = re.compile(r"#[0-9A-Fa-f]{6}")
 
 
 def validate_blocker_scene(scene: dict[str, Any]) -> SceneSummary:
@@ -23,8 +22,7 @@ def _check_palette(palette: object) -> None:
             f"palette must be an array of {PALETTE_SIZE} colors, got {reprlib.repr(palette)}"
         )
     for color in palette:
-        if not isinstance(color, str) or not _HEX_COLOR.fullmatch(color):
-            raise InvalidSceneError(f"palette color must be #RRGGBB, got {reprlib.repr(color)}")
+        check_color("palette color", color)
 
 
 def _summarize_runs(runs: object) -> SceneSummary:

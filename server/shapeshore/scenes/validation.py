@@ -7,6 +7,8 @@ from collections.abc import Callable
 from typing import Any
 
 from shapeshore.scenes.blocker import validate_blocker_scene
+from shapeshore.scenes.character import validate_character_scene
+from shapeshore.scenes.shaper import validate_shaper_scene
 from shapeshore.scenes.types import (
     InvalidSceneError,
     Module,
@@ -21,6 +23,8 @@ MAX_NESTING_DEPTH = 32
 
 _VALIDATORS_BY_MODULE: dict[str, Callable[[dict[str, Any]], SceneSummary]] = {
     Module.BLOCKER: validate_blocker_scene,
+    Module.SHAPER: validate_shaper_scene,
+    Module.CHARACTER: validate_character_scene,
 }
 
 
