@@ -10,6 +10,11 @@ const PUBLIC_OPERATIONS = [
   'GET /health',
   'POST /auth/signup',
   'POST /auth/login',
+  'POST /auth/class-login',
+  'POST /auth/join-class',
+  'POST /auth/join-class/preview',
+  'POST /auth/password-reset',
+  'POST /auth/password-reset/confirm',
 ];
 
 function matchOperation(operations, method, path) {

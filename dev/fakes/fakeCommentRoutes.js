@@ -28,6 +28,7 @@ export function createFakeCommentTables() {
         createdAt: new Date().toISOString(),
         canDelete: false,
         canReport: true,
+        hideClassId: null,
         ...fields,
       };
       tables.comments.unshift(comment);
@@ -72,6 +73,7 @@ export function createFakeCommentRoutes(database) {
         commentMode: 'free',
         canReport: true,
         canModerate: false,
+        hideClassId: null,
         ...permissions,
       },
     };

@@ -21,6 +21,8 @@ export function createFakeInboxTables() {
         actors,
         actorCount: actors.length,
         commentBody: null,
+        classId: null,
+        className: null,
         isRead: false,
         createdAt: new Date().toISOString(),
         ...fields,

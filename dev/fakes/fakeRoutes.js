@@ -51,7 +51,12 @@ export function createFakeUser(fields = {}) {
   return {
     id: randomUUID(),
     displayName: 'Robin',
+    accountType: 'email',
     email: 'robin@example.com',
+    loginCode: null,
+    classes: [],
+    hero: null,
+    heroDesignId: null,
     role: 'maker',
     isMinor: false,
     level: 1,
@@ -211,6 +216,7 @@ export function createFakeRoutes(database) {
         title,
         status: stored?.status ?? 'draft',
         remixOfId: stored?.remixOfId ?? null,
+        requiredClassId: stored?.requiredClassId ?? null,
         share: stored?.share
           ? {
               ...stored.share,

@@ -24,6 +24,7 @@ export function createFakeSharingRoutes(database) {
           description,
           tags,
           visibility,
+          classId: request.body.classId ?? null,
           allowRemix,
           sharedAt: new Date().toISOString(),
           hasUnsharedChanges: false,

@@ -10,6 +10,11 @@ PUBLIC_OPERATIONS = {
     ("GET", "/health"),
     ("POST", "/auth/signup"),
     ("POST", "/auth/login"),
+    ("POST", "/auth/class-login"),
+    ("POST", "/auth/join-class"),
+    ("POST", "/auth/join-class/preview"),
+    ("POST", "/auth/password-reset"),
+    ("POST", "/auth/password-reset/confirm"),
     ("GET", "/challenge-images/{hash}.png"),
 }
 

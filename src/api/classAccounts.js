@@ -3,21 +3,23 @@
 
 /**
  * @param {AxiosInstance} client
- * @returns {Promise<{ className: string, teacherName: string, nameOptions: string[] }>}
+ * @param {string} joinCode
+ * @returns {Promise<components['schemas']['JoinPreview']>}
  */
 export async function postJoinPreview(client, joinCode) {
   const response = await client.post(
     '/auth/join-class/preview',
     { joinCode },
-    { requiredField: 'className' },
+    { requiredField: 'nameOptions' },
   );
   return response.data;
 }
 
 /**
- * Creates a class account.
+ * Creates a class account. A retry must have the same `mutationId` and `pictureIds`.
  *
  * @param {AxiosInstance} client
+ * @param {components['schemas']['JoinClassRequest']} body
  * @returns {Promise<components['schemas']['AuthResponse']>}
  */
 export async function postJoinClass(client, body) {
@@ -29,7 +31,7 @@ export async function postJoinClass(client, body) {
 
 /**
  * @param {AxiosInstance} client
- * @param {{ loginCode: string, pictureIds: string[] }} body
+ * @param {components['schemas']['ClassLoginRequest']} body
  * @returns {Promise<components['schemas']['AuthResponse']>}
  */
 export async function postClassLogin(client, body) {
@@ -43,6 +45,7 @@ export async function postClassLogin(client, body) {
  * Adds the signed-in user to a class.
  *
  * @param {AxiosInstance} client
+ * @param {string} joinCode
  * @returns {Promise<components['schemas']['User']>}
  */
 export async function postMyClass(client, joinCode) {

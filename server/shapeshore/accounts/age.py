@@ -9,11 +9,15 @@ MIN_EMAIL_ACCOUNT_AGE = 13
 MIN_TEACHER_AGE = 18
 
 
+def check_birth_year(birth_year: int, today: date) -> None:
+    if birth_year > today.year:
+        raise InvalidRequestError({"birthYear": "Please choose the year you were born."})
+
+
 def check_sign_up_age(
     role: Role, birth_year: int, has_had_birthday: bool | None, today: date
 ) -> None:
-    if birth_year > today.year:
-        raise InvalidRequestError({"birthYear": "Please choose the year you were born."})
+    check_birth_year(birth_year, today)
     if not _has_reached_age(MIN_EMAIL_ACCOUNT_AGE, birth_year, has_had_birthday, today):
         raise ApiError(
             403,

@@ -108,6 +108,7 @@ def update_user(
     lock_user(user)
     if default_hero_index is not None:
         user.default_hero_index = default_hero_index
+        user.clear_hero()
     if time_zone is not None:
         user.time_zone = time_zone
     if celebrated_level is not None:

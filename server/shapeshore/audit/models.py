@@ -7,7 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from shapeshore.clock import get_current_time
 from shapeshore.database import Model
-from shapeshore.reports.models import TargetType
 
 
 class AuditAction(StrEnum):
@@ -15,6 +14,27 @@ class AuditAction(StrEnum):
     REMOVE = "remove"
     FEATURE = "feature"
     UNFEATURE = "unfeature"
+    HIDE = "hide"
+    RESTORE = "restore"
+    CREATE = "create"
+    RENAME = "rename"
+    ARCHIVE = "archive"
+    OPEN_JOINING = "open_joining"
+    CLOSE_JOINING = "close_joining"
+    ROTATE_JOIN_CODE = "rotate_join_code"
+    APPROVE = "approve"
+    LABEL = "label"
+    RESET_PICTURES = "reset_pictures"
+    CLEAR_LOGIN_DELAY = "clear_login_delay"
+
+
+class AuditTargetType(StrEnum):
+    """Includes every member of reports.models.TargetType."""
+
+    DESIGN = "design"
+    COMMENT = "comment"
+    CLASS = "class"
+    USER = "user"
 
 
 class AuditEntry(Model):
@@ -25,7 +45,7 @@ class AuditEntry(Model):
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[AuditAction]
-    target_type: Mapped[TargetType]
+    target_type: Mapped[AuditTargetType]
     # Not a foreign key: the entry outlives its target.
     target_id: Mapped[UUID] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

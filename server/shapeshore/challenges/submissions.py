@@ -19,6 +19,7 @@ from shapeshore.challenges.models import (
 )
 from shapeshore.challenges.service import is_challenge_open
 from shapeshore.challenges.types import SubmissionPage, SubmitRequest, SubmitResult
+from shapeshore.classes.events import publish_student_changed
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
 from shapeshore.designs.models import Design
@@ -42,6 +43,7 @@ def submit_design(user: User, challenge_id: UUID, request: SubmitRequest) -> Sub
         today = get_local_date(user.time_zone)
         award_xp(user, XpReason.CHALLENGE, challenge_id, submission.xp_reward, today)
         record_metrics(user, _compute_metrics(user))
+        publish_student_changed(user.id)
     elif submission.challenge_id != challenge_id:
         raise MutationIdReusedError
     db.session.commit()
@@ -76,6 +78,8 @@ def _insert_submission(
     results = _order_results(request.results, template)
     if request.idea_id not in {None, *(idea["id"] for idea in template.ideas)}:
         raise InvalidRequestError({"ideaId": "Must be null or the id of one of the ideas."})
+    if user.is_minor and request.reflection["text"]:
+        raise ApiError(403, "preset_required", "Please choose from the ready-made answers.")
     check_text_fields({"reflection": request.reflection["text"]})
 
     link_challenge(user, design, challenge.id)

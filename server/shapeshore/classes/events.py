@@ -30,3 +30,11 @@ def publish_student_changed(user_id: UUID) -> None:
 def publish_membership_changed(user_id: UUID) -> None:
     """Make the user's devices refetch the user, whose `classes` have changed."""
     publish_after_commit(EventType.MEMBERSHIP, get_user_room(user_id))
+
+
+def publish_class_gallery_changed(class_id: UUID, withdrawn_design_id: UUID | None) -> None:
+    """Send the `gallery` event of a class-only design to the class, and to nobody else."""
+    user_ids = select(ClassMember.user_id).where(ClassMember.class_id == class_id, IS_ACTIVE_MEMBER)
+    teacher_id = select(SchoolClass.teacher_id).where(SchoolClass.id == class_id)
+    for user_id in db.session.scalars(user_ids.union_all(teacher_id)):
+        publish_after_commit(EventType.GALLERY, get_user_room(user_id), withdrawn_design_id)

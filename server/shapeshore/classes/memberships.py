@@ -38,7 +38,9 @@ def list_user_classes(user: User) -> list[UserClass]:
             ClassMember,
             and_(ClassMember.class_id == SchoolClass.id, ClassMember.user_id == user.id),
         )
-        .where(IS_UNARCHIVED, or_(SchoolClass.teacher_id == user.id, ClassMember.user_id == user.id))
+        .where(
+            IS_UNARCHIVED, or_(SchoolClass.teacher_id == user.id, ClassMember.user_id == user.id)
+        )
         .order_by(SchoolClass.created_at, SchoolClass.id)
     )
     return [UserClass(row.id, row.name, row.status or MemberStatus.ACTIVE) for row in rows]

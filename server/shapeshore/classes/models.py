@@ -9,6 +9,7 @@ from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import Model
 
+JOIN_CODE_LENGTH = 6
 MAX_CLASS_NAME_LENGTH = 40
 MAX_LABEL_LENGTH = 40
 MAX_STUDENTS_PER_CLASS = 200

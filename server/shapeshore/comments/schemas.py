@@ -31,6 +31,11 @@ class CommentSchema(CamelCaseSchema):
     created_at = Timestamp(required=True)
     can_delete = fields.Boolean(required=True)
     can_report = fields.Boolean(required=True)
+    hide_class_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The class through which the viewer, a teacher, may hide it."},
+    )
 
 
 class CommentListResponseSchema(CamelCaseSchema):

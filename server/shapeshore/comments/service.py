@@ -18,7 +18,7 @@ from shapeshore.notifications.models import NotificationType
 from shapeshore.notifications.service import add_notification, publish_notification_change
 from shapeshore.realtime.events import EventType, get_design_room, publish_after_commit
 from shapeshore.text_filter import check_text_fields
-from shapeshore.visibility import policy
+from shapeshore.visibility import policy, teaching
 from shapeshore.visibility.lookups import (
     count_visible_comments,
     get_visible_comment,
@@ -36,6 +36,7 @@ class CommentView:
     created_at: datetime
     can_delete: bool
     can_report: bool
+    hide_class_id: UUID | None
 
 
 @dataclass(frozen=True)
@@ -50,7 +51,7 @@ def list_comments(
 ) -> CommentPage:
     design = get_visible_design(viewer, design_id)
     query = (
-        select(Comment)
+        select(Comment, teaching.build_hide_class_column(viewer, Comment))
         .where(Comment.design_id == design_id, policy.build_comment_filter(viewer))
         .options(joinedload(Comment.author, innerjoin=True))
         .order_by(Comment.sequence.desc())
@@ -58,11 +59,11 @@ def list_comments(
     )
     if cursor is not None:
         query = query.where(Comment.sequence < cursor)
-    comments, next_cursor = split_page(
-        db.session.scalars(query).all(), limit, lambda comment: comment.sequence
+    rows, next_cursor = split_page(
+        db.session.execute(query).all(), limit, lambda row: row.Comment.sequence
     )
     return CommentPage(
-        [_present_comment(viewer, design, comment) for comment in comments],
+        [_present_comment(viewer, design, *row) for row in rows],
         next_cursor,
         count_visible_comments(viewer, design_id),
     )
@@ -129,7 +130,9 @@ def _can_delete(viewer: Viewer, design: Design, comment: Comment) -> bool:
     return viewer.id in {comment.author_id, design.owner_id}
 
 
-def _present_comment(viewer: Viewer, design: Design, comment: Comment) -> CommentView:
+def _present_comment(
+    viewer: Viewer, design: Design, comment: Comment, hide_class_id: UUID | None = None
+) -> CommentView:
     return CommentView(
         id=comment.id,
         author=policy.present_maker(viewer, comment.author),
@@ -138,4 +141,5 @@ def _present_comment(viewer: Viewer, design: Design, comment: Comment) -> Commen
         created_at=comment.created_at,
         can_delete=_can_delete(viewer, design, comment),
         can_report=policy.can_report(viewer, comment.author_id),
+        hide_class_id=hide_class_id,
     )

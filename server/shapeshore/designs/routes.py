@@ -114,6 +114,7 @@ def hide_design(body: dict[str, Any], id: UUID) -> Response:
 @blueprint.operation(
     "unhideDesign",
     errors={
+        403: "audience_not_allowed",
         404: "not_found",
         409: "design_hidden, design_not_shared, design_removed, mutation_id_reused",
         422: "validation_failed",

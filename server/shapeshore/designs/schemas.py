@@ -42,6 +42,7 @@ class ShareSchema(CamelCaseSchema):
     description = fields.String(required=True, attribute="shared_snapshot.description")
     tags = fields.List(fields.String(), required=True, attribute="shared_snapshot.tags")
     visibility = fields.Enum(Visibility, by_value=fields.String, required=True)
+    class_id = fields.UUID(required=True, allow_none=True)
     allow_remix = fields.Boolean(required=True)
     shared_at = Timestamp(required=True)
     has_unshared_changes = fields.Boolean(required=True)
@@ -59,6 +60,12 @@ class DesignSchema(CamelCaseSchema):
     bounds_mm = fields.Nested(BoundsSchema, required=True)
     challenge_id = fields.UUID(required=True, allow_none=True)
     remix_of_id = fields.UUID(required=True, allow_none=True)
+    required_class_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        attribute="remix_class_id",
+        metadata={"description": "The only audience of a remix of a class-only design."},
+    )
     share = fields.Nested(ShareSchema, required=True, allow_none=True)
     created_at = Timestamp(required=True)
     updated_at = Timestamp(required=True)

@@ -12,6 +12,7 @@ from shapeshore.badges.catalog import Metric
 from shapeshore.badges.service import get_metric, record_metrics
 from shapeshore.challenges.models import Challenge
 from shapeshore.challenges.service import is_challenge_open
+from shapeshore.classes.events import publish_student_changed
 from shapeshore.database import db
 from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.events import publish_share_events
@@ -44,6 +45,7 @@ from shapeshore.designs.versions import (
     update_thumbnail,
 )
 from shapeshore.errors import ApiError, NotFoundError
+from shapeshore.heroes.appearance import release_hero
 from shapeshore.media import retention, storage
 from shapeshore.xp.service import award_first_save_xp
 
@@ -57,6 +59,7 @@ def save_design(owner: User, design_id: UUID, request: SaveRequest) -> ResponseB
     if body is None:
         body = SaveDesignResponseSchema().dump(_apply_save(owner, design_id, request))
         record_response(owner, request.mutation_id, MutationKind.SAVE, design_id, body)
+        publish_student_changed(owner.id)
     db.session.commit()
     return body
 
@@ -72,6 +75,7 @@ def save_thumbnail(
     outcome = ThumbnailOutcome.IGNORED
     if isinstance(stored, Design) and stored.revision == revision:
         update_thumbnail(owner, stored, thumbnail_key)
+        publish_student_changed(owner.id)
         outcome = ThumbnailOutcome.SAVED
     db.session.commit()
     return outcome
@@ -94,6 +98,7 @@ def delete_design(
                 result = DeleteResult(DeleteOutcome.IGNORED, stored)
         body = DeleteDesignResponseSchema().dump(result)
         record_response(owner, mutation_id, MutationKind.DELETE, design_id, body)
+        publish_student_changed(owner.id)
     db.session.commit()
     storage.delete_files(deleted_media_keys)
     return body
@@ -203,6 +208,7 @@ def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
     media_keys = design.media_keys | set(retention.list_released_keys(design.id))
     media_keys |= delete_snapshots(design)
     erase_design_from_responses(owner, design.id)
+    release_hero(owner, design)
     db.session.delete(design)
     db.session.add(
         DesignTombstone(

@@ -17,10 +17,12 @@ from shapeshore.designs.models import (
     DesignStatus,
     Visibility,
 )
+from shapeshore.designs.scene_text import check_scene_text
 from shapeshore.designs.snapshots import create_snapshot, release_snapshot
 from shapeshore.designs.types import ShareRequest
 from shapeshore.errors import ApiError, InvalidRequestError
 from shapeshore.gallery.search import build_search_text, fold_text
+from shapeshore.heroes.appearance import release_hero
 from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.service import lock_owned_media
 from shapeshore.text_filter import check_text_fields
@@ -34,6 +36,7 @@ __all__ = [
     "lock_design_with_owner",
     "publish_design",
     "remove_design",
+    "restore_design",
     "unhide_design",
 ]
 
@@ -69,6 +72,7 @@ def publish_design(owner: User, design: Design, request: ShareRequest) -> None:
     check_text_fields(
         {"title": request.title, "description": request.description, "tags": request.tags}
     )
+    check_scene_text(design.scene)
     if request.cover_key:
         lock_owned_media(owner, MediaKind.THUMBNAIL, request.cover_key)
 
@@ -108,11 +112,19 @@ def unhide_design(design: Design) -> None:
     if design.status is DesignStatus.DRAFT:
         raise ApiError(409, "design_not_shared", "This design hasn't been shared yet.")
     if design.status is DesignStatus.HIDDEN:
-        _set_status(design, DesignStatus.SHARED, None, was_public=False)
+        if design.class_id and design.class_id not in viewers.load_viewer(design.owner).class_ids:
+            raise _build_outside_class_error()
+        restore_design(design)
+
+
+def restore_design(design: Design) -> None:
+    """Share a hidden design again. The caller has checked who may reverse the hiding."""
+    _set_status(design, DesignStatus.SHARED, None, was_public=False)
 
 
 def remove_design(design: Design, moderator_id: UUID) -> None:
     """Apply a moderator's removal, which no operation reverses."""
+    release_hero(design.owner, design)
     design.featured_at = None
     _set_status(design, DesignStatus.REMOVED, moderator_id, was_public=design.is_public)
 
@@ -154,10 +166,14 @@ def _resolve_audience(owner: User, design: Design, request: ShareRequest) -> UUI
     if request.class_id:
         class_ids &= {request.class_id}
     if not class_ids:
-        raise ApiError(403, "audience_not_allowed", "You need to be in the class to share with it.")
+        raise _build_outside_class_error()
     if len(class_ids) > 1:
         raise InvalidRequestError({"classId": "Please choose a class."})
     return next(iter(class_ids))
+
+
+def _build_outside_class_error() -> ApiError:
+    return ApiError(403, "audience_not_allowed", "You need to be in the class to share with it.")
 
 
 def _set_status(

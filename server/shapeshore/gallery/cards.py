@@ -33,7 +33,13 @@ _CARD_COLUMNS: CardQuery = (
     .join(User, User.id == Design.owner_id)
     .options(
         load_only(
-            User.display_name, User.default_hero_index, User.xp, User.minor_until, User.time_zone
+            User.display_name,
+            User.default_hero_index,
+            User.hero,
+            User.xp,
+            User.login_code,
+            User.minor_until,
+            User.time_zone,
         )
     )
 )

@@ -19,7 +19,7 @@ from shapeshore.gallery.types import (
     SharedDesign,
 )
 from shapeshore.media.paths import build_media_path
-from shapeshore.visibility import lookups, policy
+from shapeshore.visibility import lookups, policy, teaching
 from shapeshore.visibility.viewer import Viewer
 
 
@@ -27,6 +27,7 @@ def get_shared_design(viewer: Viewer, design_id: UUID) -> SharedDesign:
     row = db.session.execute(
         select_cards(viewer)
         .add_columns(Design, DesignSnapshot)
+        .add_columns(teaching.build_hide_class_column(viewer, Design).label("hide_class_id"))
         .where(Design.id == design_id, policy.build_design_filter(viewer))
     ).first()
     if row is None:
@@ -50,6 +51,7 @@ def get_shared_design(viewer: Viewer, design_id: UUID) -> SharedDesign:
             comment_mode=policy.get_comment_mode(viewer, design),
             can_report=policy.can_report(viewer, design.owner_id),
             can_moderate=viewer.is_moderator,
+            hide_class_id=row.hide_class_id,
         ),
     )
 

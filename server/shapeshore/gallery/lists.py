@@ -92,8 +92,11 @@ def _build_filters(viewer: Viewer, query: GalleryQuery) -> Iterator[policy.Predi
         if value
     ]
     yield from relation_filters
-    # The tabs are the public gallery. A list of related designs also has the class-only ones.
-    yield policy.build_design_filter(viewer, is_public_only=not relation_filters)
+    if query.tab is Tab.CLASS:
+        yield policy.build_class_design_filter(viewer)
+    else:
+        # The other tabs are the public gallery. Related designs include the class-only ones.
+        yield policy.build_design_filter(viewer, is_public_only=not relation_filters)
 
     if query.module:
         yield Design.shared_module == query.module

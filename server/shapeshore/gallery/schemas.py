@@ -102,6 +102,11 @@ class DesignPermissionsSchema(CamelCaseSchema):
     comment_mode = fields.Enum(CommentMode, by_value=fields.String, required=True)
     can_report = fields.Boolean(required=True)
     can_moderate = fields.Boolean(required=True)
+    hide_class_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The class through which the viewer, a teacher, may hide it."},
+    )
 
 
 class SharedDesignSchema(CardSchema):

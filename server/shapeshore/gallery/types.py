@@ -14,6 +14,7 @@ class Tab(StrEnum):
     FEATURED = "featured"
     NEW = "new"
     POPULAR = "popular"
+    CLASS = "class"
 
 
 class SortKey(NamedTuple):
@@ -77,6 +78,7 @@ class Permissions:
     comment_mode: CommentMode
     can_report: bool
     can_moderate: bool
+    hide_class_id: UUID | None
 
 
 @dataclass(frozen=True)
@@ -94,7 +96,7 @@ class SharedDesign(Card):
     permissions: Permissions
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class MakerProfile(Maker):
     shared_count: int
     can_block: bool

@@ -55,6 +55,17 @@ def list_queue(viewer: Viewer, limit: int, cursor: int | None = None) -> QueuePa
     return QueuePage([_build_item(viewer, *row) for row in rows], next_cursor)
 
 
+def build_reported_design(snapshot: DesignSnapshot, visible_id: UUID | None) -> ReportedDesign:
+    return ReportedDesign(
+        id=visible_id,
+        title=snapshot.title,
+        description=snapshot.description,
+        tags=snapshot.tags,
+        thumbnail_path=build_media_path(snapshot.thumbnail_key),
+        scene_path=build_media_path(snapshot.scene_file_key),
+    )
+
+
 def _build_item(
     viewer: Viewer,
     report: Report,
@@ -74,13 +85,6 @@ def _build_item(
         ],
         first_reported_at=report.created_at,
         author=policy.present_maker(viewer, author),
-        design=ReportedDesign(
-            id=visible_design_id,
-            title=snapshot.title,
-            description=snapshot.description,
-            tags=snapshot.tags,
-            thumbnail_path=build_media_path(snapshot.thumbnail_key),
-            scene_path=build_media_path(snapshot.scene_file_key),
-        ),
+        design=build_reported_design(snapshot, visible_design_id),
         comment_body=report.comment_body,
     )

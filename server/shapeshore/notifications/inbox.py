@@ -12,6 +12,8 @@ from sqlalchemy.orm import aliased
 
 from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
+from shapeshore.classes.memberships import IS_UNARCHIVED
+from shapeshore.classes.models import ClassMember, SchoolClass
 from shapeshore.clock import get_current_time
 from shapeshore.comments.models import Comment
 from shapeshore.database import db
@@ -26,6 +28,7 @@ from shapeshore.visibility.viewer import Viewer
 MAX_LISTED_ACTORS = 3
 
 _IS_LIKE = Notification.type == NotificationType.LIKE
+_IS_TAKEDOWN = Notification.type.in_([NotificationType.REMOVED, NotificationType.HIDDEN])
 _GROUP_KEY = case((_IS_LIKE, Notification.design_id), else_=Notification.id)
 
 
@@ -39,6 +42,8 @@ class NotificationView:
     actors: list[policy.Maker]
     actor_count: int
     comment_body: str | None
+    class_id: UUID | None
+    class_name: str | None
     is_read: bool
     created_at: datetime
 
@@ -123,13 +128,23 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
             else_=True,
         ),
     )
+    membership_exists = (
+        exists()
+        .where(
+            ClassMember.class_id == Notification.class_id,
+            ClassMember.user_id.in_([Notification.user_id, Notification.actor_id]),
+            SchoolClass.id == ClassMember.class_id,
+            IS_UNARCHIVED,
+        )
+        .correlate(Notification)
+    )
     return (
         select(*columns)
         .select_from(Notification)
         .outerjoin(Design, Design.id == Notification.design_id)
         .where(
             Notification.user_id == viewer.id,
-            or_(Notification.type == NotificationType.REMOVED, cause_is_visible),
+            or_(_IS_TAKEDOWN, membership_exists, cause_is_visible),
         )
     )
 
@@ -166,12 +181,14 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
             DesignSnapshot.title.label("shared_title"),
             DesignSnapshot.thumbnail_key,
             Comment.body.label("comment_body"),
+            SchoolClass.name.label("class_name"),
         )
         .select_from(Notification)
         .join(groups, groups.c.sequence == Notification.sequence)
         .outerjoin(Design, Design.id == Notification.design_id)
         .outerjoin(DesignSnapshot, DesignSnapshot.id == Design.shared_snapshot_id)
         .outerjoin(Comment, Comment.id == Notification.comment_id)
+        .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
         .where(Notification.user_id == viewer.id)
         .order_by(Notification.sequence.desc())
     )
@@ -190,6 +207,8 @@ def _present_notification(
         actors=[makers_by_id[actor_id] for actor_id in row.actor_ids if actor_id],
         actor_count=row.actor_count,
         comment_body=row.comment_body,
+        class_id=notification.class_id,
+        class_name=row.class_name,
         is_read=row.is_read,
         created_at=notification.created_at,
     )

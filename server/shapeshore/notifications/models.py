@@ -15,6 +15,11 @@ class NotificationType(StrEnum):
     REMIX = "remix"
     FEATURED = "featured"
     REMOVED = "removed"
+    HIDDEN = "hidden"
+    RESTORED = "restored"
+    STUDENT_JOINED = "student_joined"
+    JOIN_REQUESTED = "join_requested"
+    JOIN_APPROVED = "join_approved"
 
 
 class Notification(Model):
@@ -44,6 +49,7 @@ class Notification(Model):
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
     )
+    # Set for an event between a teacher and one member, which is shown while they are a member.
     class_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("classes.id", ondelete="CASCADE"), index=True
     )

@@ -25,8 +25,10 @@ class NotificationSchema(CamelCaseSchema):
     comment_body = fields.String(
         required=True,
         allow_none=True,
-        metadata={"description": "For `removed`, null unless the removed item is a comment."},
+        metadata={"description": "Null unless the item is a comment."},
     )
+    class_id = fields.UUID(required=True, allow_none=True)
+    class_name = fields.String(required=True, allow_none=True)
     is_read = fields.Boolean(required=True)
     created_at = Timestamp(required=True)
 

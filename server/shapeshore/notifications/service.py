@@ -19,9 +19,10 @@ def add_notification(
     user_id: UUID,
     notification_type: NotificationType,
     *,
-    design_id: UUID,
+    design_id: UUID | None = None,
     actor_id: UUID | None = None,
     comment_id: UUID | None = None,
+    class_id: UUID | None = None,
 ) -> None:
     """Add a row to the current transaction, unless `user_id` is the actor or the system account.
 
@@ -36,6 +37,7 @@ def add_notification(
         "design_id": design_id,
         "actor_id": actor_id,
         "comment_id": comment_id,
+        "class_id": class_id,
     }
     if notification_type in _NON_REPEATING_TYPES and db.session.scalar(
         select(exists(select(Notification.id).filter_by(**values)))

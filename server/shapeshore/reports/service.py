@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from shapeshore.classes.events import publish_student_changed
 from shapeshore.database import db
 from shapeshore.errors import ApiError
 from shapeshore.realtime.events import (
@@ -27,7 +28,12 @@ def create_report(
     lock_design_owner(target_type, target_id)
     # Checked before visibility, because the first report hid the target from `viewer`.
     if not _has_reported(viewer, target_type, target_id):
-        db.session.add(_build_report(viewer, target_type, target_id, reason))
+        report = _build_report(viewer, target_type, target_id, reason)
+        db.session.add(report)
+        # A teacher gets no sign of a report about themselves.
+        if report.author_id not in viewer.teacher_ids:
+            publish_student_changed(report.reporter_id)
+            publish_student_changed(report.author_id)
         publish_after_commit(EventType.MODERATION, MODERATORS_ROOM)
         publish_after_commit(EventType.NOTIFICATION, get_user_room(viewer.id))
     db.session.commit()

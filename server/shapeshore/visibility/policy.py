@@ -25,10 +25,12 @@ from sqlalchemy.orm import aliased
 from shapeshore.accounts.models import User
 from shapeshore.accounts.system_account import SYSTEM_USER_ID
 from shapeshore.blocks.models import Block
+from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
 from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
 from shapeshore.media.models import Media
 from shapeshore.reports.models import Report, ReportStatus, TargetType
+from shapeshore.visibility import teaching
 from shapeshore.visibility.viewer import Viewer
 
 Predicate = ColumnElement[bool]
@@ -52,6 +54,7 @@ class Maker:
     display_name: str
     default_hero_index: int
     level: int | None
+    hero: dict[str, Any] | None = None
 
 
 ANONYMOUS_MAKER = Maker(None, "A maker", 0, None)
@@ -66,6 +69,11 @@ def build_design_filter(viewer: Viewer, *, is_public_only: bool = False) -> Pred
         build_not_blocked_filter(viewer, Design.owner_id),
         _build_not_reported_filter(viewer, TargetType.DESIGN, Design.id),
     )
+
+
+def build_class_design_filter(viewer: Viewer) -> Predicate:
+    """Match the visible designs that are shared with one of the viewer's classes."""
+    return and_(build_design_filter(viewer), _build_class_filter(viewer))
 
 
 def build_comment_filter(viewer: Viewer) -> Predicate:
@@ -86,13 +94,10 @@ def build_comment_filter(viewer: Viewer) -> Predicate:
 
 def build_media_filter(viewer: Viewer) -> Predicate:
     """Match the viewer's uploads, and the media of the snapshots that the viewer may see."""
-    references_media = or_(
-        DesignSnapshot.scene_file_key == Media.key, DesignSnapshot.thumbnail_key == Media.key
-    )
     conditions = [
         Media.owner_id == viewer.id,
         exists().where(
-            references_media,
+            teaching.SNAPSHOT_REFERENCES_MEDIA,
             Design.shared_snapshot_id == DesignSnapshot.id,
             build_design_filter(viewer),
         ),
@@ -100,11 +105,13 @@ def build_media_filter(viewer: Viewer) -> Predicate:
     if viewer.is_moderator:
         conditions.append(
             exists().where(
-                references_media,
+                teaching.SNAPSHOT_REFERENCES_MEDIA,
                 Report.snapshot_id == DesignSnapshot.id,
                 Report.status == ReportStatus.OPEN,
             )
         )
+    if viewer.is_teacher:
+        conditions.append(teaching.build_media_filter(viewer.id))
     return or_(*conditions)
 
 
@@ -138,8 +145,14 @@ def present_maker(viewer: Viewer, user: User) -> Maker:
         maker_id = user.id if is_identified else None
         return Maker(maker_id, user.display_name, user.default_hero_index, None)
     if is_identified:
-        return Maker(user.id, user.display_name, user.default_hero_index, user.level_progress.level)
+        return present_identified_maker(user)
     return ANONYMOUS_YOUNG_MAKER if user.is_minor else ANONYMOUS_MAKER
+
+
+def present_identified_maker(user: User) -> Maker:
+    """Describe `user` to a viewer who is known to be entitled, such as their own teacher."""
+    level = user.level_progress.level
+    return Maker(user.id, user.display_name, user.default_hero_index, level, user.hero)
 
 
 def can_block(viewer: Viewer, user: User) -> bool:
@@ -183,14 +196,16 @@ def _build_public_filter(viewer: Viewer) -> Predicate:
     return and_(IS_PUBLIC, Design.featured_at.is_not(None)) if viewer.is_minor else IS_PUBLIC
 
 
+def _build_class_filter(viewer: Viewer) -> Predicate:
+    return and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
+
+
 def _build_audience_filter(viewer: Viewer) -> Predicate:
     if viewer.is_moderator:
         return true()
     conditions = [_build_public_filter(viewer), Design.owner_id == viewer.id]
     if viewer.class_ids:
-        conditions.append(
-            and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
-        )
+        conditions.append(_build_class_filter(viewer))
     return or_(*conditions)
 
 
@@ -207,6 +222,8 @@ def _build_owner_can_read_filter(viewer: Viewer) -> Predicate:
             and_(block.blocker_id == design.owner_id, block.blocked_id == Comment.author_id),
             and_(block.blocker_id == Comment.author_id, block.blocked_id == design.owner_id),
         ),
+        ~_build_teaches_filter(block.blocker_id, block.blocked_id),
+        ~_build_teaches_filter(block.blocked_id, block.blocker_id),
     )
     is_reported = exists().where(
         design.id == Comment.design_id,
@@ -219,6 +236,20 @@ def _build_owner_can_read_filter(viewer: Viewer) -> Predicate:
         ~is_blocked.correlate(Comment),
         or_(Comment.author_id == viewer.id, ~is_reported.correlate(Comment)),
     )
+
+
+def _build_teaches_filter(
+    teacher_id: SQLColumnExpression[UUID], student_id: SQLColumnExpression[UUID]
+) -> Predicate:
+    school_class, member = aliased(SchoolClass), aliased(ClassMember)
+    is_student = exists().where(
+        school_class.teacher_id == teacher_id,
+        school_class.archived_at.is_(None),
+        member.class_id == school_class.id,
+        member.user_id == student_id,
+        member.status == MemberStatus.ACTIVE,
+    )
+    return is_student.correlate_except(school_class, member)
 
 
 def _build_not_reported_filter(

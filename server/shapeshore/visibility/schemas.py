@@ -1,6 +1,7 @@
 from marshmallow import fields
 
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.heroes.schemas import HeroSchema
 
 
 class MakerSchema(CamelCaseSchema):
@@ -14,3 +15,4 @@ class MakerSchema(CamelCaseSchema):
     display_name = fields.String(required=True)
     default_hero_index = fields.Integer(required=True)
     level = fields.Integer(required=True, allow_none=True)
+    hero = fields.Nested(HeroSchema, required=True, allow_none=True)

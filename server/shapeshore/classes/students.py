@@ -1,0 +1,118 @@
+"""A teacher's actions on one member. Each commits with its audit entry."""
+
+from sqlalchemy import delete, select
+
+from shapeshore.accounts import login_delay
+from shapeshore.accounts.models import AccountType
+from shapeshore.accounts.service import lock_user
+from shapeshore.accounts.sessions import revoke_user_sessions
+from shapeshore.audit.models import AuditAction, AuditTargetType
+from shapeshore.audit.service import record_action
+from shapeshore.class_accounts.pictures import generate_pictures, hash_pictures
+from shapeshore.classes.events import publish_class_changed, publish_membership_changed
+from shapeshore.classes.models import ClassMember, MemberStatus
+from shapeshore.clock import get_current_time
+from shapeshore.database import db
+from shapeshore.designs import sharing
+from shapeshore.designs.models import Design
+from shapeshore.errors import ApiError, NotFoundError
+from shapeshore.notifications.models import Notification, NotificationType
+from shapeshore.notifications.service import add_notification, publish_notification_change
+
+
+def update_member(
+    member: ClassMember, *, label: str | None = None, status: str | None = None
+) -> ClassMember:
+    _lock_member(member)
+    if label is not None and label != member.label:
+        member.label = label
+        _record_change(member, AuditAction.LABEL)
+    if status == MemberStatus.ACTIVE and member.status is MemberStatus.PENDING:
+        _approve_member(member)
+    db.session.commit()
+    return member
+
+
+def remove_member(member: ClassMember) -> None:
+    """Remove a student or decline a request. The account and its designs stay."""
+    _lock_member(member)
+    _withdraw_class_posts(member)
+    _delete_class_notifications(member)
+    _record_change(member, AuditAction.REMOVE)
+    publish_membership_changed(member.user_id)
+    db.session.delete(member)
+    db.session.commit()
+
+
+def reset_pictures(member: ClassMember) -> list[str]:
+    """Set new random pictures, clear any login delay and revoke the student's sessions."""
+    _lock_class_account(member)
+    picture_ids = generate_pictures()
+    member.user.picture_hash = hash_pictures(member.user_id, picture_ids)
+    login_delay.clear_login_delay(member.user)
+    revoke_user_sessions(member.user_id)
+    _record_change(member, AuditAction.RESET_PICTURES)
+    db.session.commit()
+    return picture_ids
+
+
+def clear_login_delay(member: ClassMember) -> None:
+    _lock_class_account(member)
+    login_delay.clear_login_delay(member.user)
+    _record_change(member, AuditAction.CLEAR_LOGIN_DELAY)
+    db.session.commit()
+
+
+def _lock_member(member: ClassMember) -> None:
+    """Take the user's row lock and reload `member`, which may have been removed meanwhile."""
+    lock_user(member.user)
+    if not db.session.get(ClassMember, (member.class_id, member.user_id), populate_existing=True):
+        raise NotFoundError
+
+
+def _lock_class_account(member: ClassMember) -> None:
+    _lock_member(member)
+    if member.user.account_type is not AccountType.CLASS:
+        raise ApiError(
+            409, "not_class_account", "This student signs in with an email and a password."
+        )
+
+
+def _approve_member(member: ClassMember) -> None:
+    member.status, member.joined_at = MemberStatus.ACTIVE, get_current_time()
+    add_notification(
+        member.user_id,
+        NotificationType.JOIN_APPROVED,
+        actor_id=member.school_class.teacher_id,
+        class_id=member.class_id,
+    )
+    _record_change(member, AuditAction.APPROVE)
+    publish_membership_changed(member.user_id)
+
+
+def _withdraw_class_posts(member: ClassMember) -> None:
+    """Hide the member's class-only posts in their own name, so they can share them elsewhere."""
+    designs = db.session.scalars(
+        select(Design)
+        .filter_by(owner_id=member.user_id, class_id=member.class_id)
+        .with_for_update(key_share=True)
+    ).all()
+    for design in designs:
+        sharing.hide_design(design, member.user_id)
+
+
+def _delete_class_notifications(member: ClassMember) -> None:
+    """Stop the notifications of this membership from reappearing if the user joins again."""
+    db.session.execute(
+        delete(Notification).where(
+            Notification.class_id == member.class_id,
+            (Notification.user_id == member.user_id) | (Notification.actor_id == member.user_id),
+        )
+    )
+    publish_notification_change(member.user_id)
+    publish_notification_change(member.school_class.teacher_id)
+
+
+def _record_change(member: ClassMember, action: AuditAction) -> None:
+    record_action(member.school_class.teacher, action, AuditTargetType.USER, member.user_id)
+    publish_class_changed(member.class_id)

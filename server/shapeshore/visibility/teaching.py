@@ -1,0 +1,169 @@
+"""The part of the policy that gives a teacher access to their students' content.
+
+`class_id` is a value or a column of an enclosing query. Archived classes are included.
+"""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, null, or_, select
+from sqlalchemy.orm import aliased
+
+from shapeshore.challenges.models import ChallengeSubmission
+from shapeshore.classes.memberships import IS_UNARCHIVED
+from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
+from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
+from shapeshore.media.models import Media
+from shapeshore.reports.models import Report, ReportStatus
+from shapeshore.visibility.viewer import Viewer
+
+Predicate = ColumnElement[bool]
+IdOperand = UUID | SQLColumnExpression[Any]
+
+SNAPSHOT_REFERENCES_MEDIA = or_(
+    DesignSnapshot.scene_file_key == Media.key, DesignSnapshot.thumbnail_key == Media.key
+)
+
+
+def build_since_joining_filter(
+    class_id: IdOperand, user_id: IdOperand, time: SQLColumnExpression[datetime | Any]
+) -> Predicate:
+    """Match if `user_id` is a student of the class and had joined it by `time`."""
+    member = aliased(ClassMember)
+    return (
+        exists()
+        .where(
+            member.class_id == class_id,
+            member.user_id == user_id,
+            member.status == MemberStatus.ACTIVE,
+            member.joined_at <= time,
+        )
+        .correlate_except(member)
+    )
+
+
+def build_work_filter(class_id: IdOperand) -> Predicate:
+    """Match the designs, drafts too, that a student has created or edited since joining."""
+    return and_(
+        Design.status != DesignStatus.REMOVED,
+        build_since_joining_filter(class_id, Design.owner_id, Design.updated_at),
+    )
+
+
+def build_submission_filter(class_id: IdOperand) -> Predicate:
+    return build_since_joining_filter(
+        class_id, ChallengeSubmission.user_id, ChallengeSubmission.submitted_at
+    )
+
+
+def build_post_filter(class_id: IdOperand) -> Predicate:
+    """Match the designs that the teacher may hide or restore.
+
+    They are shared with the class, or were made public since joining. A design that its owner hid
+    or a moderator removed is excluded, because a teacher reverses only a teacher's action.
+    """
+    is_hidden_by_teacher = and_(
+        Design.status == DesignStatus.HIDDEN, Design.hidden_by_user_id != Design.owner_id
+    )
+    snapshot, member = aliased(DesignSnapshot), aliased(ClassMember)
+    is_student_post = exists().where(
+        snapshot.id == Design.shared_snapshot_id,
+        member.class_id == class_id,
+        member.user_id == Design.owner_id,
+        member.status == MemberStatus.ACTIVE,
+        or_(
+            Design.class_id == class_id,
+            and_(Design.visibility == Visibility.PUBLIC, member.joined_at <= snapshot.created_at),
+        ),
+    )
+    return and_(
+        or_(Design.status == DesignStatus.SHARED, is_hidden_by_teacher),
+        is_student_post.correlate_except(snapshot, member),
+    )
+
+
+def build_comment_filter(class_id: IdOperand) -> Predicate:
+    """Match the comments that the teacher may hide or restore.
+
+    They are on a class-only design of the class, or a student wrote them on a public design since
+    joining. The teacher's own are excluded: they delete those.
+    """
+    design, school_class = aliased(Design), aliased(SchoolClass)
+    is_class_comment = exists().where(
+        design.id == Comment.design_id,
+        school_class.id == class_id,
+        school_class.teacher_id != Comment.author_id,
+        or_(
+            design.class_id == class_id,
+            and_(
+                design.visibility == Visibility.PUBLIC,
+                build_since_joining_filter(school_class.id, Comment.author_id, Comment.created_at),
+            ),
+        ),
+    )
+    return and_(
+        Comment.status != CommentStatus.REMOVED,
+        is_class_comment.correlate_except(design, school_class),
+    )
+
+
+def build_report_filter(class_id: IdOperand, teacher_id: UUID) -> Predicate:
+    """Match the open reports of class-only content, and of public content by or from a student."""
+    design = aliased(Design)
+    involves_student = or_(
+        build_since_joining_filter(class_id, Report.author_id, Report.created_at),
+        build_since_joining_filter(class_id, Report.reporter_id, Report.created_at),
+    )
+    concerns_class = exists().where(
+        design.id == Report.design_id,
+        or_(
+            design.class_id == class_id,
+            and_(design.visibility == Visibility.PUBLIC, involves_student),
+        ),
+    )
+    return and_(
+        Report.status == ReportStatus.OPEN,
+        Report.author_id != teacher_id,
+        concerns_class.correlate_except(design),
+    )
+
+
+def build_media_filter(teacher_id: UUID) -> Predicate:
+    """Match the media of the work, submissions, posts and reports of the teacher's classes."""
+    class_id = SchoolClass.id
+    is_taught = SchoolClass.teacher_id == teacher_id
+    is_in_work = exists().where(
+        is_taught,
+        or_(Design.scene_file_key == Media.key, Design.thumbnail_key == Media.key),
+        build_work_filter(class_id),
+    )
+    snapshot_conditions = [
+        (ChallengeSubmission.snapshot_id, build_submission_filter(class_id)),
+        (Design.shared_snapshot_id, build_post_filter(class_id)),
+        (Report.snapshot_id, build_report_filter(class_id, teacher_id)),
+    ]
+    return or_(
+        is_in_work,
+        *(
+            exists().where(
+                is_taught, SNAPSHOT_REFERENCES_MEDIA, snapshot_id == DesignSnapshot.id, condition
+            )
+            for snapshot_id, condition in snapshot_conditions
+        ),
+    )
+
+
+def build_hide_class_column(viewer: Viewer, model: type[Design | Comment]) -> ColumnElement[Any]:
+    """Select the id of a class through which `viewer` may hide the row of `model`, or null."""
+    if not viewer.is_teacher:
+        return null()
+    build_filter = build_post_filter if model is Design else build_comment_filter
+    return (
+        select(SchoolClass.id)
+        .where(SchoolClass.teacher_id == viewer.id, IS_UNARCHIVED, build_filter(SchoolClass.id))
+        .correlate_except(SchoolClass)
+        .limit(1)
+        .scalar_subquery()
+    )
