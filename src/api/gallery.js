@@ -1,7 +1,15 @@
 /** @import { AxiosInstance } from 'axios' */
 import { createPagedQueryOptions, createQueryOptions } from './queryOptions';
 
-export const GALLERY_TABS = ['featured', 'new', 'popular'];
+export const GALLERY_TABS = ['featured', 'new', 'popular', 'class'];
+
+/** An under-13 sees no public design outside Featured, and a moderator has no class. */
+export function listGalleryTabs({ isMinor, role }) {
+  if (isMinor) {
+    return ['featured', 'class'];
+  }
+  return GALLERY_TABS.filter(tab => tab !== 'class' || role !== 'moderator');
+}
 
 const PAGE_SIZE = 24;
 const GARBAGE_COLLECTION_TIME_MS = 30 * 60 * 1000;

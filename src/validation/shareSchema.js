@@ -44,7 +44,10 @@ export function findTagError(tags) {
   return tags.length > MAX_TAG_COUNT ? text.tooManyTags(MAX_TAG_COUNT) : null;
 }
 
-/** `tagText`, the tag input's unfinished text, is merged into `tags` and removed. */
+/**
+ * `tagText`, the tag input's unfinished text, is merged into `tags` and removed. `classId` is
+ * removed too, because the form resolves it against the user's current classes.
+ */
 export const shareSchema = Joi.object({
   title: createTextSchema({
     minLength: MIN_SHARED_TITLE_LENGTH,
@@ -67,6 +70,6 @@ export const shareSchema = Joi.object({
       return message ? helpers.message(message) : mergedTags;
     }),
   tagText: Joi.string().allow('').strip(),
-  visibility: Joi.valid('public').required(),
+  classId: Joi.string().allow(null).strip(),
   allowRemix: Joi.boolean().required(),
 });

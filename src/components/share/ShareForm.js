@@ -1,7 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, Switch, View } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '../../config/limits';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
@@ -11,11 +10,14 @@ import { ControlledTextField } from '../ControlledTextField';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { PressableScale } from '../PressableScale';
+import { AudienceField } from './AudienceField';
+import { SettingText } from './SettingText';
 import { TagField } from './TagField';
 import { useScrollToError } from './useScrollToError';
 import { TEXT_FIELD_NAMES } from './useShareForm';
 
 const text = strings.share.form;
+const classText = strings.classroom.share;
 
 function DescriptionField({ control }) {
   const description = useWatch({ control, name: 'description' });
@@ -33,20 +35,6 @@ function DescriptionField({ control }) {
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
     />
-  );
-}
-
-function SettingText({ icon, color, title, message }) {
-  return (
-    <>
-      <Icon name={icon} size={28} color={color} />
-      <View style={styles.settingText}>
-        <AppText variant="bodyBold">{title}</AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {message}
-        </AppText>
-      </View>
-    </>
   );
 }
 
@@ -82,13 +70,15 @@ function RemixSwitch({ control }) {
 /** The share form's fields. `children` are the preview and the cover picker. */
 export function ShareForm({
   form,
+  audiences,
+  audience,
   scrollRef,
   isUpdate,
   onShowRules,
   children,
 }) {
   const { control, setFocus } = form;
-  const user = useCurrentUser();
+  const { field: classIdField } = useController({ control, name: 'classId' });
   const getLayoutHandler = useScrollToError({
     control,
     scrollRef,
@@ -116,15 +106,11 @@ export function ShareForm({
       <View onLayout={getLayoutHandler('tags')}>
         <TagField control={control} />
       </View>
-      <AppText variant="bodyBold">{text.audienceLabel}</AppText>
-      <View accessible style={[styles.setting, styles.audience]}>
-        <SettingText
-          icon="earth"
-          color={colors.success}
-          title={text.audienceTitle}
-          message={text.audienceMessage(user?.displayName)}
-        />
-      </View>
+      <AudienceField
+        audiences={audiences}
+        selectedAudience={audience}
+        onSelect={({ classId }) => classIdField.onChange(classId)}
+      />
       <RemixSwitch control={control} />
       <PressableScale
         label={strings.share.rules.review}
@@ -142,12 +128,15 @@ export function ShareForm({
 
 /** The form's button, under a reminder of the audience, which may have scrolled out of view. */
 export function ShareFormFooter({
+  audience,
   isUpdate,
   isSending,
   submitError,
   onSubmit,
 }) {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { classId, className } = audience;
+  const publishLabel = classId ? classText.submit : text.submit;
   return (
     <View style={styles.footer}>
       {submitError && (
@@ -155,19 +144,23 @@ export function ShareFormFooter({
       )}
       {!isKeyboardVisible && !submitError && (
         <View style={styles.reminder}>
-          <Icon name="earth" size={17} color={colors.success} />
+          <Icon
+            name={classId ? 'school' : 'earth'}
+            size={17}
+            color={colors.success}
+          />
           <AppText
             variant="captionBold"
             color={colors.success}
             style={styles.reminderText}
           >
-            {text.audienceReminder}
+            {classId ? classText.reminder(className) : text.audienceReminder}
           </AppText>
         </View>
       )}
       <Button
         icon={isUpdate ? 'update' : 'share-variant'}
-        label={isUpdate ? text.submitUpdate : text.submit}
+        label={isUpdate ? text.submitUpdate : publishLabel}
         isLoading={isSending}
         onPress={onSubmit}
       />
@@ -192,8 +185,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.tints.violet,
   },
-  audience: { marginTop: -spacing.sm, backgroundColor: colors.tints.green },
-  settingText: { flex: 1 },
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

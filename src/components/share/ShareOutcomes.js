@@ -9,7 +9,7 @@ import { RewardBurst } from '../RewardBurst';
 const text = strings.share;
 
 /** Celebrates a publish that the server has accepted, or that is queued. `children` is the card. */
-export function PublishResult({ isQueued, children }) {
+export function PublishResult({ isQueued, isClassOnly, children }) {
   return (
     <>
       <Gradient direction="diagonal" style={styles.banner}>
@@ -22,7 +22,9 @@ export function PublishResult({ isQueued, children }) {
       ) : (
         <View style={styles.centered}>
           <AppText variant="subheading" align="center">
-            {text.success.message}
+            {isClassOnly
+              ? strings.classroom.share.successMessage
+              : text.success.message}
           </AppText>
           <AppText color={colors.textSecondary} align="center">
             {text.success.privateEdits}

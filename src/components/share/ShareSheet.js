@@ -3,6 +3,7 @@ import { Fragment, useEffect, useRef, useState } from 'react';
 import { Image, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { images } from '../../assets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDesign } from '../../hooks/useDesign';
 import { useIsAwaitingReply } from '../../hooks/useIsAwaitingReply';
 import { useSetting } from '../../hooks/useSetting';
@@ -15,20 +16,31 @@ import { SceneCapture } from '../thumbnails/SceneCapture';
 import { CardPreview } from './CardPreview';
 import { CommunityRules, RULES_SETTING } from './CommunityRules';
 import { CoverPicker } from './CoverPicker';
+import { listAudiences } from './listAudiences';
 import { ShareForm, ShareFormFooter } from './ShareForm';
 import { PublishResult, UnshareableReason } from './ShareOutcomes';
 import { COVER_ANGLE_IDS, useCovers } from './useCovers';
 import { useShareForm } from './useShareForm';
 
 const text = strings.share;
+const classText = strings.classroom.share;
 const MIN_HEIGHT_FOR_RULES_PICTURE = 760;
 
-function findBlockingStepId(design) {
+function findBlockingStepId(design, audiences) {
   if (design?.status === 'removed') {
     return 'removed';
   }
   // A new design that is still empty has no record.
-  return design && hasVolume(design.boundsMm) ? null : 'empty';
+  if (!design || !hasVolume(design.boundsMm)) {
+    return 'empty';
+  }
+  if (design.status === 'hidden' && !design.sharing.canUnhide) {
+    return 'hiddenByTeacher';
+  }
+  if (audiences.length === 0) {
+    return design.sharing.remixClassId ? 'leftClass' : 'noClass';
+  }
+  return null;
 }
 
 /**
@@ -45,6 +57,7 @@ export function ShareSheet({
 }) {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  const user = useCurrentUser();
   const design = useDesign(designId);
   const actions = useShareActions();
   const [hasAcceptedRules, setHasAcceptedRules] = useSetting(RULES_SETTING);
@@ -57,24 +70,29 @@ export function ShareSheet({
   );
   const [angleId, setAngleId] = useState(initialAngleId);
   const scrollRef = useRef(null);
-  const shouldViewOnHideRef = useRef(false);
+  const nextRouteRef = useRef(null);
 
-  const blockingStepId = findBlockingStepId(design);
+  const audiences = user
+    ? listAudiences(user, design?.sharing.remixClassId)
+    : [];
+  const blockingStepId = findBlockingStepId(design, audiences);
   const covers = useCovers(design, initialAngleId, !blockingStepId);
   useEffect(() => {
     onCapturingChange?.(covers.isCapturing);
     return () => onCapturingChange?.(false);
   }, [covers.isCapturing, onCapturingChange]);
 
-  const { form, submitForm, isSubmitting, submitError } = useShareForm({
-    designId,
-    design,
-    getCover: async () => ({
-      angleId,
-      pngBytes: await covers.waitForCover(angleId),
-    }),
-    onQueued: () => setHasSubmitted(true),
-  });
+  const { form, audience, submitForm, isSubmitting, submitError } =
+    useShareForm({
+      designId,
+      design,
+      audiences,
+      getCover: async () => ({
+        angleId,
+        pngBytes: await covers.waitForCover(angleId),
+      }),
+      onQueued: () => setHasSubmitted(true),
+    });
   const isQueued = hasSubmitted && design?.sharing.state === 'waiting';
   const isAwaitingReply = useIsAwaitingReply(isQueued);
 
@@ -104,16 +122,17 @@ export function ShareSheet({
   }
 
   // iOS cannot push a screen while it presents a modal, so the sheet closes first.
-  function viewDesign() {
-    shouldViewOnHideRef.current = true;
+  function closeAndNavigate(name, params) {
+    nextRouteRef.current = { name, params };
     closeSheet();
   }
 
   function handleHidden() {
-    if (shouldViewOnHideRef.current) {
+    if (nextRouteRef.current) {
+      const { name, params } = nextRouteRef.current;
       // Closes the editor, because the detail can lead to a second editor of the same design.
       navigation.navigate('Tabs', undefined, { pop: true });
-      navigation.navigate('SharedDesign', { designId });
+      navigation.navigate(name, params);
     }
     onFinish();
   }
@@ -127,15 +146,31 @@ export function ShareSheet({
     />
   );
 
-  const getBlockingStep = ({ title, message, action }, image) => ({
+  const getBlockingStep = (
+    { title, message, action },
+    image,
+    onPress = closeSheet,
+  ) => ({
     title,
     content: <UnshareableReason image={image} message={message} />,
-    footer: <Button label={action} onPress={closeSheet} />,
+    footer: <Button label={action} onPress={onPress} />,
   });
+
+  const isClassOnly = Boolean(audience?.classId);
+  const publishedTitle = isClassOnly
+    ? classText.successTitle
+    : text.success.title;
 
   const stepBuilders = {
     empty: () => getBlockingStep(text.empty, images.emptyWorkshop),
     removed: () => getBlockingStep(text.removed, images.communityRules),
+    hiddenByTeacher: () =>
+      getBlockingStep(classText.hiddenByTeacher, images.classmates),
+    leftClass: () => getBlockingStep(classText.leftClass, images.classmates),
+    noClass: () =>
+      getBlockingStep(classText.noClass, images.askGrownUp, () =>
+        closeAndNavigate('Account'),
+      ),
     rules: () => ({
       title: text.rules.title,
       content: (
@@ -163,6 +198,8 @@ export function ShareSheet({
       content: (
         <ShareForm
           form={form}
+          audiences={audiences}
+          audience={audience}
           scrollRef={scrollRef}
           isUpdate={isUpdate}
           onShowRules={() => setIsReviewingRules(true)}
@@ -177,6 +214,7 @@ export function ShareSheet({
       ),
       footer: (
         <ShareFormFooter
+          audience={audience}
           isUpdate={isUpdate}
           isSending={isSubmitting || isAwaitingReply}
           submitError={submitError}
@@ -192,14 +230,16 @@ export function ShareSheet({
       ),
     }),
     success: () => ({
-      title: isUpdate ? text.success.updateTitle : text.success.title,
-      content: <PublishResult>{renderCard()}</PublishResult>,
+      title: isUpdate ? text.success.updateTitle : publishedTitle,
+      content: (
+        <PublishResult isClassOnly={isClassOnly}>{renderCard()}</PublishResult>
+      ),
       footer: (
         <>
           <Button
             icon="image-multiple"
             label={text.success.view}
-            onPress={viewDesign}
+            onPress={() => closeAndNavigate('SharedDesign', { designId })}
           />
           <Button
             variant="secondary"

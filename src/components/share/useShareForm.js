@@ -1,9 +1,10 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useShareActions } from '../../hooks/useShareActions';
 import { strings } from '../../translations';
 import { shareSchema } from '../../validation/shareSchema';
+import { resolveAudience } from './listAudiences';
 
 const DRAFT_SAVE_DELAY_MS = 400;
 export const TEXT_FIELD_NAMES = ['title', 'description', 'tags'];
@@ -15,16 +16,33 @@ function getDefaultValues(design, fields) {
     description: fields?.description ?? '',
     tags: fields?.tags ?? [],
     tagText: fields?.tagText ?? '',
-    visibility: 'public',
+    // Undefined selects the default audience.
+    classId: fields?.visibility === 'public' ? null : fields?.classId,
     allowRemix: fields?.allowRemix ?? true,
   };
+}
+
+function getAudienceFields({ classId }) {
+  return classId ? { visibility: 'class', classId } : { visibility: 'public' };
+}
+
+function describeRefusal({ fieldErrors, userMessage }) {
+  return fieldErrors.sceneText
+    ? strings.share.form.sceneTextRefused(fieldErrors.sceneText)
+    : userMessage;
 }
 
 /**
  * The share form of one design. Edits are stored as a draft, and a refusal shows beside its
  * field whenever it arrives. `getCover()` resolves with `publishDesign`'s cover.
  */
-export function useShareForm({ designId, design, getCover, onQueued }) {
+export function useShareForm({
+  designId,
+  design,
+  audiences,
+  getCover,
+  onQueued,
+}) {
   const currentActions = useShareActions();
   // Kept after a 401, so that the draft is still stored on unmount.
   const [actions] = useState(currentActions);
@@ -33,6 +51,8 @@ export function useShareForm({ designId, design, getCover, onQueued }) {
   );
   const form = useForm({ resolver, defaultValues });
   const { subscribe, setError, clearErrors, getFieldState } = form;
+  const classId = useWatch({ control: form.control, name: 'classId' });
+  const audience = resolveAudience(audiences, classId);
   const unsavedDraftRef = useRef(null);
 
   useEffect(() => {
@@ -82,7 +102,7 @@ export function useShareForm({ designId, design, getCover, onQueued }) {
       ),
     );
     if (fieldNames.length === 0) {
-      setError('root.submit', { message: failure.userMessage });
+      setError('root.submit', { message: describeRefusal(failure) });
     }
   }, [failure, setError]);
 
@@ -90,7 +110,11 @@ export function useShareForm({ designId, design, getCover, onQueued }) {
     try {
       const cover = await getCover();
       const unsavedDraft = unsavedDraftRef.current;
-      await actions.publishDesign(designId, fields, cover);
+      await actions.publishDesign(
+        designId,
+        { ...fields, ...getAudienceFields(audience) },
+        cover,
+      );
       if (unsavedDraftRef.current === unsavedDraft) {
         unsavedDraftRef.current = null;
       }
@@ -104,6 +128,7 @@ export function useShareForm({ designId, design, getCover, onQueued }) {
 
   return {
     form,
+    audience,
     submitForm,
     isSubmitting: form.formState.isSubmitting,
     submitError: form.formState.errors.root?.submit?.message,

@@ -5,8 +5,11 @@ const text = strings.notifications;
 /** Whether this version of the app can show the notification. */
 export const isSupportedType = ({ type }) => type in text.sentences;
 
-export const isRemovedComment = ({ type, commentBody }) =>
-  type === 'removed' && commentBody !== null;
+const MODERATION_TYPES = ['removed', 'hidden', 'restored'];
+
+/** Whether a moderator or a teacher acted on a comment, and not on the design that it is under. */
+export const isModeratedComment = ({ type, commentBody }) =>
+  MODERATION_TYPES.includes(type) && commentBody !== null;
 
 /** `sentenceParts` alternates plain and bold text, starting with plain. */
 export function describeNotification(notification) {
@@ -15,11 +18,11 @@ export function describeNotification(notification) {
     actors.map(({ displayName }) => displayName),
     actorCount,
   );
-  const kind = isRemovedComment(notification) ? 'removedComment' : type;
+  const kind = isModeratedComment(notification) ? `${type}Comment` : type;
   return {
     sentenceParts: text.sentences[kind](
       actorText,
-      designTitle ?? text.untitled,
+      designTitle ?? notification.className ?? text.untitled,
     ),
     detail:
       type === 'comment' ? text.quote(commentBody) : text.details[kind] ?? null,

@@ -9,7 +9,7 @@ import {
   NotificationRow,
   NotificationRowSkeleton,
 } from './components/NotificationRow';
-import { isRemovedComment } from './describeNotification';
+import { isModeratedComment } from './describeNotification';
 import { useNotificationList } from './useNotificationList';
 import { useReadMarking } from './useReadMarking';
 
@@ -35,11 +35,21 @@ export function NotificationsScreen({ navigation }) {
 
   /** The user's own design is in the Workshop once it has left the gallery. */
   function getPressHandler(notification) {
-    const { designId } = notification;
+    const { type, designId, classId } = notification;
+    if (type === 'student_joined' || type === 'join_requested') {
+      return () => navigation.navigate('Class', { classId });
+    }
+    if (type === 'join_approved') {
+      return () =>
+        navigation.popTo('Tabs', {
+          screen: 'Gallery',
+          params: { tab: 'class' },
+        });
+    }
     if (designId) {
       return () => navigation.navigate('SharedDesign', { designId });
     }
-    return isRemovedComment(notification) ? undefined : openWorkshop;
+    return isModeratedComment(notification) ? undefined : openWorkshop;
   }
 
   return (

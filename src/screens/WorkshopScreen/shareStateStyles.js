@@ -10,7 +10,7 @@ const QUEUED_STYLE = {
 };
 
 /** The chip and the panel of each `ShareSummary.state`. */
-export const SHARE_STATE_STYLES = {
+const SHARE_STATE_STYLES = {
   draft: {
     tone: 'neutral',
     icon: 'lock-outline',
@@ -41,3 +41,10 @@ export const SHARE_STATE_STYLES = {
   waiting: QUEUED_STYLE,
   hiding: QUEUED_STYLE,
 };
+
+export function getShareStateStyle({ state, isClassOnly }) {
+  const style = SHARE_STATE_STYLES[state];
+  return state === 'shared' && isClassOnly
+    ? { ...style, icon: 'school', chipIcon: 'school' }
+    : style;
+}

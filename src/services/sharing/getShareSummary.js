@@ -7,6 +7,8 @@ import { hasUnsentScene } from '../designs/designRecord';
  * @property {boolean} hasSharedVersion The server holds a snapshot, with its likes and comments.
  * @property {boolean} hasUnsharedChanges
  * @property {boolean} canUnhide
+ * @property {boolean} isClassOnly
+ * @property {string | null} remixClassId
  * @property {import('./shareStore').ShareRecord['failure']} failure
  */
 
@@ -31,6 +33,8 @@ export function getShareSummary(design, shareRecord) {
       ? design.sequence > intent.version.sequence
       : Boolean(share && (share.hasUnsharedChanges || hasUnsentScene(design))),
     canUnhide: Boolean(share) && (status === 'shared' || share.canUnhide),
+    isClassOnly: share?.visibility === 'class',
+    remixClassId: design.remixClassId ?? null,
     failure: status === 'removed' ? null : failure,
   };
 }

@@ -58,7 +58,7 @@ export function createShareActions({
   /**
    * Publishes the design as it was last saved.
    *
-   * @param {object} fields `title`, `description`, `tags`, `visibility` and `allowRemix`.
+   * @param {object} fields `title`, `description`, `tags`, `visibility`, `classId` and `allowRemix`.
    * @param {{ angleId: string, pngBytes: Uint8Array | null }} [cover]
    */
   async function publishDesign(id, fields, cover) {

@@ -19,10 +19,6 @@ export const classroom = {
       title: 'Nearly there!',
       message: `Your teacher will let you into ${className} soon.`,
     }),
-    active: {
-      title: 'Nothing from your class yet',
-      message: 'Be the first! Share a design from your Workshop.',
-    },
     noTaughtClass: {
       title: 'No class yet',
       message: 'Make a class, and the designs its makers share appear here.',
@@ -30,8 +26,7 @@ export const classroom = {
     },
   },
   share: {
-    audienceMessage: 'Only your class and your teacher.',
-    remixMessage: 'A remix of a class design stays in that class.',
+    audienceMessage: 'Only this class and its teacher.',
     reminder: className => `Only ${className} will see this`,
     submit: 'Share with class',
     successTitle: "It's in your class gallery!",
@@ -40,7 +35,7 @@ export const classroom = {
       title: 'Join a class to share',
       message:
         'Your designs are shared with your class. Ask your teacher or a grown-up for a class code.',
-      action: 'Go to my class',
+      action: 'Join a class',
     },
     leftClass: {
       title: 'This one stays with you',
@@ -54,7 +49,6 @@ export const classroom = {
         "It's still yours to build on and print. Talk to your teacher about sharing it again.",
       action: 'OK',
     },
-    sceneText: 'Words in your model',
   },
   sharedWithClass: {
     title: 'In your class gallery',

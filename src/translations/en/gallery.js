@@ -6,7 +6,12 @@ export const gallery = {
   title: 'Gallery',
   search: 'Search titles and tags',
   clearSearch: 'Clear search',
-  tabs: { featured: 'Featured', new: 'New', popular: 'Popular' },
+  tabs: {
+    featured: 'Featured',
+    new: 'New',
+    popular: 'Popular',
+    class: 'Class',
+  },
   filters: 'Filters',
   moduleFilter: moduleName => `Only ${moduleName} designs`,
   tag: tag => `#${tag}`,
@@ -39,7 +44,12 @@ export const gallery = {
       title: 'No favourites yet this week',
       message: 'Find a design you love and tap its heart.',
     },
+    class: {
+      title: 'Nothing from your class yet',
+      message: 'Be the first! Share a design from your Workshop.',
+    },
   },
+  showClass: 'See my class',
   showNew: 'See new designs',
   openWorkshop: 'Go to Workshop',
   noResults: {

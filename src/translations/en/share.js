@@ -67,6 +67,8 @@ export const share = {
     audienceReminder: 'Everyone on Shapeshore will see this',
     audienceMessage: name =>
       `It goes in the public Gallery, with your maker name, ${name}.`,
+    sceneTextRefused: reason =>
+      `The words built into your model need a change. ${reason}`,
     allowRemix: 'Let others remix it',
     allowRemixMessage: 'They build on their own copy. You get the credit.',
     submit: 'Share to Gallery',

@@ -1,4 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { images } from '../../../assets';
 import { Button } from '../../../components/Button';
@@ -11,12 +12,18 @@ import { loginCodeSchema } from '../../../validation/classCodeSchemas';
 const text = strings.classAccounts;
 const resolver = joiResolver(loginCodeSchema);
 
-export function LoginCodeStep({ initialCode, onSubmit, onBack }) {
-  const { control, handleSubmit } = useForm({
+export function LoginCodeStep({ initialCode, initialError, onSubmit, onBack }) {
+  const { control, handleSubmit, setError } = useForm({
     resolver,
     defaultValues: { loginCode: initialCode },
   });
   const submitForm = handleSubmit(onSubmit);
+
+  useEffect(() => {
+    if (initialError) {
+      setError('loginCode', { message: initialError });
+    }
+  }, [initialError, setError]);
 
   return (
     <StepLayout

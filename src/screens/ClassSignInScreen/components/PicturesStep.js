@@ -46,7 +46,7 @@ function SignInStatus({ isSending, error }) {
 }
 
 /** The last picture sends the sign-in. `account` is the device's record, if it has one. */
-export function PicturesStep({ account, loginCode, onBack }) {
+export function PicturesStep({ account, loginCode, onUnknownCode, onBack }) {
   const { signInWithPictures } = useSession();
   const [pictureIds, setPictureIds] = useState([]);
   const [error, setError] = useState(null);
@@ -60,6 +60,9 @@ export function PicturesStep({ account, loginCode, onBack }) {
       } catch (signInError) {
         setError(signInError);
         setPictureIds([]);
+        if (signInError.code === 'login_code_not_found') {
+          onUnknownCode?.(signInError.userMessage);
+        }
       }
     }
   }

@@ -9,10 +9,10 @@ import { strings } from '../../../translations';
 
 const text = strings.gallery;
 
-function NoResults({ tab, onShowNew, onClearFilters }) {
+function NoResults({ tab, hasNewTab, onShowNew, onClearFilters }) {
   const { title, message, tabMessage, searchEverything, clear } =
     text.noResults;
-  const isEveryDesign = tab === 'new';
+  const isEveryDesign = tab === 'new' || !hasNewTab;
   return (
     <MessageState
       reservedHeight={STATE_RESERVED_HEIGHT}
@@ -31,13 +31,15 @@ function NoResults({ tab, onShowNew, onClearFilters }) {
 }
 
 /** A list with no designs, and the step that leads to some. */
-export function EmptyGallery({ filters, onShowNew, onClearFilters }) {
+export function EmptyGallery({ filters, tabIds, onSelectTab, onClearFilters }) {
   const navigation = useNavigation();
+  const hasNewTab = tabIds.includes('new');
   if (!isUnfiltered(filters)) {
     return (
       <NoResults
         tab={filters.tab}
-        onShowNew={onShowNew}
+        hasNewTab={hasNewTab}
+        onShowNew={() => onSelectTab('new')}
         onClearFilters={onClearFilters}
       />
     );
@@ -49,14 +51,18 @@ export function EmptyGallery({ filters, onShowNew, onClearFilters }) {
       tint={colors.tints.violet}
       {...text.empty[filters.tab]}
     >
-      {filters.tab === 'new' ? (
+      {filters.tab === 'new' || filters.tab === 'class' ? (
         <Button
           icon="hammer-wrench"
           label={text.openWorkshop}
           onPress={() => navigation.navigate('Workshop')}
         />
       ) : (
-        <Button icon="creation" label={text.showNew} onPress={onShowNew} />
+        <Button
+          icon={hasNewTab ? 'creation' : 'school'}
+          label={hasNewTab ? text.showNew : text.showClass}
+          onPress={() => onSelectTab(hasNewTab ? 'new' : 'class')}
+        />
       )}
     </MessageState>
   );

@@ -8,11 +8,7 @@ const ICON_NAMES = {
   class: 'school',
 };
 
-export function GalleryTabs({
-  tabIds = ['featured', 'new', 'popular'],
-  selectedTab,
-  onSelect,
-}) {
+export function GalleryTabs({ tabIds, selectedTab, onSelect }) {
   const tabs = tabIds.map(id => ({
     id,
     label: strings.gallery.tabs[id],

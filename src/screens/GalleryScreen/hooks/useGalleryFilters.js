@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 
 export const SEARCH_DEBOUNCE_MS = 300;
 
-// New lists every design, so a search starts there whichever tab was open.
-const INITIAL_SEARCH_TAB = 'new';
+/** New lists every public design, so a search of the public gallery starts there if it can. */
+function getInitialSearchTab(browseTab, tabIds) {
+  return browseTab !== 'class' && tabIds.includes('new') ? 'new' : browseTab;
+}
 
 const normalizeSearchText = text => text.trim().replace(/^#+/, '').trim();
 
@@ -20,15 +22,16 @@ function useDebouncedText(value) {
 
 /**
  * The Gallery's tab, search text, tag and module. A search has a tab of its own, so ending it
- * returns to the tab that was being browsed. Another screen sets the tag through `route.params`.
+ * returns to the tab that was being browsed. Another screen sets the tag or the tab through `route.params`.
  */
-export function useGalleryFilters({ navigation, route }) {
+export function useGalleryFilters({ navigation, route, tabIds }) {
   const [browseTab, setBrowseTab] = useState('featured');
-  const [searchTab, setSearchTab] = useState(INITIAL_SEARCH_TAB);
+  const [searchTab, setSearchTab] = useState(null);
   const [searchText, setSearchText] = useState('');
   const [tag, setTag] = useState(null);
   const [module, setModule] = useState(null);
   const requestedTag = route.params?.tag;
+  const requestedTab = route.params?.tab;
   const pendingQuery = normalizeSearchText(searchText);
   const q = useDebouncedText(pendingQuery);
   const hasSearchInput = Boolean(pendingQuery || tag);
@@ -39,14 +42,23 @@ export function useGalleryFilters({ navigation, route }) {
       setTag(requestedTag);
       setSearchText('');
       setModule(null);
-      setSearchTab(INITIAL_SEARCH_TAB);
+      setSearchTab(null);
       navigation.setParams({ tag: undefined });
     }
   }, [navigation, requestedTag]);
 
   useEffect(() => {
+    if (requestedTab) {
+      setBrowseTab(requestedTab);
+      setSearchText('');
+      setTag(null);
+      navigation.setParams({ tab: undefined });
+    }
+  }, [navigation, requestedTab]);
+
+  useEffect(() => {
     if (!hasSearchInput) {
-      setSearchTab(INITIAL_SEARCH_TAB);
+      setSearchTab(null);
     }
   }, [hasSearchInput]);
 
@@ -57,7 +69,14 @@ export function useGalleryFilters({ navigation, route }) {
   }
 
   return {
-    filters: { tab: isSearching ? searchTab : browseTab, q, tag, module },
+    filters: {
+      tab: isSearching
+        ? searchTab ?? getInitialSearchTab(browseTab, tabIds)
+        : browseTab,
+      q,
+      tag,
+      module,
+    },
     searchText,
     setSearchText,
     setTab: hasSearchInput ? setSearchTab : setBrowseTab,

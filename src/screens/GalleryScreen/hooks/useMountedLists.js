@@ -6,7 +6,7 @@ const getNarrowingKey = ({ q, tag, module }) =>
 
 /**
  * The lists to keep mounted, so that each keeps its pages and scroll position: every whole tab
- * that has been opened, and every opened tab of the current search. That is at most six.
+ * that has been opened, and every opened tab of the current search. That is at most eight.
  *
  * @returns {{ key: string, filters: object, isVisible: boolean }[]}
  */

@@ -12,6 +12,11 @@ const APPEARANCES = {
   comment: { icon: 'chat', fill: colors.primary },
   remix: { icon: 'source-fork', fill: colors.modules.shaper },
   featured: { icon: 'star', fill: colors.xp, content: colors.text },
+  hidden: { icon: 'eye-off', fill: colors.modules.shaper },
+  restored: { icon: 'eye', fill: colors.success },
+  student_joined: { icon: 'school', fill: colors.success },
+  join_requested: { icon: 'account-plus', fill: colors.accentText },
+  join_approved: { icon: 'school', fill: colors.success },
   removed: {
     icon: 'shield-outline',
     fill: colors.tints.violet,

@@ -7,7 +7,7 @@ import { showToast } from '../../../components/toast';
 import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { colors, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { SHARE_STATE_STYLES } from '../shareStateStyles';
+import { getShareStateStyle } from '../shareStateStyles';
 
 const text = strings.workshop;
 
@@ -62,7 +62,7 @@ export function DesignStatus({ design, onShowOptions }) {
       </PressableScale>
     );
   }
-  const { tone, chipIcon, isQueued } = SHARE_STATE_STYLES[sharing.state];
+  const { tone, chipIcon, isQueued } = getShareStateStyle(sharing);
   const hasUpdate = sharing.state === 'shared' && sharing.hasUnsharedChanges;
   return (
     <View style={styles.row}>

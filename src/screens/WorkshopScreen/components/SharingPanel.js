@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { SHARE_STATE_STYLES } from '../shareStateStyles';
+import { getShareStateStyle } from '../shareStateStyles';
 
 const text = strings.workshop.sharing;
 
@@ -21,16 +21,25 @@ const ACTIONS = {
 };
 
 function describeState({ status, sharing }) {
-  const { state, hasUnsharedChanges, canUnhide, failure } = sharing;
+  const { state, hasUnsharedChanges, canUnhide, isClassOnly, failure } =
+    sharing;
+  const audienceText = isClassOnly
+    ? strings.classroom.sharedWithClass
+    : { message: text.shared };
   const hasUpdate = hasUnsharedChanges || failure?.action === 'publish';
   switch (state) {
     case 'shared':
       return hasUpdate
-        ? { message: text.changed, actionIds: ['update', 'view', 'hide'] }
-        : { message: text.shared, actionIds: ['view', 'editDetails', 'hide'] };
+        ? {
+            ...audienceText,
+            message: text.changed,
+            actionIds: ['update', 'view', 'hide'],
+          }
+        : { ...audienceText, actionIds: ['view', 'editDetails', 'hide'] };
     case 'hidden':
       if (!canUnhide) {
-        return { message: text.hiddenByOther, actionIds: [] };
+        const { title, message } = strings.classroom.share.hiddenByTeacher;
+        return { title, message, actionIds: [] };
       }
       return hasUpdate
         ? { message: text.hiddenChanged, actionIds: ['unhide', 'update'] }
@@ -52,8 +61,12 @@ function describeState({ status, sharing }) {
 /** Says who can see a design, and offers what its owner can do about that. */
 export function SharingPanel({ design, ...handlers }) {
   const { state, failure } = design.sharing;
-  const { icon, tint, color } = SHARE_STATE_STYLES[state];
-  const { message, actionIds } = describeState(design);
+  const { icon, tint, color } = getShareStateStyle(design.sharing);
+  const {
+    title = text.titles[state],
+    message,
+    actionIds,
+  } = describeState(design);
 
   return (
     <View style={[styles.panel, { backgroundColor: tint }]}>
@@ -62,7 +75,7 @@ export function SharingPanel({ design, ...handlers }) {
           <Icon name={icon} size={24} color={color} />
         </View>
         <View style={styles.text}>
-          <AppText variant="subheading">{text.titles[state]}</AppText>
+          <AppText variant="subheading">{title}</AppText>
           <AppText variant="caption">{message}</AppText>
         </View>
       </View>
