@@ -1,28 +1,38 @@
-import { Image, StyleSheet, View } from 'react-native';
-import { images } from '../assets';
+import { StyleSheet, View } from 'react-native';
+import { useHero } from '../hooks/useHero';
 import { colors, radii } from '../theme';
-import { resolveHeroIndex } from './viewport/hero/defaultHeroes';
+import { CharacterPicture } from './hero/CharacterPicture';
 
-const { blue, green, orange, violet, yellow } = colors.tints;
+const TINTS = Object.values(colors.tints);
 
-/** Indexed by hero; each contrasts with that hero's hair. */
-const BACKGROUND_COLORS = [yellow, green, orange, blue, violet, blue];
+/** The same hero gets the same tint everywhere. */
+function getBackgroundColor(character) {
+  const outfitValue = parseInt(character.colors.outfit.slice(1), 16);
+  return TINTS[outfitValue % TINTS.length];
+}
 
-/** A decorative round portrait of a default hero, `size` points wide. */
+/**
+ * A decorative round portrait of `maker`'s hero, `size` points wide.
+ *
+ * @param {{ maker: { defaultHeroIndex: number, hero?: object | null }, size: number, style?: object }} props
+ */
 export function HeroAvatar({ maker, size, style }) {
-  const index = resolveHeroIndex(maker.defaultHeroIndex);
-  const dimensions = { width: size, height: size };
+  const character = useHero(maker);
   return (
     <View
       aria-hidden
+      testID="hero-avatar"
       style={[
         styles.frame,
-        dimensions,
-        { backgroundColor: BACKGROUND_COLORS[index] },
+        {
+          width: size,
+          height: size,
+          backgroundColor: getBackgroundColor(character),
+        },
         style,
       ]}
     >
-      <Image source={images.heroPortraits[index]} style={dimensions} />
+      <CharacterPicture character={character} crop="portrait" size={size} />
     </View>
   );
 }

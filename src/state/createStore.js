@@ -10,6 +10,7 @@ import {
 import { challengeDraftsSlice } from './challengeDraftsSlice';
 import { currentUserSlice } from './currentUserSlice';
 import { deviceAccountsSlice } from './deviceAccountsSlice';
+import { ownHeroSlice } from './ownHeroSlice';
 import { settingsSlice } from './settingsSlice';
 import { syncStatusSlice } from './syncStatusSlice';
 
@@ -22,6 +23,7 @@ export function createStore(keyValueStore) {
     whitelist: [
       currentUserSlice.name,
       deviceAccountsSlice.name,
+      ownHeroSlice.name,
       settingsSlice.name,
       challengeDraftsSlice.name,
     ],
@@ -34,6 +36,7 @@ export function createStore(keyValueStore) {
       combineSlices(
         currentUserSlice,
         deviceAccountsSlice,
+        ownHeroSlice,
         settingsSlice,
         challengeDraftsSlice,
         syncStatusSlice,

@@ -39,7 +39,7 @@ export function CelebrationContent({
   onAction,
 }) {
   const insets = useSafeAreaInsets();
-  const { displayName, defaultHeroIndex } = useCurrentUser();
+  const user = useCurrentUser();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const sortedRewards = sortRewards(rewards);
   const reward = sortedRewards[selectedIndex];
@@ -72,10 +72,10 @@ export function CelebrationContent({
         >
           {levelCount > 1
             ? text.severalLevels(levelCount)
-            : text.oneLevel(displayName)}
+            : text.oneLevel(user.displayName)}
         </AppText>
       </View>
-      <CelebrationStage heroIndex={defaultHeroIndex} />
+      <CelebrationStage user={user} />
       <View style={[styles.panel, styles.footer]}>
         {rewards.length > 1 && (
           <RewardPicker

@@ -1,23 +1,23 @@
 import LottieView from 'lottie-react-native';
-import { useEffect } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import { images } from '../../assets';
 import levelUpAnimation from '../../assets/animations/level-up.json';
 import { spacing } from '../../theme';
-import { resolveHeroIndex } from '../viewport/hero/defaultHeroes';
+import { HeroFigure } from '../HeroFigure';
 
 const HERO_SPRING = { duration: 900, dampingRatio: 0.45 };
 const MAX_HEIGHT_FRACTION = 0.44;
 
 /** The hero in the middle of the rays and confetti, which spread over the whole screen. */
-export function CelebrationStage({ heroIndex }) {
+export function CelebrationStage({ user }) {
   const { height } = useWindowDimensions();
+  const [stageHeight, setStageHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(isMotionReduced ? 1 : 0.4);
   const heroStyle = useAnimatedStyle(() => ({
@@ -32,6 +32,7 @@ export function CelebrationStage({ heroIndex }) {
     <View
       aria-hidden
       pointerEvents="none"
+      onLayout={event => setStageHeight(event.nativeEvent.layout.height)}
       style={[styles.stage, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
     >
       <View style={[styles.animation, { width: height, height }]}>
@@ -42,12 +43,8 @@ export function CelebrationStage({ heroIndex }) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, heroStyle]}>
-        <Image
-          source={images.heroes[resolveHeroIndex(heroIndex)]}
-          resizeMode="contain"
-          style={styles.hero}
-        />
+      <Animated.View style={[styles.hero, heroStyle]}>
+        {stageHeight > 0 && <HeroFigure maker={user} height={stageHeight} />}
       </Animated.View>
     </View>
   );
@@ -64,5 +61,5 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
   },
   animation: { position: 'absolute' },
-  hero: { width: '100%', height: '100%' },
+  hero: { position: 'absolute' },
 });

@@ -1,3 +1,4 @@
+import { useHeroRefusalToast } from '../../hooks/useHeroRefusalToast';
 import { challengeResultHolds, useXpToasts } from '../../hooks/useXpToasts';
 import { useBadgeToasts } from './useBadgeToasts';
 import { useCelebrationSchedule } from './useCelebrationSchedule';
@@ -16,6 +17,7 @@ export function ProgressAnnouncer() {
   });
   useXpToasts({ enqueueToast, isCelebrating });
   useBadgeToasts(enqueueToast);
+  useHeroRefusalToast();
 
   if (!isCelebrating) {
     return null;

@@ -1,4 +1,5 @@
 import { blockerModule } from './blocker/blockerModule';
+import { characterModule } from './character/characterModule';
 
 /**
  * What a design module gives to the editor shell.
@@ -12,8 +13,13 @@ import { blockerModule } from './blocker/blockerModule';
  *   Holds the tool selection. Its result reaches `SceneContent` and `Toolbar` as `tools`.
  * @property {import('react').ComponentType} SceneContent Takes `document`, `tools`, `looseParts`.
  * @property {import('react').ComponentType} Toolbar Takes `document`, `tools`, `initialToolId`, `onHint`.
- * @property {{ settingName: string, steps: object[] }} guide
+ * @property {import('react').ComponentType} [Actions]
+ *   Replaces the guide and zoom buttons. Takes `tools`, `saver`, `onHint`.
+ * @property {{ settingName: string, steps: object[] }} [guide]
  */
 
 /** @type {Record<string, EditorModule>} */
-export const EDITOR_MODULES = { blocker: blockerModule };
+export const EDITOR_MODULES = {
+  blocker: blockerModule,
+  character: characterModule,
+};

@@ -77,7 +77,7 @@ export function ProfileScreen({ navigation }) {
       </ScrollView>
       <HeroSheet
         isVisible={isChoosingHero}
-        selectedIndex={user.defaultHeroIndex}
+        defaultHeroIndex={user.defaultHeroIndex}
         onClose={() => setIsChoosingHero(false)}
       />
     </View>

@@ -54,12 +54,7 @@ export function WorldScreen() {
         style={styles.islandFrame}
       />
       {viewport && islandFrame && (
-        <Island
-          heroIndex={user.defaultHeroIndex}
-          level={user.level}
-          viewport={viewport}
-          frame={islandFrame}
-        />
+        <Island user={user} viewport={viewport} frame={islandFrame} />
       )}
       <View style={[styles.panel, styles.footer]}>
         <NextActionCard />

@@ -101,6 +101,7 @@ export const character = {
   },
   surprise: 'Surprise me',
   hero: {
+    title: 'My hero',
     set: 'Set as my hero',
     current: 'My hero',
     wasSet: 'This is your hero now!',
@@ -110,7 +111,7 @@ export const character = {
     refused: "That design can't be your hero any more. Try another one.",
     make: 'Make my hero',
     edit: 'Edit my hero',
-    invitation: 'Make your hero!',
+    invitation: 'Make your hero',
     readyMade: 'Or pick a ready-made hero',
     deletionNotice: 'This is your hero. A ready-made hero will take its place.',
   },

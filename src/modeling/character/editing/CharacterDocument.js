@@ -1,5 +1,5 @@
 import { DesignDocument } from '../../DesignDocument';
-import { characterSceneFormat } from '../characterSceneFormat';
+import { getCharacterBounds } from '../measureCharacter';
 import {
   applyColor,
   applyPart,
@@ -62,13 +62,7 @@ export class CharacterDocument extends DesignDocument {
 
   /** In millimetres at scale 1, base included. */
   getBounds() {
-    const [width, height, depth] = characterSceneFormat.measureSize(
-      this.character,
-    );
-    return {
-      min: [-width / 2, 0, -depth / 2],
-      max: [width / 2, height, depth / 2],
-    };
+    return getCharacterBounds(this.character);
   }
 
   toScene() {

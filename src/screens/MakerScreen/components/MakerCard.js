@@ -3,9 +3,9 @@ import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Gradient } from '../../../components/Gradient';
+import { HeroFigure } from '../../../components/HeroFigure';
 import { Islet } from '../../../components/progress/Islet';
 import { Skeleton } from '../../../components/Skeleton';
-import { resolveHeroIndex } from '../../../components/viewport/hero/defaultHeroes';
 import { getTitleId } from '../../../config/levelRewards';
 import { gradients, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -37,11 +37,7 @@ export function MakerCard({ maker }) {
       />
       <View style={styles.stage}>
         <Islet width={HERO_WIDTH} style={styles.islet} />
-        <Image
-          source={images.heroes[resolveHeroIndex(maker.defaultHeroIndex)]}
-          resizeMode="contain"
-          style={styles.hero}
-        />
+        <HeroFigure maker={maker} height={140} />
       </View>
       <View style={styles.details}>
         <AppText role="heading" variant="heading" numberOfLines={3}>
@@ -80,7 +76,6 @@ const styles = StyleSheet.create({
   },
   stage: { width: HERO_WIDTH, height: 164, alignItems: 'center' },
   islet: { position: 'absolute', bottom: 0 },
-  hero: { width: 103, height: 140 },
   details: { flex: 1, maxWidth: 300, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chips: { flexWrap: 'wrap', marginTop: spacing.xs },

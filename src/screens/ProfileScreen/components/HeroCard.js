@@ -2,11 +2,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import { Gradient } from '../../../components/Gradient';
+import { HeroFigure } from '../../../components/HeroFigure';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { Islet } from '../../../components/progress/Islet';
 import { XpRing } from '../../../components/XpRing';
-import { resolveHeroIndex } from '../../../components/viewport/hero/defaultHeroes';
 import { getTitleId } from '../../../config/levelRewards';
 import { colors, gradients, radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -68,11 +68,7 @@ export function HeroCard({
           style={styles.heroButton}
         >
           <Islet width={HERO_WIDTH} style={styles.islet} />
-          <Image
-            source={images.heroes[resolveHeroIndex(user.defaultHeroIndex)]}
-            resizeMode="contain"
-            style={styles.hero}
-          />
+          <HeroFigure maker={user} height={164} />
           <View style={styles.editMark}>
             <Icon name="pencil" size={18} color={colors.primary} />
           </View>
@@ -118,7 +114,6 @@ const styles = StyleSheet.create({
   },
   heroButton: { width: HERO_WIDTH, height: 192, alignItems: 'center' },
   islet: { position: 'absolute', bottom: 0 },
-  hero: { width: 120, height: 164 },
   editMark: {
     position: 'absolute',
     bottom: spacing.xs,

@@ -1,32 +1,73 @@
-import { Image, StyleSheet, View } from 'react-native';
-import { images } from '../../../assets';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { CharacterPicture } from '../../../components/hero/CharacterPicture';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/toast';
+import { DEFAULT_HEROES } from '../../../components/viewport/hero/defaultHeroes';
+import { useHeroDesignId } from '../../../hooks/useHero';
+import { useOpenHeroEditor } from '../../../hooks/useOpenHeroEditor';
 import { useSession } from '../../../hooks/useSession';
+import { useUserServices } from '../../../hooks/useUserServices';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 const text = strings.progress.profile;
+const heroText = strings.character.hero;
+const TILE_HEIGHT = 100;
 const TINTS = Object.values(colors.tints);
 
-export function HeroSheet({ isVisible, selectedIndex, onClose }) {
+/** Leads to the Character editor, and offers the default heroes in place of a designed one. */
+export function HeroSheet({ isVisible, defaultHeroIndex, onClose }) {
+  const services = useUserServices();
+  const hasHeroDesign = useHeroDesignId() !== null;
+  const selectedIndex = hasHeroDesign ? null : defaultHeroIndex;
+  const openHeroEditor = useOpenHeroEditor();
+  const shouldOpenEditor = useRef(false);
   const { updateProfile } = useSession();
 
-  async function selectHero(defaultHeroIndex) {
+  async function selectHero(index) {
     try {
-      await updateProfile({ defaultHeroIndex });
+      await updateProfile({ defaultHeroIndex: index });
+      await services.heroChoice.discardChoice();
     } catch (error) {
       showToast({ type: 'error', message: error.userMessage });
     }
   }
 
+  function requestEditor() {
+    shouldOpenEditor.current = true;
+    onClose();
+  }
+
+  function handleHidden() {
+    if (shouldOpenEditor.current) {
+      shouldOpenEditor.current = false;
+      openHeroEditor();
+    }
+  }
+
   return (
-    <Sheet isVisible={isVisible} title={text.chooseHero} onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title={text.chooseHero}
+      onClose={onClose}
+      onHidden={handleHidden}
+    >
+      <Button
+        variant="xp"
+        icon={hasHeroDesign ? 'pencil' : 'creation'}
+        label={hasHeroDesign ? heroText.edit : heroText.make}
+        onPress={requestEditor}
+      />
+      <AppText variant="bodyBold" color={colors.textSecondary} align="center">
+        {heroText.readyMade}
+      </AppText>
       <View role="radiogroup" aria-label={text.chooseHero} style={styles.tiles}>
-        {images.heroPortraits.map((portrait, index) => (
+        {DEFAULT_HEROES.map((character, index) => (
           <PressableScale
             key={index}
             role="radio"
@@ -38,10 +79,10 @@ export function HeroSheet({ isVisible, selectedIndex, onClose }) {
               { backgroundColor: TINTS[index % TINTS.length] },
             ]}
           >
-            <Image
-              source={portrait}
-              resizeMode="contain"
-              style={styles.portrait}
+            <CharacterPicture
+              character={character}
+              crop="head"
+              size={TILE_HEIGHT}
             />
             {index === selectedIndex && (
               <View style={styles.selection}>
@@ -67,11 +108,10 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    height: 108,
+    alignItems: 'center',
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  portrait: { width: '100%', height: '100%' },
   checkBadge: {
     padding: spacing.xs,
     borderTopRightRadius: radii.control,

@@ -1,5 +1,6 @@
 import { Notice } from '../../../components/Notice';
 import { useChallenge } from '../../../hooks/useChallenge';
+import { useHeroDesignId } from '../../../hooks/useHero';
 import { strings } from '../../../translations';
 
 const text = strings.workshop.confirmDelete;
@@ -20,12 +21,20 @@ function SubmissionNotice({ design }) {
   );
 }
 
-/** What else goes when a design that was shared or handed in is deleted. */
+/** What else goes when a design that is shared, handed in or the hero is deleted. */
 export function DeletionNotices({ design }) {
   const sharingMessage = getSharingMessage(design);
+  const isHero = useHeroDesignId() === design.id;
   return (
     <>
       {sharingMessage && <Notice icon="earth" message={sharingMessage} />}
+      {isHero && (
+        <Notice
+          tone="info"
+          icon="star"
+          message={strings.character.hero.deletionNotice}
+        />
+      )}
       {design.challengeId && <SubmissionNotice design={design} />}
     </>
   );

@@ -5,12 +5,14 @@ import { showToast } from '../../../components/toast';
 import { useDesign } from '../../../hooks/useDesign';
 import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { useShareActions } from '../../../hooks/useShareActions';
+import { useUserServices } from '../../../hooks/useUserServices';
 import { strings } from '../../../translations';
 import { createCopyTitle } from '../createCopyTitle';
 import { useSheetSequence } from '../hooks/useSheetSequence';
 import { DeletionNotices } from './DeletionNotices';
 import { DesignOptionsSheet } from './DesignOptionsSheet';
 import { DesignSummary } from './DesignSummary';
+import { HeroOption } from './HeroOption';
 import { SharingPanel } from './SharingPanel';
 
 const text = strings.workshop;
@@ -38,6 +40,7 @@ export function DesignSheets({
   const design = useDesign(selectedDesign.id) ?? selectedDesign;
   const navigation = useNavigation();
   const shareActions = useShareActions();
+  const services = useUserServices();
   const library = useDesignLibrary();
   const { getSheetProps, showSheet, finishWith } = useSheetSequence(
     'options',
@@ -63,6 +66,11 @@ export function DesignSheets({
       shareActions.unhideDesign(design.id),
       text.sharing.unhideRequested,
     );
+  const setHero = () =>
+    reportOutcome(
+      services.heroChoice.setHero(design.id),
+      strings.character.hero.wasSet,
+    );
   const viewDesign = () =>
     navigation.navigate('SharedDesign', { designId: design.id });
 
@@ -76,6 +84,7 @@ export function DesignSheets({
         onDuplicate={() => finishWith(duplicateDesign)}
         onDelete={() => showSheet('delete')}
       >
+        <HeroOption design={design} onSetHero={() => finishWith(setHero)} />
         <SharingPanel
           design={design}
           onShare={() => finishWith(() => onShare(design.id))}

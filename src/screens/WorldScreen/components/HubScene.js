@@ -13,9 +13,9 @@ function releaseGpuResources(root) {
   });
 }
 
-/** The island with the default hero `heroIndex` and the decorations of `level`, seen through `camera`. */
-export function HubScene({ heroIndex, level, camera, isAnimated }) {
-  const { root, update } = getHubScene(heroIndex, level);
+/** The island with the hero `character` and the decorations of `level`, seen through `camera`. */
+export function HubScene({ character, level, camera, isAnimated }) {
+  const { root, update } = getHubScene(character, level);
   const setRootState = useThree(state => state.set);
   const invalidate = useThree(state => state.invalidate);
 

@@ -9,7 +9,14 @@ import { strings } from '../../../translations';
 const MIN_WIDTH = 164;
 
 /** One touch target over a landmark's `bounds` and the label at its foot. */
-export function ZoneButton({ name, icon, bounds, onPress }) {
+export function ZoneButton({
+  name,
+  label = strings.world.visitZone(name),
+  icon,
+  bounds,
+  isHighlighted = false,
+  onPress,
+}) {
   const width = Math.max(bounds.width, MIN_WIDTH);
   const placement = {
     left: bounds.left - (width - bounds.width) / 2,
@@ -19,13 +26,17 @@ export function ZoneButton({ name, icon, bounds, onPress }) {
   };
   return (
     <PressableScale
-      label={strings.world.visitZone(name)}
+      label={label}
       pressedScale={0.9}
       onPress={onPress}
       style={[styles.target, placement]}
     >
-      <View style={styles.label}>
-        <Icon name={icon} size={17} color={colors.primary} />
+      <View style={[styles.label, isHighlighted && styles.highlightedLabel]}>
+        <Icon
+          name={icon}
+          size={17}
+          color={isHighlighted ? colors.text : colors.primary}
+        />
         <AppText variant="captionBold" numberOfLines={1}>
           {name}
         </AppText>
@@ -51,4 +62,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
+  highlightedLabel: { backgroundColor: colors.xp },
 });

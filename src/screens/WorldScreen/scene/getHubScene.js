@@ -1,8 +1,5 @@
-import {
-  DEFAULT_HEROES,
-  resolveHeroIndex,
-} from '../../../components/viewport/hero/defaultHeroes';
 import { getDecorationIds } from '../../../config/levelRewards';
+import { getCharacterKey } from '../../../modeling/character/editing/characterChanges';
 import { buildHubScene, buildIsland } from './buildHubScene';
 import { buildDecorations } from './decorations';
 
@@ -11,15 +8,14 @@ let cachedScene = null;
 let cachedKey = null;
 
 /** Builds the island once per app run, and the rest when the hero or the decorations change. */
-export function getHubScene(heroIndex, level = 1) {
-  const resolvedIndex = resolveHeroIndex(heroIndex);
+export function getHubScene(character, level = 1) {
   const decorationIds = getDecorationIds(level);
-  const key = `${resolvedIndex}:${decorationIds}`;
+  const key = `${getCharacterKey(character)}:${decorationIds}`;
   if (key !== cachedKey) {
     island = island ?? buildIsland();
     cachedScene = buildHubScene(
       [island, buildDecorations(decorationIds)],
-      DEFAULT_HEROES[resolvedIndex],
+      character,
     );
     cachedKey = key;
   }

@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { PART_CATALOG } from '../../../modeling/character/catalog';
+import {
+  hasPart,
+  isPartUnlocked,
+} from '../../../modeling/character/editing/characterChanges';
+import { spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { useUnlockHint } from '../hooks/useUnlockHint';
+import { getTilePicture } from './getTilePicture';
+import { PartTile } from './PartTile';
+
+const text = strings.character;
+
+/** The tiles of the open category, in `rowCount` rows that scroll sideways together. */
+export function PartPicker({ character, tools, height, rowCount, onHint }) {
+  const { kind, level } = tools;
+  const getUnlockHint = useUnlockHint();
+  const isMultiple = kind === 'accessories';
+  const tileSize = (height - (rowCount - 1) * spacing.sm) / rowCount;
+  const parts = PART_CATALOG[kind];
+  const columnCount = Math.ceil(parts.length / rowCount);
+  const width = columnCount * (tileSize + spacing.sm) + 2 * spacing.md;
+
+  return (
+    <ScrollView
+      horizontal
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={text.categories[kind]}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[styles.tiles, { width, height }]}
+    >
+      {parts.map(part => {
+        const isSelected = hasPart(character, kind, part.id);
+        // A remix can come with a locked accessory, which can then be taken off.
+        const isLocked = !isSelected && !isPartUnlocked(part, level);
+        return (
+          <PartTile
+            key={part.id}
+            name={text.parts[kind][part.id]}
+            picture={getTilePicture(character, kind, part.id)}
+            size={tileSize}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            isSelected={isSelected}
+            lockedUntilLevel={isLocked ? part.minLevel : null}
+            onPress={() =>
+              isLocked
+                ? onHint(getUnlockHint(part.minLevel))
+                : tools.choosePart(part.id)
+            }
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'column',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+});
