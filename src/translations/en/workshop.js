@@ -39,7 +39,6 @@ export const workshop = {
     hidden: 'Its likes and comments are kept for when you share it again.',
     hiddenChanged:
       'Share again brings back the old version. Likes and comments stay either way.',
-    hiddenByOther: 'A teacher has hidden it. Ask them about sharing it again.',
     waiting: 'It goes to the Gallery as soon as we can reach the internet.',
     hiding: 'Others can still see it until we can reach the internet.',
     share: 'Share',
