@@ -38,7 +38,7 @@ function findBlockingStepId(design, audiences) {
     return 'hiddenByTeacher';
   }
   if (audiences.length === 0) {
-    return design.sharing.remixClassId ? 'leftClass' : 'noClass';
+    return design.sharing.requiredClassId ? 'leftClass' : 'noClass';
   }
   return null;
 }
@@ -73,7 +73,7 @@ export function ShareSheet({
   const nextRouteRef = useRef(null);
 
   const audiences = user
-    ? listAudiences(user, design?.sharing.remixClassId)
+    ? listAudiences(user, design?.sharing.requiredClassId)
     : [];
   const blockingStepId = findBlockingStepId(design, audiences);
   const covers = useCovers(design, initialAngleId, !blockingStepId);

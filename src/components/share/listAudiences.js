@@ -10,15 +10,15 @@ const PUBLIC_AUDIENCE = { classId: null, className: null };
 
 /**
  * The audiences that the server accepts from `user`, the default first. A student's default is
- * their class. `remixClassId` is set for a remix of a class-only design.
+ * their class. `requiredClassId` is set for a remix of a class-only design.
  *
  * @returns {Audience[]}
  */
-export function listAudiences(user, remixClassId) {
+export function listAudiences(user, requiredClassId) {
   const classAudiences = listActiveClasses(user)
-    .filter(({ id }) => !remixClassId || id === remixClassId)
+    .filter(({ id }) => !requiredClassId || id === requiredClassId)
     .map(({ id, name }) => ({ classId: id, className: name }));
-  if (user.isMinor || remixClassId) {
+  if (user.isMinor || requiredClassId) {
     return classAudiences;
   }
   return user.role === 'maker'

@@ -20,7 +20,7 @@ import { MAX_TITLE_LENGTH } from '../../config/limits';
  *   changes take effect if that scene file is valid.
  * @property {string | null} challengeId The challenge that the design was started for.
  * @property {object | null} share The server's description of the shared version, if there is one.
- * @property {string | null} [remixClassId] For a remix of a class-only design, the only class that it may be shared with.
+ * @property {string | null} [requiredClassId] For a remix of a class-only design, the only class that it may be shared with.
  * @property {string | null} conflictCopyId The server's design that holds the uploaded scene, if
  *   that upload lost a conflict.
  * @property {boolean} isXpSettled No first-save XP is to come.
@@ -165,7 +165,7 @@ export function getSharingFields(record, design) {
   return {
     status: record?.status === 'removed' ? 'removed' : design.status,
     share: design.share ?? null,
-    remixClassId: design.remixClassId ?? null,
+    requiredClassId: design.requiredClassId ?? null,
   };
 }
 

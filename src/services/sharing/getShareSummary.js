@@ -8,7 +8,7 @@ import { hasUnsentScene } from '../designs/designRecord';
  * @property {boolean} hasUnsharedChanges
  * @property {boolean} canUnhide
  * @property {boolean} isClassOnly
- * @property {string | null} remixClassId
+ * @property {string | null} requiredClassId
  * @property {import('./shareStore').ShareRecord['failure']} failure
  */
 
@@ -34,7 +34,7 @@ export function getShareSummary(design, shareRecord) {
       : Boolean(share && (share.hasUnsharedChanges || hasUnsentScene(design))),
     canUnhide: Boolean(share) && (status === 'shared' || share.canUnhide),
     isClassOnly: share?.visibility === 'class',
-    remixClassId: design.remixClassId ?? null,
+    requiredClassId: design.requiredClassId ?? null,
     failure: status === 'removed' ? null : failure,
   };
 }
