@@ -35,6 +35,11 @@ export const images = {
   star: require('./badges/badge-star.png'),
   rewards: {
     newMaker: require('./rewards/reward-new-maker.png'),
+    pirateHat: require('./rewards/reward-pirate-hat.png'),
+    wings: require('./rewards/reward-wings.png'),
+    wizardHat: require('./rewards/reward-wizard-hat.png'),
+    jetpack: require('./rewards/reward-jetpack.png'),
+    crown: require('./rewards/reward-crown.png'),
     puppy: require('./rewards/reward-puppy.png'),
     rainbow: require('./rewards/reward-rainbow.png'),
     rocket: require('./rewards/reward-rocket.png'),

@@ -1,9 +1,10 @@
+import { PART_CATALOG } from '../modeling/character/catalog';
 import { TOOL_UNLOCKS } from './toolUnlocks';
 
 /**
  * @typedef {object} LevelReward
  * @property {number} level
- * @property {'title' | 'decoration' | 'tool'} type
+ * @property {'title' | 'decoration' | 'tool' | 'accessory'} type
  * @property {string} id key into `strings.rewards` and `images.rewards`
  * @property {boolean} [hasEditor] tools only: false if no editor offers the tool
  */
@@ -42,9 +43,14 @@ export const LEVEL_REWARDS = [...COSMETIC_REWARDS, ...TOOL_REWARDS].sort(
   (first, second) => first.level - second.level,
 );
 
-/** Returns the rewards above `fromLevel`, up to and including `toLevel`. */
+/** @type {LevelReward[]} the Character accessories that some levels give as a second reward */
+export const BONUS_REWARDS = PART_CATALOG.accessories
+  .filter(({ minLevel }) => minLevel)
+  .map(({ id, minLevel }) => ({ level: minLevel, type: 'accessory', id }));
+
+/** Returns the rewards, bonuses last, above `fromLevel`, up to and including `toLevel`. */
 export function getRewardsBetween(fromLevel, toLevel) {
-  return LEVEL_REWARDS.filter(
+  return [...LEVEL_REWARDS, ...BONUS_REWARDS].filter(
     ({ level }) => level > fromLevel && level <= toLevel,
   );
 }

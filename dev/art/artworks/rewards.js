@@ -1,7 +1,8 @@
-import { LEVEL_REWARDS } from '../../../src/config/levelRewards';
+import { BONUS_REWARDS, LEVEL_REWARDS } from '../../../src/config/levelRewards';
 import { DECORATIONS } from '../../../src/screens/WorldScreen/scene/decorations';
 import { addRainbow } from '../../../src/screens/WorldScreen/scene/decorations/rainbow';
 import { defineSceneArtwork } from '../defineSceneArtwork';
+import { defineAccessoryDisplay } from '../props/accessoryDisplays';
 import { addTitleCrest } from '../props/titleCrests';
 import { TOOL_DEMONSTRATIONS } from '../props/toolDemonstrations';
 
@@ -24,15 +25,17 @@ const GET_SCENE_BY_TYPE = {
     ...DECORATION_OVERRIDES[id],
   }),
   tool: id => TOOL_DEMONSTRATIONS[id],
+  accessory: defineAccessoryDisplay,
 };
 
-export const REWARD_ARTWORKS = LEVEL_REWARDS.map(({ type, id }) =>
-  defineSceneArtwork({
-    name: `reward-${id.replace(/[A-Z]/g, '-$&').toLowerCase()}`,
-    directory: 'src/assets/rewards',
-    size: 384,
-    fill: 0.94,
-    fillIntensity: 0.55,
-    ...GET_SCENE_BY_TYPE[type](id),
-  }),
+export const REWARD_ARTWORKS = [...LEVEL_REWARDS, ...BONUS_REWARDS].map(
+  ({ type, id }) =>
+    defineSceneArtwork({
+      name: `reward-${id.replace(/[A-Z]/g, '-$&').toLowerCase()}`,
+      directory: 'src/assets/rewards',
+      size: 384,
+      fill: 0.94,
+      fillIntensity: 0.55,
+      ...GET_SCENE_BY_TYPE[type](id),
+    }),
 );

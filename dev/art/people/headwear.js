@@ -3,10 +3,7 @@ import {
   addLock,
   addScalp,
 } from '../../../src/modeling/character/parts/hair/hairShapes';
-import {
-  EYE_Y,
-  SIDES,
-} from '../../../src/modeling/character/parts/skull';
+import { EYE_Y, SIDES } from '../../../src/modeling/character/parts/skull';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
 import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
 import { addHardHat } from '../props/objects';

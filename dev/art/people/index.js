@@ -1,6 +1,9 @@
 import { assembleHero } from '../../../src/components/viewport/hero/buildHero';
 import { BODIES } from '../../../src/modeling/character/parts/bodies';
-import { defineHairstyle, HAIRSTYLES } from '../../../src/modeling/character/parts/hair';
+import {
+  defineHairstyle,
+  HAIRSTYLES,
+} from '../../../src/modeling/character/parts/hair';
 import { HEADS } from '../../../src/modeling/character/parts/heads';
 import { OUTFITS } from '../../../src/modeling/character/parts/outfits';
 import { STANDING_POSE } from '../../../src/components/viewport/hero/poseHero';

@@ -1,22 +1,28 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
+import { useOpenHeroEditor } from '../../hooks/useOpenHeroEditor';
 import { strings } from '../../translations';
 
 const text = strings.progress.rewards;
 
 export function hasRewardAction(reward) {
-  return reward.type === 'decoration' || Boolean(reward.hasEditor);
+  return (
+    ['decoration', 'accessory'].includes(reward.type) ||
+    Boolean(reward.hasEditor)
+  );
 }
 
 /** Returns `{ label, icon, run }` that takes the user to an earned reward, or null if it has no destination. */
 export function useRewardAction(reward) {
   const rootNavigation = useContext(NavigationContainerRefContext);
   const { startDesign } = useEditorNavigation();
+  const openHeroEditor = useOpenHeroEditor();
+  const isEditing = () => rootNavigation.getCurrentRoute().name === 'Editor';
 
   function tryTool() {
     const params = { initialToolId: reward.id };
-    if (rootNavigation.getCurrentRoute().name === 'Editor') {
+    if (isEditing()) {
       // The open design stays open, with its edits and its undo history.
       rootNavigation.setParams(params);
     } else {
@@ -31,6 +37,12 @@ export function useRewardAction(reward) {
 
   if (!reward || !hasRewardAction(reward)) {
     return null;
+  }
+  if (reward.type === 'accessory') {
+    // The open design may be the hero itself, which must not get a second editor.
+    return isEditing()
+      ? null
+      : { label: text.tryAccessory, icon: 'tshirt-crew', run: openHeroEditor };
   }
   return reward.type === 'tool'
     ? { label: text.tryTool, icon: 'hammer-wrench', run: tryTool }

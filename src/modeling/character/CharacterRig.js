@@ -1,4 +1,13 @@
-import { addArm, addSeatedLegs, addStandingLegs, addStandingSkirt, HAND_POSITION, SEAT_Y, STANDARD_HIP_Y } from './parts/limbs';
+import { ShapeList } from '../shapes/ShapeList';
+import {
+  addArm,
+  addSeatedLegs,
+  addStandingLegs,
+  addStandingSkirt,
+  HAND_POSITION,
+  SEAT_Y,
+  STANDARD_HIP_Y,
+} from './parts/limbs';
 import { SIDES } from './parts/skull';
 
 const TORSO_SIZE = [0.86, 0.84, 0.62];
@@ -17,17 +26,28 @@ const RAISED_ARM_LIFT = 1;
  */
 export class CharacterRig {
   /** @param {(kind: string, partId: string) => boolean} [options.isPartVisible] a hidden part still affects the others' fit */
-  constructor(parts, colors, { expression = 'happy', isPartVisible = () => true } = {}) {
+  constructor(
+    parts,
+    colors,
+    { expression = 'happy', isPartVisible = () => true } = {},
+  ) {
     const { body, outfit, accessories } = parts;
     const [widthScale, heightScale] = body.torsoScale;
     this.parts = parts;
     this.colors = colors;
     this.expression = expression;
     this.isPartVisible = isPartVisible;
-    this.garmentColors = { ...outfit.getGarmentColors(colors), skin: colors.skin };
+    this.garmentColors = {
+      ...outfit.getGarmentColors(colors),
+      skin: colors.skin,
+    };
     this.isSeated = accessories.some(({ joint }) => joint === 'ground');
     this.hipY = this.isSeated ? SEAT_Y - 0.04 : body.hipY;
-    this.headPosition = [0, this.hipY + TORSO_SIZE[1] * heightScale + NECK_TO_HEAD, 0];
+    this.headPosition = [
+      0,
+      this.hipY + TORSO_SIZE[1] * heightScale + NECK_TO_HEAD,
+      0,
+    ];
     this.shoulderX = (TORSO_SIZE[0] / 2) * widthScale;
     this.shoulderY = this.hipY + 0.6 * heightScale;
   }
@@ -41,22 +61,37 @@ export class CharacterRig {
   }
 
   getMinArmLift(side) {
-    const isHolding = side === RIGHT_SIDE && this.parts.accessories.some(({ joint }) => joint === 'hand');
+    const isHolding =
+      side === RIGHT_SIDE &&
+      this.parts.accessories.some(({ joint }) => joint === 'hand');
     return this.isSeated || isHolding ? RAISED_ARM_LIFT : 0;
   }
 
   addAccessories(batch, joint) {
     const { body, hair, accessories } = this.parts;
-    const wearer = { body, colors: this.colors, fit: hair.fit, isSeated: this.isSeated };
+    const wearer = {
+      body,
+      colors: this.colors,
+      fit: hair.fit,
+      isSeated: this.isSeated,
+    };
     accessories
-      .filter(accessory => accessory.joint === joint && this.isPartVisible('accessories', accessory.id))
+      .filter(
+        accessory =>
+          accessory.joint === joint &&
+          this.isPartVisible('accessories', accessory.id),
+      )
       .forEach(accessory => accessory.addShapes(batch, wearer));
   }
 
   addClothedTorso(batch) {
     const { outfit, accessories } = this.parts;
     const { top, skirt } = this.garmentColors;
-    batch.addBox(top, { size: TORSO_SIZE, radius: 0.24, position: [0, STANDARD_HIP_Y + TORSO_SIZE[1] / 2, 0] });
+    batch.addBox(top, {
+      size: TORSO_SIZE,
+      radius: 0.24,
+      position: [0, STANDARD_HIP_Y + TORSO_SIZE[1] / 2, 0],
+    });
     outfit.addDetails(batch, this.colors);
     if (skirt && !this.isSeated) {
       addStandingSkirt(batch, skirt);
@@ -76,7 +111,11 @@ export class CharacterRig {
       this.addAccessories(batch, 'torso');
     });
     if (this.isVisible('body')) {
-      (this.isSeated ? addSeatedLegs : addStandingLegs)(batch, body, this.garmentColors);
+      (this.isSeated ? addSeatedLegs : addStandingLegs)(
+        batch,
+        body,
+        this.garmentColors,
+      );
     }
     this.addAccessories(batch, 'ground');
   }
@@ -87,7 +126,9 @@ export class CharacterRig {
       head.addFace(batch, this.colors, this.expression);
     }
     if (this.isVisible('hair')) {
-      hair.addShapes(batch, this.colors, { isCovered: accessories.some(({ coversHair }) => coversHair) });
+      hair.addShapes(batch, this.colors, {
+        isCovered: accessories.some(({ coversHair }) => coversHair),
+      });
     }
     this.addAccessories(batch, 'head');
   }
@@ -109,8 +150,19 @@ export class CharacterRig {
     }
     if (side === RIGHT_SIDE) {
       const position = [0, HAND_POSITION[1] * body.limbScale[1] - 0.03, 0.05];
-      batch.addGroup({ position, rotation: [0, 0, 1.45] }, () => this.addAccessories(batch, 'hand'));
+      batch.addGroup({ position, rotation: [0, 0, 1.45] }, () =>
+        this.addAccessories(batch, 'hand'),
+      );
     }
+  }
+
+  countTriangles(detail) {
+    const list = new ShapeList({ detail });
+    this.addFigure(list);
+    return list.shapes.reduce(
+      (sum, { template }) => sum + template.indices.length / 3,
+      0,
+    );
   }
 
   /** Adds every joint in the resting pose. */
@@ -119,7 +171,10 @@ export class CharacterRig {
     SIDES.forEach(side => {
       const lift = Math.max(RESTING_ARM.lift, this.getMinArmLift(side));
       batch.addGroup(
-        { position: this.getShoulderPosition(side), rotation: [0, -side * RESTING_ARM.reach, side * lift] },
+        {
+          position: this.getShoulderPosition(side),
+          rotation: [0, -side * RESTING_ARM.reach, side * lift],
+        },
         () => this.addArm(batch, side),
       );
     });

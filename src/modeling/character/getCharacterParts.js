@@ -5,12 +5,20 @@ import { HAIRSTYLES } from './parts/hair';
 import { HEADS } from './parts/heads';
 import { OUTFITS } from './parts/outfits';
 
-const PARTS_BY_KIND = { body: BODIES, head: HEADS, hair: HAIRSTYLES, outfit: OUTFITS, accessories: ACCESSORIES };
+const PARTS_BY_KIND = {
+  body: BODIES,
+  head: HEADS,
+  hair: HAIRSTYLES,
+  outfit: OUTFITS,
+  accessories: ACCESSORIES,
+};
 
 function getPart(kind, partId) {
   const parts = PARTS_BY_KIND[kind];
   if (!parts[partId]) {
-    throw new RangeError(`partIds.${kind} must be one of [${Object.keys(parts)}], got ${partId}`);
+    throw new RangeError(
+      `partIds.${kind} must be one of [${Object.keys(parts)}], got ${partId}`,
+    );
   }
   return { ...findPart(kind, partId), ...parts[partId] };
 }
@@ -22,6 +30,8 @@ export function getCharacterParts(partIds) {
     head: getPart('head', partIds.head),
     hair: getPart('hair', partIds.hair),
     outfit: getPart('outfit', partIds.outfit),
-    accessories: partIds.accessories.map(partId => getPart('accessories', partId)),
+    accessories: partIds.accessories.map(partId =>
+      getPart('accessories', partId),
+    ),
   };
 }

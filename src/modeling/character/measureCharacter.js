@@ -8,7 +8,9 @@ function measureBounds(character) {
   const point = new Vector3();
   listPrintShapes(character).forEach(({ positions, matrix }) => {
     for (let offset = 0; offset < positions.length; offset += 3) {
-      box.expandByPoint(point.fromArray(positions, offset).applyMatrix4(matrix));
+      box.expandByPoint(
+        point.fromArray(positions, offset).applyMatrix4(matrix),
+      );
     }
   });
   return { min: box.min.toArray(), max: box.max.toArray() };

@@ -12,7 +12,9 @@ function weldVertices(template) {
   const weldedVertices = [];
   for (let offset = 0; offset < template.positions.length; offset += 3) {
     const point = [0, 1, 2].map(axis => template.positions[offset + axis]);
-    const key = point.map(value => Math.round(value * WELD_STEPS_PER_UNIT)).join();
+    const key = point
+      .map(value => Math.round(value * WELD_STEPS_PER_UNIT))
+      .join();
     if (!vertexByKey.has(key)) {
       vertexByKey.set(key, positions.length / 3);
       positions.push(...point);
@@ -34,7 +36,9 @@ function weldVertices(template) {
 function findBoundaryEdges({ positions, indices }) {
   const getEnd = offset => indices[offset % 3 === 2 ? offset - 2 : offset + 1];
   const getEdgeKey = (start, end) => start * positions.length + end;
-  const edgeKeys = new Set(indices.map((start, offset) => getEdgeKey(start, getEnd(offset))));
+  const edgeKeys = new Set(
+    indices.map((start, offset) => getEdgeKey(start, getEnd(offset))),
+  );
   const endByStart = new Map();
   indices.forEach((start, offset) => {
     if (!edgeKeys.has(getEdgeKey(getEnd(offset), start))) {
@@ -65,7 +69,10 @@ export function closeTemplate(template) {
     const mesh = weldVertices(template);
     capOpenings(mesh);
     closedByTemplate.set(template, {
-      mesh: { positions: Float32Array.from(mesh.positions), indices: Uint32Array.from(mesh.indices) },
+      mesh: {
+        positions: Float32Array.from(mesh.positions),
+        indices: Uint32Array.from(mesh.indices),
+      },
       extent: new Box3().setFromArray(mesh.positions).getSize(new Vector3()),
     });
   }

@@ -20,13 +20,20 @@ export const progress = {
       `New badges: ${name} and ${otherCount} more!`,
   },
   rewards: {
-    types: { title: 'Title', decoration: 'For your island', tool: 'Tool' },
+    types: {
+      title: 'Title',
+      decoration: 'For your island',
+      tool: 'Tool',
+      accessory: 'For your hero',
+    },
     newTypes: {
       title: 'New title',
       decoration: 'New on your island',
       tool: 'New tool',
+      accessory: 'New for your hero',
     },
     tryTool: 'Try it',
+    tryAccessory: 'Try it on',
     seeDecoration: 'See it',
   },
   levelUp: {
@@ -44,6 +51,8 @@ export const progress = {
     xpToGo: xp => `${formatXp(xp)} to go`,
     describeLevel: (level, name, status) =>
       `Level ${level}, ${name}, ${status}`,
+    bonus: name => `+ ${name}`,
+    describeBonus: (level, name) => `Bonus at level ${level}, ${name}`,
     finale: {
       title: 'And beyond',
       message: 'The levels never stop.',

@@ -71,6 +71,28 @@ export const rewards = {
       description: 'A gentle giant moves in to munch your trees.',
     },
   },
+  accessories: {
+    pirateHat: {
+      name: 'Pirate Hat',
+      description: 'Ahoy! Put it on your hero and sail for treasure.',
+    },
+    wings: {
+      name: 'Wings',
+      description: 'Pink, purple and blue, and ready for take-off.',
+    },
+    wizardHat: {
+      name: 'Wizard Hat',
+      description: 'For heroes who turn ideas into real things.',
+    },
+    jetpack: {
+      name: 'Jetpack',
+      description: 'Three, two, one… your hero has lift-off!',
+    },
+    crown: {
+      name: 'Crown',
+      description: 'Fit for the ruler of the whole island.',
+    },
+  },
   tools: {
     mirror: {
       name: 'Mirror',

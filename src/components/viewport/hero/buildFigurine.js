@@ -1,5 +1,8 @@
 import { Group } from 'three';
-import { addBase, FIGURE_TRANSFORM } from '../../../modeling/character/figurine';
+import {
+  addBase,
+  FIGURE_TRANSFORM,
+} from '../../../modeling/character/figurine';
 import { buildMesh } from '../shapes/ShapeBatch';
 import { buildHero } from './buildHero';
 
@@ -11,5 +14,8 @@ export function buildFigurine(character, { detail = CLOSE_UP_DETAIL } = {}) {
   const hero = buildHero(character, { detail });
   hero.root.position.fromArray(FIGURE_TRANSFORM.position);
   hero.root.scale.setScalar(FIGURE_TRANSFORM.scale);
-  return { root: new Group().add(buildMesh(addBase, { detail }), hero.root), hero };
+  return {
+    root: new Group().add(buildMesh(addBase, { detail }), hero.root),
+    hero,
+  };
 }

@@ -2,22 +2,19 @@ import { Group } from 'three';
 import { CharacterRig } from '../../../modeling/character/CharacterRig';
 import { getCharacterParts } from '../../../modeling/character/getCharacterParts';
 import { EYE_Y, SIDES } from '../../../modeling/character/parts/skull';
-import { ShapeList } from '../../../modeling/shapes/ShapeList';
 import { buildMesh } from '../shapes/ShapeBatch';
 import { applyHeroPose, STANDING_POSE } from './poseHero';
 
 const MIN_DETAIL = 0.7;
 const DETAIL_STEP = 0.1;
 
-function countTriangles(rig, detail) {
-  const list = new ShapeList({ detail });
-  rig.addFigure(list);
-  return list.shapes.reduce((sum, { template }) => sum + template.indices.length / 3, 0);
-}
-
 function chooseDetail(rig, { detail = 1, maxTriangleCount }) {
   let chosenDetail = detail;
-  while (maxTriangleCount && chosenDetail > MIN_DETAIL && countTriangles(rig, chosenDetail) > maxTriangleCount) {
+  while (
+    maxTriangleCount &&
+    chosenDetail > MIN_DETAIL &&
+    rig.countTriangles(chosenDetail) > maxTriangleCount
+  ) {
     chosenDetail -= DETAIL_STEP;
   }
   return chosenDetail;
@@ -43,7 +40,9 @@ export function assembleHero(parts, colors, options = {}) {
 
   const torso = buildJoint(batch => rig.addBody(batch));
   const head = buildJoint(batch => rig.addHead(batch));
-  const eyes = buildJoint(batch => batch.addGroup({ position: [0, -EYE_Y, 0] }, () => rig.addEyes(batch)));
+  const eyes = buildJoint(batch =>
+    batch.addGroup({ position: [0, -EYE_Y, 0] }, () => rig.addEyes(batch)),
+  );
   const [rightArm, leftArm] = SIDES.map(side => {
     const arm = buildJoint(batch => rig.addArm(batch, side));
     arm.position.fromArray(rig.getShoulderPosition(side));
@@ -55,7 +54,14 @@ export function assembleHero(parts, colors, options = {}) {
   head.position.fromArray(rig.headPosition);
   torso.add(head.add(eyes), rightArm, leftArm);
 
-  const hero = { root: new Group().add(torso), torso, head, eyes, leftArm, rightArm };
+  const hero = {
+    root: new Group().add(torso),
+    torso,
+    head,
+    eyes,
+    leftArm,
+    rightArm,
+  };
   applyHeroPose(hero, STANDING_POSE);
   return hero;
 }

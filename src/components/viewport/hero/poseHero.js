@@ -22,7 +22,11 @@ export const WAVING_POSE = {
 };
 
 function poseArm(arm, side, lift, reach) {
-  arm.rotation.set(0, -side * reach, side * Math.max(lift, arm.userData.minLift));
+  arm.rotation.set(
+    0,
+    -side * reach,
+    side * Math.max(lift, arm.userData.minLift),
+  );
 }
 
 export function applyHeroPose(hero, pose) {

@@ -5,34 +5,34 @@ import { EYE_X, EYE_Y, getFaceTransform, INK, SIDES } from './skull';
 const BROWN_IRIS = ['#6B3A2A', '#120A1C'];
 
 export function addOpenEye(batch, side, irisColor = BROWN_IRIS) {
-      const x = -side * 0.016;
-      batch.addSphere(sceneColors.white, {
-        radius: 0.18,
-        scale: [0.88, 1, 0.2],
-      });
-      batch.addSphere(irisColor, {
-        radius: 0.152,
-        scale: [0.84, 1, 0.26],
-        position: [x, 0, 0.014],
-      });
-      batch.addSphere(sceneColors.white, {
-        radius: 0.046,
-        scale: [1, 1, 0.4],
-        position: [x + 0.04, 0.06, 0.048],
-      });
-      batch.addSphere(sceneColors.white, {
-        radius: 0.022,
-        scale: [1, 1, 0.4],
-        position: [x - 0.045, -0.06, 0.049],
-      });
-      batch.addTorus(INK, {
-        radius: 0.172,
-        tubeRadius: 0.018,
-        arc: 2.4,
-        scale: [0.88, 1, 1],
-        position: [0, 0, 0.01],
-        rotation: [0, 0, 0.37 - side * 0.15],
-      });
+  const x = -side * 0.016;
+  batch.addSphere(sceneColors.white, {
+    radius: 0.18,
+    scale: [0.88, 1, 0.2],
+  });
+  batch.addSphere(irisColor, {
+    radius: 0.152,
+    scale: [0.84, 1, 0.26],
+    position: [x, 0, 0.014],
+  });
+  batch.addSphere(sceneColors.white, {
+    radius: 0.046,
+    scale: [1, 1, 0.4],
+    position: [x + 0.04, 0.06, 0.048],
+  });
+  batch.addSphere(sceneColors.white, {
+    radius: 0.022,
+    scale: [1, 1, 0.4],
+    position: [x - 0.045, -0.06, 0.049],
+  });
+  batch.addTorus(INK, {
+    radius: 0.172,
+    tubeRadius: 0.018,
+    arc: 2.4,
+    scale: [0.88, 1, 1],
+    position: [0, 0, 0.01],
+    rotation: [0, 0, 0.37 - side * 0.15],
+  });
 }
 
 export function addLashedEye(batch, side, irisColor) {

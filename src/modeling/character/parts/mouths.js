@@ -18,34 +18,38 @@ function addLipCurve(batch, radius, arc, transform) {
 }
 
 export function addOpenSmile(batch) {
-    batch.addSphere(MOUTH_COLOR, {
-      radius: 0.18,
-      isHemisphere: true,
-      scale: [1, 1, 0.16],
-      rotation: [0.12, 0, Math.PI],
-    });
-    batch.addSphere(TONGUE_COLOR, {
-      radius: 0.09,
-      scale: [1.1, 0.58, 0.25],
-      position: [0, -0.118, 0.002],
-    });
-    batch.addSphere(sceneColors.white, {
-      radius: 0.13,
-      isHemisphere: true,
-      scale: [1, 0.42, 0.26],
-      position: [0, -0.004, 0],
-      rotation: [0, 0, Math.PI],
-    });
+  batch.addSphere(MOUTH_COLOR, {
+    radius: 0.18,
+    isHemisphere: true,
+    scale: [1, 1, 0.16],
+    rotation: [0.12, 0, Math.PI],
+  });
+  batch.addSphere(TONGUE_COLOR, {
+    radius: 0.09,
+    scale: [1.1, 0.58, 0.25],
+    position: [0, -0.118, 0.002],
+  });
+  batch.addSphere(sceneColors.white, {
+    radius: 0.13,
+    isHemisphere: true,
+    scale: [1, 0.42, 0.26],
+    position: [0, -0.004, 0],
+    rotation: [0, 0, Math.PI],
+  });
 }
 
 export function addLaugh(batch) {
-  batch.addGroup({ scale: [1.3, 1.25, 1.2], position: [0, 0.015, 0], rotation: [0.1, 0, 0] }, () =>
-    addOpenSmile(batch),
+  batch.addGroup(
+    { scale: [1.3, 1.25, 1.2], position: [0, 0.015, 0], rotation: [0.1, 0, 0] },
+    () => addOpenSmile(batch),
   );
 }
 
 export function addClosedSmile(batch) {
-  addLipCurve(batch, 0.19, 1.9, { position: [0, -0.1, -0.006], rotation: [0.12, 0, 0] });
+  addLipCurve(batch, 0.19, 1.9, {
+    position: [0, -0.1, -0.006],
+    rotation: [0.12, 0, 0],
+  });
 }
 
 export function addCheekySmile(batch) {
@@ -59,15 +63,22 @@ export function addCheekySmile(batch) {
 }
 
 export function addGrin(batch) {
-  batch.addGroup({ rotation: [0.12, 0, Math.PI + 0.14], position: [0.02, -0.02, 0] }, () => {
-    batch.addSphere(MOUTH_COLOR, { radius: 0.21, isHemisphere: true, scale: [1, 0.68, 0.14] });
-    batch.addSphere(sceneColors.white, {
-      radius: 0.175,
-      isHemisphere: true,
-      scale: [1, 0.56, 0.24],
-      position: [0, 0.016, 0],
-    });
-  });
+  batch.addGroup(
+    { rotation: [0.12, 0, Math.PI + 0.14], position: [0.02, -0.02, 0] },
+    () => {
+      batch.addSphere(MOUTH_COLOR, {
+        radius: 0.21,
+        isHemisphere: true,
+        scale: [1, 0.68, 0.14],
+      });
+      batch.addSphere(sceneColors.white, {
+        radius: 0.175,
+        isHemisphere: true,
+        scale: [1, 0.56, 0.24],
+        position: [0, 0.016, 0],
+      });
+    },
+  );
 }
 
 export function addCatSmile(batch) {

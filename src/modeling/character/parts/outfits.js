@@ -3,10 +3,39 @@ import { BOLT_OUTLINE, STAR_OUTLINE } from '../../shapes/outlines';
 import { sceneColors } from '../../shapes/sceneColors';
 import { SIDES } from './skull';
 
-const { blue, cream, gold, navy, orange, red, silver, sky, slate, teal, violet, white, yellow } =
-  sceneColors;
-const SHIELD_OUTLINE = [[-0.8, 1], [0.8, 1], [0.8, 0], [0.5, -0.6], [0, -1], [-0.5, -0.6], [-0.8, 0]];
-const SEVEN_OUTLINE = [[-0.7, 1], [0.7, 1], [0.7, 0.6], [0.05, -1], [-0.5, -1], [0.15, 0.55], [-0.7, 0.55]];
+const {
+  blue,
+  cream,
+  gold,
+  navy,
+  orange,
+  red,
+  silver,
+  sky,
+  slate,
+  teal,
+  violet,
+  white,
+  yellow,
+} = sceneColors;
+const SHIELD_OUTLINE = [
+  [-0.8, 1],
+  [0.8, 1],
+  [0.8, 0],
+  [0.5, -0.6],
+  [0, -1],
+  [-0.5, -0.6],
+  [-0.8, 0],
+];
+const SEVEN_OUTLINE = [
+  [-0.7, 1],
+  [0.7, 1],
+  [0.7, 0.6],
+  [0.05, -1],
+  [-0.5, -1],
+  [0.15, 0.55],
+  [-0.7, 0.55],
+];
 const LIE_FLAT = [Math.PI / 2, 0, 0];
 
 function addBelt(batch, color) {
@@ -18,7 +47,12 @@ function addBelt(batch, color) {
 }
 
 function addCollar(batch, color, tubeRadius) {
-  batch.addTorus(color, { radius: 0.32, tubeRadius, position: [0, 1.38, 0], rotation: LIE_FLAT });
+  batch.addTorus(color, {
+    radius: 0.32,
+    tubeRadius,
+    position: [0, 1.38, 0],
+    rotation: LIE_FLAT,
+  });
 }
 
 function addBib(batch, color) {
@@ -181,59 +215,175 @@ export const OUTFITS = {
     },
   },
   footballKit: {
-    getGarmentColors: ({ outfit }) => ({ top: outfit, cuff: white, legs: white, shins: outfit, shoes: navy }),
+    getGarmentColors: ({ outfit }) => ({
+      top: outfit,
+      cuff: white,
+      legs: white,
+      shins: outfit,
+      shoes: navy,
+    }),
     addDetails(batch) {
       addCollar(batch, white, 0.06);
-      batch.addBox(white, { size: [0.9, 0.3, 0.66], radius: 0.14, position: [0, 0.65, 0] });
-      batch.addSphere(white, { radius: 0.22, scale: [1, 1, 0.22], position: [0, 1.05, 0.3] });
-      batch.addPrism(navy, { outline: SEVEN_OUTLINE, depth: 0.6, scale: 0.125, position: [0, 1.04, 0.335] });
+      batch.addBox(white, {
+        size: [0.9, 0.3, 0.66],
+        radius: 0.14,
+        position: [0, 0.65, 0],
+      });
+      batch.addSphere(white, {
+        radius: 0.22,
+        scale: [1, 1, 0.22],
+        position: [0, 1.05, 0.3],
+      });
+      batch.addPrism(navy, {
+        outline: SEVEN_OUTLINE,
+        depth: 0.6,
+        scale: 0.125,
+        position: [0, 1.04, 0.335],
+      });
     },
   },
   labCoat: {
-    getGarmentColors: ({ outfit }) => ({ top: white, cuff: outfit, legs: navy, shoes: outfit }),
+    getGarmentColors: ({ outfit }) => ({
+      top: white,
+      cuff: outfit,
+      legs: navy,
+      shoes: outfit,
+    }),
     addDetails(batch, { outfit }) {
-      batch.addBox(white, { size: [0.96, 0.56, 0.7], radius: 0.16, position: [0, 0.74, -0.01] });
-      batch.addBox(outfit, { size: [0.26, 0.86, 0.2], position: [0, 0.93, 0.26] });
-      SIDES.forEach(side => {
-        batch.addBox(silver, { size: [0.12, 0.36, 0.12], position: [side * 0.18, 1.17, 0.3], rotation: [-0.1, 0, -side * 0.3] });
-        batch.addBox(silver, { size: [0.17, 0.17, 0.1], position: [side * 0.28, 0.72, 0.32] });
-        batch.addCylinder(yellow, { radius: 0.075, taper: 0.3, height: 0.13, position: [side * 0.13, 1.23, 0.37], rotation: [0, 0, (side * Math.PI) / 2] });
+      batch.addBox(white, {
+        size: [0.96, 0.56, 0.7],
+        radius: 0.16,
+        position: [0, 0.74, -0.01],
       });
-      batch.addRod(red, { from: [0.27, 0.76, 0.345], to: [0.3, 0.94, 0.335], radius: 0.03 });
+      batch.addBox(outfit, {
+        size: [0.26, 0.86, 0.2],
+        position: [0, 0.93, 0.26],
+      });
+      SIDES.forEach(side => {
+        batch.addBox(silver, {
+          size: [0.12, 0.36, 0.12],
+          position: [side * 0.18, 1.17, 0.3],
+          rotation: [-0.1, 0, -side * 0.3],
+        });
+        batch.addBox(silver, {
+          size: [0.17, 0.17, 0.1],
+          position: [side * 0.28, 0.72, 0.32],
+        });
+        batch.addCylinder(yellow, {
+          radius: 0.075,
+          taper: 0.3,
+          height: 0.13,
+          position: [side * 0.13, 1.23, 0.37],
+          rotation: [0, 0, (side * Math.PI) / 2],
+        });
+      });
+      batch.addRod(red, {
+        from: [0.27, 0.76, 0.345],
+        to: [0.3, 0.94, 0.335],
+        radius: 0.03,
+      });
     },
   },
   knight: {
-    getGarmentColors: () => ({ top: silver, cuff: gold, legs: slate, shins: silver, shoes: slate }),
+    getGarmentColors: () => ({
+      top: silver,
+      cuff: gold,
+      legs: slate,
+      shins: silver,
+      shoes: slate,
+    }),
     addDetails(batch, { outfit }) {
       addCollar(batch, slate, 0.09);
-      batch.addBox(outfit, { size: [0.56, 0.86, 0.7], radius: 0.09, position: [0, 0.9, 0] });
-      batch.addBox(navy, { size: [0.92, 0.12, 0.75], radius: 0.055, position: [0, 0.74, 0] });
-      batch.addBox(gold, { size: [0.17, 0.16, 0.08], position: [0, 0.74, 0.37] });
-      batch.addPrism(yellow, { outline: SHIELD_OUTLINE, depth: 0.5, scale: 0.18, position: [0, 1.06, 0.34] });
-      batch.addPrism(red, { outline: STAR_OUTLINE, depth: 0.4, scale: 0.1, position: [0, 1.09, 0.39] });
+      batch.addBox(outfit, {
+        size: [0.56, 0.86, 0.7],
+        radius: 0.09,
+        position: [0, 0.9, 0],
+      });
+      batch.addBox(navy, {
+        size: [0.92, 0.12, 0.75],
+        radius: 0.055,
+        position: [0, 0.74, 0],
+      });
+      batch.addBox(gold, {
+        size: [0.17, 0.16, 0.08],
+        position: [0, 0.74, 0.37],
+      });
+      batch.addPrism(yellow, {
+        outline: SHIELD_OUTLINE,
+        depth: 0.5,
+        scale: 0.18,
+        position: [0, 1.06, 0.34],
+      });
+      batch.addPrism(red, {
+        outline: STAR_OUTLINE,
+        depth: 0.4,
+        scale: 0.1,
+        position: [0, 1.09, 0.39],
+      });
     },
     addSleeveDetails(batch) {
       batch.addSphere(gold, { radius: 0.21, position: [0, -0.02, 0] });
     },
   },
   dinosaur: {
-    getGarmentColors: ({ outfit }) => ({ top: outfit, cuff: orange, legs: outfit, shoes: outfit }),
+    getGarmentColors: ({ outfit }) => ({
+      top: outfit,
+      cuff: orange,
+      legs: outfit,
+      shoes: outfit,
+    }),
     addDetails(batch, { outfit }) {
       addCollar(batch, outfit, 0.11);
-      batch.addSphere(cream, { radius: 0.3, scale: [0.95, 1.1, 0.42], position: [0, 0.97, 0.26] });
+      batch.addSphere(cream, {
+        radius: 0.3,
+        scale: [0.95, 1.1, 0.42],
+        position: [0, 0.97, 0.26],
+      });
       [0.85, 0.97, 1.09].forEach(y =>
-        batch.addSphere(yellow, { radius: 0.2, scale: [1, 0.13, 0.3], position: [0, y, 0.34 - Math.abs(y - 0.97) * 0.1] }),
+        batch.addSphere(yellow, {
+          radius: 0.2,
+          scale: [1, 0.13, 0.3],
+          position: [0, y, 0.34 - Math.abs(y - 0.97) * 0.1],
+        }),
       );
     },
     addBackDetails(batch, { outfit }) {
-      batch.addGroup({ position: [0, 0.78, -0.14], rotation: [-1.78, 0.95, 0] }, () => {
-        batch.addLathe(outfit, { profile: [[0, -0.1], [0.22, 0], [0.25, 0.3], [0.17, 0.7], [0.07, 1.05], [0, 1.1]] });
-        [[0.42, 0.2], [0.66, 0.14], [0.88, 0.08]].forEach(([y, z]) =>
-          batch.addCylinder(orange, { radius: 0.11, taper: 0.25, height: 0.2, position: [0, y, z - 0.03], rotation: LIE_FLAT }),
-        );
-      });
+      batch.addGroup(
+        { position: [0, 0.78, -0.14], rotation: [-1.78, 0.95, 0] },
+        () => {
+          batch.addLathe(outfit, {
+            profile: [
+              [0, -0.1],
+              [0.22, 0],
+              [0.25, 0.3],
+              [0.17, 0.7],
+              [0.07, 1.05],
+              [0, 1.1],
+            ],
+          });
+          [
+            [0.42, 0.2],
+            [0.66, 0.14],
+            [0.88, 0.08],
+          ].forEach(([y, z]) =>
+            batch.addCylinder(orange, {
+              radius: 0.11,
+              taper: 0.25,
+              height: 0.2,
+              position: [0, y, z - 0.03],
+              rotation: LIE_FLAT,
+            }),
+          );
+        },
+      );
       [1.0, 1.22].forEach(y =>
-        batch.addCylinder(orange, { radius: 0.12, taper: 0.25, height: 0.24, position: [0, y, -0.26], rotation: [-Math.PI / 2, 0, 0] }),
+        batch.addCylinder(orange, {
+          radius: 0.12,
+          taper: 0.25,
+          height: 0.24,
+          position: [0, y, -0.26],
+          rotation: [-Math.PI / 2, 0, 0],
+        }),
       );
     },
   },

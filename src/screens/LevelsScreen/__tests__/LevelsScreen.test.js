@@ -61,6 +61,29 @@ test('an unlocked decoration leads to the World', async () => {
   });
 });
 
+test('a locked accessory cannot be tried on', async () => {
+  await renderLevels(LEVEL_4_USER);
+  fireEvent.press(getButton('Bonus at level 7, Wizard Hat'));
+
+  expect(screen.getByText('For your hero')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try it on' })).toBeNull();
+});
+
+test('an unlocked accessory leads to the Character editor', async () => {
+  const { navigation } = await renderLevels(LEVEL_4_USER);
+  fireEvent.press(getButton('Bonus at level 4, Wings'));
+  fireEvent.press(getButton('Try it on'));
+
+  await waitFor(
+    () =>
+      expect(navigation.getCurrentRoute()).toMatchObject({
+        name: 'Editor',
+        params: { module: 'character' },
+      }),
+    { timeout: 5000 },
+  );
+});
+
 test('above level 20 every reward is unlocked and the next level is still shown', async () => {
   await renderLevels({
     level: 23,

@@ -3,13 +3,14 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { resolveHeroIndex } from '../../../components/viewport/hero/defaultHeroes';
-import { LEVEL_REWARDS } from '../../../config/levelRewards';
+import { BONUS_REWARDS, LEVEL_REWARDS } from '../../../config/levelRewards';
 import { strings } from '../../../translations';
 import {
   createPathLayout,
   getBridgeProgress,
   getHeroPoint,
 } from '../pathLayout';
+import { BonusReward } from './BonusReward';
 import { Bridge } from './Bridge';
 import { FinaleStop } from './FinaleStop';
 import { RewardStop } from './RewardStop';
@@ -82,6 +83,14 @@ function ScrollingPath({ size, user, onSelectReward }) {
           layout={layout}
           reward={reward}
           user={user}
+          onPress={onSelectReward}
+        />
+      ))}
+      {BONUS_REWARDS.map(reward => (
+        <BonusReward
+          key={reward.id}
+          layout={layout}
+          reward={reward}
           onPress={onSelectReward}
         />
       ))}

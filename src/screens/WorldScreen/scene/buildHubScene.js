@@ -15,6 +15,8 @@ import { addTerrain } from './terrain';
 
 /** A face needs finer shapes than scenery does. */
 const HERO_DETAIL = 1.5;
+/** What the World's budget leaves at level 20. A hero with many parts is built at a lower detail. */
+const MAX_HERO_TRIANGLE_COUNT = 13500;
 const HERO_SCALE = 1.02;
 
 /** Leans the hero back, so that the raised camera sees a face rather than a crown. */
@@ -43,9 +45,12 @@ export function buildIsland({ detail = 1, hasSurroundings = true } = {}) {
 export function buildHubScene(
   layers,
   character,
-  { detail = HERO_DETAIL } = {},
+  heroOptions = {
+    detail: HERO_DETAIL,
+    maxTriangleCount: MAX_HERO_TRIANGLE_COUNT,
+  },
 ) {
-  const hero = buildHero(character, { detail });
+  const hero = buildHero(character, heroOptions);
   hero.root.position.fromArray(ZONES.hero.position).y += STAGE_HEIGHT;
   hero.root.rotation.set(HERO_PITCH, ZONES.hero.yaw, 0);
   hero.root.scale.setScalar(HERO_SCALE);

@@ -1,7 +1,13 @@
 import { addBackpack, addCape, addJetpack, addWings } from './backwear';
 import { addGlasses, addSunglasses } from './eyewear';
 import { addCap, addCrown, addPirateHat, addWizardHat } from './hats';
-import { addCatEars, addFlower, addGoggles, addHeadphones, addHearingAids } from './headwear';
+import {
+  addCatEars,
+  addFlower,
+  addGoggles,
+  addHeadphones,
+  addHearingAids,
+} from './headwear';
 import { addPaintbrush, addWand } from './heldItems';
 import { addWheelchair } from './wheelchair';
 

@@ -12,10 +12,27 @@ const CAMBER = 0.2;
 
 /** Faces +Z. A solid spoke guard prints where spokes would not. */
 function addWheel(batch, color) {
-  batch.addTorus(navy, { radius: WHEEL_RADIUS - TYRE_RADIUS, tubeRadius: TYRE_RADIUS });
-  batch.addCylinder(color, { radius: 0.39, height: 0.09, position: [0, 0, -0.045], rotation: [Math.PI / 2, 0, 0] });
-  batch.addTorus(silver, { radius: 0.33, tubeRadius: 0.04, position: [0, 0, 0.065] });
-  batch.addPrism(white, { outline: STAR_OUTLINE, depth: 0.3, scale: 0.24, position: [0, 0, 0.045] });
+  batch.addTorus(navy, {
+    radius: WHEEL_RADIUS - TYRE_RADIUS,
+    tubeRadius: TYRE_RADIUS,
+  });
+  batch.addCylinder(color, {
+    radius: 0.39,
+    height: 0.09,
+    position: [0, 0, -0.045],
+    rotation: [Math.PI / 2, 0, 0],
+  });
+  batch.addTorus(silver, {
+    radius: 0.33,
+    tubeRadius: 0.04,
+    position: [0, 0, 0.065],
+  });
+  batch.addPrism(white, {
+    outline: STAR_OUTLINE,
+    depth: 0.3,
+    scale: 0.24,
+    position: [0, 0, 0.045],
+  });
   batch.addSphere(yellow, { radius: 0.07, position: [0, 0, 0.06] });
 }
 
@@ -28,20 +45,51 @@ export function addWheelchair(batch, { body, colors }) {
   const axleY = (WHEEL_RADIUS - TYRE_RADIUS) * Math.cos(CAMBER) + TYRE_RADIUS;
   const wheelX = halfWidth + 0.17;
 
-  batch.addBox(navy, { size: [2 * halfWidth, 0.16, 0.5 - backZ], radius: 0.06, position: [0, SEAT_Y - 0.07, (0.5 + backZ) / 2] });
-  batch.addBox(navy, { size: [2 * halfWidth + 0.04, 0.6, 0.15], radius: 0.07, position: [0, SEAT_Y + 0.18, backZ] });
-  batch.addBox(navy, { size: [2 * halfWidth, 0.08, 0.42], position: [0, footY - 0.03, footZ] });
-  batch.addRod(silver, { from: [-wheelX, axleY, -0.05], to: [wheelX, axleY, -0.05], radius: 0.07 });
+  batch.addBox(navy, {
+    size: [2 * halfWidth, 0.16, 0.5 - backZ],
+    radius: 0.06,
+    position: [0, SEAT_Y - 0.07, (0.5 + backZ) / 2],
+  });
+  batch.addBox(navy, {
+    size: [2 * halfWidth + 0.04, 0.6, 0.15],
+    radius: 0.07,
+    position: [0, SEAT_Y + 0.18, backZ],
+  });
+  batch.addBox(navy, {
+    size: [2 * halfWidth, 0.08, 0.42],
+    position: [0, footY - 0.03, footZ],
+  });
+  batch.addRod(silver, {
+    from: [-wheelX, axleY, -0.05],
+    to: [wheelX, axleY, -0.05],
+    radius: 0.07,
+  });
   SIDES.forEach(side => {
     const x = side * halfWidth;
     const frameCorner = [x, SEAT_Y - 0.08, 0.5];
     const casterPosition = [x + side * 0.03, CASTER_RADIUS, footZ];
-    batch.addGroup({ position: [side * wheelX, axleY, -0.05], rotation: [-CAMBER, (side * Math.PI) / 2, 0] }, () =>
-      addWheel(batch, colors.outfit),
+    batch.addGroup(
+      {
+        position: [side * wheelX, axleY, -0.05],
+        rotation: [-CAMBER, (side * Math.PI) / 2, 0],
+      },
+      () => addWheel(batch, colors.outfit),
     );
-    batch.addRod(yellow, { from: [x, axleY, -0.08], to: frameCorner, radius: 0.06 });
+    batch.addRod(yellow, {
+      from: [x, axleY, -0.08],
+      to: frameCorner,
+      radius: 0.06,
+    });
     batch.addSphere(yellow, { radius: 0.08, position: frameCorner });
-    batch.addRod(yellow, { from: casterPosition, to: frameCorner, radius: 0.058 });
-    batch.addSphere(navy, { radius: CASTER_RADIUS, scale: [0.75, 1, 1], position: casterPosition });
+    batch.addRod(yellow, {
+      from: casterPosition,
+      to: frameCorner,
+      radius: 0.058,
+    });
+    batch.addSphere(navy, {
+      radius: CASTER_RADIUS,
+      scale: [0.75, 1, 1],
+      position: casterPosition,
+    });
   });
 }

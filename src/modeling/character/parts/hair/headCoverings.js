@@ -42,16 +42,25 @@ export function addPatka(batch, { hair }, { isCovered }) {
   const color = [hair, mixColors(hair, sceneColors.white, 0.02)];
   const trim = mixColors(hair, sceneColors.white, 0.14);
   addScalp(batch, color);
-  batch.addSphere(color, { radius: 0.76, scale: [1, 0.5, 0.86], position: [0, 0.48, 0], rotation: [-0.2, 0, 0] });
+  batch.addSphere(color, {
+    radius: 0.76,
+    scale: [1, 0.5, 0.86],
+    position: [0, 0.48, 0],
+    rotation: [-0.2, 0, 0],
+  });
   batch.addTorus(trim, {
     radius: 0.78,
     tubeRadius: 0.06,
-    scale: [1.04, 0.88, 1.5],
-    position: [0, 0.27, -0.07],
+    scale: [1.08, 0.93, 1.5],
+    position: [0, 0.27, -0.09],
     rotation: [Math.PI / 2 - 0.26, 0, 0],
   });
   if (!isCovered) {
-    batch.addSphere(color, { radius: 0.33, scale: [1, 0.92, 1], position: [0, 1.02, 0.12] });
+    batch.addSphere(color, {
+      radius: 0.33,
+      scale: [1, 0.92, 1],
+      position: [0, 1.02, 0.12],
+    });
     batch.addTorus(trim, {
       radius: 0.27,
       tubeRadius: 0.055,

@@ -1,6 +1,19 @@
 import { addHeadscarf, addPatka } from './headCoverings';
-import { addBob, addLocs, addLongHair, addPlaits, addPonytail, addPuffs } from './longHair';
-import { addAfro, addBuzzCut, addCurls, addSpikes, addSweptHair } from './shortHair';
+import {
+  addBob,
+  addLocs,
+  addLongHair,
+  addPlaits,
+  addPonytail,
+  addPuffs,
+} from './longHair';
+import {
+  addAfro,
+  addBuzzCut,
+  addCurls,
+  addSpikes,
+  addSweptHair,
+} from './shortHair';
 
 /**
  * @typedef {object} HairFit how head accessories sit on a hairstyle
@@ -23,10 +36,18 @@ export const HAIRSTYLES = {
   bob: defineHairstyle(addBob, { scale: 1.03, fringeDepth: 0.05, earX: 0.95 }),
   spikes: defineHairstyle(addSpikes, { bandZ: 0.3, fringeDepth: 0.05 }),
   ponytail: defineHairstyle(addPonytail, { bandZ: 0.08, fringeDepth: 0.04 }),
-  afro: defineHairstyle(addAfro, { bandZ: 0.36, fringeDepth: 0.1, earX: 0.84 }),
+  afro: defineHairstyle(addAfro, {
+    bandZ: 0.36,
+    fringeDepth: 0.16,
+    earX: 0.84,
+  }),
   long: defineHairstyle(addLongHair),
   plaits: defineHairstyle(addPlaits),
-  locs: defineHairstyle(addLocs, { scale: 1.03, bandZ: 0.18, fringeDepth: 0.05 }),
+  locs: defineHairstyle(addLocs, {
+    scale: 1.03,
+    bandZ: 0.18,
+    fringeDepth: 0.05,
+  }),
   buzz: defineHairstyle(addBuzzCut, { scale: 0.94, fringeDepth: 0.04 }),
   headscarf: defineHairstyle(addHeadscarf, { scale: 1.04, earX: 0.93 }),
   patka: defineHairstyle(addPatka, { fringeDepth: 0.04 }),

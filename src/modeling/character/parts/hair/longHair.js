@@ -1,12 +1,24 @@
 import { mixColors } from '../../../shapes/mixColors';
 import { sceneColors } from '../../../shapes/sceneColors';
 import { SIDES } from '../skull';
-import { addCentreParting, addLock, addScalp, addSideParting, createSheen, listSpherePoints } from './hairShapes';
+import {
+  addCentreParting,
+  addLock,
+  addScalp,
+  addSideParting,
+  createSheen,
+  listSpherePoints,
+} from './hairShapes';
 
 const { pink, teal, yellow } = sceneColors;
 
 function addHairTie(batch, color, radius, y) {
-  batch.addTorus(color, { radius, tubeRadius: 0.075, position: [0, y, 0], rotation: [Math.PI / 2, 0, 0] });
+  batch.addTorus(color, {
+    radius,
+    tubeRadius: 0.075,
+    position: [0, y, 0],
+    rotation: [Math.PI / 2, 0, 0],
+  });
 }
 
 export function addPuffs(batch, { hair }, { isCovered }) {
@@ -16,12 +28,22 @@ export function addPuffs(batch, { hair }, { isCovered }) {
   SIDES.forEach(side =>
     batch.addGroup(
       isCovered
-        ? { position: [side * 0.86, -0.26, -0.3], rotation: [0, 0, -side * 1.9], scale: 0.85 }
-        : { position: [side * 0.66, 0.76, -0.05], rotation: [0, 0, -side * 0.7] },
+        ? {
+            position: [side * 0.86, -0.26, -0.3],
+            rotation: [0, 0, -side * 1.9],
+            scale: 0.85,
+          }
+        : {
+            position: [side * 0.66, 0.76, -0.05],
+            rotation: [0, 0, -side * 0.7],
+          },
       () => {
         batch.addSphere(color, { radius: 0.36, position: [0, 0.08, 0] });
         listSpherePoints(11, -0.4).forEach(([x, y, z]) =>
-          batch.addSphere(color, { radius: 0.18, position: [x * 0.25, 0.08 + y * 0.25, z * 0.25] }),
+          batch.addSphere(color, {
+            radius: 0.18,
+            position: [x * 0.25, 0.08 + y * 0.25, z * 0.25],
+          }),
         );
         addHairTie(batch, yellow, 0.29, -0.19);
       },
@@ -51,17 +73,33 @@ export function addBob(batch, { hair }) {
 
 export function addPonytail(batch, { hair }, { isCovered }) {
   const color = createSheen(hair);
-  const profile = [[0, -1.15], [0.09, -1.03], [0.24, -0.78], [0.32, -0.48], [0.28, -0.2], [0.15, 0.02], [0, 0.08]];
+  const profile = [
+    [0, -1.15],
+    [0.09, -1.03],
+    [0.24, -0.78],
+    [0.32, -0.48],
+    [0.28, -0.2],
+    [0.15, 0.02],
+    [0, 0.08],
+  ];
   addScalp(batch, color);
   addSideParting(batch, color);
   batch.addGroup(
     isCovered
-      ? { position: [-0.6, -0.12, -0.42], rotation: [0, -0.5, 0.9], scale: 0.85 }
+      ? {
+          position: [-0.6, -0.12, -0.42],
+          rotation: [0, -0.5, 0.9],
+          scale: 0.85,
+        }
       : { position: [-0.52, 0.7, -0.28], rotation: [0, -0.3, 0.7] },
     () => {
       addHairTie(batch, pink, 0.19, 0.08);
       batch.addSphere(color, { radius: 0.27, position: [-0.04, 0.28, 0] });
-      batch.addLathe(color, { profile, position: [-0.08, 0.44, 0], rotation: [0, 0, -1.1] });
+      batch.addLathe(color, {
+        profile,
+        position: [-0.08, 0.44, 0],
+        rotation: [0, 0, -1.1],
+      });
     },
   );
 }
@@ -93,25 +131,41 @@ export function addPlaits(batch, { hair }) {
   addScalp(batch, color);
   addCentreParting(batch, color);
   SIDES.forEach(side =>
-    batch.addGroup({ position: [side * 0.72, -0.24, -0.2], rotation: [0.08, 0, side * 0.42] }, () => {
-      [0, 1, 2].forEach(index =>
+    batch.addGroup(
+      {
+        position: [side * 0.72, -0.24, -0.2],
+        rotation: [0.08, 0, side * 0.42],
+      },
+      () => {
+        [0, 1, 2].forEach(index =>
+          batch.addSphere(color, {
+            radius: 0.2 - index * 0.015,
+            scale: [1.1, 0.9, 1],
+            position: [0, -index * 0.21, 0],
+            rotation: [0, 0, index % 2 ? 0.6 : -0.6],
+          }),
+        );
+        addHairTie(batch, teal, 0.09, -0.58);
         batch.addSphere(color, {
-          radius: 0.2 - index * 0.015,
-          scale: [1.1, 0.9, 1],
-          position: [0, -index * 0.21, 0],
-          rotation: [0, 0, index % 2 ? 0.6 : -0.6],
-        }),
-      );
-      addHairTie(batch, teal, 0.09, -0.58);
-      batch.addSphere(color, { radius: 0.13, scale: [1, 1.4, 1], position: [0, -0.73, 0] });
-    }),
+          radius: 0.13,
+          scale: [1, 1.4, 1],
+          position: [0, -0.73, 0],
+        });
+      },
+    ),
   );
 }
 
 function addLoc(batch, color, length, transform) {
   batch.addGroup(transform, () =>
     batch.addLathe(color, {
-      profile: [[0, -length], [0.09, -length + 0.04], [0.125, -length + 0.14], [0.125, -0.04], [0, 0.1]],
+      profile: [
+        [0, -length],
+        [0.09, -length + 0.04],
+        [0.125, -length + 0.14],
+        [0.125, -0.04],
+        [0, 0.1],
+      ],
     }),
   );
 }
@@ -127,9 +181,18 @@ export function addLocs(batch, { hair }, { isCovered }) {
     });
   }
   SIDES.forEach(side => {
-    addLoc(batch, color, 0.62, { position: [side * 0.58, 0.5, 0.3], rotation: [-0.15, 0, side * 0.45] });
-    addLoc(batch, color, 0.56, { position: [side * 0.27, 0.64, 0.4], rotation: [-0.3, 0, side * 0.7] });
-    addLoc(batch, color, 0.44, { position: [side * 0.05, 0.68, 0.43], rotation: [-0.55, 0, side * 0.5] });
+    addLoc(batch, color, 0.62, {
+      position: [side * 0.58, 0.5, 0.3],
+      rotation: [-0.15, 0, side * 0.45],
+    });
+    addLoc(batch, color, 0.56, {
+      position: [side * 0.27, 0.64, 0.4],
+      rotation: [-0.3, 0, side * 0.7],
+    });
+    addLoc(batch, color, 0.44, {
+      position: [side * 0.05, 0.68, 0.43],
+      rotation: [-0.55, 0, side * 0.5],
+    });
   });
   if (!isCovered) {
     [-0.72, -0.42, -0.13, 0.16, 0.44].forEach(pitch =>
