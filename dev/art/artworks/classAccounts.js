@@ -61,17 +61,23 @@ function addClassmates(assembler) {
   ]);
 }
 
-export const CLASS_ACCOUNT_ARTWORKS = [
-  ...Object.entries(LOGIN_PICTURE_MODELS).map(([pictureId, addModel]) =>
+function defineLoginPictures(namePrefix, directory) {
+  return Object.entries(LOGIN_PICTURE_MODELS).map(([pictureId, addModel]) =>
     defineSceneArtwork({
-      name: `login-${pictureId}`,
-      directory: 'src/assets/classAccounts',
+      name: `${namePrefix}-${pictureId}`,
+      directory,
       size: 256,
       direction: [0, 0.18, 1],
       fillIntensity: 0.6,
       addContents: ({ batch }) => addModel(batch),
     }),
-  ),
+  );
+}
+
+export const CLASS_ACCOUNT_ARTWORKS = [
+  ...defineLoginPictures('login', 'src/assets/classAccounts'),
+  // The server draws the same pictures on printed sign-in cards.
+  ...defineLoginPictures('card', 'server/shapeshore/dashboard/pictures'),
   ...Object.entries({
     'ask-grown-up': addAskGrownUp,
     classmates: addClassmates,

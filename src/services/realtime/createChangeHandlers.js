@@ -1,4 +1,6 @@
+import { getClassListQuery, getClassQueryKey } from '../../api/dashboard';
 import { galleryKeys } from '../../api/gallery';
+import { getMeQueryKey } from '../../api/me';
 import { getNotificationsQuery } from '../../api/notifications';
 import { handleGalleryChange } from '../gallery/galleryChanges';
 
@@ -24,5 +26,14 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
       invalidateKey(galleryKeys.maker(userId));
     },
     own_design: () => services.requestPull(),
+    'class.changed'(classId) {
+      invalidateKey(getClassQueryKey(userId, classId));
+      invalidateKey(getClassListQuery(services).queryKey);
+    },
+    membership() {
+      invalidateKey(getMeQueryKey(userId));
+      invalidateKey([userId, 'challenges']);
+      handleGalleryChange(queryClient, null);
+    },
   };
 }

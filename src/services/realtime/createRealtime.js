@@ -48,6 +48,7 @@ export function createRealtime({ platform, queryClient }) {
         emitSubscribe(designId),
       );
       invalidateKey([services.userId, 'notifications']);
+      invalidateKey([services.userId, 'classes']);
       handlers.moderation();
       handlers.gallery(null);
       handlers.own_design();

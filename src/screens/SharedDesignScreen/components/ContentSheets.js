@@ -5,12 +5,14 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { BlockSheet } from '../../../components/gallery/BlockSheet';
 import { ReportSheet } from '../../../components/gallery/ReportSheet';
 import { OptionsSheet } from '../../../components/OptionsSheet';
+import { useClassActions } from '../../../hooks/useClassActions';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { strings } from '../../../translations';
 import { useContentActions } from '../hooks/useContentActions';
 import { CommentBubble } from './CommentRow';
 
 const text = strings.sharedDesign;
+const hidingText = strings.teaching.hiding;
 
 /** Only a maker's own page says whether they can be blocked; until it loads, they nearly all can. */
 function useCanBlock(maker, isReportable) {
@@ -26,7 +28,8 @@ function getOptionsTitle({ design, comment }) {
   if (comment) {
     return text.comments.optionsTitle;
   }
-  return design.permissions.canModerate ? design.title : text.optionsTitle;
+  const { canModerate, hideClassId } = design.permissions;
+  return canModerate || hideClassId ? design.title : text.optionsTitle;
 }
 
 /** The options of the design or of one comment, and the sheets that follow from them. */
@@ -38,11 +41,18 @@ export function ContentSheets({ sheets }) {
   const { id, author } = comment ?? design;
   const target = { type: comment ? 'comment' : 'design', id };
   const { canModerate } = design.permissions;
-  const { canReport } = comment ?? design.permissions;
+  const { canReport, hideClassId } = comment ?? design.permissions;
+  const classActions = useClassActions(hideClassId);
   const canBlock = useCanBlock(author, canReport && !canModerate);
   const preview = comment && <CommentBubble comment={comment} />;
 
   const options = [
+    hideClassId && {
+      label: hidingText.hideOption[target.type],
+      icon: 'eye-off',
+      tone: 'info',
+      onPress: () => replaceSheet('hide'),
+    },
     canModerate &&
       !comment && {
         label: text.moderation[design.isFeatured ? 'unfeature' : 'feature'],
@@ -102,6 +112,19 @@ export function ContentSheets({ sheets }) {
         text={text.comments.confirmDelete}
         confirmIcon="trash-can-outline"
         onConfirm={() => actions.deleteComment(id)}
+      >
+        {preview}
+      </ConfirmSheet>
+      <ConfirmSheet
+        {...getSheetProps('hide')}
+        text={hidingText.confirmHide}
+        confirmIcon="eye-off"
+        onConfirm={() =>
+          classActions.setHidden(
+            { targetType: target.type, targetId: id },
+            true,
+          )
+        }
       >
         {preview}
       </ConfirmSheet>

@@ -8,11 +8,22 @@ import { useSidePanelWidth } from './DesignLayout';
 
 const text = strings.sharedDesign;
 
+/** The icon and label of the options button, or null if the viewer has no option. */
+function describeOptions({ canModerate, hideClassId, canReport }) {
+  if (canModerate) {
+    return { icon: 'shield-star-outline', label: text.moderatorOptions };
+  }
+  if (hideClassId) {
+    return { icon: 'school-outline', label: strings.teaching.hiding.options };
+  }
+  return canReport ? { icon: 'flag-outline', label: text.options } : null;
+}
+
 export function TopButtons({ permissions, onOpenOptions }) {
   const navigation = useNavigation();
   const top = useSafeAreaInsets().top + spacing.sm;
   const right = useSidePanelWidth() + spacing.lg;
-  const { canModerate, canReport } = permissions ?? {};
+  const optionsProps = describeOptions(permissions ?? {});
 
   return (
     <>
@@ -22,10 +33,9 @@ export function TopButtons({ permissions, onOpenOptions }) {
         onPress={() => navigation.goBack()}
         style={[styles.backButton, { top }]}
       />
-      {(canModerate || canReport) && (
+      {optionsProps && (
         <IconButton
-          icon={canModerate ? 'shield-star-outline' : 'flag-outline'}
-          label={canModerate ? text.moderatorOptions : text.options}
+          {...optionsProps}
           onPress={onOpenOptions}
           style={[styles.optionsButton, { top, right }]}
         />

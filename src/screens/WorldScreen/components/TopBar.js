@@ -33,6 +33,22 @@ function ModerationButton({ onPress }) {
   );
 }
 
+/** Opens the teacher's class if they have exactly one, and otherwise the list. */
+function ClassesButton({ classes }) {
+  const { navigate } = useNavigation();
+  return (
+    <CountButton
+      icon="school"
+      label={strings.teaching.open}
+      onPress={() =>
+        classes.length === 1
+          ? navigate('Class', { classId: classes[0].id })
+          : navigate('Classes')
+      }
+    />
+  );
+}
+
 export function TopBar({ user }) {
   const { navigate } = useNavigation();
   return (
@@ -43,6 +59,7 @@ export function TopBar({ user }) {
       {user.role === 'moderator' && (
         <ModerationButton onPress={() => navigate('Moderation')} />
       )}
+      {user.role === 'teacher' && <ClassesButton classes={user.classes} />}
       <NotificationsButton onPress={() => navigate('Notifications')} />
     </View>
   );
