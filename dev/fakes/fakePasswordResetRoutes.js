@@ -4,7 +4,3 @@ export function createFakePasswordResetRoutes() {
     'POST /auth/password-reset/confirm': () => ({ status: 204 }),
   };
 }
-
-export function createFakePasswordResetTables() {
-  return {};
-}

@@ -39,10 +39,7 @@ import {
   createFakeInsightTables,
 } from './fakeInsightRoutes';
 import { createFakeHeroRoutes, createFakeHeroTables } from './fakeHeroRoutes';
-import {
-  createFakePasswordResetRoutes,
-  createFakePasswordResetTables,
-} from './fakePasswordResetRoutes';
+import { createFakePasswordResetRoutes } from './fakePasswordResetRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
@@ -85,7 +82,6 @@ export function createFakeDatabase() {
     ...createFakeDashboardTables(),
     ...createFakeInsightTables(),
     ...createFakeHeroTables(),
-    ...createFakePasswordResetTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),

@@ -4,13 +4,12 @@ import hmac
 from datetime import timedelta
 
 from flask import current_app
-from sqlalchemy import delete
 
 from shapeshore.accounts.codes import generate_code
 from shapeshore.accounts.login_delay import clear_login_delay
-from shapeshore.accounts.models import LoginSession
 from shapeshore.accounts.passwords import hash_password
 from shapeshore.accounts.service import find_user_by_email, lock_user
+from shapeshore.accounts.sessions import revoke_user_sessions
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.errors import ApiError
@@ -67,7 +66,7 @@ def reset_password(email: str, code: str, password: str) -> None:
     user.password_hash = hash_password(password)
     clear_login_delay(user)
     db.session.delete(stored_code)
-    db.session.execute(delete(LoginSession).filter_by(user_id=user.id))
+    revoke_user_sessions(user.id)
     db.session.commit()
 
 

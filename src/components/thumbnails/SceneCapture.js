@@ -1,11 +1,10 @@
 import { useFrame, useThree } from '@react-three/fiber';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { createVoxelHull } from '../viewport/convexHulls';
+import { createObjectHull, createVoxelHull } from '../viewport/convexHulls';
 import { createThumbnailCamera } from '../viewport/createThumbnailCamera';
+import { useDisplayModel } from '../viewport/useDisplayModel';
 import { Viewport } from '../viewport/Viewport';
-import { VoxelModel } from '../viewport/VoxelModel';
-import { decodeVoxelRuns } from '../../modeling/voxel/voxelRuns';
 import { usePlatform } from '../../platform/PlatformContext';
 
 const THUMBNAIL_SIZE_PX = 512;
@@ -24,6 +23,13 @@ const RENDER_PRIORITY = 1;
 export function SceneCapture({ scene, direction, onCapture }) {
   const { captureView } = usePlatform();
   const viewRef = useRef(null);
+  const { model, error } = useDisplayModel(scene);
+
+  useEffect(() => {
+    if (error) {
+      onCapture(Promise.reject(error));
+    }
+  }, [error, onCapture]);
 
   const captureScene = useCallback(
     () => onCapture(captureView(viewRef, { sizePx: THUMBNAIL_SIZE_PX })),
@@ -33,30 +39,28 @@ export function SceneCapture({ scene, direction, onCapture }) {
   return (
     <View ref={viewRef} aria-hidden collapsable={false} style={styles.canvas}>
       <Viewport gl={GL_OPTIONS}>
-        <ThumbnailScene
-          designScene={scene}
-          direction={direction}
-          onPresented={captureScene}
-        />
+        {model && (
+          <ThumbnailScene
+            model={model}
+            direction={direction}
+            onPresented={captureScene}
+          />
+        )}
       </Viewport>
     </View>
   );
 }
 
-function ThumbnailScene({ designScene, direction, onPresented }) {
+function ThumbnailScene({ model, direction, onPresented }) {
   const invalidate = useThree(state => state.invalidate);
-  const grid = useMemo(
-    () => decodeVoxelRuns(designScene.voxelRuns),
-    [designScene],
-  );
-  const camera = useMemo(
-    () => createThumbnailCamera(createVoxelHull(grid), direction),
-    [grid, direction],
-  );
+  const groupRef = useRef(null);
   const timerRef = useRef(null);
 
   useFrame(({ gl, scene }) => {
-    gl.render(scene, camera);
+    const hull = model.grid
+      ? createVoxelHull(model.grid)
+      : createObjectHull(groupRef.current);
+    gl.render(scene, createThumbnailCamera(hull, direction));
     // expo-gl queues its calls; getError blocks until the queue has run.
     gl.getContext().getError();
     timerRef.current ??= setTimeout(onPresented, PRESENTATION_DELAY_MS);
@@ -68,9 +72,9 @@ function ThumbnailScene({ designScene, direction, onPresented }) {
       clearTimeout(timerRef.current);
       timerRef.current = null;
     };
-  }, [camera, onPresented, invalidate]);
+  }, [model, direction, onPresented, invalidate]);
 
-  return <VoxelModel grid={grid} palette={designScene.palette} />;
+  return <group ref={groupRef}>{model.element}</group>;
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,7 @@ export function DesignViewer({ scenePath, thumbnailPath, insets = NO_INSETS }) {
   const { model, error, canRetry, retry } = useSharedScene(scenePath);
   const isFocused = useIsFocused();
   const [drawnModel, setDrawnModel] = useState(null);
-  const isDrawn = isFocused && drawnModel === model;
+  const isDrawn = isFocused && model !== null && drawnModel === model;
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -10,7 +10,6 @@ import { createSoftDiscs } from './shapes/createSoftDiscs';
 import { TouchSurface } from './TouchSurface';
 import { useOrbitCamera } from './useOrbitCamera';
 import { Viewport } from './Viewport';
-import { VoxelModel } from './VoxelModel';
 import { ZOOM_STEP } from './ZoomControls';
 
 const text = { ...strings.editor.camera, ...strings.sharedDesign.viewer };
@@ -54,7 +53,7 @@ function GroundShadow({ bounds }) {
 
 /** One model under the editor's camera and gestures. Its limits are fixed when it mounts. */
 export function OrbitView({ model, insets, onCreated }) {
-  const { grid, palette, bounds } = model;
+  const { element, bounds } = model;
   const { top, bottom } = insets;
   const camera = useOrbitCamera(getCameraLimits(bounds));
   const arbiter = useMemo(() => new GestureArbiter(camera), [camera]);
@@ -87,7 +86,7 @@ export function OrbitView({ model, insets, onCreated }) {
       <Viewport onCreated={onCreated}>
         <CameraRig camera={camera} />
         <GroundShadow bounds={bounds} />
-        <VoxelModel grid={grid} palette={palette} />
+        {element}
       </Viewport>
       <TouchSurface
         arbiter={arbiter}

@@ -3,30 +3,24 @@ import { isRefusal } from '../../api/ApiError';
 import { getSharedSceneQuery } from '../../api/sharedScene';
 import { useUserServices } from '../../hooks/useUserServices';
 import { parseScene, SceneError } from '../../modeling/scene';
-import { decodeVoxelRuns } from '../../modeling/voxel/voxelRuns';
+import { useDisplayModel } from './useDisplayModel';
 
-function decodeModel(text) {
-  const { palette, voxelRuns } = parseScene(text);
-  const grid = decodeVoxelRuns(voxelRuns);
-  const bounds = grid.getBounds();
-  if (!bounds) {
-    throw new SceneError('scene_invalid', 'voxelRuns must not be empty');
-  }
-  return { grid, palette, bounds };
-}
-
-/** Downloads and decodes the scene at `scenePath`. `error` is an ApiError or a SceneError. */
+/** Downloads the scene at `scenePath` and prepares it for drawing. */
 export function useSharedScene(scenePath) {
   const query = useQuery({
     ...getSharedSceneQuery(useUserServices(), scenePath),
-    select: decodeModel,
+    select: parseScene,
     structuralSharing: false,
   });
-  const { error } = query;
+  const { model, error: modelError } = useDisplayModel(query.data);
   return {
-    model: query.data,
-    error,
-    canRetry: !(error instanceof SceneError || isRefusal(error)),
+    model,
+    error: query.error ?? modelError,
+    canRetry: !(
+      modelError ||
+      query.error instanceof SceneError ||
+      isRefusal(query.error)
+    ),
     retry: () => query.refetch(),
   };
 }

@@ -27,19 +27,22 @@ export const exportSheet = {
     },
     loose_parts: {
       title: 'Loose parts',
-      message: "The bright pink blocks aren't joined to the rest.",
+      message: "The bright pink parts aren't joined to the rest.",
     },
   },
   export: 'Export STL',
+  analyzing: 'Checking your model…',
   exporting: 'Making your file…',
   shareAgain: 'Share again',
   shared: 'Your print file is ready!',
   emptyTitle: 'Nothing to print yet',
-  emptyMessage: 'Add some blocks first, then come back to print them.',
+  emptyMessage: 'Build something first, then come back to print it.',
   keepBuilding: 'Keep building',
   errors: {
+    holes_remove_everything:
+      'Your holes cut everything away. Move them or make them smaller.',
     too_many_triangles:
-      'This design has more than 1,000,000 triangles. Fill in some gaps, then try again.',
+      'This design has more than 1,000,000 triangles. Make it simpler, then try again.',
     write_failed:
       'This device may be full. Free up some space, then try again.',
     permission_denied:

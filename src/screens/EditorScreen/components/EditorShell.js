@@ -93,6 +93,12 @@ export function EditorShell({
   const [isSharing, setIsSharing] = useState(false);
   const [isCapturingCovers, setIsCapturingCovers] = useState(false);
 
+  // The analysis of a large solid can exhaust memory. A failed save does not prevent an export.
+  async function openExportSheet() {
+    await saver.save({ shouldUpload: false });
+    setIsExporting(true);
+  }
+
   async function openShareSheet() {
     if (await saver.saveOnRequest()) {
       setIsSharing(true);
@@ -147,7 +153,7 @@ export function EditorShell({
       >
         <EditorHeader
           saver={saver}
-          onExport={() => setIsExporting(true)}
+          onExport={openExportSheet}
           onShare={openShareSheet}
           onHint={showHint}
         />

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
-import { findLooseParts } from '../../../modeling/export';
 import { createExportFileName } from '../../../services/export/createExportFileName';
 import { strings } from '../../../translations';
 import { ExportProgress } from './ExportProgress';
@@ -13,17 +12,22 @@ import { useStlExport } from './useStlExport';
 const text = strings.exportSheet;
 
 /** The sheet's content. It mounts each time the sheet opens, and outlives `isVisible` briefly. */
-export function ExportForm({ isVisible, document, title, onLoosePartsChange }) {
-  const printSize = usePrintSize(document);
+export function ExportForm({
+  isVisible,
+  document,
+  analysis,
+  title,
+  onLoosePartsChange,
+}) {
+  const printSize = usePrintSize(document, analysis.bounds);
   const stlExport = useStlExport(
     document,
     createExportFileName(title, printSize.longestSideMm),
   );
-  const looseParts = useMemo(() => findLooseParts(document.grid), [document]);
   const isExporting = stlExport.progress !== null;
 
   const handleVisibilityChange = useEffectEvent(() => {
-    onLoosePartsChange(isVisible ? looseParts.looseGrid : null);
+    onLoosePartsChange(isVisible ? analysis.looseParts : null);
     if (!isVisible) {
       stlExport.cancelExport();
       printSize.commitDraft();
@@ -45,11 +49,12 @@ export function ExportForm({ isVisible, document, title, onLoosePartsChange }) {
     <>
       <PrintabilityNotices
         sizeMm={printSize.sizeMm}
-        connectedComponentCount={looseParts.connectedComponentCount}
+        connectedComponentCount={analysis.connectedComponentCount}
       />
       <SizeControls printSize={printSize} isDisabled={isExporting} />
       {isExporting ? (
         <ExportProgress
+          label={text.exporting}
           progress={stlExport.progress}
           onCancel={stlExport.cancelExport}
         />

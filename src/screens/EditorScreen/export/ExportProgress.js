@@ -5,19 +5,13 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const text = strings.exportSheet;
-
-/** Replaces the export button, at the same height, while the file is being made. */
-export function ExportProgress({ progress, onCancel }) {
+/** Has the height of the export button, which it replaces. */
+export function ExportProgress({ label, progress, onCancel }) {
   return (
     <View style={styles.row}>
       <View style={styles.status}>
-        <AppText variant="bodyBold">{text.exporting}</AppText>
-        <ProgressBar
-          progress={progress}
-          label={text.exporting}
-          color={colors.primary}
-        />
+        <AppText variant="bodyBold">{label}</AppText>
+        <ProgressBar progress={progress} label={label} color={colors.primary} />
       </View>
       <Button
         label={strings.common.cancel}

@@ -1,11 +1,11 @@
 import { strings } from '../../../translations';
 import { ModelSheet } from '../components/ModelSheet';
 import { EmptyExport } from './EmptyExport';
-import { ExportForm } from './ExportForm';
+import { PrintAnalysis } from './PrintAnalysis';
 
 /**
  * Sizes the open design, lists its printability warnings and shares it as an STL file.
- * `onLoosePartsChange` receives the voxels to highlight, or null when there are none or the sheet
+ * `onLoosePartsChange` receives the parts to highlight, or null when there are none or the sheet
  * closes. `onHeightChange` receives the sheet's height in points.
  */
 export function ExportSheet({
@@ -26,7 +26,8 @@ export function ExportSheet({
       {document.isEmpty() ? (
         <EmptyExport onClose={onClose} />
       ) : (
-        <ExportForm
+        <PrintAnalysis
+          onClose={onClose}
           isVisible={isVisible}
           document={document}
           title={title}

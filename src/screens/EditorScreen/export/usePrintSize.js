@@ -2,18 +2,16 @@ import { useState, useSyncExternalStore } from 'react';
 import { parseSizeMm, roundSizeMm } from '../../../services/export/printSize';
 
 /**
- * The print size of a non-empty document. A slider gesture or typed text is a draft, which is
+ * The print size of a model with these bounds. A slider gesture or typed text is a draft, which is
  * shown at once and stored as `exportScale` only by `commitDraft`: one change per gesture.
  */
-export function usePrintSize(document) {
+export function usePrintSize(document, { min, max }) {
   const exportScale = useSyncExternalStore(
     listener => document.subscribe(listener),
     () => document.exportScale,
   );
   /** @type {[{ text: string, isSliding?: boolean, wasRefused?: boolean } | null, Function]} */
   const [draft, setDraft] = useState(null);
-  // The sheet is modal, so the model cannot change while this hook is mounted.
-  const [{ min, max }] = useState(() => document.getBounds());
 
   const extents = max.map((value, axis) => value - min[axis]);
   const longestExtent = Math.max(...extents);
