@@ -30,6 +30,7 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
       invalidateKey(getClassQueryKey(userId, classId));
       invalidateKey(getClassListQuery(services).queryKey);
     },
+    assignment: () => invalidateKey([userId, 'challenges']),
     membership() {
       invalidateKey(getMeQueryKey(userId));
       invalidateKey([userId, 'challenges']);
