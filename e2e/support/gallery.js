@@ -24,7 +24,7 @@ export function createUniqueWord() {
   return Array.from({ length: 9 }, pickLetter).join('');
 }
 
-async function uploadSampleCover(account, sampleName) {
+export async function uploadSampleCover(account, sampleName) {
   const bytes = await readFile(
     path.join(SAMPLE_DIRECTORY, `${sampleName}.png`),
   );
