@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { images } from '../../../assets';
-import { resolveHeroIndex } from '../../../components/viewport/hero/defaultHeroes';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { HeroFigure } from '../../../components/HeroFigure';
 import { BONUS_REWARDS, LEVEL_REWARDS } from '../../../config/levelRewards';
 import { strings } from '../../../translations';
 import {
@@ -32,11 +31,7 @@ function HeroMarker({ layout, point, user }) {
         { left: point.x - width / 2, top: point.y - height * 0.9 },
       ]}
     >
-      <Image
-        source={images.heroes[resolveHeroIndex(user.defaultHeroIndex)]}
-        resizeMode="contain"
-        style={{ width, height }}
-      />
+      <HeroFigure maker={user} height={height} />
     </View>
   );
 }
