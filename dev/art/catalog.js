@@ -8,6 +8,7 @@ import { HERO_ARTWORKS } from './artworks/heroes';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
+import { SHAPE_ARTWORKS } from './artworks/shapes';
 import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 
 /**
@@ -33,6 +34,7 @@ export const ARTWORKS = [
   ...BADGE_ARTWORKS,
   ...DESIGN_STEP_ARTWORKS,
   ...PORTRAIT_ARTWORKS,
+  ...SHAPE_ARTWORKS,
   ...VOXEL_DESIGN_ARTWORKS,
   ...CHALLENGE_ARTWORKS,
 ];

@@ -6,16 +6,20 @@ import { TOOL_UNLOCKS } from './toolUnlocks';
  * @property {number} level
  * @property {'title' | 'decoration' | 'tool' | 'accessory'} type
  * @property {string} id key into `strings.rewards` and `images.rewards`
- * @property {boolean} [hasEditor] tools only: false if no editor offers the tool
+ * @property {string} [module] tools only: the design module whose editor has the tool
  */
 
-const BLOCKER_TOOL_IDS = ['mirror', 'boxFill'];
+const TOOL_MODULES = {
+  mirror: 'blocker',
+  subtract: 'shaper',
+  boxFill: 'blocker',
+};
 
 const TOOL_REWARDS = TOOL_UNLOCKS.map(({ toolId, minLevel }) => ({
   level: minLevel,
   type: 'tool',
   id: toolId,
-  hasEditor: BLOCKER_TOOL_IDS.includes(toolId),
+  module: TOOL_MODULES[toolId],
 }));
 
 const COSMETIC_REWARDS = [

@@ -7,10 +7,7 @@ import { strings } from '../../translations';
 const text = strings.progress.rewards;
 
 export function hasRewardAction(reward) {
-  return (
-    ['decoration', 'accessory'].includes(reward.type) ||
-    Boolean(reward.hasEditor)
-  );
+  return reward.type !== 'title';
 }
 
 /** Returns `{ label, icon, run }` that takes the user to an earned reward, or null if it has no destination. */
@@ -26,7 +23,7 @@ export function useRewardAction(reward) {
       // The open design stays open, with its edits and its undo history.
       rootNavigation.setParams(params);
     } else {
-      startDesign('blocker', params);
+      startDesign(reward.module, params);
     }
   }
 
@@ -43,6 +40,14 @@ export function useRewardAction(reward) {
     return isEditing()
       ? null
       : { label: text.tryAccessory, icon: 'tshirt-crew', run: openHeroEditor };
+  }
+  // An open design of another module has no such tool.
+  if (
+    reward.type === 'tool' &&
+    isEditing() &&
+    rootNavigation.getCurrentRoute().params.module !== reward.module
+  ) {
+    return null;
   }
   return reward.type === 'tool'
     ? { label: text.tryTool, icon: 'hammer-wrench', run: tryTool }

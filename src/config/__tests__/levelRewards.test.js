@@ -35,10 +35,13 @@ test('every named badge has an image', () => {
   );
 });
 
-test('subtract is the only tool without an editor', () => {
-  expect(
-    listIds(LEVEL_REWARDS.filter(reward => reward.hasEditor === false)),
-  ).toEqual(['subtract']);
+test('each tool names the module whose editor has it', () => {
+  const tools = LEVEL_REWARDS.filter(reward => reward.type === 'tool');
+  expect(tools.map(({ id, module }) => [id, module])).toEqual([
+    ['mirror', 'blocker'],
+    ['subtract', 'shaper'],
+    ['boxFill', 'blocker'],
+  ]);
 });
 
 test('getRewardsBetween excludes fromLevel and includes toLevel', () => {

@@ -100,8 +100,7 @@ export const rewards = {
     },
     subtract: {
       name: 'Hole cutter',
-      description:
-        'Cuts holes in shapes. It’s saved for you until the Shaper editor arrives.',
+      description: 'Turn any shape into a hole in Shaper, and cut with it.',
     },
     boxFill: {
       name: 'Box',

@@ -1,10 +1,10 @@
 import { VoxelDocument } from '../../../modeling/voxel/VoxelDocument';
 import { strings } from '../../../translations';
+import { GuidePicture } from '../guide/GuidePicture';
 import { CAMERA_LIMITS, getFramingBounds } from './blockerCamera';
 import { BlockerScene } from './BlockerScene';
 import { BlockerToolbar } from './BlockerToolbar';
 import { getDragFrame, getOrbitFrame, getTapFrame } from './guideFrames';
-import { GuidePicture } from './GuidePicture';
 import { useBlockerTools } from './useBlockerTools';
 
 const guideText = strings.editor.blocker.guide;

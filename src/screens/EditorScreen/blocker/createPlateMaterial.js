@@ -8,6 +8,7 @@ import {
 } from 'three';
 import { GRID_SIZE } from '../../../modeling/voxel/gridLayout';
 import { colors } from '../../../theme';
+import { GRID_LINE_GLSL } from '../gridLineGlsl';
 
 const VERTEX_SHADER = `
 varying vec2 vCell;
@@ -17,7 +18,6 @@ void main() {
   gl_Position = projectionMatrix * viewMatrix * scenePosition;
 }`;
 
-// Lines are computed per pixel, so they are smooth on Android, which has no anti-aliasing.
 const FRAGMENT_SHADER = `
 uniform vec3 surfaceColor;
 uniform vec3 lineColor;
@@ -25,14 +25,7 @@ uniform vec3 shadowColor;
 uniform sampler2D footprint;
 varying vec2 vCell;
 
-float getLineCoverage(float period, float halfWidth) {
-  vec2 cellsPerPixel = fwidth(vCell);
-  vec2 lineDistance = abs(fract(vCell / period + 0.5) - 0.5) * period;
-  vec2 coverage = 1.0 - smoothstep(vec2(0.0), halfWidth + 1.3 * cellsPerPixel, lineDistance);
-  coverage *= 1.0 - smoothstep(0.12, 0.5, cellsPerPixel / period);
-  return max(coverage.x, coverage.y);
-}
-
+${GRID_LINE_GLSL}
 float sampleFootprint(float x, float z) {
   return texture2D(footprint, (vCell + vec2(x, z)) / ${GRID_SIZE}.0).r;
 }

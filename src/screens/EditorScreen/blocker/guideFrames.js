@@ -1,23 +1,11 @@
+import { projectPoint } from '../../../modeling/camera/orbitCamera';
 import {
-  clampNumber,
-  projectPoint,
-  THREE_QUARTER_ANGLES,
-} from '../../../modeling/camera/orbitCamera';
-
-/**
- * Each function maps a loop's progress, 0 to 1, to one frame of a guide picture:
- * `{ pose, voxels: { cell, colorIndex, scale }[], hand: { x, y, lift } }`.
- */
-
-export const PICTURE_SIZE = { width: 300, height: 250 };
-export const PLATE_SIDE = 5;
-
-const POSE = {
-  ...THREE_QUARTER_ANGLES,
-  target: [2.5, 0.5, 2.5],
-  distance: 15.5,
-  screenOffsetY: 0,
-};
+  getDragLift,
+  getRamp,
+  interpolatePoint,
+  PICTURE_SIZE,
+  POSE,
+} from '../guide/guideAnimation';
 
 const TAPPED_VOXELS = [
   { cell: [1, 0, 2], colorIndex: 5 },
@@ -37,25 +25,8 @@ const STAIR_VOXELS = [
   { cell: [3, 0, 3], colorIndex: 12 },
 ];
 
-/** Rises smoothly from 0 at `start` to 1 at `end`. */
-function getRamp(value, start, end) {
-  const fraction = clampNumber((value - start) / (end - start), 0, 1);
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 function projectCellBase([x, y, z]) {
   return projectPoint(POSE, PICTURE_SIZE, [x + 0.5, y, z + 0.5]);
-}
-
-function interpolatePoint(from, to, fraction) {
-  return {
-    x: from.x + (to.x - from.x) * fraction,
-    y: from.y + (to.y - from.y) * fraction,
-  };
-}
-
-function getDragLift(progress) {
-  return 1 - getRamp(progress, 0.04, 0.12) + getRamp(progress, 0.82, 0.9);
 }
 
 export function getTapFrame(progress) {

@@ -12,8 +12,16 @@ export const TOOL_BUTTON_HEIGHT = 58;
 /** Six labels share the width of the narrowest phone. */
 const MAX_LABEL_SCALE = 1.1;
 
+function getRole(isActive, isToggle) {
+  if (isActive === undefined) {
+    return 'button';
+  }
+  return isToggle ? 'switch' : 'radio';
+}
+
 /**
- * A toolbar button that is a choice among tools or, with `isToggle`, a switch.
+ * A toolbar button that is a choice among tools or, with `isToggle`, a switch. Without
+ * `isActive` it is a plain action.
  * Below the tool's unlock level it shows a padlock and gives `onHint` that level, the XP
  * still needed and a way to the challenges.
  */
@@ -48,7 +56,7 @@ export function ToolButton({
   }
   return (
     <PressableScale
-      role={isToggle ? 'switch' : 'radio'}
+      role={getRole(isActive, isToggle)}
       aria-checked={isActive}
       label={label}
       onPress={onPress}

@@ -8,9 +8,9 @@ import {
 import { FACE_ANGLES } from '../../../modeling/camera/viewCube';
 import { DEFAULT_PALETTE } from '../../../modeling/voxel/palette';
 import { colors } from '../../../theme';
-import { GuideHand } from '../guide/GuideHand';
-import { useLoopProgress } from '../guide/useLoopProgress';
-import { PICTURE_SIZE, PLATE_SIDE } from './guideFrames';
+import { GuideHand } from './GuideHand';
+import { useLoopProgress } from './useLoopProgress';
+import { PICTURE_SIZE, PLATE_SIDE } from './guideAnimation';
 
 const LOOP_DURATION_MS = 3200;
 const FACE_BASES = Object.values(FACE_ANGLES).map(getCameraBasis);
@@ -48,12 +48,14 @@ function listVisibleFaces(pose, voxels) {
   const cameraRight = getCameraBasis(pose).right;
   return voxels
     .filter(voxel => voxel.scale > 0)
-    .flatMap(({ cell: [x, y, z], colorIndex, scale }) => {
-      const halfSide = scale / 2;
-      const center = [x + 0.5, y + halfSide, z + 0.5];
+    .flatMap(({ cell: [x, y, z], colorIndex, scale, size = [1, 1, 1] }) => {
+      const halfSize = size.map(length => (length * scale) / 2);
+      const center = [x + size[0] / 2, y + halfSize[1], z + size[2] / 2];
       const toEye = eye.map((value, axis) => value - center[axis]);
       return FACE_BASES.filter(
-        face => getDotProduct(face.backward, toEye) > halfSide,
+        face =>
+          getDotProduct(face.backward, toEye) >
+          Math.abs(getDotProduct(face.backward, halfSize)),
       ).map(({ right, up, backward }) => ({
         distance: Math.hypot(...toEye),
         color: DEFAULT_PALETTE[colorIndex - 1],
@@ -67,7 +69,8 @@ function listVisibleFaces(pose, voxels) {
             center.map(
               (value, axis) =>
                 value +
-                (backward[axis] + u * right[axis] + v * up[axis]) * halfSide,
+                (backward[axis] + u * right[axis] + v * up[axis]) *
+                  halfSize[axis],
             ),
           ),
         ),
@@ -76,9 +79,13 @@ function listVisibleFaces(pose, voxels) {
     .sort((first, second) => second.distance - first.distance);
 }
 
-/** Loops one of `guideFrames` in SVG, since the editor already holds the app's GL context. */
-export function GuidePicture({ getFrame }) {
-  const { pose, voxels, hand } = getFrame(useLoopProgress(LOOP_DURATION_MS));
+/**
+ * Loops `getFrame` in SVG, since the editor already holds the app's GL context. `Annotations`
+ * gets the frame as its props, and draws between the model and the hand.
+ */
+export function GuidePicture({ getFrame, Annotations }) {
+  const frame = getFrame(useLoopProgress(LOOP_DURATION_MS));
+  const { pose, voxels, hand } = frame;
 
   return (
     <Svg
@@ -104,6 +111,7 @@ export function GuidePicture({ getFrame }) {
           />
         </G>
       ))}
+      {Annotations && <Annotations {...frame} />}
       <GuideHand {...hand} />
     </Svg>
   );
