@@ -51,7 +51,6 @@ export const progress = {
     xpToGo: xp => `${formatXp(xp)} to go`,
     describeLevel: (level, name, status) =>
       `Level ${level}, ${name}, ${status}`,
-    bonus: name => `+ ${name}`,
     describeBonus: (level, name) => `Bonus at level ${level}, ${name}`,
     finale: {
       title: 'And beyond',

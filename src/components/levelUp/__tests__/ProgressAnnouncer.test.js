@@ -130,7 +130,7 @@ describe('celebration', () => {
   test('offers every reward of several levels, starting with a usable tool', async () => {
     await renderCelebration(3, 7);
 
-    expect(screen.getAllByRole('radio')).toHaveLength(4);
+    expect(screen.getAllByRole('radio')).toHaveLength(6);
     expect(screen.getByRole('radio', { name: 'Mirror' })).toBeChecked();
     fireEvent.press(screen.getByRole('radio', { name: 'Dolphin' }));
     expect(screen.getByRole('button', { name: 'See it' })).toBeOnTheScreen();
@@ -169,7 +169,7 @@ describe('celebration', () => {
 
   test.each([
     ['a tool without an editor', 5, 6],
-    ['a title', 3, 4],
+    ['a title', 14, 15],
     ['a level without a reward', 20, 21],
   ])('has one button for %s', async (_, fromLevel, toLevel) => {
     await renderCelebration(fromLevel, toLevel);

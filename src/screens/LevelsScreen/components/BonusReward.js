@@ -1,49 +1,63 @@
-import { Image, StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { getRewardDetails } from '../../../components/progress/rewardDetails';
-import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+import { colors, radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const text = strings.progress.levels;
-const PICTURE_SIZE = 44;
+const BUBBLE_SIZE = 58;
 
-/** A level's second reward, under the sign of its stop. */
-export function BonusReward({ layout, reward, onPress }) {
+/** A level's second reward. It floats below its islet on the outer side, clear of the bridge and the hero. */
+export function BonusReward({ layout, reward, user, onPress }) {
   const { name, image, tint } = getRewardDetails(reward);
   const { x, y, isLeft } = layout.stops[reward.level - 1];
   const inset =
-    (isLeft ? x : layout.width - x) + layout.isletWidth / 2 + spacing.xs;
+    (isLeft ? x : layout.width - x) - layout.isletWidth / 2 - spacing.xs;
+  const isUnlocked = user.level >= reward.level;
 
   return (
     <PressableScale
-      label={text.describeBonus(reward.level, name)}
+      label={strings.progress.levels.describeBonus(reward.level, name)}
       onPress={() => onPress(reward)}
       style={[
-        styles.pill,
-        { top: y + spacing.md, backgroundColor: tint },
+        styles.bubble,
+        { top: y + layout.isletWidth * 0.32, backgroundColor: tint },
         isLeft ? { left: inset } : { right: inset },
       ]}
     >
       <Image source={image} resizeMode="contain" style={styles.picture} />
-      <AppText variant="captionBold">{text.bonus(name)}</AppText>
+      <View style={[styles.status, isUnlocked && styles.unlockedStatus]}>
+        <Icon
+          name={isUnlocked ? 'check-bold' : 'lock'}
+          size={12}
+          color={colors.text}
+        />
+      </View>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
+  bubble: {
     position: 'absolute',
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
+    width: BUBBLE_SIZE,
+    height: BUBBLE_SIZE,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
-    borderWidth: 2,
+    justifyContent: 'center',
+    borderWidth: 3,
     borderColor: colors.card,
     borderRadius: radii.pill,
     ...shadows.card,
   },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  picture: { width: BUBBLE_SIZE - 10, height: BUBBLE_SIZE - 10 },
+  status: {
+    position: 'absolute',
+    bottom: -spacing.md,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  unlockedStatus: { backgroundColor: colors.xp },
 });

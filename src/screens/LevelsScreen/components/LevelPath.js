@@ -86,6 +86,7 @@ function ScrollingPath({ size, user, onSelectReward }) {
           key={reward.id}
           layout={layout}
           reward={reward}
+          user={user}
           onPress={onSelectReward}
         />
       ))}
