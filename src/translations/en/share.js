@@ -76,7 +76,7 @@ export const share = {
   },
   empty: {
     title: 'Nothing to share yet',
-    message: 'This design is empty. Add some blocks first!',
+    message: 'This design is empty. Build something first!',
     action: 'Keep building',
   },
   removed: {

@@ -6,7 +6,7 @@ const validateFields = fields =>
     description: '',
     tags: [],
     tagText: '',
-    visibility: 'public',
+    classId: null,
     allowRemix: true,
     ...fields,
   });

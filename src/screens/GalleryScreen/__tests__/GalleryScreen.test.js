@@ -201,3 +201,57 @@ test('an offline start shows Featured with thumbnails, although it was never ope
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Like / })).toBeDisabled();
 });
+
+describe('the Class tab', () => {
+  const STUDENT = {
+    accountType: 'class',
+    isMinor: true,
+    classes: [{ id: 'otters', name: 'Otters', status: 'active' }],
+  };
+
+  async function joinThroughSheet(user) {
+    const { joinCode } = fakeApi.database.addClass({ name: 'Foxes' });
+    await renderGallery({ user });
+    await pressRole('tab', 'Class');
+    await pressRole('button', 'Join a class');
+    fireEvent.changeText(screen.getByLabelText('Class code'), joinCode);
+    await pressRole('button', 'Next');
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Join this class' }),
+    );
+  }
+
+  test('an under-13 has Featured and Class only', async () => {
+    await renderGallery({ user: STUDENT });
+    expect(screen.getAllByRole('tab')).toEqual([
+      screen.getByRole('tab', { name: 'Featured' }),
+      screen.getByRole('tab', { name: 'Class' }),
+    ]);
+  });
+
+  test('a search stays in it', async () => {
+    await renderGallery({ user: STUDENT });
+    await pressRole('tab', 'Class');
+    fireEvent.changeText(
+      screen.getByLabelText('Search titles and tags'),
+      'boat',
+    );
+
+    await screen.findByText('Nothing found');
+    expect(screen.getByRole('tab', { name: 'Class' })).toBeSelected();
+  });
+
+  test('a removed student joins another class at once', async () => {
+    await joinThroughSheet({ ...STUDENT, classes: [] });
+    expect(
+      await screen.findByText('Nothing from your class yet'),
+    ).toBeOnTheScreen();
+  });
+
+  test('an email account waits for the teacher', async () => {
+    await joinThroughSheet({});
+    expect(
+      await screen.findByText('Your teacher will let you into Foxes soon.'),
+    ).toBeOnTheScreen();
+  });
+});

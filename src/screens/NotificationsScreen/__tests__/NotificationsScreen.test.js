@@ -12,6 +12,12 @@ jest.mock('@shopify/flash-list', () => ({
 
 const READ_OPERATION = 'POST /notifications/read';
 const ACTORS = ['Maya', 'Leo', 'Zoë'].map(name => createFakeActor(name));
+const CLASS_FIELDS = {
+  designId: null,
+  designTitle: null,
+  classId: 'otters',
+  className: 'Otters',
+};
 
 /** `notifications` are newest first. */
 function renderNotifications(notifications, setUpApi) {
@@ -51,6 +57,15 @@ test.each([
     'Your comment was taken down',
     { type: 'removed', actors: [], commentBody: 'Ugh' },
   ],
+  ['Your teacher has hidden Moon rocket for now', { type: 'hidden' }],
+  [
+    'Your teacher has hidden your comment',
+    { type: 'hidden', commentBody: 'Wow' },
+  ],
+  ['Moon rocket is back in the gallery!', { type: 'restored' }],
+  ['Maya joined Otters', { type: 'student_joined', ...CLASS_FIELDS }],
+  ['Maya asked to join Otters', { type: 'join_requested', ...CLASS_FIELDS }],
+  ['Welcome to Otters!', { type: 'join_approved', ...CLASS_FIELDS }],
 ])('shows "%s"', async (expectedText, notification) => {
   await renderNotifications([notification]);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

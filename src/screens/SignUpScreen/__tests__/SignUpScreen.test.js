@@ -57,11 +57,22 @@ test('an invalid email is reported and nothing is sent', async () => {
 
 test('a boundary year sends the birthday answer', async () => {
   const fakeApi = await renderFilledForm({ birthYear: dayjs().year() - 13 });
-  fireEvent.press(screen.getByRole('radio', { name: 'Not yet' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Yes' }));
   submitForm();
 
   await waitFor(() => expect(fakeApi.listRequests(SIGN_UP)).toHaveLength(1));
-  expect(fakeApi.listRequests(SIGN_UP)[0].body.hasHadBirthday).toBe(false);
+  expect(fakeApi.listRequests(SIGN_UP)[0].body.hasHadBirthday).toBe(true);
+});
+
+test('a child who is not 13 yet cannot send an email address', async () => {
+  await renderFilledForm({ birthYear: dayjs().year() - 13 });
+  fireEvent.press(screen.getByRole('radio', { name: 'Not yet' }));
+
+  expect(
+    screen.getByText(strings.classAccounts.signUpNeedsCode),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Email')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Create account' })).toBeNull();
 });
 
 test("the server's field error is shown once, beside its field", async () => {

@@ -47,11 +47,12 @@ function SharingEditor() {
   return <ShareSheet designId={DESIGN_ID} onFinish={() => {}} />;
 }
 
-async function renderWorkshop({ voxelCount = 1, ...designFields } = {}) {
+async function renderWorkshop({ voxelCount = 1, user, ...designFields } = {}) {
   const fakeApi = createFakeApi();
   const result = await renderWithNavigation({
     screens: { Workshop: WorkshopScreen, Editor: SharingEditor },
     fakeApi,
+    user,
   });
   const services = result.getServices();
   await act(async () => {
@@ -243,4 +244,69 @@ test('deleting a design that was handed in says so', async () => {
   });
   await pressButtons('Options for Boat', 'Delete');
   expectText(/You handed this in/);
+});
+
+describe('in a class', () => {
+  const OTTERS = {
+    id: '0d9a3c52-61f4-4b7e-8a2d-5c1e7f9b3a40',
+    name: 'Otters',
+    status: 'active',
+  };
+
+  async function openShareSheet(options) {
+    const result = await renderWorkshop(options);
+    await pressButtons('Options for Boat', 'Share');
+    return result;
+  }
+
+  test('an under-13 shares with their class and has no other choice', async () => {
+    const { listShareBodies } = await openShareSheet({
+      user: { isMinor: true, classes: [OTTERS] },
+    });
+    await finishCaptures();
+    await pressButtons('I promise');
+    expect(screen.queryByText('Everyone')).toBeNull();
+
+    await pressButtons('Share with class');
+    expect(listShareBodies()).toMatchObject([
+      { visibility: 'class', classId: OTTERS.id },
+    ]);
+  });
+
+  test('an email account can choose everyone instead', async () => {
+    const { listShareBodies } = await openShareSheet({
+      user: { classes: [OTTERS] },
+    });
+    await finishCaptures();
+    await pressButtons('I promise');
+    expect(screen.getByRole('radio', { name: 'Otters' })).toBeChecked();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Everyone' }));
+    await pressButtons('Share to Gallery');
+    expect(listShareBodies()).toMatchObject([{ visibility: 'public' }]);
+    expect(listShareBodies()[0]).not.toHaveProperty('classId');
+  });
+
+  test('a remix of a class-only design is offered to that class only', async () => {
+    await openShareSheet({
+      user: { classes: [{ ...OTTERS, id: 'foxes', name: 'Foxes' }, OTTERS] },
+      requiredClassId: OTTERS.id,
+    });
+    await pressButtons('I promise');
+    expect(screen.getByText('Only Otters will see this')).toBeOnTheScreen();
+    expect(screen.queryByText('Everyone')).toBeNull();
+    expect(screen.queryByText('Foxes')).toBeNull();
+  });
+
+  test.each([
+    ['Join a class to share', { user: { isMinor: true } }],
+    ['This one stays with you', { requiredClassId: OTTERS.id }],
+  ])(
+    'with no audience, the sheet says "%s"',
+    async (expectedTitle, options) => {
+      await openShareSheet(options);
+      expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Title')).toBeNull();
+    },
+  );
 });
