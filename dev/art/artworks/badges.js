@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { BADGE_EMBLEMS } from '../props/badgeEmblems';
 import {

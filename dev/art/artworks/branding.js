@@ -1,6 +1,6 @@
 import { CanvasTexture, SRGBColorSpace } from 'three';
 import { buildMesh } from '../../../src/components/viewport/shapes/ShapeBatch';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addPalmCrown } from '../../../src/screens/WorldScreen/scene/scenery/plants';
 import { frameObject } from '../frameObject';
 

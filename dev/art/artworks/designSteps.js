@@ -2,7 +2,7 @@ import {
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { buildPerson, HOLDING_POSE } from '../people';
 import { HELD_PROPS } from '../people/heldProps';

@@ -2,7 +2,7 @@ import {
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addRocketBody } from '../../../src/screens/WorldScreen/scene/decorations/rocket';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import {

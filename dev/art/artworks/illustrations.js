@@ -3,7 +3,7 @@ import {
   STANDING_POSE,
   WAVING_POSE,
 } from '../../../src/components/viewport/hero/poseHero';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import {
   buildHubScene,
   buildIsland,

@@ -1,6 +1,6 @@
 /** Outfits that only the people in briefs wear, in the format of character/parts/outfits.js. */
 import { SIDES } from '../../../src/modeling/character/parts/skull';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addHeart, addStroke } from '../props/reliefs';
 
 const { gold, navy, red, silver, slate, white, yellow } = sceneColors;

@@ -5,7 +5,7 @@ import {
 } from '../../../src/modeling/character/parts/hair/hairShapes';
 import { EYE_Y, SIDES } from '../../../src/modeling/character/parts/skull';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addHardHat } from '../props/objects';
 import { addStar } from '../props/reliefs';
 

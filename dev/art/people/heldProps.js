@@ -1,5 +1,5 @@
 /** What the people in briefs hold. The hand is at the origin, and a prop is about 1 unit tall. */
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addEyes } from '../../../src/screens/WorldScreen/scene/decorations/addEyes';
 import { addPuppyHead } from '../../../src/screens/WorldScreen/scene/decorations/puppy';
 import { addRocketBody } from '../../../src/screens/WorldScreen/scene/decorations/rocket';

@@ -2,8 +2,8 @@
 import {
   createRadialOutline,
   SPARKLE_OUTLINE,
-} from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+} from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addCup } from '../../../src/screens/WorldScreen/scene/landmarks/trophy';
 import { BUILDING_EMBLEMS } from './buildingEmblems';
 import {

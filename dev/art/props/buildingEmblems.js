@@ -1,6 +1,6 @@
 /** The emblems of the badges for building; see badgeEmblems.js. */
-import { SPARKLE_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { SPARKLE_OUTLINE } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addRainbowArch } from '../../../src/screens/WorldScreen/scene/decorations/rainbow';
 import { addCloud } from '../../../src/screens/WorldScreen/scene/scenery/sky';
 import { addHammer } from './objects';

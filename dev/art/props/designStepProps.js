@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addStroke } from './reliefs';
 
 const { blue, glass, navy, red, white, wood } = sceneColors;

@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addPlate, addStroke } from './reliefs';
 
 const { blue, gold, navy, orange, pink, red, violet, white, wood } =

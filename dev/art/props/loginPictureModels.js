@@ -1,6 +1,6 @@
 /** The picture password's models. Each differs from the others in outline as well as in colour. */
-import { createRadialOutline } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { createRadialOutline } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addEyes } from '../../../src/screens/WorldScreen/scene/decorations/addEyes';
 import {
   addRocketBody,

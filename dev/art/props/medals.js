@@ -1,6 +1,6 @@
-import { mixColors } from '../../../src/components/viewport/shapes/mixColors';
-import { createRadialOutline } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { mixColors } from '../../../src/modeling/shapes/mixColors';
+import { createRadialOutline } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addPlate } from './reliefs';
 
 export const METALS = {

@@ -1,6 +1,6 @@
 /** Objects about 2 units tall, centred on the origin, that several artworks share. */
-import { GEAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { GEAR_OUTLINE } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addPlate, addStroke } from './reliefs';
 
 const {

@@ -7,8 +7,8 @@ import {
   Vector3,
 } from 'three';
 import { addTaperedTube } from '../../../src/components/viewport/shapes/addTaperedTube';
-import { STAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { STAR_OUTLINE } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 
 function addGeometry(batch, color, geometry, transform) {
   const { position, normal } = geometry.attributes;

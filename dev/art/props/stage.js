@@ -1,9 +1,9 @@
 import { buildHero } from '../../../src/components/viewport/hero/buildHero';
 import { DEFAULT_HEROES } from '../../../src/components/viewport/hero/defaultHeroes';
 import { applyHeroPose } from '../../../src/components/viewport/hero/poseHero';
-import { createShadedGradient } from '../../../src/components/viewport/shapes/mixColors';
-import { SPARKLE_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { createShadedGradient } from '../../../src/modeling/shapes/mixColors';
+import { SPARKLE_OUTLINE } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { STILL_DETAIL } from '../frameObject';
 
 const { navy, sky, white, yellow } = sceneColors;

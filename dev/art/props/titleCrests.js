@@ -1,6 +1,6 @@
-import { mixColors } from '../../../src/components/viewport/shapes/mixColors';
-import { STAR_OUTLINE } from '../../../src/components/viewport/shapes/outlines';
-import { sceneColors } from '../../../src/components/viewport/shapes/sceneColors';
+import { mixColors } from '../../../src/modeling/shapes/mixColors';
+import { STAR_OUTLINE } from '../../../src/modeling/shapes/outlines';
+import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addMedal, MEDAL_SHAPES, METALS } from './medals';
 import { addGear, addHardHat, addLightBulb, addPencil } from './objects';
 import { addPlate, addStar, addStroke } from './reliefs';

@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 /** Adds a pair of glinting eyes that face +Z, at `position` and its mirror image in x. */
 export function addEyes(batch, { position: [x, y, z], radius }) {

@@ -1,5 +1,5 @@
 import { addTaperedTube } from '../../../../components/viewport/shapes/addTaperedTube';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
 const { navy, orange } = sceneColors;

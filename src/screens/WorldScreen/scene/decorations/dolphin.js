@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 import { addEyes } from './addEyes';
 import { addRipple } from './addRipple';
 import { addTaperedTube } from '../../../../components/viewport/shapes/addTaperedTube';

@@ -1,7 +1,7 @@
 import { Group } from 'three';
 import { buildMesh } from '../../../../components/viewport/shapes/ShapeBatch';
-import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { STAR_OUTLINE } from '../../../../modeling/shapes/outlines';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { blue, lime, orange, red, teal, violet, white, wood, yellow } =
   sceneColors;

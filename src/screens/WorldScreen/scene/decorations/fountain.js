@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { navy, orange, white, yellow } = sceneColors;
 const WATER = '#3FB6F7';

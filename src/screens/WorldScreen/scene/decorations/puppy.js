@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 import { addEyes } from './addEyes';
 
 const { blue, navy, white, yellow } = sceneColors;

@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { orange, red, sky, violet, yellow } = sceneColors;
 const BAND_COLORS = [red, orange, yellow, '#5FD36B', sky, violet];

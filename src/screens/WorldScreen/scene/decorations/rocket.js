@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { glass, orange, red, slate, white, yellow } = sceneColors;
 const FIN_OUTLINE = [

@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 import { addRipple } from './addRipple';
 
 const { glass, gold, orange, red, white } = sceneColors;

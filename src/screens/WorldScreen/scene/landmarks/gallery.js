@@ -1,5 +1,5 @@
-import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { STAR_OUTLINE } from '../../../../modeling/shapes/outlines';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { gold, green, orange, sky, teal, white, yellow } = sceneColors;
 const MARBLE = ['#E3E0F7', white];

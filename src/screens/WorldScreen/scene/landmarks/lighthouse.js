@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { blue, glass, gold, navy, red, rock, white } = sceneColors;
 const STRIPE_COUNT = 5;

@@ -1,5 +1,5 @@
-import { STAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { STAR_OUTLINE } from '../../../../modeling/shapes/outlines';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { gold, paving, red, white, yellow } = sceneColors;
 const HEDGE = ['#0C7F6E', '#2CC79A'];

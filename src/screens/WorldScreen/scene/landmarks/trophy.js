@@ -2,8 +2,8 @@ import {
   PENNANT_OUTLINE,
   SPARKLE_OUTLINE,
   STAR_OUTLINE,
-} from '../../../../components/viewport/shapes/outlines';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+} from '../../../../modeling/shapes/outlines';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { gold, orange, pink, red, silver, teal, violet, white, yellow } =
   sceneColors;

@@ -1,5 +1,5 @@
-import { GEAR_OUTLINE } from '../../../../components/viewport/shapes/outlines';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { GEAR_OUTLINE } from '../../../../modeling/shapes/outlines';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const {
   blue,

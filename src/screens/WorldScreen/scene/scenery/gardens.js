@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 import { BEACH_Y, LOWER_Y, MIDDLE_Y, UPPER_Y } from '../terrain';
 import {
   addBush,

@@ -1,5 +1,5 @@
-import { getFrondTemplate } from '../../../../components/viewport/shapes/shapeTemplates';
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { getFrondTemplate } from '../../../../modeling/shapes/shapeTemplates';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { darkWood, white, wood, yellow } = sceneColors;
 const PALM_SEGMENT_COUNT = 5;

@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { darkWood, navy, pink, red, white, wood, yellow } = sceneColors;
 

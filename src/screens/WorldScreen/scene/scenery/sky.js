@@ -1,4 +1,4 @@
-import { sceneColors } from '../../../../components/viewport/shapes/sceneColors';
+import { sceneColors } from '../../../../modeling/shapes/sceneColors';
 
 const { darkWood, orange, pink, teal, white, wood, yellow } = sceneColors;
 const BALLOON_COLORS = [
