@@ -98,14 +98,14 @@ export function createFakeCommentRoutes(database) {
     }),
 
     'PUT /gallery/{id}/comments/{commentId}': ({ params, body, user }) => {
-      const { id, displayName, defaultHeroIndex, level } = user;
+      const { id, displayName, defaultHeroIndex, hero, level } = user;
       const { presets } = strings.sharedDesign.comments;
       return {
         body:
           comments.find(comment => comment.id === params.commentId) ??
           database.addComment({
             id: params.commentId,
-            author: { id, displayName, defaultHeroIndex, level },
+            author: { id, displayName, defaultHeroIndex, hero, level },
             body: body.body ?? presets[body.presetId],
             presetId: body.presetId ?? null,
             canDelete: true,

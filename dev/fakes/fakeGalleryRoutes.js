@@ -7,6 +7,7 @@ export function createFakeMaker(fields) {
     id: randomUUID(),
     displayName: 'Sunny Fox',
     defaultHeroIndex: 1,
+    hero: null,
     level: 3,
     ...fields,
   };

@@ -20,7 +20,3 @@ export function createFakeHeroRoutes(database) {
     },
   };
 }
-
-export function createFakeHeroTables() {
-  return {};
-}

@@ -38,7 +38,7 @@ import {
   createFakeInsightRoutes,
   createFakeInsightTables,
 } from './fakeInsightRoutes';
-import { createFakeHeroRoutes, createFakeHeroTables } from './fakeHeroRoutes';
+import { createFakeHeroRoutes } from './fakeHeroRoutes';
 import { createFakePasswordResetRoutes } from './fakePasswordResetRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
@@ -81,7 +81,6 @@ export function createFakeDatabase() {
     ...createFakeAssignmentTables(),
     ...createFakeDashboardTables(),
     ...createFakeInsightTables(),
-    ...createFakeHeroTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -167,7 +166,11 @@ export function createFakeRoutes(database) {
     'GET /me': ({ user }) => ({ body: user }),
 
     'PATCH /me': ({ user, body }) => ({
-      body: database.addUser({ ...user, ...body }),
+      body: database.addUser({
+        ...user,
+        ...body,
+        ...('defaultHeroIndex' in body && { heroDesignId: null, hero: null }),
+      }),
     }),
 
     'POST /media': async ({ body }) => {

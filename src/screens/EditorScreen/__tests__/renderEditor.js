@@ -43,6 +43,12 @@ function reportLayout(testId, layout) {
   );
 }
 
+/** Lays the open editor out on a 390 × 844 screen. */
+export function reportEditorLayout() {
+  reportLayout('editor-viewport', { x: 0, y: 0, width: 390, height: 844 });
+  reportLayout('editor-work-area', { x: 0, y: 100, width: 390, height: 520 });
+}
+
 /** Renders a stack whose `openEditor` pushes the editor. Takes `renderWithProviders`' options. */
 export async function renderStack(options) {
   const navigationRef = createNavigationContainerRef();
@@ -69,8 +75,7 @@ export async function renderStack(options) {
 export async function renderNewDesign(options, params) {
   const result = await renderStack(options);
   await result.openEditor({ isNew: true, title: 'Boat', ...params });
-  reportLayout('editor-viewport', { x: 0, y: 0, width: 390, height: 844 });
-  reportLayout('editor-work-area', { x: 0, y: 100, width: 390, height: 520 });
+  reportEditorLayout();
   pressButton('Skip');
   return result;
 }

@@ -58,18 +58,44 @@ test('the level bar opens the levels', async () => {
 
 test('only a zone with a route has a button', async () => {
   await renderWorld();
-  expect(screen.getAllByRole('button', { name: /^Visit / })).toHaveLength(4);
+  expect(
+    screen.getAllByRole('button', { name: /^Visit |^Make your hero$/ }),
+  ).toHaveLength(4);
 });
 
 test.each([
   ['Challenges', 'Challenges'],
   ['Workshop', 'Workshop'],
   ['Gallery', 'Gallery'],
-  ['Hero', 'Profile'],
 ])('the %s zone opens the %s tab', async (zoneName, routeName) => {
   await renderWorld();
   fireEvent.press(screen.getByRole('button', { name: `Visit ${zoneName}` }));
   expect(mockNavigate).toHaveBeenCalledWith(routeName);
+});
+
+test('the Hero zone invites a user with a default hero to make one', async () => {
+  await renderWorld();
+  fireEvent.press(screen.getByRole('button', { name: 'Make your hero' }));
+  expect(mockNavigate).toHaveBeenCalledWith(
+    'Editor',
+    expect.objectContaining({ module: 'character', isNew: true }),
+  );
+});
+
+test('the Hero zone opens the profile once a hero is set', async () => {
+  const services = (await renderWorld()).getServices();
+  const scene = createEmptyScene('character');
+  await act(async () => {
+    await services.library.saveDesign({
+      id: DESIGN_ID,
+      module: 'character',
+      scene,
+    });
+    await services.heroChoice.setHero(DESIGN_ID);
+    await services.waitUntilIdle();
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Visit Hero' }));
+  expect(mockNavigate).toHaveBeenCalledWith('Profile');
 });
 
 test("the card shows today's challenge with its XP, and opens it", async () => {

@@ -1,4 +1,5 @@
 import { Box2, Vector2, Vector3 } from 'three';
+import { DEFAULT_HEROES } from '../../../components/viewport/hero/defaultHeroes';
 import { getDecorationIds, LEVEL_REWARDS } from '../../../config/levelRewards';
 import { buildDecorations, DECORATIONS } from '../scene/decorations';
 import { getHubScene } from '../scene/getHubScene';
@@ -65,7 +66,9 @@ test('every decoration is the reward of a level', () => {
 });
 
 test('a level that gives no decoration reuses the scene', () => {
-  expect(getHubScene(0, 4)).toBe(getHubScene(0, 6));
+  expect(getHubScene(DEFAULT_HEROES[0], 4)).toBe(
+    getHubScene(DEFAULT_HEROES[0], 6),
+  );
 });
 
 describe.each(LEVEL_REWARDS.filter(({ type }) => type === 'decoration'))(
@@ -77,10 +80,13 @@ describe.each(LEVEL_REWARDS.filter(({ type }) => type === 'decoration'))(
     );
 
     test(`joins the World at level ${level}`, () => {
-      const previousCount = countVertices(getHubScene(0, level - 1).root);
-      expect(countVertices(getHubScene(0, level).root) - previousCount).toBe(
-        countVertices(decoration.root),
+      const previousCount = countVertices(
+        getHubScene(DEFAULT_HEROES[0], level - 1).root,
       );
+      expect(
+        countVertices(getHubScene(DEFAULT_HEROES[0], level).root) -
+          previousCount,
+      ).toBe(countVertices(decoration.root));
     });
 
     test('is large enough to notice', () => {
