@@ -4,7 +4,6 @@ import { BRANDING_ARTWORKS } from './artworks/branding';
 import { CLASS_ACCOUNT_ARTWORKS } from './artworks/classAccounts';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
-import { HERO_ARTWORKS } from './artworks/heroes';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
@@ -25,7 +24,6 @@ import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 
 /** @type {Artwork[]} */
 export const ARTWORKS = [
-  ...HERO_ARTWORKS,
   ...ILLUSTRATION_ARTWORKS,
   ...GALLERY_ILLUSTRATION_ARTWORKS,
   ...CLASS_ACCOUNT_ARTWORKS,
