@@ -1,6 +1,8 @@
+import { buildCharacterSolid } from '../character/buildCharacterSolid';
 import { buildShaperSolid } from '../solid/buildShaperSolid';
 
 const SOLID_BUILDERS = {
+  character: buildCharacterSolid,
   shaper: scene => buildShaperSolid(scene.nodes),
 };
 
