@@ -78,6 +78,15 @@ export const images = {
     level_five: require('./badges/badge-level-five.png'),
     level_ten: require('./badges/badge-level-ten.png'),
   },
+  shapes: {
+    cube: require('./shapes/shape-cube.png'),
+    sphere: require('./shapes/shape-sphere.png'),
+    cylinder: require('./shapes/shape-cylinder.png'),
+    cone: require('./shapes/shape-cone.png'),
+    torus: require('./shapes/shape-torus.png'),
+    text: require('./shapes/shape-text.png'),
+    group: require('./shapes/shape-group.png'),
+  },
   designSteps: {
     empathise: require('./designSteps/step-empathise.png'),
     define: require('./designSteps/step-define.png'),
