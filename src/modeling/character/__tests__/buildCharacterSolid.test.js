@@ -1,6 +1,9 @@
 import { Vector3 } from 'three';
 import { inspectStl } from '../../../../dev/modeling/inspectStl';
-import { listCharacterSamples } from '../../../../dev/modeling/sampleCharacters';
+import {
+  createCharacterScene,
+  listCharacterSamples,
+} from '../../../../dev/modeling/sampleCharacters';
 import { createStlExport, runAllSteps } from '../../export/createStlExport';
 import { createEmptyScene, getSceneBoundsMm } from '../../scene';
 import { getBoundsSize, measurePositions } from '../../solid/bounds';
@@ -32,6 +35,14 @@ test.each(Object.keys(PART_CATALOG))('the samples use every %s part', kind => {
 test('a new character is about 60 mm tall', () => {
   expect(getSceneBoundsMm(createEmptyScene('character')).y).toBeCloseTo(60, -1);
 });
+
+test('goggles stay attached in front of the deepest fringe', () => {
+  const scene = createCharacterScene({
+    hair: 'afro',
+    accessories: ['goggles'],
+  });
+  expect(runAllSteps(buildCharacterSolid(scene)).shells).toHaveLength(1);
+}, 60000);
 
 describe.each(SAMPLES)('$name', ({ scene }) => {
   let solid;

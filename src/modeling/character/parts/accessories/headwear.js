@@ -126,6 +126,11 @@ export function addGoggles(batch, { fit }) {
             tubeRadius: 0.06,
             scale: [1, 1, 1.6],
           });
+          batch.addRod(navy, {
+            from: [0, 0, -0.02],
+            to: [0, 0, -0.26],
+            radius: 0.2,
+          });
           batch.addSphere(glass, {
             radius: 0.18,
             scale: [1, 1, 0.5],

@@ -1,1 +1,0 @@
-export * from '../../../modeling/shapes/outlines';
