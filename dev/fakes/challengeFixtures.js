@@ -73,6 +73,7 @@ export function createFakeChallenge(fields = {}) {
       'What would you change?',
     ],
     submission: null,
+    assignment: null,
     ...fields,
   };
 }

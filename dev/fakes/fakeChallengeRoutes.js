@@ -69,7 +69,8 @@ export function createFakeChallengeRoutes(database) {
 
   return {
     'GET /challenges': ({ user, query }) => {
-      const challenges = [...database.challenges.values()];
+      const allChallenges = [...database.challenges.values()];
+      const challenges = allChallenges.filter(({ assignment }) => !assignment);
       const today =
         challenges.findLast(({ date }) => date === query.localDate) ??
         database.addChallenge({ date: query.localDate });
@@ -81,6 +82,9 @@ export function createFakeChallengeRoutes(database) {
         body: {
           today: withSubmission(user, today),
           past: items.map(challenge => withSubmission(user, challenge)),
+          classChallenges: allChallenges
+            .filter(({ assignment }) => assignment)
+            .map(challenge => withSubmission(user, challenge)),
           nextCursor,
         },
       };

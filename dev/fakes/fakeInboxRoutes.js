@@ -23,6 +23,7 @@ export function createFakeInboxTables() {
         commentBody: null,
         classId: null,
         className: null,
+        challenge: null,
         isRead: false,
         createdAt: new Date().toISOString(),
         ...fields,

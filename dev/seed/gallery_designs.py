@@ -16,7 +16,7 @@ from sqlalchemy import select
 
 from shapeshore.accounts.models import Role, User
 from shapeshore.accounts.service import Registration, create_user, find_user_by_email, lock_user
-from shapeshore.challenges.models import Challenge, ChallengeTemplate
+from shapeshore.challenges.models import IS_DAILY, Challenge, ChallengeTemplate
 from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignStatus, Visibility
@@ -129,7 +129,9 @@ def find_latest_challenge(slug: str) -> Challenge | None:
     return db.session.scalar(
         select(Challenge)
         .join(ChallengeTemplate)
-        .where(ChallengeTemplate.slug == slug, Challenge.date <= get_local_date(TIME_ZONE))
+        .where(
+            IS_DAILY, ChallengeTemplate.slug == slug, Challenge.date <= get_local_date(TIME_ZONE)
+        )
         .order_by(Challenge.date.desc())
         .limit(1)
     )

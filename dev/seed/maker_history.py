@@ -13,7 +13,7 @@ from shapeshore.accounts.models import User
 from shapeshore.accounts.service import update_user
 from shapeshore.badges.catalog import Metric
 from shapeshore.badges.service import record_metrics
-from shapeshore.challenges.models import Challenge
+from shapeshore.challenges.models import IS_DAILY, Challenge
 from shapeshore.challenges.schedule import PAST_DAY_COUNT
 from shapeshore.challenges.submissions import submit_design
 from shapeshore.challenges.types import REFLECTION_PRESET_IDS, SubmitRequest
@@ -31,7 +31,7 @@ def seed_history(user: User, total_xp: int) -> None:
     today = get_local_date(user.time_zone)
     dates = [today - timedelta(days=days_ago) for days_ago in SUBMISSION_DAYS_AGO]
     challenges = db.session.scalars(
-        select(Challenge).where(Challenge.date.in_(dates)).order_by(Challenge.date)
+        select(Challenge).where(IS_DAILY, Challenge.date.in_(dates)).order_by(Challenge.date)
     ).all()
     recent_xp = sum(challenge.template.xp_reward for challenge in challenges)
     recent_xp += FIRST_SAVE_XP * len(SCENE_PATHS)

@@ -61,7 +61,7 @@ export async function fetchAssignment(client, classId, assignmentId) {
  */
 export async function putAssignment(client, classId, assignmentId, body) {
   await client.put(getPath(classId, assignmentId), body, {
-    requiredField: 'id',
+    requiredField: 'students',
   });
 }
 
@@ -70,7 +70,7 @@ export async function patchDueDate(client, classId, assignmentId, dueDate) {
   await client.patch(
     getPath(classId, assignmentId),
     { dueDate },
-    { requiredField: 'id' },
+    { requiredField: 'students' },
   );
 }
 

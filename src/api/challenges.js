@@ -41,7 +41,13 @@ export async function fetchChallenges(client, localDate) {
     localDate,
     today: pages[0].today,
     past: pages.flatMap(page => page.past),
+    classChallenges: pages[0].classChallenges,
   };
+}
+
+/** Every challenge in a result of `fetchChallenges`, in order of importance. */
+export function flattenChallenges({ classChallenges = [], today, past }) {
+  return [...classChallenges, today, ...past];
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   createChallengeView,
   splitChallenges,
 } from '../services/challenges/challengeView';
+import { mergeClassChallenges } from '../services/challenges/mergeClassChallenges';
 import { useDesigns } from './useDesigns';
 import { useLocalDate } from './useLocalDate';
 import { useQueryStatus } from './useQueryStatus';
@@ -13,7 +14,7 @@ import { useSubmissionRecords } from './useSubmissionRecords';
 import { useUserServices } from './useUserServices';
 
 /**
- * Today's challenge and the past ones, as `ChallengeView`s. `today` is null until the list of
+ * The `ChallengeView`s in the groups of `mergeClassChallenges`. `today` is null until the list of
  * the current date has arrived, and the last one that was today's then leads `past`.
  */
 export function useChallenges() {
@@ -34,7 +35,14 @@ export function useChallenges() {
     const { today, past } = splitChallenges(list, localDate);
     const createView = challenge =>
       createChallengeView(challenge, { designs, submissionRecords });
-    return { today: today && createView(today), past: past.map(createView) };
+    return mergeClassChallenges(
+      {
+        today: today && createView(today),
+        past: past.map(createView),
+        classChallenges: list?.classChallenges?.map(createView) ?? [],
+      },
+      localDate,
+    );
   }, [designs, list, localDate, submissionRecords]);
 
   return { ...challenges, ...useQueryStatus(query) };

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text, UniqueConstraint
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -62,17 +62,36 @@ class ChallengeTemplate(Model):
     def xp_reward(self) -> int:
         return XP_BY_DIFFICULTY[self.difficulty]
 
+    @property
+    def person_with_portrait(self) -> dict[str, str]:
+        return self.person | {"portrait_hash": self.portrait_hash}
+
 
 class Challenge(Model):
-    """A template on a date. It opens for each user on that date in their time zone."""
+    """A template on a date, or a template for a class.
+
+    A daily challenge opens for each user on its date in their time zone. A class's challenge is
+    open to that class from the start, and its date is that of its first assignment.
+    """
 
     __tablename__ = "challenges"
+    __table_args__ = (
+        Index(
+            "ix_challenges_daily", "date", unique=True, postgresql_where=text("class_id IS NULL")
+        ),
+        UniqueConstraint("class_id", "template_id"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     template_id: Mapped[UUID] = mapped_column(ForeignKey("challenge_templates.id"))
-    date: Mapped[datetime.date] = mapped_column(unique=True)
+    date: Mapped[datetime.date]
+    # Null for a daily challenge.
+    class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id"))
 
     template: Mapped[ChallengeTemplate] = relationship(lazy="joined", innerjoin=True)
+
+
+IS_DAILY = Challenge.class_id.is_(None)
 
 
 class ChallengeSubmission(Model):

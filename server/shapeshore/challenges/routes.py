@@ -43,7 +43,7 @@ def list_challenges(query: dict[str, Any]) -> ChallengePage:
 @blueprint.operation("getChallenge", errors={404: "not_found"})
 @blueprint.response(200, ChallengeSchema)
 def get_challenge(id: UUID) -> UserChallenge:
-    """Get a challenge whose date has come in the account's time zone."""
+    """Get a challenge whose date has come in the account's time zone, or one of a class."""
     return service.get_challenge(get_current_user(), id)
 
 
@@ -52,6 +52,7 @@ def get_challenge(id: UUID) -> UserChallenge:
 @blueprint.operation(
     "submitChallenge",
     errors={
+        403: "preset_required",
         404: "not_found, design_not_found",
         409: "already_submitted, challenge_not_open, design_already_submitted, mutation_id_reused",
         422: "validation_failed, design_empty, design_not_original, text_rejected, wrong_module",

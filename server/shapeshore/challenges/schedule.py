@@ -10,7 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shapeshore.challenges.library import load_library
-from shapeshore.challenges.models import Challenge, ChallengeTemplate, Difficulty
+from shapeshore.challenges.models import IS_DAILY, Challenge, ChallengeTemplate, Difficulty
 from shapeshore.database import db
 
 PAST_DAY_COUNT = 30
@@ -25,7 +25,7 @@ def ensure_schedule(today: date) -> None:
     """
     scheduled_count = db.session.scalars(
         select(func.count()).where(
-            Challenge.date.between(today - timedelta(days=PAST_DAY_COUNT), today)
+            IS_DAILY, Challenge.date.between(today - timedelta(days=PAST_DAY_COUNT), today)
         )
     ).one()
     if scheduled_count <= PAST_DAY_COUNT or not current_app.extensions.get(_IS_LOADED_KEY):
@@ -37,7 +37,7 @@ def fill_schedule(today: date) -> None:
     """Load the library, fill the empty dates around `today` and commit. No row is replaced."""
     rotation = _order_rotation(load_library())
     dates_by_template_id: defaultdict[UUID, list[date]] = defaultdict(list)
-    for row in db.session.execute(select(Challenge.template_id, Challenge.date)):
+    for row in db.session.execute(select(Challenge.template_id, Challenge.date).where(IS_DAILY)):
         dates_by_template_id[row.template_id].append(row.date)
     scheduled_dates = {day for dates in dates_by_template_id.values() for day in dates}
 

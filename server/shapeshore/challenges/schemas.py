@@ -56,9 +56,9 @@ class PersonSchema(CamelCaseSchema):
     portrait_path = ImagePath(required=True, attribute="portrait_hash")
 
 
-class ChallengeSchema(CamelCaseSchema):
-    id = fields.UUID(required=True, attribute="challenge.id")
-    date = fields.Date(required=True, attribute="challenge.date")
+class BriefSchema(CamelCaseSchema):
+    """The fields that a challenge and a lesson's template share."""
+
     slug = fields.String(required=True, attribute="template.slug")
     title = fields.String(required=True, attribute="template.title")
     module = fields.Enum(Module, by_value=fields.String, required=True, attribute="template.module")
@@ -69,7 +69,7 @@ class ChallengeSchema(CamelCaseSchema):
     curriculum_tag = fields.String(required=True, attribute="template.curriculum_tag")
     brief = fields.String(required=True, attribute="template.brief")
     illustration_path = ImagePath(required=True, attribute="template.illustration_hash")
-    person = fields.Nested(PersonSchema, required=True)
+    person = fields.Nested(PersonSchema, required=True, attribute="template.person_with_portrait")
     problem = fields.String(required=True, attribute="template.problem")
     ideas = fields.List(fields.Nested(IdeaSchema), required=True, attribute="template.ideas")
     hint = fields.String(required=True, attribute="template.hint")
@@ -83,7 +83,30 @@ class ChallengeSchema(CamelCaseSchema):
     discussion_questions = fields.List(
         fields.String(), required=True, attribute="template.discussion_questions"
     )
+
+
+class StudentAssignmentSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    challenge_id = fields.UUID(
+        required=True,
+        metadata={"description": "The class's challenge, even if the user's work is on another."},
+    )
+    due_date = fields.Date(required=True)
+    class_name = fields.String(required=True)
+    teacher_name = fields.String(required=True)
+    feedback = fields.String(required=True, allow_none=True)
+
+
+class ChallengeSchema(BriefSchema):
+    id = fields.UUID(required=True, attribute="challenge.id")
+    date = fields.Date(required=True, attribute="challenge.date")
     submission = fields.Nested(SubmissionSchema, required=True, allow_none=True)
+    assignment = fields.Nested(
+        StudentAssignmentSchema,
+        required=True,
+        allow_none=True,
+        metadata={"description": "Set only in `classChallenges`."},
+    )
 
 
 class ChallengesQuerySchema(PageQuerySchema):
@@ -95,6 +118,11 @@ class ChallengesQuerySchema(PageQuerySchema):
 class ChallengesResponseSchema(CamelCaseSchema):
     today = fields.Nested(ChallengeSchema, required=True)
     past = fields.List(fields.Nested(ChallengeSchema), required=True)
+    class_challenges = fields.List(
+        fields.Nested(ChallengeSchema),
+        required=True,
+        metadata={"description": "Assignments, then other started work. Only on the first page."},
+    )
     next_cursor = fields.String(required=True, allow_none=True)
 
 

@@ -3,17 +3,19 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
-from shapeshore.challenges.models import Challenge, ChallengeSubmission
+from shapeshore.assignments.student_challenges import list_class_challenges
+from shapeshore.challenges.models import IS_DAILY, Challenge, ChallengeSubmission
+from shapeshore.challenges.queries import build_started_filter, select_with_submission
 from shapeshore.challenges.schedule import ensure_schedule
 from shapeshore.challenges.types import ChallengePage, UserChallenge
+from shapeshore.classes.memberships import select_class_ids
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
-from shapeshore.designs.models import Design
 from shapeshore.errors import NotFoundError
 
 
@@ -25,9 +27,11 @@ def list_challenges(
     today = max(account_date - timedelta(days=1), min(local_date or account_date, account_date))
     ensure_schedule(today)
 
-    today_challenge = _load_one(_select_with_submission(user).where(Challenge.date == today))
+    today_challenge = _load_one(
+        select_with_submission(user).where(IS_DAILY, Challenge.date == today)
+    )
     query = (
-        _select_with_submission(user)
+        select_with_submission(user)
         .where(Challenge.id.in_(_select_past_ids(user, today_challenge.challenge)))
         .order_by(Challenge.date.desc())
         .limit(limit + 1)
@@ -39,27 +43,23 @@ def list_challenges(
         limit,
         lambda item: item.challenge.date.toordinal(),
     )
-    return ChallengePage(today_challenge, past, next_cursor)
+    class_challenges = [] if cursor else list_class_challenges(user)
+    return ChallengePage(today_challenge, past, class_challenges, next_cursor)
 
 
 def get_challenge(user: User, challenge_id: UUID) -> UserChallenge:
-    user_challenge = _load_one(_select_with_submission(user).where(Challenge.id == challenge_id))
+    user_challenge = _load_one(select_with_submission(user).where(Challenge.id == challenge_id))
     if not is_challenge_open(user, user_challenge.challenge):
         raise NotFoundError
     return user_challenge
 
 
 def is_challenge_open(user: User, challenge: Challenge) -> bool:
-    return challenge.date <= get_local_date(user.time_zone)
-
-
-def _select_with_submission(user: User) -> Select[Challenge, ChallengeSubmission]:
-    return select(Challenge, ChallengeSubmission).outerjoin(
-        ChallengeSubmission,
-        and_(
-            ChallengeSubmission.challenge_id == Challenge.id, ChallengeSubmission.user_id == user.id
-        ),
-    )
+    """A class's challenge is open to the class, and stays open to anyone who has started it."""
+    if challenge.class_id is None:
+        return challenge.date <= get_local_date(user.time_zone)
+    is_open = or_(Challenge.class_id.in_(select_class_ids(user.id)), build_started_filter(user))
+    return db.session.scalars(select(exists().where(Challenge.id == challenge.id, is_open))).one()
 
 
 def _load_one(query: Select[Challenge, ChallengeSubmission]) -> UserChallenge:
@@ -74,17 +74,11 @@ def _select_past_ids(user: User, today_challenge: Challenge) -> Select[UUID]:
 
     Today's template is included only if the user started an earlier challenge of it.
     """
-    is_started = or_(
-        Challenge.id.in_(select(ChallengeSubmission.challenge_id).filter_by(user_id=user.id)),
-        Challenge.id.in_(
-            select(Design.challenge_id).where(
-                Design.owner_id == user.id, Design.challenge_id.is_not(None)
-            )
-        ),
-    )
+    is_started = build_started_filter(user)
     return (
         select(Challenge.id)
         .where(
+            IS_DAILY,
             Challenge.date < today_challenge.date,
             or_(Challenge.template_id != today_challenge.template_id, is_started),
         )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 from shapeshore.accounts.models import User
 from shapeshore.accounts.service import lock_user
 from shapeshore.api.pagination import split_page
+from shapeshore.assignments.student_challenges import is_reward_paid
 from shapeshore.badges.catalog import Metric
 from shapeshore.badges.service import record_metrics
 from shapeshore.challenges.models import (
@@ -40,8 +41,9 @@ def submit_design(user: User, challenge_id: UUID, request: SubmitRequest) -> Sub
     )
     if submission is None:
         submission = _insert_submission(user, challenge_id, request)
-        today = get_local_date(user.time_zone)
-        award_xp(user, XpReason.CHALLENGE, challenge_id, submission.xp_reward, today)
+        if submission.xp_reward > 0:
+            today = get_local_date(user.time_zone)
+            award_xp(user, XpReason.CHALLENGE, challenge_id, submission.xp_reward, today)
         record_metrics(user, _compute_metrics(user))
         publish_student_changed(user.id)
     elif submission.challenge_id != challenge_id:
@@ -97,7 +99,7 @@ def _insert_submission(
         criteria=template.criteria,
         difficulty=template.difficulty,
         curriculum_tag=template.curriculum_tag,
-        xp_reward=template.xp_reward,
+        xp_reward=0 if is_reward_paid(user, challenge) else template.xp_reward,
     )
     db.session.add(submission)
     db.session.flush()
@@ -113,6 +115,8 @@ def _get_submittable_challenge(user: User, challenge_id: UUID) -> Challenge:
             409, "already_submitted", "You've already handed in this challenge. Try another one!"
         )
     if not is_challenge_open(user, challenge):
+        if challenge.class_id:
+            raise NotFoundError
         raise ApiError(
             409, "challenge_not_open", "This challenge hasn't started yet. Come back on its day!"
         )

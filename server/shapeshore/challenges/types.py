@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -19,11 +20,22 @@ REFLECTION_PRESET_IDS = (
 
 
 @dataclass(frozen=True)
+class StudentAssignment:
+    id: UUID
+    challenge_id: UUID
+    due_date: date
+    class_name: str
+    teacher_name: str
+    feedback: str | None
+
+
+@dataclass(frozen=True)
 class UserChallenge:
     """A challenge as one user sees it: once submitted, with the criteria and XP of that time."""
 
     challenge: Challenge
     submission: ChallengeSubmission | None
+    assignment: StudentAssignment | None = None
 
     @property
     def template(self) -> ChallengeTemplate:
@@ -34,15 +46,12 @@ class UserChallenge:
         """The source of `criteria`, `difficulty` and `xp_reward`."""
         return self.submission or self.template
 
-    @property
-    def person(self) -> dict[str, str]:
-        return self.template.person | {"portrait_hash": self.template.portrait_hash}
-
 
 @dataclass(frozen=True)
 class ChallengePage:
     today: UserChallenge
     past: Sequence[UserChallenge]
+    class_challenges: Sequence[UserChallenge]
     next_cursor: str | None
 
 

@@ -8,10 +8,12 @@ from uuid import UUID
 
 from sqlalchemy import Row, Select, Uuid, and_, case, exists, func, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import aliased, joinedload
 
 from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
+from shapeshore.assignments.models import IS_ASSIGNED, Assignment
+from shapeshore.challenges.models import Challenge
 from shapeshore.classes.memberships import IS_UNARCHIVED
 from shapeshore.classes.models import ClassMember, SchoolClass
 from shapeshore.clock import get_current_time
@@ -44,6 +46,7 @@ class NotificationView:
     comment_body: str | None
     class_id: UUID | None
     class_name: str | None
+    challenge: Challenge | None
     is_read: bool
     created_at: datetime
 
@@ -142,8 +145,10 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
         select(*columns)
         .select_from(Notification)
         .outerjoin(Design, Design.id == Notification.design_id)
+        .outerjoin(Assignment, Assignment.id == Notification.assignment_id)
         .where(
             Notification.user_id == viewer.id,
+            or_(Notification.assignment_id.is_(None), IS_ASSIGNED),
             or_(_IS_TAKEDOWN, membership_exists, cause_is_visible),
         )
     )
@@ -182,6 +187,7 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
             DesignSnapshot.thumbnail_key,
             Comment.body.label("comment_body"),
             SchoolClass.name.label("class_name"),
+            Challenge,
         )
         .select_from(Notification)
         .join(groups, groups.c.sequence == Notification.sequence)
@@ -189,6 +195,10 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
         .outerjoin(DesignSnapshot, DesignSnapshot.id == Design.shared_snapshot_id)
         .outerjoin(Comment, Comment.id == Notification.comment_id)
         .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
+        .outerjoin(Assignment, Assignment.id == Notification.assignment_id)
+        .outerjoin(Challenge, Challenge.id == Assignment.challenge_id)
+        # The relationship's default inner join would drop the rows that have no challenge.
+        .options(joinedload(Challenge.template, innerjoin=False))
         .where(Notification.user_id == viewer.id)
         .order_by(Notification.sequence.desc())
     )
@@ -209,6 +219,7 @@ def _present_notification(
         comment_body=row.comment_body,
         class_id=notification.class_id,
         class_name=row.class_name,
+        challenge=row.Challenge,
         is_read=row.is_read,
         created_at=notification.created_at,
     )

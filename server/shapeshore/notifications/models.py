@@ -20,6 +20,8 @@ class NotificationType(StrEnum):
     STUDENT_JOINED = "student_joined"
     JOIN_REQUESTED = "join_requested"
     JOIN_APPROVED = "join_approved"
+    ASSIGNMENT = "assignment"
+    FEEDBACK = "feedback"
 
 
 class Notification(Model):
@@ -52,6 +54,9 @@ class Notification(Model):
     # Set for an event between a teacher and one member, which is shown while they are a member.
     class_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("classes.id", ondelete="CASCADE"), index=True
+    )
+    assignment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("assignments.id", ondelete="CASCADE"), index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]

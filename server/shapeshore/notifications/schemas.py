@@ -2,10 +2,17 @@ from marshmallow import fields, validate
 
 from shapeshore.api.fields import Timestamp
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.challenges.schemas import ImagePath
 from shapeshore.notifications.models import NotificationType
 from shapeshore.visibility.schemas import MakerSchema
 
 MAX_READ_ID_COUNT = 500
+
+
+class NotificationChallengeSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    title = fields.String(required=True, attribute="template.title")
+    illustration_path = ImagePath(required=True, attribute="template.illustration_hash")
 
 
 class NotificationSchema(CamelCaseSchema):
@@ -29,6 +36,7 @@ class NotificationSchema(CamelCaseSchema):
     )
     class_id = fields.UUID(required=True, allow_none=True)
     class_name = fields.String(required=True, allow_none=True)
+    challenge = fields.Nested(NotificationChallengeSchema, required=True, allow_none=True)
     is_read = fields.Boolean(required=True)
     created_at = Timestamp(required=True)
 

@@ -23,6 +23,7 @@ def add_notification(
     actor_id: UUID | None = None,
     comment_id: UUID | None = None,
     class_id: UUID | None = None,
+    assignment_id: UUID | None = None,
 ) -> None:
     """Add a row to the current transaction, unless `user_id` is the actor or the system account.
 
@@ -38,6 +39,7 @@ def add_notification(
         "actor_id": actor_id,
         "comment_id": comment_id,
         "class_id": class_id,
+        "assignment_id": assignment_id,
     }
     if notification_type in _NON_REPEATING_TYPES and db.session.scalar(
         select(exists(select(Notification.id).filter_by(**values)))

@@ -22,6 +22,7 @@ class EventType(StrEnum):
     MODERATION = "moderation"
     CLASS = "class.changed"
     MEMBERSHIP = "membership"
+    ASSIGNMENT = "assignment"
 
 
 def get_user_room(user_id: UUID) -> str:

@@ -1,10 +1,10 @@
 import { Chip } from '../Chip';
 import { countDaysUntil, formatDueDate } from './dueDates';
 
-export function DueDateChip({ dueDate, tone, style }) {
+export function DueDateChip({ dueDate, style }) {
   return (
     <Chip
-      tone={tone ?? (countDaysUntil(dueDate) < 0 ? 'warning' : 'info')}
+      tone={countDaysUntil(dueDate) < 0 ? 'warning' : 'info'}
       icon="calendar-clock"
       label={formatDueDate(dueDate)}
       style={style}

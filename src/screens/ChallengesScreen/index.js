@@ -12,16 +12,23 @@ import { ChallengeListSkeleton } from './components/ChallengeListSkeleton';
 const text = strings.challenges;
 
 export function ChallengesScreen() {
-  const { today, past, isLoading, refresh } = useChallenges();
+  const { assigned, today, isTodayAssigned, past, isLoading, refresh } =
+    useChallenges();
   const { isOffline } = useSyncStatus();
-  const challenges = today ? [today, ...past] : past;
+  const challenges = [
+    ...assigned,
+    ...(today && !isTodayAssigned ? [today] : []),
+    ...past,
+  ];
   const hasChallenges = challenges.length > 0;
 
   function renderContent() {
     if (hasChallenges) {
       return (
         <ChallengeList
+          assigned={assigned}
           today={today}
+          isTodayAssigned={isTodayAssigned}
           past={past}
           isOffline={isOffline}
           onRefresh={refresh}

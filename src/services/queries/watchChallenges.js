@@ -1,6 +1,10 @@
 import { QueryObserver } from '@tanstack/react-query';
 
-import { getChallengeQuery, getChallengesQuery } from '../../api/challenges';
+import {
+  flattenChallenges,
+  getChallengeQuery,
+  getChallengesQuery,
+} from '../../api/challenges';
 
 // A clock that is ahead asks for tomorrow's challenge before the server serves it.
 const ROLLOVER_POLL_INTERVAL_MS = 5 * 60 * 1000;
@@ -28,7 +32,7 @@ export function watchChallenges({ services, queryClient }) {
 
   function listChallenges() {
     const { data } = observer.getCurrentResult();
-    return data ? [data.today, ...data.past] : [];
+    return data ? flattenChallenges(data) : [];
   }
 
   /** A challenge leaves the list when its template is used again, so it gets its own entry. */
@@ -57,9 +61,9 @@ export function watchChallenges({ services, queryClient }) {
     // The user's own work gets the connection first.
     await services.waitUntilIdle();
     if (!isStopped) {
-      const [today = [], ...past] = listChallenges();
+      const [first = [], ...others] = listChallenges();
       const paths = listImagePaths(
-        [today, ...linkedChallenges, ...past].flat(),
+        [first, ...linkedChallenges, ...others].flat(),
       );
       services.images.pinImages('challenges', paths);
       await services.images.prefetchImages(paths);

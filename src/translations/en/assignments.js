@@ -42,7 +42,6 @@ export const assignments = {
   },
 
   library: {
-    title: 'Assign',
     today: 'Today’s challenge',
     assignToday: 'Assign today’s challenge',
     assign: 'Assign',
@@ -74,6 +73,7 @@ export const assignments = {
     lesson: number => `Lesson ${number}`,
     printTitle: 'The print',
     assign: 'Assign all six lessons',
+    startFrom: date => `Assign from ${date.format('ddd D MMM')}`,
     dateTitle: 'When is lesson 1 due?',
     schedule: lastDate =>
       `One lesson is due each week, until ${lastDate.format('D MMMM')}.`,
@@ -136,7 +136,7 @@ export const assignments = {
     write: 'Send feedback',
     change: 'Change feedback',
     label: 'Your message',
-    suggestionsTitle: 'Or start with one of these',
+    suggestionsTitle: 'Add a phrase',
     suggestions: {
       submitted: [
         'You thought carefully about who this is for.',
@@ -158,11 +158,9 @@ export const assignments = {
 
   student: {
     sectionTitle: 'From your teacher',
-    assigned: 'For your class',
     showMore: count => `Show ${count} more`,
     hasFeedback: 'Teacher’s note',
     feedbackFrom: name => `${name} says`,
-    worldCaption: due => `For class · ${due}`,
   },
 
   lessonPlans,

@@ -5,7 +5,6 @@ export const lessonPlans = {
   minutes: (from, to) => `${from}–${to} min`,
   goalsTitle: 'Success criteria',
   preparationTitle: 'Before you start',
-  supportTitle: 'Support and stretch',
   support: 'Support',
   stretch: 'Stretch',
   rubricTitle: 'Rubric',

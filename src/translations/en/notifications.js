@@ -27,6 +27,8 @@ export const notifications = {
     student_joined: (actors, title) => ['', actors, ' joined ', title],
     join_requested: (actors, title) => ['', actors, ' asked to join ', title],
     join_approved: (actors, title) => ['Welcome to ', title, '!'],
+    assignment: (actors, title) => ['', actors, ' set a challenge: ', title],
+    feedback: (actors, title) => ['', actors, ' sent you a note about ', title],
   },
   untitled: 'A design',
   details: {

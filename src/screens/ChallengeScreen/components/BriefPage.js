@@ -1,4 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { DueDateChip } from '../../../components/assignments/DueDateChip';
+import { TeacherFeedback } from '../../../components/assignments/TeacherFeedback';
 import { Button } from '../../../components/Button';
 import { getChallengeTint } from '../../../components/challenges/ChallengeIllustration';
 import { ChallengeTags } from '../../../components/challenges/ChallengeTags';
@@ -44,7 +46,14 @@ export function BriefPage({ challenge, onNext, onContinue }) {
       footer={footer}
     >
       <SubmissionFailure challenge={challenge} />
+      {challenge.assignment && (
+        <DueDateChip
+          dueDate={challenge.assignment.dueDate}
+          style={styles.dueDate}
+        />
+      )}
       <ChallengeSummary challenge={challenge} hasTags={hasLeadingTags} />
+      <TeacherFeedback challenge={challenge} />
       <SectionCard>
         <StepHeading stepId="empathise" title={text.empathiseTitle} />
         <PersonQuote
@@ -69,3 +78,5 @@ export function BriefPage({ challenge, onNext, onContinue }) {
     </PageLayout>
   );
 }
+
+const styles = StyleSheet.create({ dueDate: { alignSelf: 'flex-start' } });

@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
+import { TeacherFeedback } from '../../../components/assignments/TeacherFeedback';
 import { Button } from '../../../components/Button';
 import { GalleryStrip } from '../../../components/gallery/GalleryStrip';
 import { Icon } from '../../../components/Icon';
@@ -114,6 +115,7 @@ export function ResultPage({ challenge, onOpenDesign }) {
         }
       >
         <ChallengeSummary challenge={challenge} />
+        <TeacherFeedback challenge={challenge} />
         {challenge.isSubmissionPending && (
           <Notice
             icon="cloud-upload-outline"

@@ -13,11 +13,12 @@ import {
   listModules,
 } from '../filterChallenges';
 import { CELL_PADDING, useListLayout } from '../listLayout';
+import { AssignedSection } from './AssignedSection';
 import { ChallengeFilters } from './ChallengeFilters';
 import { ChallengeRow } from './ChallengeRow';
 import { DesignThinkingLink } from './DesignThinkingLink';
 import { EmptyFilter } from './EmptyFilter';
-import { TodayCard } from './TodayCard';
+import { FeatureCard } from './FeatureCard';
 
 const text = strings.challenges.list;
 
@@ -36,8 +37,15 @@ function ConnectionNotice({ isOffline, hasToday }) {
   );
 }
 
-/** Today's card above the filtered past challenges. `today` is null if it is not cached. */
-export function ChallengeList({ today, past, isOffline, onRefresh }) {
+/** Assignments and today's card above the filtered past challenges. `today` is null if it is not cached. */
+export function ChallengeList({
+  assigned,
+  today,
+  isTodayAssigned,
+  past,
+  isOffline,
+  onRefresh,
+}) {
   const navigation = useNavigation();
   const { startChallenge } = useEditorNavigation();
   const { columnCount } = useListLayout();
@@ -60,7 +68,17 @@ export function ChallengeList({ today, past, isOffline, onRefresh }) {
   const header = (
     <View style={styles.header}>
       <ConnectionNotice isOffline={isOffline} hasToday={Boolean(today)} />
-      {today && <TodayCard challenge={today} {...actions} />}
+      {assigned.length > 0 && (
+        <AssignedSection challenges={assigned} {...actions} />
+      )}
+      {today && !isTodayAssigned && (
+        <FeatureCard
+          testID="today-card"
+          badge={strings.challenges.today}
+          challenge={today}
+          {...actions}
+        />
+      )}
       <DesignThinkingLink
         onPress={() => navigation.navigate('DesignThinking')}
       />

@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
+import { formatDueDate } from '../../../components/assignments/dueDates';
 import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
 import {
   getChallengeState,
@@ -9,6 +10,7 @@ import {
 import { formatChallengeDay } from '../../../components/challenges/formatChallengeDay';
 import { SubmissionFailure } from '../../../components/challenges/SubmissionFailure';
 import { XpRewardChip } from '../../../components/challenges/XpRewardChip';
+import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
@@ -18,11 +20,16 @@ import { ChallengeStateChip } from './ChallengeStateChip';
 
 const text = strings.challenges;
 
-/** A past challenge. One in progress has a second button that goes straight to the editor. */
+/** A past or assigned challenge. One in progress has a second button that goes straight to the editor. */
 export function ChallengeRow({ challenge, onOpen, onContinue }) {
   const state = getChallengeState(challenge);
+  const { assignment } = challenge;
+  const feedbackLabel =
+    assignment?.feedback && strings.assignments.student.hasFeedback;
   const facts = [
-    formatChallengeDay(challenge.date),
+    assignment && !isChallengeCompleted(challenge)
+      ? formatDueDate(assignment.dueDate)
+      : formatChallengeDay(challenge.date),
     strings.common.modules[challenge.module],
     text.difficulties[challenge.difficulty],
   ];
@@ -31,7 +38,10 @@ export function ChallengeRow({ challenge, onOpen, onContinue }) {
     ...facts,
     text.xpReward(challenge.xpReward),
     text.states[state],
-  ].join(', ');
+    feedbackLabel,
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <View testID="challenge-row" style={styles.card}>
@@ -59,6 +69,9 @@ export function ChallengeRow({ challenge, onOpen, onContinue }) {
               tone={isChallengeCompleted(challenge) ? 'neutral' : 'xp'}
             />
             <ChallengeStateChip state={state} />
+            {feedbackLabel && (
+              <Chip tone="warning" icon="message-text" label={feedbackLabel} />
+            )}
           </View>
         </View>
       </PressableScale>

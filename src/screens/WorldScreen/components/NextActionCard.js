@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { formatDueDate } from '../../../components/assignments/dueDates';
 import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
 import { isChallengeCompleted } from '../../../components/challenges/challengeState';
 import { XpRewardChip } from '../../../components/challenges/XpRewardChip';
@@ -9,41 +10,51 @@ import { strings } from '../../../translations';
 import { ActionCard, ActionCardSkeleton } from './ActionCard';
 import { BuildCard } from './BuildCard';
 
-/** The World's main action: today's challenge until it is handed in, and free building otherwise. */
+/** The World's main action: the next open assignment, or else today's open challenge, or else free building. */
 export function NextActionCard() {
   const navigation = useNavigation();
-  const { today, isLoading } = useChallenges();
+  const { assigned, today, isTodayAssigned, isLoading } = useChallenges();
   const { startChallenge } = useEditorNavigation();
+  const challenge = [...assigned, !isTodayAssigned && today].find(
+    item => item && !isChallengeCompleted(item),
+  );
 
-  if (!today && isLoading) {
+  if (!challenge && isLoading) {
     return <ActionCardSkeleton />;
   }
-  if (!today || isChallengeCompleted(today)) {
+  if (!challenge) {
     return <BuildCard />;
   }
 
   const image = (
-    <ChallengeIllustration challenge={today} style={StyleSheet.absoluteFill} />
+    <ChallengeIllustration
+      challenge={challenge}
+      style={StyleSheet.absoluteFill}
+    />
   );
-  if (today.status === 'in_progress') {
+  if (challenge.status === 'in_progress') {
     return (
       <ActionCard
         caption={strings.world.continueChallenge}
-        title={today.title}
+        title={challenge.title}
         image={image}
         icon="arrow-right"
-        onPress={() => startChallenge(today)}
+        onPress={() => startChallenge(challenge)}
       />
     );
   }
   return (
     <ActionCard
-      caption={strings.world.todaysChallenge}
-      title={today.title}
+      caption={
+        challenge.assignment
+          ? formatDueDate(challenge.assignment.dueDate)
+          : strings.world.todaysChallenge
+      }
+      title={challenge.title}
       image={image}
-      accessory={<XpRewardChip challenge={today} />}
+      accessory={<XpRewardChip challenge={challenge} />}
       onPress={() =>
-        navigation.navigate('Challenge', { challengeId: today.id })
+        navigation.navigate('Challenge', { challengeId: challenge.id })
       }
     />
   );

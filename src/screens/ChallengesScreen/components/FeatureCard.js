@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
+import { TeacherFeedback } from '../../../components/assignments/TeacherFeedback';
 import { Button } from '../../../components/Button';
 import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
 import {
@@ -40,19 +41,19 @@ function MainButton({ challenge, onOpen, onContinue }) {
   );
 }
 
-/** Today's challenge: its image above the text on a phone, and beside it on a tablet. */
-export function TodayCard({ challenge, onOpen, onContinue }) {
+/** Today's challenge or the next assignment: its image above the text on a phone, and beside it on a tablet. */
+export function FeatureCard({ challenge, badge, testID, onOpen, onContinue }) {
   const { isWide, todayImageHeight } = useListLayout();
   const state = getChallengeState(challenge);
   const label = [
-    text.today,
+    badge,
     challenge.title,
     text.xpReward(challenge.xpReward),
     text.states[state],
   ].join(', ');
 
   return (
-    <View testID="today-card" style={[styles.card, isWide && styles.wideCard]}>
+    <View testID={testID} style={[styles.card, isWide && styles.wideCard]}>
       <PressableScale
         label={label}
         pressedScale={0.98}
@@ -65,7 +66,7 @@ export function TodayCard({ challenge, onOpen, onContinue }) {
           )}
         </ChallengeIllustration>
         <View style={styles.chips}>
-          <Chip tone="plain" label={text.today} />
+          <Chip tone="plain" label={badge} />
           <XpRewardChip challenge={challenge} />
         </View>
         {state !== 'not_started' && (
@@ -80,6 +81,7 @@ export function TodayCard({ challenge, onOpen, onContinue }) {
           {challenge.brief}
         </AppText>
         <ChallengeTags challenge={challenge} />
+        <TeacherFeedback challenge={challenge} />
         <SubmissionFailure challenge={challenge} />
         <MainButton
           challenge={challenge}

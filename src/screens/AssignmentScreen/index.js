@@ -1,0 +1,78 @@
+import { deleteAssignment, patchDueDate } from '../../api/assignments';
+import { DueDateSheet } from '../../components/assignments/DueDateSheet';
+import { PageFallback } from '../../components/assignments/PageFallback';
+import { TitledPage } from '../../components/assignments/TitledPage';
+import {
+  useAssignment,
+  useClassMutation,
+} from '../../components/assignments/useAssignments';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { runWithToast } from '../../components/runWithToast';
+import { useNamedSheets } from '../../hooks/useNamedSheets';
+import { colors } from '../../theme';
+import { strings } from '../../translations';
+import { AssignmentPage } from './components/AssignmentPage';
+
+const { detail: text, dueDate: dueDateText } = strings.assignments;
+
+export function AssignmentScreen({ navigation, route }) {
+  const { classId, assignmentId } = route.params;
+  const resource = useAssignment(classId, assignmentId);
+  const { data: detail } = resource;
+  const { openSheet, getSheetProps } = useNamedSheets();
+  const dueDateMutation = useClassMutation(classId, (client, dueDate) =>
+    patchDueDate(client, classId, assignmentId, dueDate),
+  );
+  const withdrawal = useClassMutation(classId, client =>
+    deleteAssignment(client, classId, assignmentId),
+  );
+
+  function withdrawAssignment() {
+    runWithToast(text.withdraw.done, () =>
+      withdrawal.mutateAsync(undefined, { onSuccess: navigation.goBack }),
+    );
+  }
+
+  const withdrawButton = detail && (
+    <IconButton
+      isPlain
+      icon="clipboard-remove-outline"
+      label={text.withdraw.label}
+      color={colors.textInverse}
+      isDisabled={withdrawal.isPending}
+      onPress={() => openSheet('withdraw')}
+    />
+  );
+
+  return (
+    <TitledPage
+      testID="assignment-screen"
+      title={text.title}
+      actions={withdrawButton}
+    >
+      {detail ? (
+        <AssignmentPage
+          classId={classId}
+          detail={detail}
+          onRefresh={resource.refresh}
+          onChangeDueDate={() => openSheet('dueDate')}
+        />
+      ) : (
+        <PageFallback resource={resource} errorText={text.error} />
+      )}
+      <DueDateSheet
+        {...getSheetProps('dueDate')}
+        currentDate={detail?.assignment.dueDate}
+        getSubmitLabel={dueDateText.moveTo}
+        mutation={dueDateMutation}
+      />
+      <ConfirmSheet
+        {...getSheetProps('withdraw')}
+        text={text.withdraw}
+        confirmIcon="clipboard-remove-outline"
+        onConfirm={withdrawAssignment}
+      />
+    </TitledPage>
+  );
+}
