@@ -1,4 +1,5 @@
 import { CHALLENGE_ARTWORKS } from '../challenges/artworks';
+import { ACCESSORY_TILE_ARTWORKS } from './artworks/accessoryTiles';
 import { BADGE_ARTWORKS } from './artworks/badges';
 import { BRANDING_ARTWORKS } from './artworks/branding';
 import { CLASS_ACCOUNT_ARTWORKS } from './artworks/classAccounts';
@@ -29,6 +30,7 @@ export const ARTWORKS = [
   ...CLASS_ACCOUNT_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,
+  ...ACCESSORY_TILE_ARTWORKS,
   ...BADGE_ARTWORKS,
   ...DESIGN_STEP_ARTWORKS,
   ...PORTRAIT_ARTWORKS,

@@ -16,22 +16,6 @@ export const images = {
   contentGone: require('./illustrations/content-gone.png'),
   askGrownUp: require('./classAccounts/ask-grown-up.png'),
   classmates: require('./classAccounts/classmates.png'),
-  heroes: [
-    require('./heroes/hero-0.png'),
-    require('./heroes/hero-1.png'),
-    require('./heroes/hero-2.png'),
-    require('./heroes/hero-3.png'),
-    require('./heroes/hero-4.png'),
-    require('./heroes/hero-5.png'),
-  ],
-  heroPortraits: [
-    require('./heroes/hero-0-portrait.png'),
-    require('./heroes/hero-1-portrait.png'),
-    require('./heroes/hero-2-portrait.png'),
-    require('./heroes/hero-3-portrait.png'),
-    require('./heroes/hero-4-portrait.png'),
-    require('./heroes/hero-5-portrait.png'),
-  ],
   star: require('./badges/badge-star.png'),
   rewards: {
     newMaker: require('./rewards/reward-new-maker.png'),

@@ -105,6 +105,7 @@ export const character = {
     set: 'Set as my hero',
     current: 'My hero',
     wasSet: 'This is your hero now!',
+    isCurrent: 'This is your hero. Edit it to change how you look.',
     followsSaves: 'Your hero changes with this design.',
     setFailed: "We couldn't set your hero. Please try again.",
     removed: "A moderator removed this design, so it can't be your hero.",

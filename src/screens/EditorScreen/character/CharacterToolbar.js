@@ -7,7 +7,8 @@ import { ColorPicker } from './ColorPicker';
 import { PartPicker } from './PartPicker';
 import { useCharacter } from './useCharacter';
 
-const TILE_SIZE = 88;
+/** On common phone widths part of a further tile shows, which says that the row scrolls. */
+const TILE_SIZE = 80;
 const COMPACT_TILE_SIZE = 72;
 const COMPACT_WINDOW_HEIGHT = 700;
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PART_CATALOG } from '../../../modeling/character/catalog';
 import {
@@ -20,10 +21,22 @@ export function PartPicker({ character, tools, height, rowCount, onHint }) {
   const tileSize = (height - (rowCount - 1) * spacing.sm) / rowCount;
   const parts = PART_CATALOG[kind];
   const columnCount = Math.ceil(parts.length / rowCount);
-  const width = columnCount * (tileSize + spacing.sm) + 2 * spacing.md;
+  const columnWidth = tileSize + spacing.sm;
+  const width = columnCount * columnWidth + 2 * spacing.md;
+
+  const scrollRef = useRef(null);
+
+  function revealSelection({ nativeEvent: { layout } }) {
+    const index = parts.findIndex(({ id }) => hasPart(character, kind, id));
+    const center = (Math.floor(index / rowCount) + 0.5) * columnWidth;
+    const x = Math.min(center - layout.width / 2, width - layout.width);
+    scrollRef.current.scrollTo({ x: Math.max(0, x), animated: false });
+  }
 
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={revealSelection}
       horizontal
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={text.categories[kind]}

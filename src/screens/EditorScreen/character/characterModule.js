@@ -13,5 +13,6 @@ export const characterModule = {
   useTools: useCharacterTools,
   SceneContent: CharacterScene,
   Toolbar: CharacterToolbar,
+  hasMeasuringAids: false,
   Actions: CharacterActions,
 };

@@ -45,6 +45,7 @@ export function EditorShell({
 }) {
   const { SceneContent, Toolbar, Overlay, Notices, Actions, useTools, guide } =
     editorModule;
+  const { hasMeasuringAids = true } = editorModule;
   const { device } = usePlatform();
   const insets = useSafeAreaInsets();
   const [document] = useState(() =>
@@ -164,7 +165,9 @@ export function EditorShell({
           style={styles.workArea}
         >
           {Overlay && <Overlay document={document} tools={tools} />}
-          <ViewCube camera={camera} style={styles.viewCube} />
+          {hasMeasuringAids && (
+            <ViewCube camera={camera} style={styles.viewCube} />
+          )}
           {isChallenge && (
             <ChallengeOverlay
               saver={saver}
@@ -179,7 +182,11 @@ export function EditorShell({
             {hint && <HintBubble {...hint} />}
             {Notices && <Notices tools={tools} />}
             <EditorNotices saver={saver} wasRecovered={wasRecovered} />
-            <StatusChips document={document} isChallenge={isChallenge} />
+            <StatusChips
+              document={document}
+              isChallenge={isChallenge}
+              hasSize={hasMeasuringAids}
+            />
           </View>
         </View>
         <EditorControls

@@ -23,11 +23,11 @@ function getSizeLabel(document, isChallenge) {
   );
 }
 
-export function StatusChips({ document, isChallenge }) {
+export function StatusChips({ document, isChallenge, hasSize }) {
   const { isOffline } = useSyncStatus();
   const hasLargeText = useWindowDimensions().fontScale > 1;
   const sizeLabel = useSyncExternalStore(document.subscribe, () =>
-    getSizeLabel(document, isChallenge),
+    hasSize ? getSizeLabel(document, isChallenge) : null,
   );
 
   return (

@@ -12,7 +12,7 @@ export function HeroOption({ design, onSetHero }) {
     return null;
   }
   return design.id === heroDesignId ? (
-    <Notice tone="info" icon="star" message={text.followsSaves} />
+    <Notice tone="info" icon="star" message={text.isCurrent} />
   ) : (
     <Button variant="xp" icon="star" label={text.set} onPress={onSetHero} />
   );
