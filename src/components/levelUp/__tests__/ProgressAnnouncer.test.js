@@ -148,7 +148,12 @@ describe('celebration', () => {
 
   test('Try it keeps an open design', async () => {
     const { navigation } = await renderCelebration(7, 8);
-    act(() => navigation.navigate('Editor', { designId: 'open-design' }));
+    act(() =>
+      navigation.navigate('Editor', {
+        designId: 'open-design',
+        module: 'blocker',
+      }),
+    );
     const { key } = navigation.getCurrentRoute();
     await closeCelebration('Try it');
 
