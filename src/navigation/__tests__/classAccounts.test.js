@@ -95,10 +95,11 @@ async function simulateBackground(durationMs) {
         .filter(([type]) => type === 'change')
         .forEach(([, listener]) => listener(appState)),
     );
+  const backgroundedAtMs = Date.now() - durationMs;
+  const spy = jest.spyOn(Date, 'now').mockReturnValue(backgroundedAtMs);
   await emitState('background');
-  const spy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
-  await emitState('active');
   spy.mockRestore();
+  await emitState('active');
 }
 
 describe('joining', () => {

@@ -3,13 +3,14 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { StepLayout } from '../../../components/classAccounts/StepLayout';
 import { HeroAvatar } from '../../../components/HeroAvatar';
+import { HeroFigure } from '../../../components/HeroFigure';
 import { PressableScale } from '../../../components/PressableScale';
 import { DEFAULT_HEROES } from '../../../components/viewport/hero/defaultHeroes';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 const text = strings.classAccounts;
-const MAX_PORTRAIT_SIZE = 220;
+const MAX_FIGURE_HEIGHT = 340;
 
 export function NameStep({ flow, layoutProps }) {
   const { width, height } = useWindowDimensions();
@@ -35,9 +36,9 @@ export function NameStep({ flow, layoutProps }) {
       }
     >
       <View style={styles.card}>
-        <HeroAvatar
+        <HeroFigure
           maker={{ defaultHeroIndex }}
-          size={Math.min(MAX_PORTRAIT_SIZE, Math.round(height * 0.22))}
+          height={Math.min(MAX_FIGURE_HEIGHT, Math.round(height * 0.28))}
         />
         <AppText
           testID="maker-name"
