@@ -23,7 +23,7 @@ export class ShaperTool {
    * @param {import('../../camera/CameraController').CameraController} options.camera
    * @param {'move' | 'resize' | 'rotate' | 'multiSelect'} options.mode `multiSelect` has no handles.
    * @param {boolean} options.isSnapping
-   * @param {{ min: object, max: object }} options.handleArea The screen area that handles stay in.
+   * @param {import('./handles').HandleArea} options.handleArea
    * @param {(limitCode: string) => void} options.onLimitExceeded
    */
   constructor(options) {

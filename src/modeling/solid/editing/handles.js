@@ -124,10 +124,27 @@ const HANDLE_FACTORIES = {
 };
 
 /**
+ * A screen rectangle. `corner` is the inner point of a covered region at its upper right.
+ * @typedef {{ x: number, y: number }} Point
+ * @typedef {{ min: Point, max: Point, corner?: Point }} HandleArea
+ */
+
+function constrainPoint(point, { min, max, corner }) {
+  point.clamp(min, max);
+  if (corner && point.x > corner.x && point.y < corner.y) {
+    if (point.x - corner.x < corner.y - point.y) {
+      point.setX(corner.x);
+    } else {
+      point.setY(corner.y);
+    }
+  }
+}
+
+/**
  * Lays out the handles of the selected `nodes`. They keep their size at any zoom, and stay inside
  * `area`, so that they can be reached when the shape is larger than the screen.
  * @param {'move' | 'resize' | 'rotate'} mode
- * @param {{ min: { x: number, y: number }, max: { x: number, y: number } }} area
+ * @param {HandleArea} area
  * @returns {Handle[]}
  */
 export function listHandles(mode, nodes, camera, area) {
@@ -136,7 +153,7 @@ export function listHandles(mode, nodes, camera, area) {
   }
   const projection = new ScreenProjection(camera);
   const handles = HANDLE_FACTORIES[mode](projection, nodes).filter(Boolean);
-  handles.forEach(({ point }) => point.clamp(area.min, area.max));
+  handles.forEach(({ point }) => constrainPoint(point, area));
   return handles;
 }
 

@@ -5,7 +5,7 @@ import { getBuildPlateBounds } from '../../../modeling/voxel/buildPlate';
 import { GRID_SIZE } from '../../../modeling/voxel/gridLayout';
 import { colors } from '../../../theme';
 import { BuildPlate } from './BuildPlate';
-import { OutlinedBox } from './OutlinedBox';
+import { OutlinedBox } from '../components/OutlinedBox';
 
 /** A tool previews its target and, when mirroring, the reflection. */
 const PREVIEW_INDICES = [0, 1];

@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ToolButton } from '../components/ToolButton';
-import { ColorPalette } from './ColorPalette';
+import { ColorPalette } from '../components/ColorPalette';
 
 const text = strings.editor.blocker;
 

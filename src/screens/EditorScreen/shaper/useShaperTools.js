@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { CUBE_AREA_SIZE } from '../../../components/viewport/viewCubeStyle';
 import { useNamedSheets } from '../../../hooks/useNamedSheets';
 import { HANDLE_RADIUS_PT } from '../../../modeling/solid/editing/handles';
 import { ShaperTool } from '../../../modeling/solid/editing/ShaperTool';
@@ -19,6 +20,7 @@ function getHandleArea({ x, y, width, height }) {
       x: x + width - ACTION_RAIL_WIDTH - HANDLE_RADIUS_PT,
       y: y + height - HANDLE_RADIUS_PT,
     },
+    corner: { x: x + width - CUBE_AREA_SIZE, y: y + CUBE_AREA_SIZE },
   };
 }
 

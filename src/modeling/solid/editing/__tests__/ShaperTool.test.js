@@ -254,6 +254,15 @@ describe('rotating', () => {
   });
 });
 
+test('a handle moves out from under the view cube', () => {
+  const corner = { x: 250, y: 390 };
+  const { tool } = setUpSelected({
+    mode: 'resize',
+    handleArea: { ...HANDLE_AREA, corner },
+  });
+  expect(tool.listHandles()[UNIFORM_HANDLE_INDEX].point.x).toBe(corner.x);
+});
+
 describe.each(['move', 'resize', 'rotate'])('%s handles', mode => {
   test('of a 1 mm shape are a finger apart', () => {
     const nodes = [createShape('cube', [0, 10, 0], [1, 1, 1])];

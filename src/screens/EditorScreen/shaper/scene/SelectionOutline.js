@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { getSelectionBox } from '../../../../modeling/solid/editing/selectionBox';
 import { colors } from '../../../../theme';
-import { OutlinedBox } from '../../blocker/OutlinedBox';
+import { OutlinedBox } from '../../components/OutlinedBox';
 import { useSelection } from '../useSelection';
 
 /** A larger selection gets one box round all of it. */

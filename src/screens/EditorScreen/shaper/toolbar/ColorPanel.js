@@ -1,6 +1,6 @@
 import { listPrimitives } from '../../../../modeling/solid/nodeTransform';
 import { DEFAULT_PALETTE } from '../../../../modeling/voxel/palette';
-import { ColorPalette } from '../../blocker/ColorPalette';
+import { ColorPalette } from '../../components/ColorPalette';
 import { useSelection } from '../useSelection';
 
 export function ColorPanel({ document, tools }) {
