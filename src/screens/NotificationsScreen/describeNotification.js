@@ -22,7 +22,10 @@ export function describeNotification(notification) {
   return {
     sentenceParts: text.sentences[kind](
       actorText,
-      designTitle ?? notification.className ?? text.untitled,
+      designTitle ??
+        notification.challenge?.title ??
+        notification.className ??
+        text.untitled,
     ),
     detail:
       type === 'comment' ? text.quote(commentBody) : text.details[kind] ?? null,

@@ -35,7 +35,11 @@ export function NotificationsScreen({ navigation }) {
 
   /** The user's own design is in the Workshop once it has left the gallery. */
   function getPressHandler(notification) {
-    const { type, designId, classId } = notification;
+    const { type, designId, classId, challenge } = notification;
+    if (challenge) {
+      return () =>
+        navigation.navigate('Challenge', { challengeId: challenge.id });
+    }
     if (type === 'student_joined' || type === 'join_requested') {
       return () => navigation.navigate('Class', { classId });
     }

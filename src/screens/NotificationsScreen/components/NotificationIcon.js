@@ -17,6 +17,8 @@ const APPEARANCES = {
   student_joined: { icon: 'school', fill: colors.success },
   join_requested: { icon: 'account-plus', fill: colors.accentText },
   join_approved: { icon: 'school', fill: colors.success },
+  assignment: { icon: 'lightbulb-on', fill: colors.accentText },
+  feedback: { icon: 'message-text', fill: colors.primary },
   removed: {
     icon: 'shield-outline',
     fill: colors.tints.violet,

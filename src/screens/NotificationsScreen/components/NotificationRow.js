@@ -12,7 +12,9 @@ import { ICON_SIZE, NotificationIcon } from './NotificationIcon';
 const THUMBNAIL_SIZE = 60;
 
 export function NotificationRow({ notification, isNew, onPress }) {
-  const { type, actors, designId, thumbnailPath } = notification;
+  const { type, actors, designId, challenge } = notification;
+  const thumbnailPath =
+    challenge?.illustrationPath ?? notification.thumbnailPath;
   const { sentenceParts, detail } = describeNotification(notification);
   const isComment = type === 'comment';
   const age = useRelativeTime(notification.createdAt);
