@@ -1,3 +1,5 @@
+# Path parameters are camelCase, like the rest of the API.
+# ruff: noqa: N803
 from io import BytesIO
 from typing import Any
 from uuid import UUID

@@ -60,7 +60,9 @@ export function JoinCodeScreen({ navigation, route }) {
               />
             </View>
           )}
-          {students && <JoinedMakers students={students} />}
+          {students && schoolClass.isJoiningOpen && (
+            <JoinedMakers students={students} />
+          )}
         </ScrollView>
       )}
       <IconButton

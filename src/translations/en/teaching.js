@@ -14,7 +14,7 @@ export const teaching = {
   loadMore: 'Show more',
   className: {
     label: 'Class name',
-    placeholder: 'Year 4 Makers',
+    placeholder: 'For example, Year 4 Makers',
     hint: 'Your students will see this name.',
     empty: 'Give your class a name.',
     tooLong: maxLength => `Keep the name to ${maxLength} characters or fewer.`,
@@ -77,7 +77,11 @@ export const teaching = {
   },
 
   projector: {
-    steps: ['Open Shapeshore', 'Tap “Join class with code”', 'Type the code'],
+    steps: [
+      'Open Shapeshore',
+      'Tap “Join class with code”',
+      'Tap “No”, then type the code',
+    ],
     nobodyYet: 'Waiting for the first maker…',
     joinedCount: count => `${countOf(count, 'maker')} in the class`,
   },
@@ -95,6 +99,7 @@ export const teaching = {
     emptyTitle: 'No students yet',
     emptyMessage:
       'Show the join code on the board. Each student appears here as they join.',
+    archivedEmptyMessage: 'Restore the class to let students join.',
     columns: {
       name: 'Name',
       level: 'Level',
@@ -171,7 +176,7 @@ export const teaching = {
     labelSheet: {
       title: 'Private label',
       label: 'Label',
-      placeholder: 'Amira K.',
+      placeholder: 'For example, Amira K.',
       hint: 'Only you see this, and it is printed on the sign-in card.',
       submit: 'Save label',
     },

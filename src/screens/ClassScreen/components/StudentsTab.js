@@ -12,7 +12,7 @@ import {
   STATE_RESERVED_HEIGHT,
 } from '../../../components/teaching/QueryFallback';
 import { useRefreshClass } from '../../../hooks/useClassActions';
-import { useClassStudents } from '../../../hooks/useClasses';
+import { useClass, useClassStudents } from '../../../hooks/useClasses';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { DEFAULT_SORT, getNextSort, sortStudents } from '../sortStudents';
@@ -27,6 +27,7 @@ const text = strings.teaching.table;
 export function StudentsTab({ classId }) {
   const navigation = useNavigation();
   const query = useClassStudents(classId);
+  const { schoolClass } = useClass(classId);
   const refreshClass = useRefreshClass(classId);
   const { assignment, statusByUserId } = useCurrentAssignment(classId);
   const [sort, setSort] = useState(DEFAULT_SORT);
@@ -91,7 +92,11 @@ export function StudentsTab({ classId }) {
           tint={colors.tints.violet}
           reservedHeight={STATE_RESERVED_HEIGHT}
           title={text.emptyTitle}
-          message={text.emptyMessage}
+          message={
+            schoolClass.isArchived
+              ? text.archivedEmptyMessage
+              : text.emptyMessage
+          }
         />
       }
       // The default would scroll after the first visible student whenever the order changes.

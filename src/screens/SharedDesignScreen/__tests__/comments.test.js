@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { createFakeMaker } from '../../../../dev/fakes/fakeGalleryRoutes';
 import { createErrorReply } from '../../../../dev/fakes/fakeRoutes';
+import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import {
   findButton,
-  pressButtons,
   queryButton,
   renderSharedDesign,
 } from './renderSharedDesign';

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SharedDesignScreen } from '..';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { renderWithSocket } from '../../../../dev/fakes/renderWithSocket';
@@ -6,13 +6,6 @@ import sampleScene from '../../../../dev/seed/designs/tiny-house.json';
 
 export const findButton = name => screen.findByRole('button', { name });
 export const queryButton = name => screen.queryByRole('button', { name });
-
-/** Presses each button in turn, once it has appeared. */
-export async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(await findButton(name));
-  }
-}
 
 /** Opens "Moon rocket" by Sunny Fox. `comments` are listed oldest first. */
 export async function renderSharedDesign({

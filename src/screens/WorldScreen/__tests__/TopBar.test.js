@@ -57,3 +57,16 @@ test('a maker has no moderation button, and requests no count', async () => {
   expect(screen.queryByRole('button', { name: /^Moderation/ })).toBeNull();
   expect(fakeApi.listRequests('GET /moderation/summary')).toEqual([]);
 });
+
+test.each([
+  [[], 'Classes'],
+  [['first'], 'Class'],
+  [['first', 'second'], 'Classes'],
+])('a teacher of %j goes to %s', async (classIds, expectedRouteName) => {
+  const classes = classIds.map(id => ({ id, name: id, status: 'active' }));
+  const { navigation } = await renderWorld({
+    user: { role: 'teacher', classes },
+  });
+  fireEvent.press(await findButton('My classes'));
+  expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
+});
