@@ -16,35 +16,44 @@ import { VoxelModel } from './VoxelModel';
  * @property {object} [grid] Blocker only.
  */
 
-const STEPS_BY_MODULE = {
-  *blocker({ voxelRuns, palette }) {
-    const grid = decodeVoxelRuns(voxelRuns);
-    const element = <VoxelModel grid={grid} palette={palette} />;
-    return { bounds: grid.getBounds(), element, grid };
-  },
+function createBlockerModel({ voxelRuns, palette }) {
+  const grid = decodeVoxelRuns(voxelRuns);
+  const element = <VoxelModel grid={grid} palette={palette} />;
+  return { bounds: grid.getBounds(), element, grid };
+}
 
-  *shaper({ nodes }) {
-    const parts = yield* createDisplayParts(nodes);
-    const bounds = mergeBounds(
-      parts.map(({ mesh, matrix }) =>
-        measurePositions(mesh.positions, matrix.elements),
-      ),
-    );
-    return { bounds, element: <SolidParts parts={parts} /> };
-  },
+function* createShaperModel({ nodes }) {
+  const parts = yield* createDisplayParts(nodes);
+  const bounds = mergeBounds(
+    parts.map(({ mesh, matrix }) =>
+      measurePositions(mesh.positions, matrix.elements),
+    ),
+  );
+  return { bounds, element: <SolidParts parts={parts} /> };
+}
 
-  *character(scene) {
-    const element = <CharacterModel character={scene} isAnimated={false} />;
-    return { bounds: getCharacterBounds(scene), element };
-  },
-};
+function createCharacterModel(scene) {
+  const element = <CharacterModel character={scene} />;
+  return { bounds: getCharacterBounds(scene), element };
+}
+
+function* createModuleModel(scene) {
+  switch (scene.module) {
+    case 'shaper':
+      return yield* createShaperModel(scene);
+    case 'character':
+      return createCharacterModel(scene);
+    default:
+      return createBlockerModel(scene);
+  }
+}
 
 /**
  * @returns {Generator<number, DisplayModel>} for `runSteps`
  * @throws {SceneError} if the scene has nothing to draw
  */
 export function* createDisplayModel(scene) {
-  const model = yield* STEPS_BY_MODULE[scene.module](scene);
+  const model = yield* createModuleModel(scene);
   if (!model.bounds) {
     throw new SceneError(
       'scene_invalid',

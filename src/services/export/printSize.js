@@ -1,3 +1,5 @@
+import { LENGTH_UNITS, parseMeasurement } from '../../modeling/parseMeasurement';
+
 /** The range that can be typed for the longest side. The slider covers part of it. */
 export const MIN_SIZE_MM = 1;
 export const MAX_SIZE_MM = 1000;
@@ -9,8 +11,6 @@ const SLIDER_SEGMENTS = [
   { lastMm: 120, stepMm: 5 },
   { lastMm: 300, stepMm: 10 },
 ];
-
-const SIZE_PATTERN = /^(\d+[.,]?\d{0,2}|[.,]\d{1,2}|\d+\.\d+)\s*(mm|cm)?$/i;
 
 function createSliderSizes() {
   const sizesMm = [MIN_SIZE_MM];
@@ -37,20 +37,9 @@ export function findSliderIndex(sizeMm) {
   return distances.indexOf(Math.min(...distances));
 }
 
-/**
- * Parses a typed size, with a decimal point or comma and an optional unit. A comma before three
- * digits is refused, because "1,000" means 1 in some countries and 1000 in others.
- * @returns {number | null} Millimetres, or null unless in [MIN_SIZE_MM, MAX_SIZE_MM].
- */
+/** @returns {number | null} Millimetres, or null unless in [MIN_SIZE_MM, MAX_SIZE_MM]. */
 export function parseSizeMm(text) {
-  const match = SIZE_PATTERN.exec(text.trim());
-  if (!match) {
-    return null;
-  }
-  const [, digits, unit = 'mm'] = match;
-  const sizeMm = roundSizeMm(
-    Number(digits.replace(',', '.')) * (unit.toLowerCase() === 'cm' ? 10 : 1),
-  );
+  const sizeMm = parseMeasurement(text, LENGTH_UNITS);
   return sizeMm >= MIN_SIZE_MM && sizeMm <= MAX_SIZE_MM ? sizeMm : null;
 }
 
