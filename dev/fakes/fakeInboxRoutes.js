@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 export function createFakeActor(displayName = 'Maya') {
-  return { id: randomUUID(), displayName, defaultHeroIndex: 1, level: 3 };
+  return {
+    id: randomUUID(),
+    displayName,
+    defaultHeroIndex: 1,
+    hero: null,
+    level: 3,
+  };
 }
 
 /** Notifications (newest first, the same for every user) and the moderation queue (oldest first). */
