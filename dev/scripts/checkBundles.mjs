@@ -73,7 +73,7 @@ async function checkBundle(platform) {
 
   const megabytes = (bytecodeBytes / 1e6).toFixed(1);
   console.log(
-    `PASS ${platform}: ${megabytes} MB of bytecode, ${appModuleCount} app modules loaded`,
+    `PASS ${platform}: ${megabytes} MB of bytecode, ${appModuleCount} app modules loaded, one subtraction correct`,
   );
 }
 

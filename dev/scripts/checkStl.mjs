@@ -32,9 +32,37 @@ const modeling = importBundled([
   'src/modeling/scene',
   'src/modeling/export',
   'src/modeling/voxel/voxelRuns',
+  'dev/modeling/sampleCharacters',
   'dev/modeling/sampleGrids',
+  'dev/modeling/sampleSolids',
   'dev/modeling/inspectStl',
 ]);
+
+function listShaperSamples() {
+  const createSample = (name, nodes, scale = 1, volume = undefined) => ({
+    name: `${name} at scale ${scale}`,
+    scene: modeling.createShaperScene(nodes, scale),
+    volume,
+  });
+  return [
+    ...[0.01, 1, 500].map(scale =>
+      createSample('keyring', modeling.createKeyringNodes(), scale),
+    ),
+    createSample('snowman', modeling.createSnowmanNodes()),
+    createSample('mug', modeling.createMugNodes()),
+    createSample('die', modeling.createDieNodes()),
+    ...Object.entries(modeling.getHardSolidCases()).map(
+      ([name, { nodes, volume }]) =>
+        createSample(`Shaper ${name}`, nodes, 1, volume),
+    ),
+    ...[10, 20, 50].map((count, seed) =>
+      createSample(
+        `${count} random shapes`,
+        modeling.createRandomNodes(seed, count),
+      ),
+    ),
+  ];
+}
 
 function listSamples() {
   const createSample = (name, grid, scale) => ({
@@ -73,6 +101,8 @@ function listSamples() {
       createSample(name, createGrid()),
     ),
     ...noiseSamples,
+    ...listShaperSamples(),
+    ...modeling.listCharacterSamples(),
     ...designSamples,
   ];
 }
@@ -108,13 +138,20 @@ function listSlicerDefects(stlPath) {
   return defects;
 }
 
-function listSampleDefects(scene, stlPath) {
+/** Returns the analytic volume at scale 1 if there is one, or else the solid's own. */
+function getExpectedVolume({ scene, volume }) {
+  return scene.module === 'blocker'
+    ? modeling.decodeVoxelRuns(scene.voxelRuns).voxelCount
+    : volume ?? modeling.runAllSteps(modeling.buildSceneSolid(scene)).volume;
+}
+
+function listSampleDefects(sample, stlPath) {
+  const { scene } = sample;
   const bytes = modeling.runAllSteps(modeling.createStlExport(scene));
   writeFileSync(stlPath, bytes);
   const { defects, volume } = modeling.inspectStl(bytes);
   const expectedVolume =
-    modeling.decodeVoxelRuns(scene.voxelRuns).voxelCount *
-    (scene.exportScale ?? 1) ** 3;
+    getExpectedVolume(sample) * (scene.exportScale ?? 1) ** 3;
   if (Math.abs(volume / expectedVolume - 1) > MAX_VOLUME_ERROR) {
     defects.push(`volume is ${volume}, expected ${expectedVolume}`);
   }
@@ -142,8 +179,9 @@ try {
   assertSlicerDetectsHole(stlPath);
   const samples = listSamples();
   let cleanCount = 0;
-  for (const { name, scene } of samples) {
-    const defects = listSampleDefects(scene, stlPath);
+  for (const sample of samples) {
+    const { name } = sample;
+    const defects = listSampleDefects(sample, stlPath);
     console.log(
       defects.length === 0
         ? `ok    ${name}`

@@ -2,7 +2,7 @@ import { measurePositions } from '../solid/bounds';
 import { decodeVoxelRuns } from '../voxel/voxelRuns';
 import { buildSceneSolid } from './buildSceneSolid';
 import { validateVoxelCount } from './buildVoxelSurface';
-import { createLooseMesh, findLooseParts } from './looseParts';
+import { listLooseParts, findLooseParts } from './looseParts';
 
 function analyzeVoxels(grid) {
   validateVoxelCount(grid);
@@ -16,7 +16,7 @@ function analyzeVoxels(grid) {
 
 /**
  * Measures what `createStlExport` would print, in the scene's axes at scale 1, after holes are cut.
- * `looseParts` is everything but the main body: a VoxelGrid for Blocker, a mesh with normals for
+ * `looseParts` is everything but the main body: a VoxelGrid for Blocker, display parts for
  * the other modules, or null. It does not yield for Blocker.
  * @returns {Generator<number, { bounds: import('../solid/bounds').Bounds,
  *   connectedComponentCount: number, looseParts: object | null }>}
@@ -30,6 +30,6 @@ export function* analyzePrint(scene) {
   return {
     bounds: measurePositions(solid.positions),
     connectedComponentCount: solid.connectedComponentCount,
-    looseParts: createLooseMesh(solid),
+    looseParts: listLooseParts(solid),
   };
 }

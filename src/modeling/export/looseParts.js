@@ -1,5 +1,4 @@
 import { addNormals } from '../solid/addNormals';
-import { concatenateSurfaces } from '../solid/surfaces';
 import { visitConnectedComponents } from '../voxel/connectedComponents';
 import { findConnectedRegion } from '../voxel/connectedRegion';
 
@@ -32,14 +31,14 @@ export function findLooseParts(grid) {
 /**
  * Returns the components of a solid other than the largest, or null if there are none.
  * @param {import('../solid/evaluateExpression').Solid} solid
- * @returns {import('../solid/primitiveMeshes').ShadedMesh | null}
+ * @returns {{ matrix: null, mesh: import('../solid/primitiveMeshes').ShadedMesh }[] | null} display parts
  */
-export function createLooseMesh({ shells }) {
+export function listLooseParts({ shells }) {
   const looseShells = shells
     .filter(({ volume }) => volume > 0)
     .sort((a, b) => b.volume - a.volume)
     .slice(1);
   return looseShells.length > 0
-    ? addNormals(concatenateSurfaces(looseShells))
+    ? looseShells.map(shell => ({ matrix: null, mesh: addNormals(shell) }))
     : null;
 }

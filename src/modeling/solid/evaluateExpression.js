@@ -1,5 +1,5 @@
 import { validateTriangleCount } from '../export/ExportError';
-import { doBoundsOverlap, getBoundsSize, mergeBounds } from './bounds';
+import { doBoundsOverlap, mergeBounds } from './bounds';
 import { getContactMatrix } from './contactMatrix';
 import { ManifoldSession } from './ManifoldSession';
 import { splitShells } from './shells';
@@ -34,16 +34,18 @@ function findClusters(expressions) {
   return clusters;
 }
 
-/** Halves `expressions` along the longest axis, so that neighbours are joined first. */
-function splitSpatially(expressions) {
-  const size = getBoundsSize(
-    mergeBounds(expressions.map(({ bounds }) => bounds)),
-  );
-  const axis = size.indexOf(Math.max(...size));
-  const getCenter = ({ bounds }) => bounds.min[axis] + bounds.max[axis];
-  const sorted = [...expressions].sort((a, b) => getCenter(a) - getCenter(b));
-  const middle = sorted.length >> 1;
-  return [sorted.slice(0, middle), sorted.slice(middle)];
+/** Removes and returns the part with the fewest triangles among those that `isEligible`. */
+function takeSmallest(parts, isEligible = () => true) {
+  const smallest = parts
+    .filter(isEligible)
+    .reduce((best, part) =>
+      part.triangleCount < best.triangleCount ? part : best,
+    );
+  return parts.splice(parts.indexOf(smallest), 1)[0];
+}
+
+function createPart(solid, bounds) {
+  return { solid, bounds, triangleCount: solid.numTri() };
 }
 
 class Evaluation {
@@ -86,16 +88,36 @@ class Evaluation {
     return solid;
   }
 
-  *evaluateUnion(operands, holeDepth) {
-    if (operands.length === 1) {
-      return yield* this.evaluate(operands[0], holeDepth);
+  /**
+   * An operation takes time in proportion to both operands, so the smallest neighbours are joined
+   * first, which passes large meshes through the fewest operations.
+   */
+  *joinCluster(cluster, holeDepth) {
+    const parts = [];
+    for (const expression of cluster) {
+      const solid = yield* this.evaluate(expression, holeDepth);
+      parts.push(createPart(solid, expression.bounds));
     }
-    const [firstHalf, secondHalf] = splitSpatially(operands);
-    const first = yield* this.evaluateUnion(firstHalf, holeDepth);
-    const second = yield* this.evaluateUnion(secondHalf, holeDepth);
-    const progress = this.addWork(first.numTri() + second.numTri());
-    const solid = this.session.unionSolids([first, second]);
-    yield progress;
+    while (parts.length > 1) {
+      const first = takeSmallest(parts);
+      const second = takeSmallest(parts, ({ bounds }) =>
+        doBoundsOverlap(first.bounds, bounds),
+      );
+      const solid = this.session.unionSolids([first.solid, second.solid]);
+      parts.push(createPart(solid, mergeBounds([first.bounds, second.bounds])));
+      yield this.addWork(first.triangleCount + second.triangleCount);
+    }
+    return parts[0].solid;
+  }
+
+  /** Manifold joins any number of separate solids in one pass, without intersecting them. */
+  *evaluateUnion(operands, holeDepth) {
+    const solids = [];
+    for (const cluster of findClusters(operands)) {
+      solids.push(yield* this.joinCluster(cluster, holeDepth));
+    }
+    const solid = this.session.unionSolids(solids);
+    yield this.addWork(solids.length > 1 ? solid.numTri() : 0);
     return solid;
   }
 
@@ -106,7 +128,7 @@ class Evaluation {
       yield this.addWork(first.surface.indices.length / 3);
       return transformSurface(first.surface, first.matrix.elements);
     }
-    return this.session.extractSurface(yield* this.evaluateUnion(cluster, 0));
+    return this.session.extractSurface(yield* this.joinCluster(cluster, 0));
   }
 }
 

@@ -6,8 +6,8 @@ import { createTextSurface } from './text';
 /** @typedef {{ positions: Float32Array, indices: Uint32Array }} Surface */
 /** @typedef {Surface & { normals: Float32Array }} ShadedMesh */
 
-const SEGMENT_COUNT = 32;
-const TORUS_TUBE_SEGMENT_COUNT = 24;
+export const SEGMENT_COUNT = 32;
+export const TORUS_TUBE_SEGMENT_COUNT = 24;
 
 function createSurface(positions, indices) {
   return {

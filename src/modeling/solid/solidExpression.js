@@ -35,19 +35,29 @@ function listOperands(expression) {
   return expression.type === 'union' ? expression.operands : [expression];
 }
 
-/** Returns `base` itself if none of `holes` is near it. */
-export function createDifference(base, holes) {
-  const baseOperands = listOperands(base);
-  const cutter = createUnion(
-    holes
-      .flatMap(listOperands)
-      .filter(hole =>
-        baseOperands.some(({ bounds }) => doBoundsOverlap(bounds, hole.bounds)),
-      ),
+function filterOverlapping(expressions, others) {
+  return expressions.filter(({ bounds }) =>
+    others.some(other => doBoundsOverlap(bounds, other.bounds)),
   );
-  return cutter
-    ? { type: 'difference', operands: [base, cutter], bounds: base.bounds }
-    : base;
+}
+
+/** Cuts only the operands of `base` that a hole is near, and returns `base` if there are none. */
+export function createDifference(base, holes) {
+  const operands = listOperands(base);
+  const nearHoles = filterOverlapping(holes.flatMap(listOperands), operands);
+  if (nearHoles.length === 0) {
+    return base;
+  }
+  const nearOperands = filterOverlapping(operands, nearHoles);
+  const nearBase = createUnion(nearOperands);
+  return createUnion([
+    {
+      type: 'difference',
+      operands: [nearBase, createUnion(nearHoles)],
+      bounds: nearBase.bounds,
+    },
+    ...operands.filter(operand => !nearOperands.includes(operand)),
+  ]);
 }
 
 export function transformExpression(expression, matrix) {
