@@ -21,6 +21,8 @@ export function DesignCard({ design, onOpen, onShowOptions }) {
       >
         <DesignThumbnail design={design} style={styles.thumbnail} />
         <View
+          role="img"
+          aria-label={strings.common.modules[design.module]}
           style={[
             styles.moduleBadge,
             { backgroundColor: colors.modules[design.module] },
@@ -28,16 +30,9 @@ export function DesignCard({ design, onOpen, onShowOptions }) {
         >
           <Icon
             name={MODULE_ICONS[design.module]}
-            size={15}
+            size={18}
             color={colors.textInverse}
           />
-          <AppText
-            variant="captionBold"
-            color={colors.textInverse}
-            allowFontScaling={false}
-          >
-            {strings.common.modules[design.module]}
-          </AppText>
         </View>
         <AppText variant="bodyBold" numberOfLines={1} style={styles.title}>
           {design.title}
@@ -82,11 +77,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: 2,
-    paddingHorizontal: spacing.sm,
+    padding: 6,
     borderRadius: radii.pill,
   },
   title: {
