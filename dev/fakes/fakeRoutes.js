@@ -40,6 +40,15 @@ import {
 } from './fakeInsightRoutes';
 import { createFakeHeroRoutes } from './fakeHeroRoutes';
 import { createFakePasswordResetRoutes } from './fakePasswordResetRoutes';
+import { createFakeMazeRoutes, createFakeMazeTables } from './fakeMazeRoutes';
+import {
+  createFakeFriendRoutes,
+  createFakeFriendTables,
+} from './fakeFriendRoutes';
+import {
+  createFakeCompetitionRoutes,
+  createFakeCompetitionTables,
+} from './fakeCompetitionRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
@@ -81,6 +90,9 @@ export function createFakeDatabase() {
     ...createFakeAssignmentTables(),
     ...createFakeDashboardTables(),
     ...createFakeInsightTables(),
+    ...createFakeMazeTables(),
+    ...createFakeFriendTables(),
+    ...createFakeCompetitionTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -135,6 +147,9 @@ export function createFakeRoutes(database) {
     ...createFakeInsightRoutes(database),
     ...createFakeHeroRoutes(database),
     ...createFakePasswordResetRoutes(database),
+    ...createFakeMazeRoutes(database),
+    ...createFakeFriendRoutes(database),
+    ...createFakeCompetitionRoutes(database),
     ...createFakeInboxRoutes(database),
     ...createFakeCommentRoutes(database),
 

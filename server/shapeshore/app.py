@@ -19,17 +19,22 @@ from shapeshore.challenges import routes as challenge_routes
 from shapeshore.class_accounts import routes as class_account_routes
 from shapeshore.classes import routes as class_routes
 from shapeshore.comments import routes as comment_routes
+from shapeshore.competitions import routes as competition_routes
 from shapeshore.config import load_config
 from shapeshore.dashboard import routes as dashboard_routes
 from shapeshore.database import db
 from shapeshore.designs import routes as design_routes
 from shapeshore.extensions import jwt, limiter, mail, migrate
+from shapeshore.friends import routes as friend_routes
 from shapeshore.gallery import routes as gallery_routes
 from shapeshore.health import routes as health_routes
 from shapeshore.heroes import routes as hero_routes
 from shapeshore.insights import routes as insight_routes
 from shapeshore.jobs import init_task_producer
 from shapeshore.likes import routes as like_routes
+from shapeshore.maze_challenges import routes as maze_challenge_routes
+from shapeshore.maze_runs import routes as maze_run_routes
+from shapeshore.mazes import routes as maze_routes
 from shapeshore.media import routes as media_routes
 from shapeshore.moderation import routes as moderation_routes
 from shapeshore.moderation.commands import create_moderator
@@ -63,6 +68,11 @@ BLUEPRINTS = (
     insight_routes.blueprint,
     hero_routes.blueprint,
     password_reset_routes.blueprint,
+    maze_routes.blueprint,
+    maze_run_routes.blueprint,
+    friend_routes.blueprint,
+    maze_challenge_routes.blueprint,
+    competition_routes.blueprint,
 )
 
 

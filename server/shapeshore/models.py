@@ -8,13 +8,17 @@ from shapeshore.blocks import models as blocks
 from shapeshore.challenges import models as challenges
 from shapeshore.classes import models as classes
 from shapeshore.comments import models as comments
+from shapeshore.competitions import models as competitions
 from shapeshore.designs import models as designs
+from shapeshore.friends import models as friends
 from shapeshore.gallery import models as gallery
 from shapeshore.likes import models as likes
 from shapeshore.mail import models as mail
+from shapeshore.maze_challenges import models as maze_challenges
+from shapeshore.maze_runs import models as maze_runs
+from shapeshore.mazes import models as mazes
 from shapeshore.media import models as media
 from shapeshore.notifications import models as notifications
-from shapeshore.password_reset import models as password_reset
 from shapeshore.password_reset import models as password_reset
 from shapeshore.reports import models as reports
 from shapeshore.xp import models as xp
@@ -28,13 +32,17 @@ __all__ = [
     "challenges",
     "classes",
     "comments",
+    "competitions",
     "designs",
+    "friends",
     "gallery",
     "likes",
     "mail",
+    "maze_challenges",
+    "maze_runs",
+    "mazes",
     "media",
     "notifications",
-    "password_reset",
     "password_reset",
     "reports",
     "xp",

@@ -21,6 +21,11 @@ import { classroom } from './en/classroom';
 import { insights } from './en/insights';
 import { shaper } from './en/shaper';
 import { teaching } from './en/teaching';
+import { competitions } from './en/competitions';
+import { friends } from './en/friends';
+import { games } from './en/games';
+import { mazeBuilder } from './en/mazeBuilder';
+import { mazeRun } from './en/mazeRun';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
 
@@ -49,6 +54,11 @@ export const strings = {
   insights,
   shaper,
   teaching,
+  competitions,
+  friends,
+  games,
+  mazeBuilder,
+  mazeRun,
   workshop,
   world,
 };

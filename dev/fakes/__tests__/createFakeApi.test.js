@@ -35,6 +35,9 @@ import { callDashboardRoutes } from './callDashboardRoutes';
 import { callInsightRoutes } from './callInsightRoutes';
 import { callHeroRoutes } from './callHeroRoutes';
 import { callPasswordResetRoutes } from './callPasswordResetRoutes';
+import { callMazeRoutes } from './callMazeRoutes';
+import { callFriendRoutes } from './callFriendRoutes';
+import { callCompetitionRoutes } from './callCompetitionRoutes';
 import { callSharedDesignRoutes } from './callSharedDesignRoutes';
 import { createFakeApi } from '../createFakeApi';
 import { createPng } from '../createPng';
@@ -140,6 +143,9 @@ beforeAll(async () => {
   });
 
   await callSharedDesignRoutes(client, fakeApi.database);
+  await callCompetitionRoutes(client, fakeApi.database);
+  await callFriendRoutes(client, fakeApi.database);
+  await callMazeRoutes(client, fakeApi.database);
   await callPasswordResetRoutes(client, fakeApi.database);
   await callHeroRoutes(client, fakeApi.database);
   await callInsightRoutes(client, fakeApi.database);

@@ -1,0 +1,7 @@
+export function createFakeCompetitionTables() {
+  return {};
+}
+
+export function createFakeCompetitionRoutes() {
+  return {};
+}

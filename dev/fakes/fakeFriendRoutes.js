@@ -1,0 +1,7 @@
+export function createFakeFriendTables() {
+  return {};
+}
+
+export function createFakeFriendRoutes() {
+  return {};
+}

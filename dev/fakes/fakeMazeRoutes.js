@@ -1,0 +1,7 @@
+export function createFakeMazeTables() {
+  return {};
+}
+
+export function createFakeMazeRoutes() {
+  return {};
+}

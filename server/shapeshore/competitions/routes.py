@@ -1,0 +1,3 @@
+from shapeshore.api.blueprint import Blueprint
+
+blueprint = Blueprint("competitions", __name__, description="Monthly competitions.")

@@ -1,0 +1,1 @@
+"""Mazes sent to friends."""

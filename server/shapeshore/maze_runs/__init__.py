@@ -1,0 +1,1 @@
+"""Runs, leaderboards and ratings."""

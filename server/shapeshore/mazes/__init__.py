@@ -1,0 +1,1 @@
+"""Maze drafts, publishing and lists."""

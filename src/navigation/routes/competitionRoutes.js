@@ -1,0 +1,2 @@
+/** Competitions, as a maker sees them. */
+export const COMPETITION_ROUTES = [];

@@ -1,0 +1,2 @@
+/** Friends and the profile. */
+export const GAME_ROUTES = [];

@@ -1,0 +1,2 @@
+/** Building mazes. */
+export const MAZE_ROUTES = [];

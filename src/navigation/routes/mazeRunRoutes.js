@@ -1,0 +1,2 @@
+/** Running mazes. */
+export const MAZE_RUN_ROUTES = [];
