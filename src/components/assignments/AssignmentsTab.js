@@ -4,6 +4,7 @@ import { colors } from '../../theme';
 import { strings } from '../../translations';
 import { Button } from '../Button';
 import { MessageState } from '../MessageState';
+import { STATE_RESERVED_HEIGHT } from '../teaching/QueryFallback';
 import { AssignmentCard } from './AssignmentCard';
 import { CardGrid } from './CardGrid';
 import { countDaysUntil } from './dueDates';
@@ -12,8 +13,6 @@ import { ScrollPage } from './ScrollPage';
 import { useAssignments } from './useAssignments';
 
 const text = strings.assignments;
-/** The height of the class's header and tabs, and of the empty state's text and button. */
-const RESERVED_HEIGHT = 500;
 
 /** A class's assignments: the next one due first, then the past ones from the newest. */
 export function AssignmentsTab({ classId }) {
@@ -36,7 +35,7 @@ export function AssignmentsTab({ classId }) {
       <MessageState
         image={images.designSteps.ideate}
         tint={colors.tints.yellow}
-        reservedHeight={RESERVED_HEIGHT}
+        reservedHeight={STATE_RESERVED_HEIGHT}
         {...text.list.empty}
       >
         {assignButton}

@@ -7,6 +7,7 @@ import { strings } from '../../translations';
 import { Button } from '../Button';
 import { MessageState } from '../MessageState';
 import { RetryState } from '../RetryState';
+import { STATE_RESERVED_HEIGHT } from '../teaching/QueryFallback';
 import { TemplateRowSkeleton } from './TemplateRow';
 
 const SKELETON_ROW_COUNT = 6;
@@ -39,6 +40,7 @@ export function PageFallback({
   if (error && error.status !== 404) {
     return (
       <RetryState
+        reservedHeight={STATE_RESERVED_HEIGHT}
         title={errorText.title}
         message={isOffline ? errorText.offlineMessage : errorText.message}
         onRetry={refresh}

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { sizes, spacing } from '../../theme';
-import { strings } from '../../translations';
-import { Notice } from '../Notice';
+import { StaleDataNotice } from '../teaching/QueryFallback';
 
 export const MAX_PAGE_WIDTH = 1000;
 
 /** Scrolling content above a fixed `footer`. `onRefresh` adds pull to refresh and the offline notice. */
 export function ScrollPage({ onRefresh, footer, children }) {
   const insets = useSafeAreaInsets();
-  const { isOffline } = useSyncStatus();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshPage() {
@@ -33,13 +30,7 @@ export function ScrollPage({ onRefresh, footer, children }) {
           !footer && { paddingBottom: insets.bottom + spacing.lg },
         ]}
       >
-        {onRefresh && isOffline && (
-          <Notice
-            icon="cloud-off-outline"
-            title={strings.common.offlineTitle}
-            message={strings.assignments.offline}
-          />
-        )}
+        {onRefresh && <StaleDataNotice />}
         {children}
       </ScrollView>
       {footer && (

@@ -1,7 +1,10 @@
+import { getStudentName } from '../teaching/describeStudent';
+
 /** Those who may need help come first. */
 const STATUS_ORDER = ['late', 'not_started', 'in_progress', 'submitted'];
 
-export const getStudentName = ({ label, maker }) => label || maker.displayName;
+export const getProgressName = ({ label, maker }) =>
+  getStudentName({ ...maker, label });
 
 /** `{ status, students }` for each status that a student has. */
 export function groupByStatus(students) {

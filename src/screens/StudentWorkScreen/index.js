@@ -1,6 +1,6 @@
 import { PageFallback } from '../../components/assignments/PageFallback';
 import {
-  getStudentName,
+  getProgressName,
   groupByStatus,
 } from '../../components/assignments/studentProgress';
 import { TitledPage } from '../../components/assignments/TitledPage';
@@ -47,7 +47,7 @@ export function StudentWorkScreen({ navigation, route }) {
   return (
     <TitledPage
       testID="student-work-screen"
-      title={getStudentName(students[index])}
+      title={getProgressName(students[index])}
       actions={arrows}
     >
       <WorkPage

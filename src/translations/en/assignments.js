@@ -29,7 +29,6 @@ export const assignments = {
   lateCount: count => `${count} late`,
   unitLesson: ({ title, lessonNumber }) => `${title} · Lesson ${lessonNumber}`,
   assignChallenge: 'Assign a challenge',
-  offline: 'This is how things were when you were last online.',
 
   list: {
     upcoming: 'Open now',

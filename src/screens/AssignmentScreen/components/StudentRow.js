@@ -3,7 +3,7 @@ import { images } from '../../../assets';
 import { AppText } from '../../../components/AppText';
 import {
   countMetGoals,
-  getStudentName,
+  getProgressName,
 } from '../../../components/assignments/studentProgress';
 import { SharedThumbnail } from '../../../components/gallery/SharedThumbnail';
 import { HeroAvatar } from '../../../components/HeroAvatar';
@@ -26,7 +26,7 @@ function listFacts({ label, maker, submission, feedback }) {
 
 export function StudentRow({ student, onPress }) {
   const { userId, maker, status, submission } = student;
-  const name = getStudentName(student);
+  const name = getProgressName(student);
   const facts = listFacts(student);
   const thumbnailPath = submission?.design?.thumbnailPath;
 

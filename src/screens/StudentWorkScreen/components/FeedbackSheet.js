@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { putFeedback } from '../../../api/assignments';
 import { describeRequestFailure } from '../../../api/describeRequestFailure';
 import { AppText } from '../../../components/AppText';
-import { getStudentName } from '../../../components/assignments/studentProgress';
+import { getProgressName } from '../../../components/assignments/studentProgress';
 import { useClassMutation } from '../../../components/assignments/useAssignments';
 import { Button } from '../../../components/Button';
 import { ControlledTextField } from '../../../components/ControlledTextField';
@@ -71,7 +71,7 @@ export function FeedbackSheet({
   return (
     <Sheet
       isVisible={isVisible}
-      title={text.title(getStudentName(student))}
+      title={text.title(getProgressName(student))}
       footer={footer}
       onClose={onClose}
       onHidden={handleHidden}
