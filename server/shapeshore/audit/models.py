@@ -26,6 +26,10 @@ class AuditAction(StrEnum):
     LABEL = "label"
     RESET_PICTURES = "reset_pictures"
     CLEAR_LOGIN_DELAY = "clear_login_delay"
+    ASSIGN = "assign"
+    CHANGE_DUE_DATE = "change_due_date"
+    WITHDRAW = "withdraw"
+    SEND_FEEDBACK = "send_feedback"
 
 
 class AuditTargetType(StrEnum):
@@ -35,6 +39,7 @@ class AuditTargetType(StrEnum):
     COMMENT = "comment"
     CLASS = "class"
     USER = "user"
+    ASSIGNMENT = "assignment"
 
 
 class AuditEntry(Model):
