@@ -56,6 +56,8 @@ test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
 
 test('character editor', async ({ signedInPage: page }) => {
   const capture = state => captureScreenshot(page, 'character', state);
+  await page.getByTestId('world-viewport').locator('canvas').waitFor();
+  await captureScreenshot(page, 'hero', 'invitation');
   await getButton(page, 'Make your hero').tap();
   await waitForEditor(page);
   await capture('new');
@@ -68,8 +70,11 @@ test('character editor', async ({ signedInPage: page }) => {
   await chooseOptions(page, 'Extras');
   await toggleAccessory(page, 'Wheelchair');
   await capture('extras');
+  await toggleAccessory(page, 'Backpack');
+  await capture('back-accessory');
   await page.getByRole('button', { name: /^Crown/ }).tap();
   await capture('locked-accessory');
+  await getButton(page, 'Surprise me').tap();
   await goOffline(page);
   await getButton(page, 'Set as my hero').tap();
   await getButton(page, 'My hero').waitFor();

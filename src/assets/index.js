@@ -17,6 +17,14 @@ export const images = {
   askGrownUp: require('./classAccounts/ask-grown-up.png'),
   classmates: require('./classAccounts/classmates.png'),
   star: require('./badges/badge-star.png'),
+  accessoryTiles: {
+    backpack: require('./accessories/accessory-backpack.png'),
+    hearingAid: require('./accessories/accessory-hearing-aid.png'),
+    jetpack: require('./accessories/accessory-jetpack.png'),
+    paintbrush: require('./accessories/accessory-paintbrush.png'),
+    wand: require('./accessories/accessory-wand.png'),
+    wings: require('./accessories/accessory-wings.png'),
+  },
   rewards: {
     newMaker: require('./rewards/reward-new-maker.png'),
     pirateHat: require('./rewards/reward-pirate-hat.png'),

@@ -55,7 +55,7 @@ function buildHearingAid(artwork) {
 
 /** The Character editor's tiles of the accessories that a front view of the wearer would hide. */
 export const ACCESSORY_TILE_ARTWORKS = [
-  ...['cape', 'backpack', 'wings', 'jetpack'].map(defineBackItem),
+  ...['backpack', 'wings', 'jetpack'].map(defineBackItem),
   ...['wand', 'paintbrush'].map(defineHeldItem),
   {
     name: 'accessory-hearing-aid',

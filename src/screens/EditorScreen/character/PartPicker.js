@@ -8,7 +8,7 @@ import {
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { useUnlockHint } from '../hooks/useUnlockHint';
-import { getTilePicture } from './getTilePicture';
+import { PartPicture } from './PartPicture';
 import { PartTile } from './PartTile';
 
 const text = strings.character;
@@ -51,8 +51,6 @@ export function PartPicker({ character, tools, height, rowCount, onHint }) {
           <PartTile
             key={part.id}
             name={text.parts[kind][part.id]}
-            picture={getTilePicture(character, kind, part.id)}
-            size={tileSize}
             role={isMultiple ? 'checkbox' : 'radio'}
             isSelected={isSelected}
             lockedUntilLevel={isLocked ? part.minLevel : null}
@@ -61,7 +59,14 @@ export function PartPicker({ character, tools, height, rowCount, onHint }) {
                 ? onHint(getUnlockHint(part.minLevel))
                 : tools.choosePart(part.id)
             }
-          />
+          >
+            <PartPicture
+              character={character}
+              kind={kind}
+              partId={part.id}
+              size={tileSize}
+            />
+          </PartTile>
         );
       })}
     </ScrollView>

@@ -1,20 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { CharacterPicture } from '../../../components/hero/CharacterPicture';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-/** A part's picture. `lockedUntilLevel` dims it and shows that level. */
+/** The button around a part's picture. `lockedUntilLevel` dims it and shows that level. */
 export function PartTile({
   name,
-  picture,
-  size,
   role,
   isSelected,
   lockedUntilLevel,
   onPress,
+  children,
 }) {
   const stateProps = lockedUntilLevel
     ? { label: strings.editor.lockedTool(name, lockedUntilLevel) }
@@ -26,7 +24,7 @@ export function PartTile({
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      <CharacterPicture {...picture} size={size} />
+      {children}
       {isSelected && (
         <View style={styles.selection}>
           <View style={styles.check}>
