@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { COLOR_CHOICES } from '../../../modeling/character/catalog';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ColorSwatch } from '../blocker/ColorSwatch';
+import { ColorSwatch } from '../components/ColorSwatch';
 
 const text = strings.character;
 
