@@ -25,34 +25,9 @@ import {
   startNewDesign,
   tapCubeFace,
 } from './support/editor';
+import { installCounters, takeCounters } from './support/renderCounters';
 
 const SETTLE_TIMEOUT_MS = 1000;
-
-/** Runs in the page before the app. three clears the canvas once per frame. */
-function installCounters() {
-  window.counters = { frameCount: 0, commitCount: 0 };
-  const { clear } = WebGL2RenderingContext.prototype;
-  WebGL2RenderingContext.prototype.clear = function (mask) {
-    window.counters.frameCount += 1;
-    clear.call(this, mask);
-  };
-  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-    supportsFiber: true,
-    renderers: new Map(),
-    inject: () => 1,
-    onCommitFiberRoot: () => {
-      window.counters.commitCount += 1;
-    },
-  };
-}
-
-function takeCounters(page) {
-  return page.evaluate(() => {
-    const { counters } = window;
-    window.counters = { frameCount: 0, commitCount: 0 };
-    return counters;
-  });
-}
 
 /** Draws a fixed line on the screen, and returns the size of the result after undoing it. */
 async function measureScreenStroke(page) {

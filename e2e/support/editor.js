@@ -16,6 +16,7 @@ import { dragFinger, getPoint, tapPoint } from './touch';
 export { getButton };
 
 const FLING_TIMEOUT_MS = 150;
+const SHEET_TIMEOUT_MS = 300;
 const CUBE_HALF_EDGE = CUBE_EDGE / 2;
 
 /** The seeded maker who has every tool and owns the sample designs. */
@@ -60,6 +61,12 @@ export async function waitForEditor(page, { shouldSkipGuide = true } = {}) {
   }
 }
 
+/** Waits out a sheet's slide. On a busy machine, Playwright takes a skipped frame for its end. */
+export async function waitForSheet(page) {
+  await getButton(page, 'Close').waitFor();
+  await page.waitForTimeout(SHEET_TIMEOUT_MS);
+}
+
 export async function openWorkshop(page) {
   await page.getByRole('tab', { name: 'Workshop' }).tap();
 }
@@ -74,6 +81,7 @@ export async function startNewDesign(
     .getByRole('button', { name: /^(Start building|New design)$/ })
     .first()
     .tap();
+  await waitForSheet(page);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: moduleName, exact: true })

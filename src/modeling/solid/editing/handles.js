@@ -10,6 +10,7 @@ export const RING_RADIUS_PT = 88;
 export const UNIFORM_HANDLE_INDEX = 3;
 
 const FACE_CLEARANCE_PT = 30;
+const MIN_HANDLE_SPACING_PT = 48;
 /** Keeps the handles of a small shape off it and off each other. */
 const MIN_CENTER_DISTANCE_PT = 64;
 /** An axis that points this nearly at the viewer cannot be dragged along. */
@@ -140,6 +141,16 @@ function constrainPoint(point, { min, max, corner }) {
   }
 }
 
+/** Slides `point` sideways, away from the nearer edge, until it is clear of `handles`. */
+function separatePoint(point, handles, { min, max }) {
+  const step = point.x > (min.x + max.x) / 2 ? -2 : 2;
+  const isTooClose = handle =>
+    handle.point.distanceTo(point) < MIN_HANDLE_SPACING_PT;
+  while (handles.some(isTooClose)) {
+    point.x += step;
+  }
+}
+
 /**
  * Lays out the handles of the selected `nodes`. They keep their size at any zoom, and stay inside
  * `area`, so that they can be reached when the shape is larger than the screen.
@@ -153,7 +164,10 @@ export function listHandles(mode, nodes, camera, area) {
   }
   const projection = new ScreenProjection(camera);
   const handles = HANDLE_FACTORIES[mode](projection, nodes).filter(Boolean);
-  handles.forEach(({ point }) => constrainPoint(point, area));
+  handles.forEach(({ point }, index) => {
+    constrainPoint(point, area);
+    separatePoint(point, handles.slice(0, index), area);
+  });
   return handles;
 }
 

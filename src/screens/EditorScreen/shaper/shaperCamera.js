@@ -11,8 +11,8 @@ export const CAMERA_LIMITS = {
   maxDistance: 12000,
 };
 
-const EMPTY_BOUNDS = { min: [0, 10, 0], max: [0, 10, 0] };
-const MIN_FRAMED_SIZE_MM = [64, 24, 64];
+const EMPTY_BOUNDS = { min: [-26, 0, -26], max: [26, 20, 26] };
+const MIN_FRAMED_SIZE_MM = [56, 16, 36];
 /** Leaves room for handles on each side, as a fraction of the model's size. */
 const MARGIN_FRACTION = 0.12;
 

@@ -1,28 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
-import { CUBE_AREA_SIZE } from '../../../components/viewport/viewCubeStyle';
 import { useNamedSheets } from '../../../hooks/useNamedSheets';
-import { HANDLE_RADIUS_PT } from '../../../modeling/solid/editing/handles';
 import { ShaperTool } from '../../../modeling/solid/editing/ShaperTool';
 import { getNodesBounds } from '../../../modeling/solid/nodeTransform';
 import { createLimitHint, createShaperActions } from './createShaperActions';
 import { CutScheduler } from './CutScheduler';
-import { ACTION_RAIL_WIDTH } from './overlay/ActionRail';
+import { getOverlayLayout } from './overlay/overlayLayout';
 import { areBoundsInView } from './shaperCamera';
 
-const UNMEASURED_AREA = { x: 0, y: 0, width: Infinity, height: Infinity };
+const UNMEASURED_AREA = { x: 0, y: 0, width: 0, height: 0 };
 /** Every other panel shows the move handles. */
 const PANELS_WITH_OWN_MODE = ['resize', 'rotate', 'multiSelect'];
-
-function getHandleArea({ x, y, width, height }) {
-  return {
-    min: { x: x + HANDLE_RADIUS_PT, y: y + 2 * HANDLE_RADIUS_PT },
-    max: {
-      x: x + width - ACTION_RAIL_WIDTH - HANDLE_RADIUS_PT,
-      y: y + height - HANDLE_RADIUS_PT,
-    },
-    corner: { x: x + width - CUBE_AREA_SIZE, y: y + CUBE_AREA_SIZE },
-  };
-}
 
 function useCutScheduler(document, saver, isSceneCutEnabled) {
   const [cuts] = useState(
@@ -45,6 +32,11 @@ export function useShaperTools(document, context) {
   const sheets = useNamedSheets();
   const cuts = useCutScheduler(document, saver, isCutShown || isModelPresented);
   const mode = PANELS_WITH_OWN_MODE.includes(panelId) ? panelId : 'move';
+  const isChallenge = Boolean(saver.design.challengeId);
+  const { railStyle, handleArea } = useMemo(
+    () => getOverlayLayout(workArea, isChallenge),
+    [isChallenge, workArea],
+  );
 
   const activeTool = useMemo(
     () =>
@@ -53,15 +45,15 @@ export function useShaperTools(document, context) {
         camera,
         mode,
         isSnapping,
-        handleArea: getHandleArea(workArea),
+        handleArea,
         onLimitExceeded: limitCode => onHint(createLimitHint(limitCode)),
       }),
-    [camera, document, isSnapping, mode, onHint, workArea],
+    [camera, document, handleArea, isSnapping, mode, onHint],
   );
 
   function revealSelection() {
     const bounds = getNodesBounds(document.getSelectedNodes());
-    if (bounds && !areBoundsInView(camera, bounds, activeTool.handleArea)) {
+    if (bounds && !areBoundsInView(camera, bounds, handleArea)) {
       frameModel();
     }
   }
@@ -72,6 +64,7 @@ export function useShaperTools(document, context) {
     cuts,
     sheets,
     workArea,
+    railStyle,
     isModelPresented,
     panelId,
     isSnapping,

@@ -21,7 +21,12 @@ const createCube = () => createShape('cube', [0, 10, 0], [20, 20, 20]);
 function setUpTool({ nodes = [createCube()], pose, ...toolOptions } = {}) {
   const document = new ShaperDocument(createShaperScene(nodes));
   const camera = createTestCamera();
-  camera.setPose({ ...camera.pose, target: [0, 10, 0], distance: 260, ...pose });
+  camera.setPose({
+    ...camera.pose,
+    target: [0, 10, 0],
+    distance: 260,
+    ...pose,
+  });
   const tool = new ShaperTool({
     document,
     camera,
@@ -88,7 +93,10 @@ describe('selecting', () => {
   });
 
   test('in multi-select mode each tap toggles one shape', () => {
-    const nodes = [createCube(), createShape('cone', [30, 10, 0], [20, 20, 20])];
+    const nodes = [
+      createCube(),
+      createShape('cone', [30, 10, 0], [20, 20, 20]),
+    ];
     const { document, dragPointer, project } = setUpTool({
       nodes,
       mode: 'multiSelect',
@@ -228,21 +236,24 @@ describe('rotating', () => {
   test.each([
     [true, 45],
     [false, 41],
-  ])('with isSnapping %s, 41° round the ring gives %d°', (isSnapping, angle) => {
-    const { document, camera, tool, dragPointer, project } = setUpSelected({
-      mode: 'rotate',
-      isSnapping,
-    });
-    const center = new Vector3(0, 10, 0);
-    const radius =
-      RING_RADIUS_PT / new ScreenProjection(camera).getPointsPerMm(center);
-    const end = new Vector3(1, 0, 1)
-      .setLength(radius)
-      .applyAxisAngle(new Vector3(0, 1, 0), (41 * Math.PI) / 180)
-      .add(center);
-    dragPointer(tool.listHandles()[1].point, project(end.toArray()));
-    expect(document.nodes[0].rotationDeg).toEqual([0, angle, 0]);
-  });
+  ])(
+    'with isSnapping %s, 41° round the ring gives %d°',
+    (isSnapping, angle) => {
+      const { document, camera, tool, dragPointer, project } = setUpSelected({
+        mode: 'rotate',
+        isSnapping,
+      });
+      const center = new Vector3(0, 10, 0);
+      const radius =
+        RING_RADIUS_PT / new ScreenProjection(camera).getPointsPerMm(center);
+      const end = new Vector3(1, 0, 1)
+        .setLength(radius)
+        .applyAxisAngle(new Vector3(0, 1, 0), (41 * Math.PI) / 180)
+        .add(center);
+      dragPointer(tool.listHandles()[1].point, project(end.toArray()));
+      expect(document.nodes[0].rotationDeg).toEqual([0, angle, 0]);
+    },
+  );
 
   test('an edge-on ring turns with a straight drag', () => {
     const { document, dragHandle } = setUpSelected({
@@ -264,8 +275,11 @@ test('a handle moves out from under the view cube', () => {
 });
 
 describe.each(['move', 'resize', 'rotate'])('%s handles', mode => {
-  test('of a 1 mm shape are a finger apart', () => {
-    const nodes = [createShape('cube', [0, 10, 0], [1, 1, 1])];
+  test.each([
+    ['a 1 mm shape', [0, 10, 0]],
+    ['a shape that is off the screen', [90, 10, -60]],
+  ])('of %s are a finger apart', (_, positionMm) => {
+    const nodes = [createShape('cube', positionMm, [1, 1, 1])];
     const points = setUpSelected({ nodes, mode })
       .tool.listHandles()
       .map(handle => handle.point);

@@ -85,7 +85,10 @@ describe('groups', () => {
   });
 
   test('grouping and then ungrouping gives back the same nodes', () => {
-    const nodes = [createPlate(), createHole('cylinder', [-15, 2, 1], [5, 9, 5])];
+    const nodes = [
+      createPlate(),
+      createHole('cylinder', [-15, 2, 1], [5, 9, 5]),
+    ];
     const document = openSelected(nodes);
     document.commitEdit(groupSelection(document));
     expect(document.nodes.map(node => node.type)).toEqual(['group']);
@@ -110,7 +113,10 @@ describe('arranging', () => {
         const expected = getNodeMatrix(node)
           .premultiply(new Matrix4().makeScale(...scale))
           .setPosition(...node.positionMm);
-        expectMatricesClose(getNodeMatrix(flipNodes([node], axis)[0]), expected);
+        expectMatricesClose(
+          getNodeMatrix(flipNodes([node], axis)[0]),
+          expected,
+        );
       },
     );
     fc.assert(property, PROPERTY_OPTIONS);

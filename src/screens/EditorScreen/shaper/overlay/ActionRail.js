@@ -1,14 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
-import { colors, radii, shadows, sizes, spacing } from '../../../../theme';
+import { colors, shadows, sizes } from '../../../../theme';
 import { strings } from '../../../../translations';
 import { useSelection } from '../useSelection';
 
 const text = strings.shaper;
-
-export const ACTION_RAIL_WIDTH = sizes.touchTarget + spacing.sm;
-/** Clears the view cube and its tabs. */
-const RAIL_TOP = 132;
 
 /** The most frequent actions on the selection, one tap away from every panel. */
 export function ActionRail({ document, tools }) {
@@ -25,7 +21,7 @@ export function ActionRail({ document, tools }) {
   }
 
   return (
-    <View style={styles.rail}>
+    <View style={[styles.rail, tools.railStyle]}>
       {nodes.length > 1 && (
         <IconButton
           isPlain
@@ -70,9 +66,7 @@ export function ActionRail({ document, tools }) {
 const styles = StyleSheet.create({
   rail: {
     position: 'absolute',
-    top: RAIL_TOP,
-    right: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.card,
     ...shadows.card,
   },

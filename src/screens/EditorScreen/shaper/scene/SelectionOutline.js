@@ -31,9 +31,9 @@ function Outline({ document, nodeIds }) {
       <OutlinedBox
         name="selectionOutline"
         getBox={updateBox}
-        fillColor={colors.primary}
-        fillOpacity={0}
-        outlineColor={colors.primary}
+        fillColor={colors.card}
+        fillOpacity={0.08}
+        outlineColor={colors.text}
       />
     </group>
   );

@@ -39,10 +39,10 @@ export class ShaperStage {
     );
     this.solids = new PartMeshes(createGroup('solids', 0));
     this.hiddenHoles = new PartMeshes(createGroup('hiddenHoles', 1), () =>
-      createHoleMaterial({ opacity: 0.25, depthTest: false }),
+      createHoleMaterial({ opacity: 0.3, depthTest: false }),
     );
     this.holes = new PartMeshes(createGroup('holes', 2), () =>
-      createHoleMaterial({ opacity: 0.45, depthTest: true }),
+      createHoleMaterial({ opacity: 0.55, depthTest: true }),
     );
     this.layers = [this.shadows, this.solids, this.hiddenHoles, this.holes];
     this.root = new Group().add(

@@ -80,7 +80,7 @@ export function createHoleMaterial({ opacity, depthTest }) {
     shader.fragmentShader = shader.fragmentShader.replace(
       '#include <color_fragment>',
       `float stripe = step(0.5, fract((gl_FragCoord.x - gl_FragCoord.y) / ${periodPx}));
-      diffuseColor.rgb = mix(diffuseColor.rgb, vec3(1.0), 0.55 * stripe);`,
+      diffuseColor.rgb = mix(diffuseColor.rgb, vec3(1.0), 0.8 * stripe);`,
     );
   };
   return material;

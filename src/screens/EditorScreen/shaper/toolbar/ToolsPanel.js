@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { isNodeSubtractive } from '../../../../modeling/solid/nodeTransform';
 import { strings } from '../../../../translations';
 import { ToolButton } from '../../components/ToolButton';
@@ -79,13 +80,19 @@ export function ToolsPanel({ document, tools }) {
         onPress={requireSelection(1, () => actions.setSubtractive(!isHole))}
         onHint={onHint}
       />
-      <ToolButton
-        isToggle
-        icon="content-cut"
-        label={text.actions.showCut}
-        isActive={isCutShown}
-        onPress={toggleCut}
-      />
+      <View style={styles.wideButton}>
+        <ToolButton
+          isToggle
+          icon="content-cut"
+          label={text.actions.showCut}
+          isActive={isCutShown}
+          onPress={toggleCut}
+        />
+      </View>
     </ToolRow>
   );
 }
+
+const styles = StyleSheet.create({
+  wideButton: { flex: 1, minWidth: 64, flexDirection: 'row' },
+});
