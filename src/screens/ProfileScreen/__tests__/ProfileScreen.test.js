@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { ProfileScreen } from '..';
 import { createFakeBadges } from '../../../../dev/fakes/challengeFixtures';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
+import { createEmptyScene } from '../../../modeling/scene';
 
 const USER_ID = randomUUID();
 let fakeApi;
@@ -84,6 +85,27 @@ test('a failed section has a retry, and its totals are not shown as zero', async
   fireEvent.press(retryButton);
 
   expect(await findButton('Find a challenge')).toBeOnTheScreen();
+});
+
+test('a default hero replaces a designed one', async () => {
+  const { library, heroChoice, waitUntilIdle } = (
+    await renderProfile()
+  ).getServices();
+  const id = '7b0f6f0e-5d0a-4c58-9a53-0d6f4f1c2a11';
+  const scene = createEmptyScene('character');
+  await act(async () => {
+    await library.saveDesign({ id, module: 'character', scene });
+    await heroChoice.setHero(id);
+    await waitUntilIdle();
+  });
+  fireEvent.press(await findButton('Change your hero'));
+  expect(await findButton('Edit my hero')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Hero 1' })).not.toBeChecked();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Hero 1' }));
+
+  expect(await findButton('Make my hero')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Hero 1' })).toBeChecked();
 });
 
 test('the hero opens the picker, which saves the choice', async () => {
