@@ -292,3 +292,31 @@ test('the table loading, then an error', async ({ page }) => {
   await page.getByText('Connect to the internet to see it.').waitFor();
   await captureScreenshot(page, 'classes', 'offline-first-visit');
 });
+
+test("a student's list and the reports loading, then an error", async ({
+  page,
+}) => {
+  const { teacher } = await createLabelledClass(1);
+  const failDesigns = await holdThenFailRequests(
+    page,
+    `${API_URL}/classes/*/students/*/designs*`,
+  );
+  const failReports = await holdThenFailRequests(
+    page,
+    `${API_URL}/classes/*/reports*`,
+  );
+  await openAppSignedIn(page, teacher);
+  await openClassDashboard(page);
+  await tapButtons(page, 'Class settings', 'Reports');
+  await page.getByRole('heading', { name: 'Reports' }).waitFor();
+  await captureScreenshot(page, 'class-reports', 'loading');
+  failReports();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'class-reports', 'error');
+  await getButton(page, 'Back').tap();
+  await getStudentRow(page, 'Amira K.').tap();
+  await captureScreenshot(page, 'student', 'loading');
+  failDesigns();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'student', 'error');
+});

@@ -8,7 +8,10 @@ export function ActionFooter(buttonProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
-      style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      style={[
+        styles.footer,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
     >
       <Button {...buttonProps} />
     </View>

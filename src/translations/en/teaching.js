@@ -126,7 +126,7 @@ export const teaching = {
 
   pending: {
     title: count => `${count} waiting to join`,
-    hint: 'They have their own accounts. Approve only people you know.',
+    hint: 'Approve only people you know.',
     approve: name => `Approve ${name}`,
     approved: name => `${name} is in the class`,
     decline: name => `Decline ${name}`,
@@ -177,7 +177,7 @@ export const teaching = {
       title: 'Private label',
       label: 'Label',
       placeholder: 'For example, Amira K.',
-      hint: 'Only you see this, and it is printed on the sign-in card.',
+      hint: "In the app, only you see it. It's also on their printed card.",
       submit: 'Save label',
     },
     labelTooLong: maxLength =>
