@@ -3,14 +3,14 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   createStudentAssignment,
   getDateAfter,
-} from '../../../../dev/fakes/assignmentSetup';
-import { createFakeSubmission } from '../../../../dev/fakes/challengeFixtures';
-import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
-import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
-import { ChallengeScreen } from '../../ChallengeScreen';
-import { NotificationsScreen } from '../../NotificationsScreen';
-import { NextActionCard } from '../../WorldScreen/components/NextActionCard';
-import { ChallengesScreen } from '..';
+} from '../../../dev/fakes/assignmentSetup';
+import { createFakeSubmission } from '../../../dev/fakes/challengeFixtures';
+import { createFakeApi } from '../../../dev/fakes/createFakeApi';
+import { renderWithNavigation } from '../../../dev/fakes/renderWithNavigation';
+import { ChallengeScreen } from '../../screens/ChallengeScreen';
+import { NotificationsScreen } from '../../screens/NotificationsScreen';
+import { NextActionCard } from '../../screens/WorldScreen/components/NextActionCard';
+import { ChallengesScreen } from '../../screens/ChallengesScreen';
 
 let fakeApi;
 

@@ -4,12 +4,12 @@ import {
   CLASS_ID,
   getDateAfter,
   renderTeacherRoute,
-} from '../../../../dev/fakes/assignmentSetup';
-import { createErrorReply } from '../../../../dev/fakes/createErrorReply';
-import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
-import { LessonPlanScreen } from '../../LessonPlanScreen';
-import { UnitScreen } from '../../UnitScreen';
-import { AssignChallengeScreen } from '..';
+} from '../../../dev/fakes/assignmentSetup';
+import { createErrorReply } from '../../../dev/fakes/createErrorReply';
+import { createFakeApi } from '../../../dev/fakes/createFakeApi';
+import { LessonPlanScreen } from '../../screens/LessonPlanScreen';
+import { UnitScreen } from '../../screens/UnitScreen';
+import { AssignChallengeScreen } from '../../screens/AssignChallengeScreen';
 
 const PUT_ASSIGNMENT = 'PUT /classes/{id}/assignments/{assignmentId}';
 

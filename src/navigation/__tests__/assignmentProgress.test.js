@@ -3,11 +3,11 @@ import {
   CLASS_ID,
   getDateAfter,
   renderTeacherRoute,
-} from '../../../../dev/fakes/assignmentSetup';
-import { createFakeStudentProgress } from '../../../../dev/fakes/fakeAssignmentRoutes';
-import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
-import { StudentWorkScreen } from '../../StudentWorkScreen';
-import { AssignmentScreen } from '..';
+} from '../../../dev/fakes/assignmentSetup';
+import { createFakeStudentProgress } from '../../../dev/fakes/fakeAssignmentRoutes';
+import { createFakeApi } from '../../../dev/fakes/createFakeApi';
+import { StudentWorkScreen } from '../../screens/StudentWorkScreen';
+import { AssignmentScreen } from '../../screens/AssignmentScreen';
 
 const PUT_FEEDBACK =
   'PUT /classes/{id}/assignments/{assignmentId}/feedback/{userId}';
