@@ -67,6 +67,13 @@ test('assignments after the third show on request', async () => {
   expect(getAssignedSection().getByText('Lesson 5')).toBeOnTheScreen();
 });
 
+test('an assignment with feedback shows without expanding the list', async () => {
+  [1, 2, 3].forEach(number => addAssigned(`Lesson ${number}`, number));
+  markSubmitted(addAssigned('Bridge', 0, { feedback: 'Well tested!' }));
+  await renderChallenges();
+  expect(getAssignedSection().getByText('Teacher’s note')).toBeOnTheScreen();
+});
+
 test('an old assignment stays first until it is done, then joins the past challenges', async () => {
   addAssigned('Bridge', -3);
   markSubmitted(addAssigned('Crane', -3), -4);

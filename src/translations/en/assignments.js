@@ -123,6 +123,8 @@ export const assignments = {
     previous: 'Previous student',
     next: 'Next student',
     submittedOn: date => `Handed in ${date.format('ddd D MMM')}`,
+    example: 'Example',
+    seeDesigns: 'See their designs',
     reflectionTitle: 'Their reflection',
     notSubmitted: 'Nothing handed in yet. A kind word may help.',
     designDeleted: 'This design was deleted after it was handed in.',

@@ -12,12 +12,15 @@ import { FeatureCard } from './FeatureCard';
 const text = strings.assignments.student;
 const COLLAPSED_ROW_COUNT = 2;
 
-/** The next open assignment on a large card, and the others as rows. */
+/** The next open assignment on a large card, and the others as rows. One with feedback always shows. */
 export function AssignedSection({ challenges, ...actions }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const next = challenges.find(challenge => !isChallengeCompleted(challenge));
   const others = challenges.filter(challenge => challenge !== next);
-  const rows = isExpanded ? others : others.slice(0, COLLAPSED_ROW_COUNT);
+  const rows = others.filter(
+    ({ assignment }, index) =>
+      isExpanded || index < COLLAPSED_ROW_COUNT || assignment.feedback,
+  );
 
   return (
     <View testID="assigned-section" style={styles.section}>

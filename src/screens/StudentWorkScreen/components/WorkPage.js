@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +12,7 @@ import { ChallengeIllustration } from '../../../components/challenges/ChallengeI
 import { GoalList } from '../../../components/challenges/GoalList';
 import { Reflection } from '../../../components/challenges/Reflection';
 import { SectionCard } from '../../../components/challenges/SectionCard';
+import { Chip } from '../../../components/Chip';
 import { Notice } from '../../../components/Notice';
 import { DesignViewer } from '../../../components/viewport/DesignViewer';
 import { colors, radii, spacing } from '../../../theme';
@@ -33,7 +35,9 @@ function describeSubmission({ submittedAt, isLate }) {
 
 /** The submitted design in 3D, above its goals and reflection, or beside them in a wide window. */
 export function WorkPage({ classId, assignment, student }) {
+  const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
+  const isWide = width > height;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { status, submission, feedback } = student;
   const design = submission?.design;
@@ -46,9 +50,12 @@ export function WorkPage({ classId, assignment, student }) {
   );
 
   return (
-    <View style={[styles.page, width > height && styles.widePage]}>
+    <View style={[styles.page, isWide && styles.widePage]}>
       {design ? (
-        <View testID="submission-viewer" style={styles.viewer}>
+        <View
+          testID="submission-viewer"
+          style={[styles.viewer, isWide && styles.wideFrame]}
+        >
           <DesignViewer
             scenePath={design.scenePath}
             thumbnailPath={design.thumbnailPath}
@@ -57,8 +64,10 @@ export function WorkPage({ classId, assignment, student }) {
       ) : (
         <ChallengeIllustration
           challenge={assignment.template}
-          style={styles.illustration}
-        />
+          style={[styles.illustration, isWide && styles.wideFrame]}
+        >
+          <Chip tone="plain" label={text.example} style={styles.badge} />
+        </ChallengeIllustration>
       )}
       <ScrollPage footer={feedbackButton}>
         <View style={styles.heading}>
@@ -79,6 +88,20 @@ export function WorkPage({ classId, assignment, student }) {
             tone="info"
             icon="information-outline"
             message={explainMissingDesign(submission)}
+          />
+        )}
+        {!submission && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="cube-outline"
+            label={text.seeDesigns}
+            onPress={() =>
+              navigation.navigate('Student', {
+                classId,
+                userId: student.userId,
+              })
+            }
           />
         )}
         {submission && (
@@ -127,6 +150,8 @@ const styles = StyleSheet.create({
   widePage: { flexDirection: 'row' },
   viewer: { ...frame, flex: 0.7, backgroundColor: colors.tints.violet },
   illustration: { ...frame, flex: 0.4 },
+  wideFrame: { flex: 1, marginRight: 0, marginBottom: spacing.xxl },
+  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });
