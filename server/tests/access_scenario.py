@@ -1,17 +1,24 @@
 """Builds the viewers, designs and comments that access_rules.py names, mostly through the API."""
 
-from dataclasses import dataclass, replace
-from uuid import UUID, uuid4
+from dataclasses import dataclass
+from uuid import uuid4
 
-from shapeshore.comments.models import Comment, CommentStatus
-from shapeshore.visibility.viewer import load_viewer
 from tests.access_rules import (
     COMMENT_VIEWERS,
     DESIGN_VIEWERS,
     MEDIA_VIEWERS,
     PROFILE_VIEWERS,
+    TEACHERS,
     VIEWERS,
     list_allowed,
+)
+from tests.class_support import (
+    create_class,
+    enrol_account,
+    join_class,
+    remove_student,
+    request_membership,
+    update_student,
 )
 from tests.moderation_support import (
     add_comment,
@@ -24,17 +31,19 @@ from tests.moderation_support import (
     send_successfully,
     share_design,
 )
-from tests.social_support import hide_design, make_minor, update_row
+from tests.social_support import hide_design
 from tests.support import Account, build_sign_up_body
 
 # Not a viewer: likes, comments on and remixes every design while it is shared.
 PARTICIPANT = "participant"
-MINORS = {"minor", "minor_classmate", "minor_owner"}
-OUTSIDE_CLASS_A = {"stranger", "teacher", "minor", "moderator", "class_teacher"}
-STUDENTS_BY_TEACHER = {
-    "teacher": {"minor"},
-    "class_teacher": {PARTICIPANT, *VIEWERS} - OUTSIDE_CLASS_A,
+MINOR_NAMES = {
+    "minor": "Amber Heron",
+    "minor_classmate": "Jolly Puffin",
+    "minor_owner": "Cosmic Gecko",
+    "ex_student": "Sunny Koala",
 }
+EMAIL_STUDENTS = {PARTICIPANT, "owner", "classmate", "blocker", "blocked", "reporter"}
+LABEL = "Private label"
 # Every design is edited after it is shared. Only its owner may see this title.
 PRIVATE_TITLE = "Unpublished edit"
 
@@ -56,28 +65,16 @@ class Scenario:
         self.accounts = {
             name: _sign_up(client, name, index)
             for index, name in enumerate((*VIEWERS, PARTICIPANT))
+            if name not in MINOR_NAMES
         }
-        self.class_ids = {teacher_name: uuid4() for teacher_name in STUDENTS_BY_TEACHER}
+        # By teacher.
+        self.classes = {name: create_class(self.accounts[name]) for name in TEACHERS}
         self.designs = {}
         self.comment_ids = {}
         self.comment_design_id = None
         self.challenge_id = None
-
-    def load_viewer(self, user):
-        """Replaces `load_viewer`, because no table records classes."""
-        viewer = load_viewer(user)
-        for teacher_name, student_names in STUDENTS_BY_TEACHER.items():
-            teacher_ids = self._get_user_ids({teacher_name})
-            student_ids = self._get_user_ids(student_names)
-            if user.id in teacher_ids | student_ids:
-                return replace(
-                    viewer,
-                    class_ids=frozenset({self.class_ids[teacher_name]}),
-                    classmate_ids=teacher_ids | student_ids,
-                    teacher_ids=teacher_ids - {user.id},
-                    student_ids=student_ids if user.id in teacher_ids else frozenset(),
-                )
-        return viewer
+        self.report_id = None
+        self._add_members(client)
 
     def create_content(self):
         accounts = self.accounts
@@ -94,9 +91,26 @@ class Scenario:
             self._apply_status(name, design)
         assert send_block(accounts["blocker"], accounts["owner"]).status_code == 204
         assert send_block(accounts["owner"], accounts["blocked"]).status_code == 204
+        reports = send_successfully(
+            accounts["class_teacher"], "GET", f"{self._get_class_path()}/reports"
+        )["reports"]
+        design_id = self.designs["minor_class"].id
+        [self.report_id] = [report["id"] for report in reports if report["targetId"] == design_id]
 
-    def _get_user_ids(self, names):
-        return frozenset(UUID(self.accounts[name].user["id"]) for name in names)
+    def _get_class_path(self):
+        return f"/classes/{self.classes['class_teacher']['id']}"
+
+    def _add_members(self, client):
+        accounts = self.accounts
+        for name, display_name in MINOR_NAMES.items():
+            school_class = self.classes["teacher" if name == "minor" else "class_teacher"]
+            accounts[name] = join_class(client, school_class, displayName=display_name)
+        teacher, school_class = accounts["class_teacher"], self.classes["class_teacher"]
+        for name in EMAIL_STUDENTS:
+            enrol_account(teacher, school_class, accounts[name])
+        request_membership(accounts["pending"], school_class)
+        remove_student(teacher, school_class, accounts["ex_student"])
+        update_student(teacher, school_class, accounts["minor_owner"], label=LABEL)
 
     def _create_design(self, name, index):
         owner_name = "minor_owner" if name == "minor_class" else "owner"
@@ -159,8 +173,8 @@ class Scenario:
             response = send_report(accounts["reporter"], "comment", self.comment_ids[name])
             assert response.status_code == 204
         send_decision(accounts["moderator"], "remove", "comment", self.comment_ids["removed_text"])
-        hidden_id = self.comment_ids["hidden_text"]
-        update_row(accounts["owner"], Comment, hidden_id, status=CommentStatus.HIDDEN)
+        hiding_path = f"{self._get_class_path()}/hidden-comments/{self.comment_ids['hidden_text']}"
+        send_successfully(accounts["class_teacher"], "PUT", hiding_path)
 
     def _apply_status(self, name, design):
         owner = self.accounts[design.owner_name]
@@ -182,12 +196,10 @@ def _sign_up(client, name, index):
     body = build_sign_up_body(
         email=f"viewer{index}@example.com",
         displayName=f"Robin ({chr(ord('a') + index)})",
-        role="teacher" if name in STUDENTS_BY_TEACHER else "maker",
+        role="teacher" if name in TEACHERS else "maker",
     )
     session = client.post("/auth/signup", json=body).json
     account = Account(client, session["token"], session["user"])
-    if name in MINORS:
-        make_minor(account)
     return make_moderator(account) if name == "moderator" else account
 
 
@@ -209,6 +221,13 @@ def list_forbidden_terms(scenario, viewer):
     for name, account in scenario.accounts.items():
         if name != viewer:
             forbidden += [account.user["email"], account.user["friendCode"]]
+        if viewer not in {name, "teacher" if name == "minor" else "class_teacher"}:
+            forbidden.append(account.user["loginCode"])
         if viewer not in PROFILE_VIEWERS.get(name, VIEWERS):
             forbidden += [account.user["id"], account.user["displayName"]]
-    return forbidden
+    for teacher_name, school_class in scenario.classes.items():
+        if viewer != teacher_name:
+            forbidden.append(school_class["joinCode"])
+    if viewer != "class_teacher":
+        forbidden.append(LABEL)
+    return list(filter(None, forbidden))

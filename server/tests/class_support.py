@@ -77,3 +77,8 @@ def enrol_account(teacher, school_class, account):
 def _build_account(client, response):
     assert response.status_code == 201, response.json
     return Account(client, response.json["token"], response.json["user"])
+
+
+def set_hidden(teacher, school_class, target_type, target_id, is_hidden=True):
+    path = f"/classes/{school_class['id']}/hidden-{target_type}s/{target_id}"
+    return teacher.send_request("PUT" if is_hidden else "DELETE", path)

@@ -19,6 +19,7 @@ from shapeshore.database import db
 from shapeshore.realtime.events import EventPublisher
 from shapeshore.starters.service import IS_LOADED_KEY
 from tests.challenge_support import Library
+from tests.class_support import create_class, create_teacher, join_class
 from tests.moderation_support import make_moderator
 from tests.support import Account, build_sign_up_body
 
@@ -107,6 +108,22 @@ def other_account(create_account):
 @pytest.fixture
 def moderator(create_account):
     return make_moderator(create_account())
+
+
+@pytest.fixture
+def teacher(client):
+    return create_teacher(client)
+
+
+@pytest.fixture
+def school_class(teacher):
+    return create_class(teacher)
+
+
+@pytest.fixture
+def student(client, school_class):
+    """A class account in `school_class`."""
+    return join_class(client, school_class)
 
 
 @pytest.fixture

@@ -1,11 +1,9 @@
 """Requests and stored state for the sharing, gallery and policy tests."""
 
-from dataclasses import replace
 from uuid import UUID, uuid4
 
 from shapeshore.database import db
 from shapeshore.designs import sharing
-from shapeshore.visibility import viewer as viewers
 
 
 def put_share(owner, design_id, **overrides):
@@ -72,27 +70,3 @@ def remove_design(app, design_id, moderator):
         design = sharing.lock_design_with_owner(UUID(design_id))
         sharing.remove_design(design, UUID(moderator.user["id"]))
         db.session.commit()
-
-
-def create_class(monkeypatch, teacher, *students):
-    """Make `load_viewer` describe one more class, and return its id."""
-    class_id = uuid4()
-    teacher_id = UUID(teacher.user["id"])
-    student_ids = {UUID(student.user["id"]) for student in students}
-    load_previous_viewer = viewers.load_viewer
-
-    def load_viewer(user):
-        viewer = load_previous_viewer(user)
-        if user.id != teacher_id and user.id not in student_ids:
-            return viewer
-        viewer = replace(
-            viewer,
-            class_ids=viewer.class_ids | {class_id},
-            classmate_ids=viewer.classmate_ids | student_ids | {teacher_id},
-        )
-        if user.id == teacher_id:
-            return replace(viewer, student_ids=viewer.student_ids | student_ids)
-        return replace(viewer, teacher_ids=viewer.teacher_ids | {teacher_id})
-
-    monkeypatch.setattr(viewers, "load_viewer", load_viewer)
-    return str(class_id)

@@ -23,6 +23,7 @@ def test_first_save_creates_a_draft_at_revision_1(account):
         "thumbnailKey": None,
         "challengeId": None,
         "remixOfId": None,
+        "requiredClassId": None,
         "share": None,
         "boundsMm": {"x": 10, "y": 1, "z": 1},
         "createdAt": body["updatedAt"],

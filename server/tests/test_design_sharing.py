@@ -67,6 +67,7 @@ def test_share_changes_the_status_but_not_the_revision_or_draft_title(account, d
             "description": "It flies",
             "tags": ["space"],
             "visibility": "public",
+            "classId": None,
             "allowRemix": True,
             "sharedAt": format_past_time(minutes=0),
             "hasUnsharedChanges": False,

@@ -30,12 +30,20 @@ def test_use_extends_the_session(account, clock):
         assert account.get_user().status_code == 200
 
 
+def test_activity_is_written_at_most_every_five_minutes(account, clock, statements):
+    for _ in range(9):
+        clock.shift(timedelta(minutes=1))
+        account.get_user()
+
+    assert sum("SET last_active_at" in statement for statement in statements) == 1
+
+
 def test_session_is_written_at_most_daily(account, clock, statements):
     for _ in range(5):
         clock.shift(timedelta(hours=7))
         account.get_user()
 
-    assert sum(statement.startswith("UPDATE") for statement in statements) == 1
+    assert sum(statement.startswith("UPDATE login_sessions") for statement in statements) == 1
 
 
 @pytest.mark.parametrize(

@@ -27,6 +27,11 @@ def test_new_user_starts_at_level_1(client):
     assert user == {
         "displayName": "Robin",
         "email": "maker@example.com",
+        "accountType": "email",
+        "loginCode": None,
+        "classes": [],
+        "hero": None,
+        "heroDesignId": None,
         "role": "maker",
         "isMinor": False,
         "level": 1,

@@ -4,13 +4,13 @@ from types import SimpleNamespace
 
 import pytest
 
-from shapeshore.accounts.models import Role, User
+from shapeshore.accounts.models import Role
 from shapeshore.accounts.system_account import ensure_system_user
 from shapeshore.database import db
 from shapeshore.visibility import policy
 from shapeshore.visibility.viewer import Viewer
+from tests.class_support import create_class, create_teacher, enrol_account, join_class
 from tests.gallery_support import (
-    create_class,
     get_detail,
     get_maker,
     get_media,
@@ -26,30 +26,26 @@ from tests.social_support import (
     block_account,
     feature_design,
     list_comments,
-    make_minor,
     put_comment,
-    update_row,
 )
 from tests.support import assert_error, build_image
 
-ANONYMOUS_FIELDS = {"id": None, "defaultHeroIndex": 0, "level": None}
+ANONYMOUS_FIELDS = {"id": None, "defaultHeroIndex": 0, "level": None, "hero": None}
 
 
 @pytest.fixture
-def people(create_account, monkeypatch):
+def people(client, create_account, moderator):
     """`child`, `classmate` and `teacher` share a class; `other_child` is in another."""
-    people = SimpleNamespace(
-        **{
-            name: create_account()
-            for name in ("child", "classmate", "teacher", "other_child", "stranger", "moderator")
-        }
+    teacher = create_teacher(client)
+    school_class = create_class(teacher)
+    return SimpleNamespace(
+        child=join_class(client, school_class),
+        classmate=join_class(client, school_class),
+        teacher=teacher,
+        other_child=join_class(client, create_class(create_teacher(client))),
+        stranger=create_account(),
+        moderator=moderator,
     )
-    for child in (people.child, people.classmate, people.other_child):
-        make_minor(child)
-    update_row(people.moderator, User, people.moderator.user["id"], role=Role.MODERATOR)
-    create_class(monkeypatch, people.teacher, people.child, people.classmate)
-    create_class(monkeypatch, create_account(), people.other_child)
-    return people
 
 
 @pytest.fixture
@@ -168,8 +164,8 @@ def test_class_audience_needs_a_class(account):
     assert_error(response, 403, "audience_not_allowed")
 
 
-def test_remix_of_a_class_design_stays_in_that_class(people, class_design, monkeypatch):
-    other_class_id = create_class(monkeypatch, people.teacher, people.stranger)
+def test_remix_of_a_class_design_stays_in_that_class(people, class_design):
+    other_class_id = create_class(people.teacher)["id"]
     remix_id = post_remix(people.teacher, class_design["id"]).json["design"]["id"]
 
     status_codes = [
@@ -196,16 +192,25 @@ def test_block_hides_designs_and_profiles_in_both_directions(account, other_acco
     assert_error(get_maker(other_account, account), 404, "not_found")
 
 
-def test_block_has_no_effect_between_a_teacher_and_their_student(
-    account, other_account, monkeypatch
-):
-    design = share_new_design(account)
-    block_account(account, other_account)
+def test_block_has_no_effect_between_a_teacher_and_their_student(client, account):
+    teacher, design = create_teacher(client), share_new_design(account)
+    block_account(account, teacher)
 
-    create_class(monkeypatch, other_account, account)
+    enrol_account(teacher, create_class(teacher), account)
 
-    assert can_see_design(other_account, design)
-    assert not get_maker(account, other_account).json["canBlock"]
+    assert can_see_design(teacher, design)
+    assert not get_maker(account, teacher).json["canBlock"]
+
+
+def test_students_block_does_not_hide_their_teachers_comment(client, account, other_account):
+    teacher, design = create_teacher(client), share_new_design(account)
+    block_account(account, teacher)
+    enrol_account(teacher, create_class(teacher), account)
+
+    put_comment(teacher, design["id"])
+
+    assert get_detail(account, design["id"]).json["commentCount"] == 1
+    assert get_detail(other_account, design["id"]).json["commentCount"] == 1
 
 
 def test_block_hides_nothing_from_a_moderator(people, featured):

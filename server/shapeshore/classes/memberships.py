@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, and_, or_, select, union_all
+from sqlalchemy import CompoundSelect, null, select, union_all
 
 from shapeshore.accounts.models import User
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
@@ -32,15 +32,13 @@ def select_class_ids(user_id: UUID) -> CompoundSelect[tuple[UUID]]:
 
 def list_user_classes(user: User) -> list[UserClass]:
     """Return the unarchived classes that `user` teaches, is in or has asked to join."""
+    classes = select(SchoolClass.id, SchoolClass.name, SchoolClass.created_at).where(IS_UNARCHIVED)
     rows = db.session.execute(
-        select(SchoolClass.id, SchoolClass.name, ClassMember.status)
-        .outerjoin(
-            ClassMember,
-            and_(ClassMember.class_id == SchoolClass.id, ClassMember.user_id == user.id),
-        )
-        .where(
-            IS_UNARCHIVED, or_(SchoolClass.teacher_id == user.id, ClassMember.user_id == user.id)
-        )
-        .order_by(SchoolClass.created_at, SchoolClass.id)
+        union_all(
+            classes.add_columns(ClassMember.status)
+            .join(ClassMember)
+            .where(ClassMember.user_id == user.id),
+            classes.add_columns(null()).where(SchoolClass.teacher_id == user.id),
+        ).order_by("created_at", "name")
     )
     return [UserClass(row.id, row.name, row.status or MemberStatus.ACTIVE) for row in rows]

@@ -1,6 +1,6 @@
 """A teacher's actions on one member. Each commits with its audit entry."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from shapeshore.accounts import login_delay
 from shapeshore.accounts.models import AccountType
@@ -80,6 +80,14 @@ def _lock_class_account(member: ClassMember) -> None:
 
 def _approve_member(member: ClassMember) -> None:
     member.status, member.joined_at = MemberStatus.ACTIVE, get_current_time()
+    db.session.execute(
+        update(Notification)
+        .filter_by(
+            class_id=member.class_id, actor_id=member.user_id, type=NotificationType.JOIN_REQUESTED
+        )
+        .values(type=NotificationType.STUDENT_JOINED)
+    )
+    publish_notification_change(member.school_class.teacher_id)
     add_notification(
         member.user_id,
         NotificationType.JOIN_APPROVED,

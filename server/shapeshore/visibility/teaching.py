@@ -133,26 +133,29 @@ def build_report_filter(class_id: IdOperand, teacher_id: UUID) -> Predicate:
 def build_media_filter(teacher_id: UUID) -> Predicate:
     """Match the media of the work, submissions, posts and reports of the teacher's classes."""
     class_id = SchoolClass.id
-    is_taught = SchoolClass.teacher_id == teacher_id
+
+    def build_any_class_filter(condition: Predicate) -> Predicate:
+        is_taught = SchoolClass.teacher_id == teacher_id
+        return exists().where(is_taught, condition).correlate_except(SchoolClass)
+
     is_in_work = exists().where(
-        is_taught,
         or_(Design.scene_file_key == Media.key, Design.thumbnail_key == Media.key),
-        build_work_filter(class_id),
+        build_any_class_filter(build_work_filter(class_id)),
     )
     snapshot_conditions = [
         (ChallengeSubmission.snapshot_id, build_submission_filter(class_id)),
         (Design.shared_snapshot_id, build_post_filter(class_id)),
         (Report.snapshot_id, build_report_filter(class_id, teacher_id)),
     ]
-    return or_(
-        is_in_work,
-        *(
-            exists().where(
-                is_taught, SNAPSHOT_REFERENCES_MEDIA, snapshot_id == DesignSnapshot.id, condition
-            )
-            for snapshot_id, condition in snapshot_conditions
-        ),
-    )
+    is_in_snapshots = [
+        exists().where(
+            SNAPSHOT_REFERENCES_MEDIA,
+            snapshot_id == DesignSnapshot.id,
+            build_any_class_filter(condition),
+        )
+        for snapshot_id, condition in snapshot_conditions
+    ]
+    return or_(is_in_work, *is_in_snapshots)
 
 
 def build_hide_class_column(viewer: Viewer, model: type[Design | Comment]) -> ColumnElement[Any]:
