@@ -1,8 +1,6 @@
 import {
   createAccount,
-  createCredentials,
   expect,
-  fillSignUpForm,
   getButton,
   getField,
   goOffline,

@@ -16,6 +16,9 @@ export const images = {
   contentGone: require('./illustrations/content-gone.png'),
   askGrownUp: require('./classAccounts/ask-grown-up.png'),
   classmates: require('./classAccounts/classmates.png'),
+  classCode: require('./classAccounts/class-code.png'),
+  school: require('./classAccounts/school.png'),
+  signInCard: require('./classAccounts/sign-in-card.png'),
   star: require('./badges/badge-star.png'),
   accessoryTiles: {
     backpack: require('./accessories/accessory-backpack.png'),

@@ -5,6 +5,7 @@ import {
 import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { buildPerson, HOLDING_POSE } from '../people';
+import { addCodeBoard, addSchool, addSignInCard } from '../props/classProps';
 import { addQuestionMark } from '../props/galleryProps';
 import { LOGIN_PICTURE_MODELS } from '../props/loginPictureModels';
 import { addHeart } from '../props/reliefs';
@@ -74,6 +75,59 @@ function defineLoginPictures(namePrefix, directory) {
   );
 }
 
+function addClassCode(assembler) {
+  const { batch } = assembler;
+  addFloor(batch);
+  batch.addGroup({ position: [0.85, 0, -0.3], rotation: [0, -0.15, 0] }, () =>
+    addCodeBoard(batch),
+  );
+  batch.addGroup({ position: [-1.45, 0, 0.6], scale: 0.85 }, () =>
+    addHero(assembler, 3, { position: [0, 0, 0], yaw: 0.3, pose: WAVING_POSE }),
+  );
+  addSparkles(batch, [
+    [2.1, 3.6, 0, 0.26],
+    [-0.9, 3.4, 0, 0.17],
+  ]);
+}
+
+function addHeroWithCard(assembler) {
+  const { batch } = assembler;
+  addFloor(batch);
+  batch.addGroup(
+    { position: [0.95, 1.9, 0.5], rotation: [-0.25, -0.1, -0.1] },
+    () => addSignInCard(batch),
+  );
+  batch.addGroup({ position: [-1.4, 0, 0.4], scale: 0.9 }, () =>
+    addHero(assembler, 4, {
+      position: [0, 0, 0],
+      yaw: 0.25,
+      pose: HOLDING_POSE,
+    }),
+  );
+  addSparkles(batch, [
+    [2.1, 3.5, 0, 0.26],
+    [0, 3.6, 0, 0.17],
+  ]);
+}
+
+function addSchoolYard(assembler) {
+  const { batch } = assembler;
+  addBuildPlate(batch, 3);
+  batch.addGroup({ position: [0, 0, -1.2] }, () => addSchool(batch));
+  [
+    [2, -1.45, 0.3],
+    [5, 1.45, -0.3],
+  ].forEach(([heroIndex, x, yaw]) =>
+    batch.addGroup({ position: [x, 0, 1.5], scale: 0.7 }, () =>
+      addHero(assembler, heroIndex, {
+        position: [0, 0, 0],
+        yaw,
+        pose: WAVING_POSE,
+      }),
+    ),
+  );
+}
+
 export const CLASS_ACCOUNT_ARTWORKS = [
   ...defineLoginPictures('login', 'src/assets/classAccounts'),
   // The server draws the same pictures on printed sign-in cards.
@@ -81,6 +135,9 @@ export const CLASS_ACCOUNT_ARTWORKS = [
   ...Object.entries({
     'ask-grown-up': addAskGrownUp,
     classmates: addClassmates,
+    'class-code': addClassCode,
+    'sign-in-card': addHeroWithCard,
+    school: addSchoolYard,
   }).map(([name, addContents]) =>
     defineSceneArtwork({
       name,

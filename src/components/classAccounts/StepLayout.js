@@ -2,6 +2,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +23,7 @@ export function StepLayout({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const isTablet = useWindowDimensions().width >= sizes.tabletMinWidth;
   useAnnouncement(prompt);
 
   return (
@@ -35,7 +37,11 @@ export function StepLayout({
       >
         {prompt && (
           <View>
-            <AppText role="heading" variant="heading" align="center">
+            <AppText
+              role="heading"
+              variant={isTablet ? 'title' : 'heading'}
+              align="center"
+            >
               {prompt}
             </AppText>
             {hint && (

@@ -61,6 +61,7 @@ export function ClassStartScreen({ navigation }) {
         />
       }
     >
+      {accounts.length === 1 && <StepPicture source={images.classmates} />}
       <AccountGrid
         accounts={accounts}
         isEditing={isEditing}

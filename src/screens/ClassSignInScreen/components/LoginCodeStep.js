@@ -34,7 +34,7 @@ export function LoginCodeStep({ initialCode, initialError, onSubmit, onBack }) {
         <Button icon="arrow-right" label={text.next} onPress={submitForm} />
       }
     >
-      <StepPicture source={images.classmates} />
+      <StepPicture source={images.signInCard} />
       <CodeField
         control={control}
         name="loginCode"

@@ -69,7 +69,7 @@ export function AgeStep({ flow, layoutProps }) {
 
 const styles = StyleSheet.create({
   tile: {
-    aspectRatio: 1.25,
+    aspectRatio: 1.35,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,

@@ -20,7 +20,7 @@ export function ClassStep({ flow, layoutProps }) {
         />
       }
     >
-      <StepPicture source={images.classmates} minHeight={120} />
+      <StepPicture source={images.school} minHeight={120} />
       <ClassPreviewCard preview={flow.answers.preview} />
     </StepLayout>
   );

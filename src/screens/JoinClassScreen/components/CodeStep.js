@@ -54,7 +54,7 @@ export function CodeStep({ flow, layoutProps }) {
         </>
       }
     >
-      <StepPicture source={images.classmates} />
+      <StepPicture source={images.classCode} />
       <CodeField
         control={control}
         name="joinCode"

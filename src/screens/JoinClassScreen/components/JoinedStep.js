@@ -51,7 +51,7 @@ export function JoinedStep({ answers, registration }) {
           </RewardBurst>
         </Gradient>
       ) : (
-        <HeroFigure maker={user} height={150} style={styles.figure} />
+        <HeroFigure maker={user} height={110} style={styles.figure} />
       )}
       <AppText variant="bodyBold" align="center">
         {text.yourPictures}

@@ -10,6 +10,9 @@ import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 const text = strings.classAccounts;
+const MIN_FIGURE_HEIGHT = 110;
+// The header, the name, the heroes and the button.
+const RESERVED_HEIGHT = 530;
 const MAX_FIGURE_HEIGHT = 340;
 
 export function NameStep({ flow, layoutProps }) {
@@ -38,7 +41,10 @@ export function NameStep({ flow, layoutProps }) {
       <View style={styles.card}>
         <HeroFigure
           maker={{ defaultHeroIndex }}
-          height={Math.min(MAX_FIGURE_HEIGHT, Math.round(height * 0.28))}
+          height={Math.min(
+            MAX_FIGURE_HEIGHT,
+            Math.max(MIN_FIGURE_HEIGHT, height - RESERVED_HEIGHT),
+          )}
         />
         <AppText
           testID="maker-name"
