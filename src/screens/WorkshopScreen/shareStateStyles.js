@@ -42,9 +42,9 @@ const SHARE_STATE_STYLES = {
   hiding: QUEUED_STYLE,
 };
 
-export function getShareStateStyle({ state, isClassOnly }) {
+export function getShareStateStyle({ state, classId }) {
   const style = SHARE_STATE_STYLES[state];
-  return state === 'shared' && isClassOnly
+  return state === 'shared' && classId
     ? { ...style, icon: 'school', chipIcon: 'school' }
     : style;
 }

@@ -7,7 +7,7 @@ import { hasUnsentScene } from '../designs/designRecord';
  * @property {boolean} hasSharedVersion The server holds a snapshot, with its likes and comments.
  * @property {boolean} hasUnsharedChanges
  * @property {boolean} canUnhide
- * @property {boolean} isClassOnly
+ * @property {string | null} classId The class of a class-only shared version.
  * @property {string | null} requiredClassId
  * @property {import('./shareStore').ShareRecord['failure']} failure
  */
@@ -33,7 +33,7 @@ export function getShareSummary(design, shareRecord) {
       ? design.sequence > intent.version.sequence
       : Boolean(share && (share.hasUnsharedChanges || hasUnsentScene(design))),
     canUnhide: Boolean(share) && (status === 'shared' || share.canUnhide),
-    isClassOnly: share?.visibility === 'class',
+    classId: share?.classId ?? null,
     requiredClassId: design.requiredClassId ?? null,
     failure: status === 'removed' ? null : failure,
   };

@@ -50,6 +50,7 @@ export const classroom = {
       action: 'OK',
     },
   },
+  sharedWithFormerClass: 'It was shared with a class you are not in now.',
   sharedWithClass: {
     title: 'In your class gallery',
     message: 'Only your class and your teacher can see it.',

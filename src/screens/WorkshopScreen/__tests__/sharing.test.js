@@ -298,6 +298,21 @@ describe('in a class', () => {
     expect(screen.queryByText('Foxes')).toBeNull();
   });
 
+  test('a post from a former class is shared again through the form', async () => {
+    await openShareSheet({
+      user: { isMinor: true, classes: [OTTERS] },
+      status: 'hidden',
+      share: {
+        title: 'Boat',
+        visibility: 'class',
+        classId: 'foxes',
+        canUnhide: true,
+      },
+    });
+    await pressButtons('I promise');
+    expect(screen.getByText('Only Otters will see this')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Join a class to share', { user: { isMinor: true } }],
     ['This one stays with you', { requiredClassId: OTTERS.id }],

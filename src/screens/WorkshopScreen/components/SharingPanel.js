@@ -4,6 +4,8 @@ import { Button } from '../../../components/Button';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { listActiveClasses } from '../../../services/classes/memberships';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { getShareStateStyle } from '../shareStateStyles';
@@ -20,10 +22,9 @@ const ACTIONS = {
   unhide: { icon: 'share-variant', handlerName: 'onUnhide' },
 };
 
-function describeState({ status, sharing }) {
-  const { state, hasUnsharedChanges, canUnhide, isClassOnly, failure } =
-    sharing;
-  const audienceText = isClassOnly
+function describeState({ status, sharing }, user) {
+  const { state, hasUnsharedChanges, canUnhide, classId, failure } = sharing;
+  const audienceText = classId
     ? strings.classroom.sharedWithClass
     : { message: text.shared };
   const hasUpdate = hasUnsharedChanges || failure?.action === 'publish';
@@ -40,6 +41,15 @@ function describeState({ status, sharing }) {
       if (!canUnhide) {
         const { title, message } = strings.classroom.share.hiddenByTeacher;
         return { title, message, actionIds: [] };
+      }
+      if (
+        classId &&
+        !listActiveClasses(user).some(({ id }) => id === classId)
+      ) {
+        return {
+          message: strings.classroom.sharedWithFormerClass,
+          actionIds: ['share'],
+        };
       }
       return hasUpdate
         ? { message: text.hiddenChanged, actionIds: ['unhide', 'update'] }
@@ -60,13 +70,14 @@ function describeState({ status, sharing }) {
 
 /** Says who can see a design, and offers what its owner can do about that. */
 export function SharingPanel({ design, ...handlers }) {
+  const user = useCurrentUser();
   const { state, failure } = design.sharing;
   const { icon, tint, color } = getShareStateStyle(design.sharing);
   const {
     title = text.titles[state],
     message,
     actionIds,
-  } = describeState(design);
+  } = describeState(design, user);
 
   return (
     <View style={[styles.panel, { backgroundColor: tint }]}>
