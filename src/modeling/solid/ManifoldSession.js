@@ -3,6 +3,16 @@ const MAX_RETAINED_HEAP_BYTES = 32 * 1024 * 1024;
 
 let sharedModule = null;
 
+/** The five unit primitives other than text stay in each instance's heap, by node type. */
+const unitSolidsByModule = new WeakMap();
+
+function getOrCreate(map, key, createValue) {
+  if (!map.has(key)) {
+    map.set(key, createValue());
+  }
+  return map.get(key);
+}
+
 /** Loads Manifold on first use. dev/scripts/buildGeometry.mjs writes the required file. */
 export function getManifoldModule() {
   sharedModule ??= require('./generated/manifold.cjs')();
@@ -33,22 +43,34 @@ export class ManifoldSession {
     manifold.delete();
   }
 
-  createSolid(surface, matrixElements, { hasSeams }) {
-    this.module ??= getManifoldModule();
-    if (!this.manifoldsBySurface.has(surface)) {
-      const mesh = new this.module.Mesh({
-        numProp: 3,
-        vertProperties: Float32Array.from(surface.positions),
-        triVerts: Uint32Array.from(surface.indices),
-      });
-      this.manifoldsBySurface.set(
-        surface,
-        this.adopt(this.module.Manifold(hasSeams ? mesh.merge() : mesh)),
+  /** Only a surface that is not a primitive's can have duplicate vertices along its seams. */
+  importSurface({ surface, node }) {
+    const mesh = new this.module.Mesh({
+      numProp: 3,
+      vertProperties: Float32Array.from(surface.positions),
+      triVerts: Uint32Array.from(surface.indices),
+    });
+    return this.module.Manifold(node ? mesh : mesh.merge());
+  }
+
+  getUnitSolid(leaf) {
+    const type = leaf.node?.type;
+    if (!type || type === 'text') {
+      return getOrCreate(this.manifoldsBySurface, leaf.surface, () =>
+        this.adopt(this.importSurface(leaf)),
       );
     }
-    return this.adopt(
-      this.manifoldsBySurface.get(surface).transform(matrixElements),
+    const unitSolids = getOrCreate(
+      unitSolidsByModule,
+      this.module,
+      () => new Map(),
     );
+    return getOrCreate(unitSolids, type, () => this.importSurface(leaf));
+  }
+
+  createSolid(leaf, matrixElements) {
+    this.module ??= getManifoldModule();
+    return this.adopt(this.getUnitSolid(leaf).transform(matrixElements));
   }
 
   unionSolids(solids) {

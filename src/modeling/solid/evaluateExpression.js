@@ -3,7 +3,7 @@ import { doBoundsOverlap, mergeBounds } from './bounds';
 import { getContactMatrix } from './contactMatrix';
 import { ManifoldSession } from './ManifoldSession';
 import { splitShells } from './shells';
-import { listLeaves } from './solidExpression';
+import { countTriangles, listLeaves } from './solidExpression';
 import { concatenateSurfaces, transformSurface } from './surfaces';
 
 /**
@@ -50,15 +50,12 @@ function createPart(solid, bounds) {
 
 class Evaluation {
   constructor(expression) {
-    const leaves = listLeaves(expression);
-    const triangleCount = leaves.reduce(
-      (count, { surface }) => count + surface.indices.length / 3,
-      0,
-    );
+    const triangleCount = countTriangles(expression);
     validateTriangleCount(triangleCount);
     this.session = new ManifoldSession();
     // A triangle passes through about one operation on each level of a balanced tree.
-    this.expectedWork = triangleCount * (1 + Math.log2(leaves.length));
+    this.expectedWork =
+      triangleCount * (1 + Math.log2(listLeaves(expression).length));
     this.completedWork = 0;
   }
 
@@ -73,9 +70,8 @@ class Evaluation {
     }
     if (expression.type === 'leaf') {
       const solid = this.session.createSolid(
-        expression.surface,
+        expression,
         getContactMatrix(expression, holeDepth),
-        { hasSeams: !expression.node },
       );
       yield this.addWork(solid.numTri());
       return solid;

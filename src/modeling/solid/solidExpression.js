@@ -41,23 +41,36 @@ function filterOverlapping(expressions, others) {
   );
 }
 
-/** Cuts only the operands of `base` that a hole is near, and returns `base` if there are none. */
+export function countTriangles(expression) {
+  return listLeaves(expression).reduce(
+    (count, { surface }) => count + surface.indices.length / 3,
+    0,
+  );
+}
+
+/**
+ * Returns `base` itself if no hole is near it. If the holes are near only a small share of its
+ * triangles, it cuts that share first and joins the rest afterwards, which is less work.
+ */
 export function createDifference(base, holes) {
   const operands = listOperands(base);
   const nearHoles = filterOverlapping(holes.flatMap(listOperands), operands);
   if (nearHoles.length === 0) {
     return base;
   }
+  const subtractHoles = target => ({
+    type: 'difference',
+    operands: [target, createUnion(nearHoles)],
+    bounds: target.bounds,
+  });
   const nearOperands = filterOverlapping(operands, nearHoles);
   const nearBase = createUnion(nearOperands);
-  return createUnion([
-    {
-      type: 'difference',
-      operands: [nearBase, createUnion(nearHoles)],
-      bounds: nearBase.bounds,
-    },
-    ...operands.filter(operand => !nearOperands.includes(operand)),
-  ]);
+  return countTriangles(nearBase) * 2 > countTriangles(base)
+    ? subtractHoles(base)
+    : createUnion([
+        subtractHoles(nearBase),
+        ...operands.filter(operand => !nearOperands.includes(operand)),
+      ]);
 }
 
 export function transformExpression(expression, matrix) {

@@ -27,9 +27,16 @@ function trackManifolds() {
       .filter(({ value }) => !value.isDeleted()).length;
 }
 
+// The unit primitives are retained on purpose, so they are imported before anything is tracked.
+beforeAll(() => {
+  runAllSteps(
+    createDisplayParts([...createKeyringNodes(), ...createMugNodes()]),
+  );
+});
+
 afterEach(() => jest.restoreAllMocks());
 
-test('a scene with nothing to cut or join does not load Manifold', () => {
+test('a scene with nothing to cut or join does not use Manifold', () => {
   const createSolid = jest.spyOn(ManifoldSession.prototype, 'createSolid');
   const nodes = [
     createShape('cube', [0, 0, 0], [5, 5, 5]),
