@@ -74,7 +74,6 @@ test('character editor', async ({ signedInPage: page }) => {
   await capture('back-accessory');
   await page.getByRole('button', { name: /^Crown/ }).tap();
   await capture('locked-accessory');
-  await getButton(page, 'Surprise me').tap();
   await goOffline(page);
   await getButton(page, 'Set as my hero').tap();
   await getButton(page, 'My hero').waitFor();
