@@ -14,7 +14,7 @@ MAX_CRITERION_COUNT = 5
 IDENTIFIER = validate.Regexp(r"^[A-Za-z0-9_-]{1,64}$")
 
 # A rule of these types also takes `min`, `max` or both.
-_RANGE_RULE_TYPES = {"size", "voxelCount", "colorCount"}
+_RANGE_RULE_TYPES = {"size", "voxelCount", "colorCount", "shapeCount", "shapeKindCount"}
 _PARAMETERS_BY_RULE_TYPE: dict[str, set[str]] = {
     "size": {"axis"},
     "voxelCount": set(),
@@ -26,6 +26,38 @@ _PARAMETERS_BY_RULE_TYPE: dict[str, set[str]] = {
     "throughHole": {"min_size"},
     "openCavity": {"min_width", "min_depth"},
     "clearSpan": {"min_length", "min_height"},
+    "shapeCount": set(),
+    "shapeKindCount": set(),
+    "shapeUsed": {"shape", "min"},
+    "hasText": set(),
+    "partUsed": {"kind", "part_ids"},
+    "colorUsed": {"kind", "color_ids"},
+    "accessoryCount": {"min"},
+}
+_RULE_TYPES_BY_MODULE = {
+    Module.BLOCKER: {
+        "size",
+        "voxelCount",
+        "colorCount",
+        "connected",
+        "flatBase",
+        "staticStability",
+        "mirrorSymmetry",
+        "throughHole",
+        "openCavity",
+        "clearSpan",
+    },
+    Module.SHAPER: {
+        "size",
+        "shapeCount",
+        "shapeKindCount",
+        "shapeUsed",
+        "colorCount",
+        "hasText",
+        "connected",
+        "staticStability",
+    },
+    Module.CHARACTER: {"size", "partUsed", "colorUsed", "accessoryCount"},
 }
 
 
@@ -35,6 +67,10 @@ def _build_text_field(max_length: int) -> fields.String:
 
 def _build_count_field() -> fields.Integer:
     return fields.Integer(strict=True, validate=validate.Range(min=1))
+
+
+def _build_id_list_field() -> fields.List[str]:
+    return fields.List(fields.String(validate=IDENTIFIER), validate=validate.Length(min=1))
 
 
 def _check_unique_ids(items: list[dict[str, Any]]) -> None:
@@ -54,6 +90,10 @@ class RuleSchema(CamelCaseSchema):
     min_depth = _build_count_field()
     min_length = _build_count_field()
     min_height = _build_count_field()
+    shape = fields.String(validate=validate.OneOf(["cube", "sphere", "cylinder", "cone", "torus"]))
+    kind = fields.String(validate=validate.OneOf(["body", "head", "hair", "outfit", "accessories"]))
+    part_ids = _build_id_list_field()
+    color_ids = _build_id_list_field()
 
     @validates_schema
     def check_parameters(self, rule: dict[str, Any], **kwargs: Any) -> None:
@@ -126,3 +166,12 @@ class TemplateFileSchema(CamelCaseSchema):
     discussion_questions = fields.List(
         _build_text_field(300), required=True, validate=validate.Length(equal=3)
     )
+
+    @validates_schema
+    def check_rule_types(self, template: dict[str, Any], **kwargs: Any) -> None:
+        allowed_types = _RULE_TYPES_BY_MODULE[template["module"]]
+        types = {item["rule"]["type"] for item in template["criteria"] if item["rule"]}
+        if not types <= allowed_types:
+            raise ValidationError(
+                f"rule types must be in {sorted(allowed_types)}, got {sorted(types)}", "criteria"
+            )

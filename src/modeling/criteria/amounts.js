@@ -1,5 +1,7 @@
 import { countBits, WORD_STRIDE_Y, WORD_STRIDE_Z } from '../voxel/gridLayout';
 
+const roundToTenth = value => Math.round(value * 10) / 10;
+
 /** Returns a bounding box's `height`, its longer horizontal side (`length`) and its shorter (`width`). */
 export function getDimensions({ min, max }) {
   const sizeX = max[0] - min[0];
@@ -11,7 +13,7 @@ export function getDimensions({ min, max }) {
   };
 }
 
-function checkRange(value, { min, max }, lowType, highType) {
+export function checkRange(value, { min, max }, lowType, highType) {
   if (value < (min ?? 0)) {
     return { type: lowType, amount: min - value };
   }
@@ -25,6 +27,29 @@ export function checkSize(rule, { bounds }) {
   const value = getDimensions(bounds)[rule.axis];
   const shortfall = checkRange(value, rule, 'sizeTooSmall', 'sizeTooLarge');
   return shortfall && { ...shortfall, axis: rule.axis };
+}
+
+/** Returns `getDimensions` to the nearest 0.1 mm. */
+export function getDimensionsMm(bounds) {
+  const { length, width, height } = getDimensions(bounds);
+  return {
+    length: roundToTenth(length),
+    width: roundToTenth(width),
+    height: roundToTenth(height),
+  };
+}
+
+/** The shortfall is rounded up to whole millimetres, so that following it meets the rule. */
+export function checkSizeMm(rule, bounds) {
+  const value = getDimensionsMm(bounds)[rule.axis];
+  const shortfall = checkRange(value, rule, 'tooSmallMm', 'tooLargeMm');
+  return (
+    shortfall && {
+      ...shortfall,
+      amount: Math.ceil(shortfall.amount),
+      axis: rule.axis,
+    }
+  );
 }
 
 export function checkVoxelCount(rule, { grid }) {

@@ -1,33 +1,13 @@
-export function checkConnected(_, analysis) {
-  const { componentCount } = analysis.getComponents();
+import { buildConvexChain, getCrossProduct } from './convexChain';
+
+export function checkComponentCount(componentCount) {
   return componentCount === 1
     ? null
     : { type: 'disconnected', amount: componentCount };
 }
 
-/** Positive when (x, z) lies to the left of the line from `start` to `end`. */
-function getCrossProduct(start, end, x, z) {
-  return (end.x - start.x) * (z - start.z) - (end.z - start.z) * (x - start.x);
-}
-
-/** One half of Andrew's monotone chain: keeps the points at which the path turns left. */
-function buildConvexChain(points) {
-  const chain = [];
-  points.forEach(point => {
-    while (
-      chain.length >= 2 &&
-      getCrossProduct(
-        chain[chain.length - 2],
-        chain[chain.length - 1],
-        point.x,
-        point.z,
-      ) <= 0
-    ) {
-      chain.pop();
-    }
-    chain.push(point);
-  });
-  return chain;
+export function checkConnected(_, analysis) {
+  return checkComponentCount(analysis.getComponents().componentCount);
 }
 
 /** Returns the convex hull of the spans' corners, anticlockwise in the (x, z) plane. */

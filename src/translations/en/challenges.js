@@ -140,7 +140,7 @@ export const challenges = {
       prototype: {
         title: 'Build it',
         description: "Make your best idea. It doesn't have to be perfect.",
-        example: 'You build a pot, block by block.',
+        example: 'You build a pot, bit by bit.',
       },
       test: {
         title: 'Try it out',

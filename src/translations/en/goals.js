@@ -1,3 +1,5 @@
+import { character } from './character';
+
 const formatCount = (count, noun) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 const formatMore = (count, noun) =>
@@ -8,6 +10,22 @@ const LARGER_WORDS = { height: 'taller', length: 'longer', width: 'wider' };
 const SMALLER_WORDS = { height: 'lower', length: 'shorter', width: 'narrower' };
 /** Above this, counting the unmatched blocks is no help. */
 const MAX_LISTED_TWIN_COUNT = 6;
+const SHAPE_NAMES = {
+  cube: ['cube', 'cubes'],
+  sphere: ['sphere', 'spheres'],
+  cylinder: ['cylinder', 'cylinders'],
+  cone: ['cone', 'cones'],
+  torus: ['torus ring', 'torus rings'],
+};
+const MAX_SUGGESTION_COUNT = 3;
+
+function formatSuggestions(names) {
+  const words = names
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(name => name.toLowerCase());
+  const lastWord = words.pop();
+  return words.length > 0 ? `${words.join(', ')} or ${lastWord}` : lastWord;
+}
 
 export const goals = {
   progress: (metCount, goalCount) => `Goals ${metCount} of ${goalCount}`,
@@ -15,10 +33,13 @@ export const goals = {
     `${goalText}: ${isMet ? 'done' : shortfall ?? 'not yet'}`,
   youDecide: 'You decide. Tap to tick',
   youTicked: 'You ticked this one',
+  checking: 'Checking…',
   allMet: 'Every goal met. Hand it in!',
   unavailable: "Your goals can't be loaded just now. You can keep building.",
   size: ({ length, width, height }) =>
     `${length} long · ${width} wide · ${height} tall`,
+  sizeMm: ({ length, width, height }) =>
+    `${length} × ${width} mm · ${height} tall`,
   handIn: 'Hand in',
   keepBuilding: 'Keep building',
   submissionStates: {
@@ -58,6 +79,28 @@ export const goals = {
     spanMissing: () => 'Build two sides and a top',
     spanTooShort: ({ amount }) => `Sides ${formatBlocks(amount)} further apart`,
     spanTooLow: ({ amount }) => `Gap ${formatBlocks(amount)} higher`,
+    tooSmallMm: ({ amount, axis }) => `${amount} mm ${LARGER_WORDS[axis]}`,
+    tooLargeMm: ({ amount, axis }) => `${amount} mm ${SMALLER_WORDS[axis]}`,
+    tooFewShapes: ({ amount }) => `Add ${formatMore(amount, 'shape')}`,
+    tooManyShapes: ({ amount }) => `Take away ${formatCount(amount, 'shape')}`,
+    shapeMissing: ({ amount, shape, hasSome }) =>
+      `Add ${amount}${hasSome ? ' more' : ''} ${
+        SHAPE_NAMES[shape][amount === 1 ? 0 : 1]
+      }`,
+    tooFewShapeKinds: ({ amount }) =>
+      `Try ${formatMore(amount, 'kind')} of shape`,
+    tooManyShapeKinds: ({ amount }) =>
+      `Take away ${formatCount(amount, 'kind')} of shape`,
+    textMissing: () => 'Tap Add, then Text',
+    nothingLeft: () => 'The holes cut it all away',
+    checkFailed: () => 'Too tricky to check. Try fewer shapes',
+    partMissing: ({ kind, partIds }) =>
+      `${character.categories[kind]}: ${formatSuggestions(
+        partIds.map(partId => character.parts[kind][partId]),
+      )}`,
+    colorMissing: ({ colorIds }) =>
+      `Try ${formatSuggestions(colorIds.map(id => character.colors[id]))}`,
+    tooFewAccessories: ({ amount }) => `Add ${formatMore(amount, 'extra')}`,
   },
   brief: {
     open: 'Brief and hint',
@@ -68,11 +111,14 @@ export const goals = {
     title: 'Test your design',
     allMet: 'Every goal is met. That earns a star!',
     unmet: count => `${formatMore(count, 'goal')} for a star.`,
+    checking: 'Checking your design…',
     next: 'It works!',
     handInAnyway: 'Hand in anyway',
     emptyTitle: 'Nothing to hand in yet',
-    emptyMessage:
-      'Add some blocks first. Then you can test your design and hand it in.',
+    emptyMessage: module =>
+      `Add some ${
+        module === 'blocker' ? 'blocks' : 'shapes'
+      } first. Then you can test your design and hand it in.`,
   },
   reflection: {
     title: 'How did it go?',

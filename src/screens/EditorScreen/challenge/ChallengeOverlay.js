@@ -54,7 +54,7 @@ function ChallengeControls({
     challenge;
   const [draft, updateDraft] = useChallengeDraft(design.id);
   const [isBriefVisible, setIsBriefVisible] = useState(false);
-  const results = useCriterionResults(criteria, document, arbiter);
+  const results = useCriterionResults(criteria, saver, arbiter);
   const isSubmitted = submission?.designId === design.id;
   const goals = isSubmitted
     ? createSubmittedGoals(criteria, submission)

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
@@ -10,7 +10,10 @@ const text = strings.goals;
 const MARK_SIZE = 20;
 
 /** A circle for a measured goal, and a square for one that the user ticks. */
-function GoalMark({ goal: { isMet, isCheckable } }) {
+function GoalMark({ goal: { isMet, isCheckable, isPending } }) {
+  if (isPending) {
+    return <ActivityIndicator color={colors.primary} style={styles.spinner} />;
+  }
   return (
     <Pop
       isActive={isMet}
@@ -28,7 +31,9 @@ function GoalMark({ goal: { isMet, isCheckable } }) {
 /** @param {{ goal: import('./goals').Goal, isCompact?: boolean, onToggle: (id: string) => void }} props */
 export function GoalRow({ goal, isCompact = false, onToggle }) {
   const checkText = goal.isMet ? text.youTicked : text.youDecide;
-  const detail = goal.isCheckable ? checkText : goal.shortfallText;
+  const statusText = goal.isPending ? text.checking : goal.shortfallText;
+  const detail = goal.isCheckable ? checkText : statusText;
+  const isShortfall = !goal.isCheckable && !goal.isPending;
   const content = (
     <>
       <GoalMark goal={goal} />
@@ -37,7 +42,7 @@ export function GoalRow({ goal, isCompact = false, onToggle }) {
         {Boolean(detail) && (
           <AppText
             variant="captionBold"
-            color={goal.isCheckable ? colors.primary : colors.accentText}
+            color={isShortfall ? colors.accentText : colors.primary}
           >
             {detail}
           </AppText>
@@ -61,7 +66,11 @@ export function GoalRow({ goal, isCompact = false, onToggle }) {
     <View
       accessible
       role="group"
-      aria-label={text.goalStatus(goal.text, goal.isMet, goal.shortfallText)}
+      aria-label={text.goalStatus(
+        goal.text,
+        goal.isMet && !goal.isPending,
+        statusText,
+      )}
       style={styles.row}
     >
       {content}
@@ -87,6 +96,7 @@ const styles = StyleSheet.create({
     borderColor: colors.textSecondary,
     borderRadius: radii.pill,
   },
+  spinner: { width: MARK_SIZE, height: MARK_SIZE },
   checkbox: { borderColor: colors.primary, borderRadius: 6 },
   metMark: { borderColor: colors.success, backgroundColor: colors.success },
 });

@@ -94,7 +94,7 @@ export function HandInSheet({
   function renderStep(stepId) {
     switch (stepId) {
       case 'empty':
-        return <EmptyStep onClose={onClose} />;
+        return <EmptyStep module={design.module} onClose={onClose} />;
       case 'test':
         return (
           <TestStep

@@ -39,6 +39,21 @@ export function TestActions({ goals, onContinue, onClose }) {
   const unmetCount = goals.length - countMetGoals(goals);
   const areAllMet = unmetCount === 0;
 
+  if (goals.some(goal => goal.isPending)) {
+    return (
+      <>
+        <AppText variant="bodyBold" align="center">
+          {text.checking}
+        </AppText>
+        <Button
+          variant="secondary"
+          label={strings.goals.keepBuilding}
+          onPress={onClose}
+        />
+      </>
+    );
+  }
+
   return (
     <>
       <View style={styles.verdict}>
@@ -79,7 +94,7 @@ export function TestActions({ goals, onContinue, onClose }) {
   );
 }
 
-export function EmptyStep({ onClose }) {
+export function EmptyStep({ module, onClose }) {
   return (
     <>
       <Image
@@ -88,7 +103,7 @@ export function EmptyStep({ onClose }) {
         style={styles.emptyPicture}
       />
       <AppText color={colors.textSecondary} align="center">
-        {text.emptyMessage}
+        {text.emptyMessage(module)}
       </AppText>
       <Button
         icon="cube"

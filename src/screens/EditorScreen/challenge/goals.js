@@ -1,4 +1,3 @@
-import { isMeasurable } from '../../../modeling/criteria';
 import { strings } from '../../../translations';
 
 /**
@@ -7,20 +6,21 @@ import { strings } from '../../../translations';
  * @property {string} text
  * @property {boolean} isMet
  * @property {boolean} isCheckable whether the user ticks it
+ * @property {boolean} isPending whether it is being measured; `isMet` is then the previous result
  * @property {string | null} shortfallText
  */
 
-/** @returns {Goal[]} */
+/** @returns {Goal[]} A criterion that has no result is one that the user ticks. */
 export function createGoals(criteria, results, checkedCriterionIds) {
-  return criteria.map(criterion => {
-    const { id, text } = criterion;
-    const isCheckable = !isMeasurable(criterion);
-    const { isMet = false, shortfall } =
-      results.find(result => result.id === id) ?? {};
+  return criteria.map(({ id, text }) => {
+    const result = results.find(candidate => candidate.id === id);
+    const isCheckable = !result;
+    const { isMet, shortfall, isPending = false } = result ?? {};
     return {
       id,
       text,
       isCheckable,
+      isPending,
       isMet: isCheckable ? checkedCriterionIds.includes(id) : isMet,
       shortfallText: shortfall
         ? strings.goals.shortfalls[shortfall.type](shortfall)
@@ -35,6 +35,7 @@ export function createSubmittedGoals(criteria, submission) {
     id,
     text,
     isCheckable: false,
+    isPending: false,
     isMet: submission.results.some(
       result => result.criterionId === id && result.isMet,
     ),

@@ -2,18 +2,23 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { getDimensions } from '../../../modeling/criteria/amounts';
+import {
+  getDimensions,
+  getDimensionsMm,
+} from '../../../modeling/criteria/amounts';
 import { shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-/** Returns the size in blocks for a challenge and else the printed size, or null when empty. */
+/** Returns the size that a challenge's goals measure, else the printed size, or null when empty. */
 function getSizeLabel(document, isChallenge) {
   const bounds = document.getBounds();
   if (!bounds) {
     return null;
   }
   if (isChallenge) {
-    return strings.goals.size(getDimensions(bounds));
+    return document.grid
+      ? strings.goals.size(getDimensions(bounds))
+      : strings.goals.sizeMm(getDimensionsMm(bounds));
   }
   const sizeMm = bounds.max.map(
     (max, axis) => (max - bounds.min[axis]) * document.exportScale,

@@ -24,6 +24,24 @@ test.each([
   [{ type: 'spanMissing' }, 'Build two sides and a top'],
   [{ type: 'spanTooShort', amount: 2 }, 'Sides 2 blocks further apart'],
   [{ type: 'spanTooLow', amount: 1 }, 'Gap 1 block higher'],
+  [{ type: 'tooSmallMm', axis: 'length', amount: 4 }, '4 mm longer'],
+  [{ type: 'tooLargeMm', axis: 'height', amount: 1 }, '1 mm lower'],
+  [{ type: 'tooManyShapes', amount: 2 }, 'Take away 2 shapes'],
+  [{ type: 'shapeMissing', shape: 'torus', amount: 1 }, 'Add 1 torus ring'],
+  [
+    { type: 'shapeMissing', shape: 'cone', amount: 2, hasSome: true },
+    'Add 2 more cones',
+  ],
+  [{ type: 'tooFewShapeKinds', amount: 2 }, 'Try 2 more kinds of shape'],
+  [
+    { type: 'partMissing', kind: 'accessories', partIds: ['cape', 'wings'] },
+    'Extras: cape or wings',
+  ],
+  [
+    { type: 'colorMissing', colorIds: ['red', 'sky', 'lime', 'pink'] },
+    'Try red, sky blue or lime',
+  ],
+  [{ type: 'tooFewAccessories', amount: 1 }, 'Add 1 more extra'],
 ])('the shortfall %j reads %j', (shortfall, expected) => {
   const criteria = [
     { id: 'goal', text: 'A goal', rule: { type: 'connected' } },
