@@ -32,6 +32,11 @@ function captureState(page, state) {
   return captureScreenshot(page, 'shaper', state);
 }
 
+async function closeSheet(page) {
+  await getButton(page, 'Close').tap();
+  await expect(getButton(page, 'Close')).toBeHidden();
+}
+
 async function openNodes(page, account, nodes) {
   await uploadDesign(account, 'Keyring', createShaperScene(nodes));
   await openAppSignedIn(page, account);
@@ -102,21 +107,21 @@ test('shaper sheets on a small phone', async ({ page, account }) => {
   await getTextbox(page, 'Your words').fill('Zoë ☃');
   await getButton(page, 'Add').tap();
   await captureState(page, 'text-missing-glyph');
-  await getButton(page, 'Close').tap();
+  await closeSheet(page);
   await selectOption(page, 'Size');
   await page.getByRole('radio', { name: 'Cube, shape 1' }).tap();
   await getMeasurement(page, 'Width').tap();
   await getTextbox(page, 'Width').fill('0');
   await getButton(page, 'Done').tap();
   await captureState(page, 'size-refused');
-  await getButton(page, 'Close').tap();
+  await closeSheet(page);
   await getSwitch(page, 'Pick more shapes').tap();
   await getSwitch(page, 'All').tap();
   await selectOption(page, 'Tools');
   await captureState(page, 'tools-small-phone');
   await getButton(page, 'Align').tap();
   await captureState(page, 'align');
-  await getButton(page, 'Close').tap();
+  await closeSheet(page);
   await getButton(page, 'Flip').tap();
   await captureState(page, 'flip');
 });

@@ -6,10 +6,12 @@ export function installCounters() {
     window.counters.frameCount += 1;
     clear.call(this, mask);
   };
+  // React Refresh sends each update to a renderer by id, and Fiber is a second renderer.
+  let rendererCount = 0;
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true,
     renderers: new Map(),
-    inject: () => 1,
+    inject: () => ++rendererCount,
     onCommitFiberRoot: () => {
       window.counters.commitCount += 1;
     },

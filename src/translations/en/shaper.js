@@ -116,7 +116,7 @@ export const shaper = {
     failed:
       "The holes couldn't be cut. Your design is safe. Move one a little.",
     everythingRemoved:
-      'The hole takes everything away. Make it smaller, or move it.',
+      'The hole takes everything away. Shrink it or move it. If it is in a group, tap Split first.',
   },
   guide: {
     move: 'Drag to move',
