@@ -25,7 +25,8 @@ const deviceImports = {
 
 const frameworkImports = {
   group: ['react', 'react-*', '@react-*/**', 'expo', 'expo-*'],
-  message: 'src/modeling/ must run without React or React Native.',
+  message:
+    'src/modeling/ and src/maze/ must run without React or React Native.',
 };
 
 const screenNames = fs.readdirSync(path.join(__dirname, 'src/screens'));
@@ -46,6 +47,13 @@ const layerZones = [
     from: './src',
     except: ['./modeling'],
     message: 'src/modeling/ must not import the rest of the app.',
+  },
+  {
+    target: './src/maze',
+    from: './src',
+    except: ['./maze', './modeling'],
+    message:
+      'src/maze/ may import only src/modeling/ from the rest of the app.',
   },
 ];
 
@@ -99,7 +107,7 @@ module.exports = {
       rules: restrictImports(previewImports),
     },
     {
-      files: ['src/modeling/**/*.js'],
+      files: ['src/{maze,modeling}/**/*.js'],
       excludedFiles: ['**/__tests__/**'],
       rules: restrictImports(previewImports, deviceImports, frameworkImports),
     },
