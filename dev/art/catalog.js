@@ -9,6 +9,7 @@ import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
 import { SHAPE_ARTWORKS } from './artworks/shapes';
+import { SOLID_STARTER_ARTWORKS } from './artworks/solidStarters';
 import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 
 /**
@@ -36,5 +37,6 @@ export const ARTWORKS = [
   ...PORTRAIT_ARTWORKS,
   ...SHAPE_ARTWORKS,
   ...VOXEL_DESIGN_ARTWORKS,
+  ...SOLID_STARTER_ARTWORKS,
   ...CHALLENGE_ARTWORKS,
 ];

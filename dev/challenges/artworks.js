@@ -4,8 +4,10 @@ import { createVoxelHull } from '../../src/components/viewport/convexHulls';
 import { createThumbnailCamera } from '../../src/components/viewport/createThumbnailCamera';
 import { createVoxelMaterial } from '../../src/components/viewport/createVoxelMaterial';
 import { DEFAULT_PALETTE } from '../../src/modeling/voxel/palette';
+import { buildScenePicture } from '../art/buildScenePicture';
 import { EXAMPLES_BY_SLUG } from './examples';
 import { IllustrationSketch } from './IllustrationSketch';
+import { createSolutionScene, SOLID_SLUGS } from './solutions';
 
 function buildIllustration(drawIllustration) {
   const sketch = new IllustrationSketch();
@@ -17,13 +19,24 @@ function buildIllustration(drawIllustration) {
 }
 
 /** The `library/` prefix is part of each name, so that it works as a filter of `art:render`. */
-export const CHALLENGE_ARTWORKS = Object.entries(EXAMPLES_BY_SLUG).map(
-  ([slug, { drawIllustration }]) => ({
+function defineIllustration(slug, build) {
+  return {
     name: `library/${slug}`,
     directory: 'server/shapeshore/challenges',
     width: 640,
     height: 640,
     paletteQuality: 60,
-    build: () => buildIllustration(drawIllustration),
-  }),
-);
+    build,
+  };
+}
+
+export const CHALLENGE_ARTWORKS = [
+  ...Object.entries(EXAMPLES_BY_SLUG).map(([slug, { drawIllustration }]) =>
+    defineIllustration(slug, () => buildIllustration(drawIllustration)),
+  ),
+  ...SOLID_SLUGS.map(slug =>
+    defineIllustration(slug, () =>
+      buildScenePicture(createSolutionScene(slug)),
+    ),
+  ),
+];

@@ -1,5 +1,14 @@
+import { drawShaperScene } from '../art/ShaperSketch';
+import { CHARACTER_EXAMPLES_BY_SLUG } from './characterExamples';
 import { EXAMPLES_BY_SLUG } from './examples';
 import { replayStrokes } from './replayStrokes';
+import { SHAPER_EXAMPLES_BY_SLUG } from './shaperExamples';
+
+/** The slugs of the Shaper and Character solutions. */
+export const SOLID_SLUGS = Object.keys({
+  ...SHAPER_EXAMPLES_BY_SLUG,
+  ...CHARACTER_EXAMPLES_BY_SLUG,
+});
 
 /** @returns {import('./strokes').Stroke[]} */
 export function getSolutionStrokes(slug) {
@@ -11,7 +20,13 @@ export function getSolutionStrokes(slug) {
   return EXAMPLES_BY_SLUG[slug].SOLUTION_STROKES;
 }
 
-/** Returns a Blocker scene that meets every measured criterion of the template. */
+/** Returns a scene of the template's module that meets every measured criterion. */
 export function createSolutionScene(slug) {
+  if (Object.hasOwn(SHAPER_EXAMPLES_BY_SLUG, slug)) {
+    return drawShaperScene(SHAPER_EXAMPLES_BY_SLUG[slug]);
+  }
+  if (Object.hasOwn(CHARACTER_EXAMPLES_BY_SLUG, slug)) {
+    return CHARACTER_EXAMPLES_BY_SLUG[slug];
+  }
   return replayStrokes(getSolutionStrokes(slug)).toScene();
 }

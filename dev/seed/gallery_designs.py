@@ -73,7 +73,7 @@ def share_sample_designs(owner: User) -> list[Design]:
 
 
 def seed_challenge_designs(makers: dict[str, User]) -> list[Design]:
-    """Share the scene of each challenge illustration, on the date of its latest challenge."""
+    """Share each challenge illustration's scene, on its latest challenge's date if it has one."""
     script_path = SEED_DIRECTORY / "printChallengeScenes.mjs"
     scenes = json.loads(subprocess.check_output(["node", script_path]))
     library_directory = current_app.config["CHALLENGE_CONTENT_DIRECTORY"] / "library"
@@ -81,13 +81,11 @@ def seed_challenge_designs(makers: dict[str, User]) -> list[Design]:
     for index, entry in enumerate(CONTENT["challengeDesigns"]):
         owner, slug = makers[entry["maker"]], entry["slug"]
         design_id, challenge = uuid5(owner.id, slug), find_latest_challenge(slug)
-        if challenge is None:
-            continue
         with time_machine.travel(choose_share_time(challenge, index)):
             if db.session.get(Design, design_id) is None:
                 save_scene(owner, design_id, entry["title"], json.dumps(scenes[slug]).encode())
                 upload_thumbnail(owner, design_id, library_directory / f"{slug}.png")
-                if entry["isChallengeAnswer"]:
+                if challenge and entry["isChallengeAnswer"]:
                     submit_answer(owner, challenge, design_id, index)
             designs.append(db.session.get_one(Design, design_id))
             share_design(owner, designs[-1], entry)
@@ -137,8 +135,10 @@ def find_latest_challenge(slug: str) -> Challenge | None:
     )
 
 
-def choose_share_time(challenge: Challenge, index: int) -> datetime:
-    """Return a past time at which `challenge` was open."""
+def choose_share_time(challenge: Challenge | None, index: int) -> datetime:
+    """Return a past time at which `challenge` was open, or without one a time in the last month."""
+    if challenge is None:
+        return get_current_time() - timedelta(days=1 + index % 28, hours=index % 5)
     days_ago = get_local_date(TIME_ZONE) - challenge.date
     opened_at = datetime.combine(challenge.date, time(), ZoneInfo(TIME_ZONE))
     return max(opened_at, get_current_time() - days_ago - timedelta(minutes=40 + 3 * index))

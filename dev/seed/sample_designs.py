@@ -4,6 +4,8 @@ import json
 from pathlib import Path
 from uuid import UUID, uuid4, uuid5
 
+from voxel_bounds import compute_bounds_mm
+
 from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
@@ -12,7 +14,6 @@ from shapeshore.designs.service import save_design, save_thumbnail
 from shapeshore.designs.types import SaveRequest
 from shapeshore.media.models import MediaKind
 from shapeshore.media.service import create_media
-from shapeshore.scenes.bounds import compute_bounds_mm
 from shapeshore.scenes.types import Module
 
 SCENE_PATHS = sorted((Path(__file__).parent / "designs").glob("*.json"))

@@ -39,7 +39,9 @@ async function closeSheet(page) {
 /** Opens a sample model as the design of a hard challenge, which has five goals. */
 async function openHardChallenge(page, account) {
   const { past } = await fetchChallenges(account);
-  const challenge = past.find(({ difficulty }) => difficulty === 'hard');
+  const challenge = past.find(
+    ({ difficulty, module }) => difficulty === 'hard' && module === 'blocker',
+  );
   await uploadChallengeDesign(account, challenge);
   await openAppSignedIn(page, account);
   await openDesign(page, challenge.title);

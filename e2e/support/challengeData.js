@@ -1,9 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSolutionScene } from '../../dev/challenges/solutions';
-import sampleScene from '../../dev/seed/designs/tiny-house.json';
+import blockerScene from '../../dev/seed/designs/tiny-house.json';
+import {
+  createShaperScene,
+  createSnowmanNodes,
+} from '../../dev/modeling/sampleSolids';
+import { createEmptyScene } from '../../src/modeling/scene';
 import { requestApi } from './api';
 import { uploadDesign } from './designs';
+
+const SAMPLE_SCENES = {
+  blocker: blockerScene,
+  shaper: createShaperScene(createSnowmanNodes()),
+  character: createEmptyScene('character'),
+};
 
 /** Returns `{ today, past }` as the server lists them for `account`. */
 export function fetchChallenges(account) {
@@ -12,14 +23,16 @@ export function fetchChallenges(account) {
 
 /**
  * Puts `challenge` in progress for `account`, and returns the design's id. The design is the
- * reference solution if `isSolved`, and otherwise an unrelated sample.
+ * reference solution if `isSolved`, and otherwise an unrelated sample of its module.
  */
 export function uploadChallengeDesign(
   account,
   challenge,
   { isSolved = false } = {},
 ) {
-  const scene = isSolved ? createSolutionScene(challenge.slug) : sampleScene;
+  const scene = isSolved
+    ? createSolutionScene(challenge.slug)
+    : SAMPLE_SCENES[challenge.module];
   return uploadDesign(account, challenge.title, scene, {
     challengeId: challenge.id,
   });

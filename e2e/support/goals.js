@@ -30,8 +30,9 @@ const createRing = (firstColor, secondColor) => [
 ];
 
 /**
- * Straight strokes that meet an easy template's measured goals from a new design's view. The list
- * of past challenges lacks at most two templates on any date, so five always leave enough.
+ * Straight strokes that meet an easy template's measured goals from a new design's view. The past
+ * month holds a run of six or more easy Blocker slugs in alphabetical order, and any such run
+ * includes two of these.
  */
 const STROKES_BY_SLUG = {
   'toy-car-bridge': [
@@ -51,6 +52,14 @@ const STROKES_BY_SLUG = {
   'mug-coaster': ['Red', 'Orange', 'Yellow', 'Red', 'Orange', 'Yellow'].map(
     (color, index) => createRow(color, 29, 34, 0, 29 + index),
   ),
+  'game-piece': [0, 1, 2, 3, 4].map(y =>
+    createRow(y % 2 ? 'Yellow' : 'Red', 31, 32, y, 33),
+  ),
+  'door-wedge': [
+    ...[32, 33].map(z => createRow('Orange', 28, 35, 0, z)),
+    createRow('Yellow', 28, 32, 1, 32),
+    createRow('Yellow', 28, 29, 2, 32),
+  ],
 };
 
 /** Returns past challenges that `buildSolution` can solve, each with its `strokes`. */

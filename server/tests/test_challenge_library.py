@@ -28,6 +28,15 @@ def test_shipped_library_has_an_easy_challenge_at_least_every_fourth_day(account
     assert max(second - first for first, second in pairwise([*indices, 31])) <= 4
 
 
+def test_shipped_library_starts_with_blocker_and_mixes_modules(account):
+    page = account.list_challenges().json
+    modules = [item["module"] for item in (page["today"], *page["past"])]
+
+    assert modules[0] == "blocker"
+    for start in range(len(modules) - 13):
+        assert set(modules[start : start + 14]) == {"blocker", "shaper", "character"}
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_message"),
     [
@@ -48,6 +57,9 @@ def test_shipped_library_has_an_easy_challenge_at_least_every_fourth_day(account
         ({"criteria": build_criteria({"type": "voxelCount", "min": 9, "max": 8})}, "min <= max"),
         ({"criteria": build_criteria({"type": "connected", "min": 1})}, "parameters"),
         ({"criteria": build_criteria({"type": "flatBase", "minArea": 1.5})}, "minArea"),
+        ({"criteria": build_criteria({"type": "hasText"})}, "rule types"),
+        ({"criteria": build_criteria({"type": "shapeUsed", "shape": "egg", "min": 1})}, "shape"),
+        ({"criteria": build_criteria({"type": "partUsed", "kind": "hair"})}, "parameters"),
     ],
 )
 def test_invalid_template_names_its_fault(library, overrides, expected_message):

@@ -1,9 +1,6 @@
-import { Group } from 'three';
-import { PartMeshes } from '../../../src/components/viewport/PartMeshes';
-import { listPrimitives } from '../../../src/modeling/solid/nodeTransform';
-import { getPrimitiveMesh } from '../../../src/modeling/solid/primitiveMeshes';
 import { SHAPE_COLORS } from '../../../src/screens/EditorScreen/shaper/shapeCatalog';
 import { addFillLight } from '../addFillLight';
+import { buildShapeGroup } from '../buildScenePicture';
 import { frameObject } from '../frameObject';
 
 const TILE_SIZE = 144;
@@ -43,14 +40,7 @@ const NODES_BY_TILE = {
 };
 
 function buildTile(nodes, artwork) {
-  const root = new Group();
-  new PartMeshes(root).setParts(
-    listPrimitives(nodes).map(({ node, matrix }) => ({
-      color: node.color,
-      matrix,
-      mesh: getPrimitiveMesh(node),
-    })),
-  );
+  const root = buildShapeGroup(nodes);
   addFillLight(root, 0.25);
   return frameObject(root, artwork, { direction: [0.55, 0.55, 1], fill: 0.94 });
 }

@@ -14,7 +14,9 @@ const MAX_CELLS_PER_STROKE = 30;
 const MIN_PRINT_SIZE_MM = 30;
 const MAX_PRINT_SIZE_MM = 250;
 
-const templateEntries = readTemplateEntries();
+const templateEntries = readTemplateEntries().filter(
+  ([, { module }]) => module === 'blocker',
+);
 const edgeLengths = Array.from(
   { length: GRID_SIZE - 1 },
   (_, index) => index + 2,

@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 from shapeshore.challenges.library import load_library
 from shapeshore.challenges.models import IS_DAILY, Challenge, ChallengeTemplate, Difficulty
 from shapeshore.database import db
+from shapeshore.scenes.types import Module
 
 PAST_DAY_COUNT = 30
 FUTURE_DAY_COUNT = 7
@@ -56,13 +57,31 @@ def fill_schedule(today: date) -> None:
 
 
 def _order_rotation(templates: Sequence[ChallengeTemplate]) -> list[ChallengeTemplate]:
-    """Spread each difficulty evenly through the list, starting with an easy template."""
-    positions: dict[ChallengeTemplate, float] = {}
-    for rank, difficulty in enumerate(Difficulty):
-        group = [template for template in templates if template.difficulty is difficulty]
-        group.sort(key=lambda template: template.slug)
-        for index, template in enumerate(group):
-            positions[template] = (index + rank / len(Difficulty)) / len(group)
+    """Spread each difficulty, and each module within it, evenly. The first is easy and Blocker."""
+    sorted_templates = sorted(templates, key=lambda template: template.slug)
+
+    def list_group(difficulty: Difficulty, module: Module) -> list[ChallengeTemplate]:
+        return [
+            template
+            for template in sorted_templates
+            if template.difficulty is difficulty and template.module is module
+        ]
+
+    return _interleave_groups(
+        [
+            _interleave_groups([list_group(difficulty, module) for module in Module])
+            for difficulty in Difficulty
+        ]
+    )
+
+
+def _interleave_groups(groups: Sequence[list[ChallengeTemplate]]) -> list[ChallengeTemplate]:
+    """Spread each group evenly through one list, which starts with the first group."""
+    positions = {
+        template: (index + rank / len(groups)) / len(group)
+        for rank, group in enumerate(groups)
+        for index, template in enumerate(group)
+    }
     return sorted(positions, key=positions.__getitem__)
 
 

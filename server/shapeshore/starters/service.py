@@ -21,7 +21,6 @@ from shapeshore.designs.versions import DesignVersion, insert_design
 from shapeshore.errors import ApiError
 from shapeshore.media.models import MediaKind
 from shapeshore.media.service import insert_media
-from shapeshore.scenes.bounds import compute_bounds_mm
 from shapeshore.scenes.types import Module
 
 IS_LOADED_KEY = "are_starters_loaded"
@@ -33,6 +32,7 @@ class Starter:
     title: str
     description: str
     tags: list[str]
+    bounds_mm: dict[str, float]
 
 
 def get_starter_id(slug: str) -> UUID:
@@ -40,7 +40,16 @@ def get_starter_id(slug: str) -> UUID:
 
 
 def read_manifest(directory: Path) -> list[Starter]:
-    return [Starter(**entry) for entry in json.loads((directory / "manifest.json").read_bytes())]
+    return [
+        Starter(
+            slug=entry["slug"],
+            title=entry["title"],
+            description=entry["description"],
+            tags=entry["tags"],
+            bounds_mm=entry["boundsMm"],
+        )
+        for entry in json.loads((directory / "manifest.json").read_bytes())
+    ]
 
 
 def ensure_starters_loaded() -> None:
@@ -83,11 +92,11 @@ def _insert_starter(owner: User, starter: Starter, directory: Path, created_at: 
     scene = insert_media(owner, MediaKind.SCENE, scene_bytes, scene_path.name)
     thumbnail = insert_media(owner, MediaKind.THUMBNAIL, thumbnail_bytes, thumbnail_path.name)
     version = DesignVersion(
-        module=Module.BLOCKER,
+        module=Module(json.loads(scene_bytes)["module"]),
         title=starter.title,
         scene=scene,
         thumbnail_key=thumbnail.key,
-        bounds_mm=compute_bounds_mm(json.loads(scene_bytes)),
+        bounds_mm=starter.bounds_mm,
         updated_at=created_at,
     )
     design = insert_design(owner, get_starter_id(starter.slug), version)

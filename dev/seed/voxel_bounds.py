@@ -1,4 +1,4 @@
-"""The size of a scene, for designs that the server creates without the app."""
+"""The size of a Blocker scene, which the app would send with a save."""
 
 from typing import Any
 
