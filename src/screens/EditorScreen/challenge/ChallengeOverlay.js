@@ -86,6 +86,7 @@ function ChallengeControls({
     <>
       <GoalsCard
         goals={goals}
+        module={design.module}
         isSubmitted={isSubmitted}
         onToggleGoal={toggleGoal}
         onOpenBrief={() => setIsBriefVisible(true)}

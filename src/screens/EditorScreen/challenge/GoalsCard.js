@@ -37,9 +37,16 @@ function GoalMeter({ goals, metCount }) {
 }
 
 /** The live goals. Collapsed, it shows only the first unmet one, and none once `isSubmitted`. */
-export function GoalsCard({ goals, isSubmitted, onToggleGoal, onOpenBrief }) {
+export function GoalsCard({
+  goals,
+  module,
+  isSubmitted,
+  onToggleGoal,
+  onOpenBrief,
+}) {
   const { width, expandedWidth, isInitiallyExpanded } = getCardLayout(
     useWindowDimensions(),
+    module,
   );
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const metCount = countMetGoals(goals);

@@ -10,8 +10,11 @@ const TYPICAL_HEIGHTS = { collapsed: 100, expanded: 230 };
  * Returns the goals card's layout in a window. `framingInset` is the height at the top of the
  * work area that the camera keeps clear of the model; on a tablet the card is beside it.
  */
-export function getCardLayout({ width, height }) {
-  const isExpanded = height >= MIN_EXPANDED_WINDOW_HEIGHT;
+export function getCardLayout({ width, height }, module) {
+  const isPhone = width < sizes.tabletMinWidth;
+  const isTallWindow = height >= MIN_EXPANDED_WINDOW_HEIGHT;
+  // The Character toolbar is tall, so on a phone the open card would cover the character's face.
+  const isExpanded = isTallWindow && !(isPhone && module === 'character');
   const cardHeight = isExpanded
     ? TYPICAL_HEIGHTS.expanded
     : TYPICAL_HEIGHTS.collapsed;
@@ -22,10 +25,10 @@ export function getCardLayout({ width, height }) {
   return {
     width: cardWidth,
     // In a short window the open card covers the view cube, so that fewer lines wrap.
-    expandedWidth: isExpanded
+    expandedWidth: isTallWindow
       ? cardWidth
       : Math.min(MAX_SHORT_WINDOW_CARD_WIDTH, width - 2 * spacing.md),
     isInitiallyExpanded: isExpanded,
-    framingInset: width < sizes.tabletMinWidth ? cardHeight : 0,
+    framingInset: isPhone ? cardHeight : 0,
   };
 }

@@ -62,7 +62,7 @@ export function EditorShell({
   useCelebrationHold(isGuideVisible);
 
   const isChallenge = Boolean(saver.design.challengeId);
-  const { framingInset } = getCardLayout(useWindowDimensions());
+  const { framingInset } = getCardLayout(useWindowDimensions(), design.module);
 
   const [isExporting, setIsExporting] = useState(false);
   const [isHandingIn, setIsHandingIn] = useState(false);
