@@ -16,6 +16,7 @@ from shapeshore import create_app
 from shapeshore.accounts import passwords
 from shapeshore.after_commit import call_after_commit
 from shapeshore.database import db
+from shapeshore.mazes import starters as maze_starters
 from shapeshore.realtime.events import EventPublisher
 from shapeshore.starters.service import IS_LOADED_KEY
 from tests.challenge_support import Library
@@ -53,6 +54,7 @@ def app(environment):
     app = create_app(environment)
     # The gallery starts empty; test_starters.py clears this flag.
     app.extensions[IS_LOADED_KEY] = True
+    app.extensions[maze_starters.IS_LOADED_KEY] = True
     with app.app_context():
         flask_migrate.upgrade()
     return app

@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from shapeshore.designs.models import DesignMutation
-from shapeshore.designs.mutations import delete_expired_mutations
+from shapeshore.sync.mutations import delete_expired_mutations
 from tests.support import assert_error, count_rows, run_concurrently
 
 

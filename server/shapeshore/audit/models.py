@@ -37,6 +37,7 @@ class AuditTargetType(StrEnum):
 
     DESIGN = "design"
     COMMENT = "comment"
+    MAZE = "maze"
     CLASS = "class"
     USER = "user"
     ASSIGNMENT = "assignment"

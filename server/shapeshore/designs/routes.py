@@ -8,12 +8,9 @@ from shapeshore.accounts.authentication import get_current_user
 from shapeshore.api.blueprint import Blueprint
 from shapeshore.designs import changes, service, share_service
 from shapeshore.designs.schemas import (
-    DeleteDesignQuerySchema,
     DeleteDesignResponseSchema,
-    DesignChangesQuerySchema,
     DesignChangesResponseSchema,
     DesignResponseSchema,
-    MutationRequestSchema,
     SaveDesignRequestSchema,
     SaveDesignResponseSchema,
     SaveThumbnailRequestSchema,
@@ -21,6 +18,7 @@ from shapeshore.designs.schemas import (
     ShareDesignRequestSchema,
 )
 from shapeshore.designs.types import ChangePage, SaveRequest, ShareRequest, ThumbnailOutcome
+from shapeshore.sync.schemas import ChangesQuerySchema, DeleteQuerySchema, MutationRequestSchema
 
 blueprint = Blueprint("designs", __name__, description="The current user's designs.")
 
@@ -28,7 +26,7 @@ blueprint = Blueprint("designs", __name__, description="The current user's desig
 @blueprint.get("/designs/changes")
 @jwt_required()
 @blueprint.operation("listDesignChanges", errors={422: "validation_failed"})
-@blueprint.arguments(DesignChangesQuerySchema, location="query")
+@blueprint.arguments(ChangesQuerySchema, location="query")
 @blueprint.response(200, DesignChangesResponseSchema)
 def list_design_changes(query: dict[str, Any]) -> ChangePage:
     """List the designs changed or deleted after a cursor, in commit order."""
@@ -69,7 +67,7 @@ def save_design_thumbnail(body: dict[str, Any], id: UUID) -> dict[str, Thumbnail
 @blueprint.operation(
     "deleteDesign", errors={404: "not_found", 409: "mutation_id_reused", 422: "validation_failed"}
 )
-@blueprint.arguments(DeleteDesignQuerySchema, location="query")
+@blueprint.arguments(DeleteQuerySchema, location="query")
 @blueprint.response(200, DeleteDesignResponseSchema)
 def delete_design(query: dict[str, Any], id: UUID) -> Response:
     """Delete a design, unless it has changed since baseRevision."""

@@ -5,11 +5,17 @@ from marshmallow import fields, post_load, validate
 
 from shapeshore.accounts.schemas import UserSchema
 from shapeshore.api.fields import StrictBoolean, StrictFloat, Text, Timestamp, VisibleText
-from shapeshore.api.pagination import MAX_PAGE_SIZE
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.designs.models import MAX_TITLE_LENGTH, DesignStatus, Visibility
-from shapeshore.designs.types import DeleteOutcome, SaveOutcome, SaveRequest, ThumbnailOutcome
+from shapeshore.designs.types import SaveRequest, ThumbnailOutcome
 from shapeshore.scenes.types import Module
+from shapeshore.sync.conflicts import DeleteOutcome, SaveOutcome
+from shapeshore.sync.schemas import (
+    REVISION_RANGE,
+    ChangePageSchema,
+    MutationRequestSchema,
+    SaveRequestSchema,
+)
 
 MIN_SHARED_TITLE_LENGTH = 3
 MAX_DESCRIPTION_LENGTH = 300
@@ -17,7 +23,6 @@ MAX_TAG_COUNT = 5
 MIN_TAG_LENGTH = 2
 MAX_TAG_LENGTH = 20
 
-_REVISION_RANGE = validate.Range(0, 2**31 - 1)
 _EXTENT_RANGE = validate.Range(0, 1_000_000)
 _MEDIA_KEY_MESSAGE = "Not a valid media key."
 
@@ -71,14 +76,7 @@ class DesignSchema(CamelCaseSchema):
     updated_at = Timestamp(required=True)
 
 
-class SaveDesignRequestSchema(CamelCaseSchema):
-    mutation_id = fields.UUID(required=True)
-    base_revision = fields.Integer(
-        required=True,
-        strict=True,
-        validate=_REVISION_RANGE,
-        metadata={"description": "The revision that was edited; 0 if never uploaded."},
-    )
+class SaveDesignRequestSchema(SaveRequestSchema):
     module = fields.Enum(Module, by_value=fields.String, required=True)
     title = Text(
         1,
@@ -88,7 +86,6 @@ class SaveDesignRequestSchema(CamelCaseSchema):
     )
     scene_file_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
     bounds_mm = fields.Nested(BoundsSchema, required=True)
-    updated_at = Timestamp(required=True)
     duplicate_of_id = fields.UUID(
         allow_none=True,
         metadata={"description": "A duplicate earns no XP, and keeps its source's remix credit."},
@@ -115,7 +112,7 @@ class SaveThumbnailRequestSchema(CamelCaseSchema):
     revision = fields.Integer(
         required=True,
         strict=True,
-        validate=_REVISION_RANGE,
+        validate=REVISION_RANGE,
         metadata={"description": "The revision that the thumbnail shows."},
     )
     thumbnail_key = Text(1, 255, required=True, message=_MEDIA_KEY_MESSAGE)
@@ -123,10 +120,6 @@ class SaveThumbnailRequestSchema(CamelCaseSchema):
 
 class SaveThumbnailResponseSchema(CamelCaseSchema):
     outcome = fields.Enum(ThumbnailOutcome, by_value=fields.String, required=True)
-
-
-class MutationRequestSchema(CamelCaseSchema):
-    mutation_id = fields.UUID(required=True)
 
 
 class ShareDesignRequestSchema(MutationRequestSchema):
@@ -165,7 +158,7 @@ class ShareDesignRequestSchema(MutationRequestSchema):
     )
     revision = fields.Integer(
         strict=True,
-        validate=_REVISION_RANGE,
+        validate=REVISION_RANGE,
         metadata={"description": "If given, the share is refused unless this is still current."},
     )
 
@@ -178,25 +171,10 @@ class DesignResponseSchema(CamelCaseSchema):
     design = fields.Nested(DesignSchema, required=True)
 
 
-class DeleteDesignQuerySchema(CamelCaseSchema):
-    mutation_id = fields.UUID(required=True)
-    base_revision = fields.Integer(required=True, validate=_REVISION_RANGE)
-
-
 class DeleteDesignResponseSchema(CamelCaseSchema):
     outcome = fields.Enum(DeleteOutcome, by_value=fields.String, required=True)
     design = fields.Nested(DesignSchema, required=True, allow_none=True)
 
 
-class DesignChangesQuerySchema(CamelCaseSchema):
-    cursor = fields.String(
-        load_default="", metadata={"description": "A previous nextCursor; empty for all changes."}
-    )
-    limit = fields.Integer(load_default=MAX_PAGE_SIZE, validate=validate.Range(1, MAX_PAGE_SIZE))
-
-
-class DesignChangesResponseSchema(CamelCaseSchema):
+class DesignChangesResponseSchema(ChangePageSchema):
     designs = fields.List(fields.Nested(DesignSchema), required=True)
-    deleted_ids = fields.List(fields.UUID(), required=True)
-    next_cursor = fields.String(required=True)
-    has_more = fields.Boolean(required=True)

@@ -14,23 +14,14 @@ from shapeshore.challenges.models import Challenge
 from shapeshore.challenges.service import is_challenge_open
 from shapeshore.classes.events import publish_student_changed
 from shapeshore.database import db
-from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.events import publish_share_events
-from shapeshore.designs.models import Design, DesignTombstone, MutationKind
-from shapeshore.designs.mutations import (
-    ResponseBody,
-    erase_design_from_responses,
-    find_response,
-    record_response,
-)
+from shapeshore.designs.models import Design, DesignTombstone
 from shapeshore.designs.remix_hash import is_unchanged_remix
 from shapeshore.designs.schemas import DeleteDesignResponseSchema, SaveDesignResponseSchema
 from shapeshore.designs.sharing import lock_design
 from shapeshore.designs.snapshots import delete_snapshots
 from shapeshore.designs.types import (
-    DeleteOutcome,
     DeleteResult,
-    SaveOutcome,
     SaveRequest,
     SaveResult,
     ThumbnailOutcome,
@@ -47,6 +38,11 @@ from shapeshore.designs.versions import (
 from shapeshore.errors import ApiError, NotFoundError
 from shapeshore.heroes.appearance import release_hero
 from shapeshore.media import retention, storage
+from shapeshore.sync.changes import allocate_change_sequence
+from shapeshore.sync.conflicts import DeleteOutcome, SaveOutcome, decide_save_outcome
+from shapeshore.sync.items import find_item_or_tombstone
+from shapeshore.sync.models import MutationKind
+from shapeshore.sync.mutations import ResponseBody, apply_once, erase_item_from_responses
 from shapeshore.xp.service import award_first_save_xp
 
 MAX_DESIGNS_PER_USER = 2000
@@ -54,14 +50,13 @@ MAX_DESIGNS_PER_USER = 2000
 
 def save_design(owner: User, design_id: UUID, request: SaveRequest) -> ResponseBody:
     """Apply a save once and return its serialised response, which is stored for replays."""
-    lock_user(owner)
-    body = find_response(owner, request.mutation_id, MutationKind.SAVE, design_id)
-    if body is None:
-        body = SaveDesignResponseSchema().dump(_apply_save(owner, design_id, request))
-        record_response(owner, request.mutation_id, MutationKind.SAVE, design_id, body)
+
+    def apply_save() -> ResponseBody:
+        body: ResponseBody = SaveDesignResponseSchema().dump(_apply_save(owner, design_id, request))
         publish_student_changed(owner.id)
-    db.session.commit()
-    return body
+        return body
+
+    return apply_once(owner, request.mutation_id, MutationKind.SAVE, design_id, apply_save)
 
 
 def save_thumbnail(
@@ -85,21 +80,21 @@ def delete_design(
     owner: User, design_id: UUID, mutation_id: UUID, base_revision: int
 ) -> ResponseBody:
     """Apply a delete once and return its serialised response, which is stored for replays."""
-    lock_user(owner)
-    deleted_media_keys: Sequence[str] = []
-    body = find_response(owner, mutation_id, MutationKind.DELETE, design_id)
-    if body is None:
+    deleted_media_keys: list[str] = []
+
+    def apply_delete() -> ResponseBody:
         stored = _find_design_or_tombstone(owner, design_id)
         result = DeleteResult(DeleteOutcome.DELETED)
         if isinstance(stored, Design):
             if stored.revision == base_revision:
-                deleted_media_keys = _replace_with_tombstone(owner, stored)
+                deleted_media_keys.extend(_replace_with_tombstone(owner, stored))
             else:
                 result = DeleteResult(DeleteOutcome.IGNORED, stored)
-        body = DeleteDesignResponseSchema().dump(result)
-        record_response(owner, mutation_id, MutationKind.DELETE, design_id, body)
         publish_student_changed(owner.id)
-    db.session.commit()
+        body: ResponseBody = DeleteDesignResponseSchema().dump(result)
+        return body
+
+    body = apply_once(owner, mutation_id, MutationKind.DELETE, design_id, apply_delete)
     storage.delete_files(deleted_media_keys)
     return body
 
@@ -119,18 +114,25 @@ def _apply_save(owner: User, design_id: UUID, request: SaveRequest) -> SaveResul
         source = db.session.get(Design, source_id) if source_id else None
         if source and source.owner_id == owner.id:
             copy_remix_credit(source, design)
-    elif request.base_revision == design.revision or incoming.has_same_content(design):
-        update_design(owner, design, incoming)
     else:
-        _link_open_challenge(owner, design, request.challenge_id)
-        return _resolve_conflict(owner, design, incoming)
+        outcome = decide_save_outcome(
+            design,
+            request.base_revision,
+            incoming.updated_at,
+            has_same_content=incoming.has_same_content(design),
+        )
+        if outcome is not SaveOutcome.SAVED:
+            _link_open_challenge(owner, design, request.challenge_id)
+            return _resolve_conflict(owner, design, incoming, outcome)
+        update_design(owner, design, incoming)
     _link_open_challenge(owner, design, request.challenge_id)
     return SaveResult(SaveOutcome.SAVED, owner, design, None, _award_progress(owner, design))
 
 
-def _resolve_conflict(owner: User, design: Design, incoming: DesignVersion) -> SaveResult:
-    """Keep the newer version under the design's id and the other as a copy; `design` wins a tie."""
-    if incoming.updated_at > design.updated_at:
+def _resolve_conflict(
+    owner: User, design: Design, incoming: DesignVersion, outcome: SaveOutcome
+) -> SaveResult:
+    if outcome is SaveOutcome.CONFLICT_WON:
         copy = insert_conflict_copy(owner, DesignVersion.from_design(design))
         copy_remix_credit(design, copy)
         update_design(owner, design, incoming)
@@ -190,10 +192,7 @@ def check_design_limit(owner: User) -> None:
 
 
 def _find_design_or_tombstone(owner: User, design_id: UUID) -> Design | DesignTombstone | None:
-    stored = db.session.get(Design, design_id) or db.session.get(DesignTombstone, design_id)
-    if stored is not None and stored.owner_id != owner.id:
-        raise NotFoundError
-    return stored
+    return find_item_or_tombstone(owner, design_id, Design, DesignTombstone)
 
 
 def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
@@ -207,7 +206,7 @@ def _replace_with_tombstone(owner: User, design: Design) -> Sequence[str]:
         publish_share_events(design, was_public=design.is_public, is_deleted=True)
     media_keys = design.media_keys | set(retention.list_released_keys(design.id))
     media_keys |= delete_snapshots(design)
-    erase_design_from_responses(owner, design.id)
+    erase_item_from_responses(owner, design.id, "design", {"title": "", "share": None})
     release_hero(owner, design)
     db.session.delete(design)
     db.session.add(

@@ -8,26 +8,24 @@ from shapeshore.accounts.models import User
 from shapeshore.accounts.service import lock_user
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
-from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.events import publish_share_events
 from shapeshore.designs.models import (
     SHARE_SEQUENCE,
     Design,
     DesignSnapshot,
     DesignStatus,
-    Visibility,
 )
 from shapeshore.designs.scene_text import check_scene_text
 from shapeshore.designs.snapshots import create_snapshot, release_snapshot
 from shapeshore.designs.types import ShareRequest
-from shapeshore.errors import ApiError, InvalidRequestError
+from shapeshore.errors import ApiError
 from shapeshore.gallery.search import build_search_text, fold_text
 from shapeshore.heroes.appearance import release_hero
 from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.service import lock_owned_media
+from shapeshore.sync.changes import allocate_change_sequence
 from shapeshore.text_filter import check_text_fields
-from shapeshore.visibility import policy
-from shapeshore.visibility import viewer as viewers
+from shapeshore.visibility.audience import check_class_membership, resolve_audience
 
 __all__ = [
     "ShareRequest",
@@ -68,7 +66,7 @@ def publish_design(owner: User, design: Design, request: ShareRequest) -> None:
         )
     if design.scene.is_scene_empty:
         raise ApiError(422, "design_empty", "This design is empty. Build something, then share it!")
-    class_id = _resolve_audience(owner, design, request)
+    class_id = resolve_audience(owner, design, request.visibility, request.class_id)
     check_text_fields(
         {"title": request.title, "description": request.description, "tags": request.tags}
     )
@@ -112,8 +110,7 @@ def unhide_design(design: Design) -> None:
     if design.status is DesignStatus.DRAFT:
         raise ApiError(409, "design_not_shared", "This design hasn't been shared yet.")
     if design.status is DesignStatus.HIDDEN:
-        if design.class_id and design.class_id not in viewers.load_viewer(design.owner).class_ids:
-            raise _build_outside_class_error()
+        check_class_membership(design.owner, design.class_id)
         restore_design(design)
 
 
@@ -150,30 +147,6 @@ def _is_copy_of_removed_design(design: Design) -> bool:
         )
     )
     return db.session.scalar(query.limit(1)) is not None
-
-
-def _resolve_audience(owner: User, design: Design, request: ShareRequest) -> UUID | None:
-    """Return the id of the class to share with, or None for the public."""
-    viewer = viewers.load_viewer(owner)
-    if request.visibility is Visibility.PUBLIC:
-        if not policy.can_publish_publicly(viewer, design):
-            raise ApiError(
-                403, "audience_not_allowed", "This design can only be shared with your class."
-            )
-        return None
-
-    class_ids = policy.list_publishable_class_ids(viewer, design)
-    if request.class_id:
-        class_ids &= {request.class_id}
-    if not class_ids:
-        raise _build_outside_class_error()
-    if len(class_ids) > 1:
-        raise InvalidRequestError({"classId": "Please choose a class."})
-    return next(iter(class_ids))
-
-
-def _build_outside_class_error() -> ApiError:
-    return ApiError(403, "audience_not_allowed", "You need to be in the class to share with it.")
 
 
 def _set_status(

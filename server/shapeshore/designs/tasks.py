@@ -1,6 +1,6 @@
 from celery import shared_task
 
-from shapeshore.designs.mutations import delete_expired_mutations
+from shapeshore.sync.mutations import delete_expired_mutations
 
 
 @shared_task

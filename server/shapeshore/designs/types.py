@@ -9,18 +9,7 @@ from uuid import UUID
 from shapeshore.accounts.models import User
 from shapeshore.designs.models import Design, Visibility
 from shapeshore.scenes.types import Module
-
-
-class SaveOutcome(StrEnum):
-    SAVED = "saved"
-    CONFLICT_WON = "conflict_won"
-    CONFLICT_LOST = "conflict_lost"
-    SAVED_AS_COPY = "saved_as_copy"
-
-
-class DeleteOutcome(StrEnum):
-    DELETED = "deleted"
-    IGNORED = "ignored"
+from shapeshore.sync.conflicts import DeleteOutcome, SaveOutcome
 
 
 class ThumbnailOutcome(StrEnum):

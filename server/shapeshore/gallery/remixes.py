@@ -3,11 +3,9 @@
 from uuid import UUID
 
 from shapeshore.accounts.models import User
-from shapeshore.accounts.service import lock_user
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
-from shapeshore.designs.models import Design, DesignSnapshot, DesignTombstone, MutationKind
-from shapeshore.designs.mutations import ResponseBody, find_response, record_response
+from shapeshore.designs.models import Design, DesignSnapshot, DesignTombstone
 from shapeshore.designs.remix_hash import compute_model_hash
 from shapeshore.designs.schemas import DesignResponseSchema
 from shapeshore.designs.service import check_design_limit
@@ -16,6 +14,8 @@ from shapeshore.errors import ApiError
 from shapeshore.media.service import copy_media
 from shapeshore.notifications.models import NotificationType
 from shapeshore.notifications.service import add_notification
+from shapeshore.sync.models import MutationKind
+from shapeshore.sync.mutations import ResponseBody, apply_once
 from shapeshore.visibility.lookups import get_visible_design
 from shapeshore.visibility.viewer import Viewer
 
@@ -25,15 +25,15 @@ def remix_design(
 ) -> ResponseBody:
     """Create the draft `design_id` once and return its serialised response."""
     user = db.session.get_one(User, viewer.id)
-    lock_user(user)
-    body = find_response(user, mutation_id, MutationKind.REMIX, design_id)
-    if body is None:
+
+    def apply_remix() -> ResponseBody:
         # The lock keeps the original's files in place while they are copied.
         original = get_visible_design(viewer, original_id, for_update=True)
-        body = DesignResponseSchema().dump({"design": _insert_remix(user, original, design_id)})
-        record_response(user, mutation_id, MutationKind.REMIX, design_id, body)
-    db.session.commit()
-    return body
+        remix = _insert_remix(user, original, design_id)
+        body: ResponseBody = DesignResponseSchema().dump({"design": remix})
+        return body
+
+    return apply_once(user, mutation_id, MutationKind.REMIX, design_id, apply_remix)
 
 
 def _insert_remix(user: User, original: Design, design_id: UUID) -> Design:

@@ -7,9 +7,10 @@ from marshmallow import fields, post_load, pre_load, validate
 from shapeshore.api.fields import Text, Timestamp
 from shapeshore.api.pagination import MAX_PAGE_SIZE
 from shapeshore.api.schemas import CamelCaseSchema
-from shapeshore.designs.schemas import BoundsSchema, MutationRequestSchema, Tag
+from shapeshore.designs.schemas import BoundsSchema, Tag
 from shapeshore.gallery.types import GalleryQuery, SortKey, Tab
 from shapeshore.scenes.types import Module
+from shapeshore.sync.schemas import MutationRequestSchema
 from shapeshore.visibility.policy import CommentMode
 from shapeshore.visibility.schemas import MakerSchema
 

@@ -1,6 +1,7 @@
 """The maze grid and its solver. The app's solver is tested against the same vectors."""
 
 from collections import deque
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any, NamedTuple, Self
@@ -96,3 +97,22 @@ def find_shortest_paths(grid: Grid) -> dict[Cell, tuple[Direction, ...]]:
 
 def find_shortest_path(grid: Grid) -> tuple[Direction, ...] | None:
     return find_shortest_paths(grid).get(grid.exit)
+
+
+def parse_rows(rows: Sequence[str], theme: str) -> LayoutJson:
+    """Read a drawing in which # is a wall, S the start, E the exit and o a coin."""
+    width, symbols = len(rows[0]), "".join(rows)
+
+    def find_cells(symbol: str) -> list[dict[str, int]]:
+        indices = [index for index, other in enumerate(symbols) if other == symbol]
+        return [{"x": index % width, "y": index // width} for index in indices]
+
+    return {
+        "width": width,
+        "height": len(rows),
+        "cells": "".join(WALL_CELL if symbol == "#" else OPEN_CELL for symbol in symbols),
+        "start": find_cells("S")[0],
+        "exit": find_cells("E")[0],
+        "coins": find_cells("o"),
+        "theme": theme,
+    }

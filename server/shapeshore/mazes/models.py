@@ -81,7 +81,7 @@ class Maze(Model):
     recent_play_count: Mapped[int] = mapped_column(server_default="0")
     completion_count: Mapped[int] = mapped_column(server_default="0")
     completion_rate: Mapped[float | None] = mapped_column(
-        Computed("completion_count::double precision / NULLIF(play_count, 0)")
+        Computed("completion_count::double precision / NULLIF(play_count, 0)", persisted=True)
     )
     rating_sum: Mapped[int] = mapped_column(server_default="0")
     rating_count: Mapped[int] = mapped_column(server_default="0")

@@ -51,6 +51,9 @@ class Notification(Model):
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
     )
+    maze_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("mazes.id", ondelete="CASCADE"), index=True
+    )
     # Set for an event between a teacher and one member, which is shown while they are a member.
     class_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("classes.id", ondelete="CASCADE"), index=True

@@ -19,6 +19,7 @@ class EventType(StrEnum):
     DESIGN = "design"
     GALLERY = "gallery"
     OWN_DESIGN = "own_design"
+    OWN_MAZE = "own_maze"
     MODERATION = "moderation"
     CLASS = "class.changed"
     MEMBERSHIP = "membership"

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shapeshore.clock import get_current_time
@@ -12,6 +14,7 @@ from shapeshore.database import Model
 class TargetType(StrEnum):
     DESIGN = "design"
     COMMENT = "comment"
+    MAZE = "maze"
 
 
 class ReportReason(StrEnum):
@@ -58,6 +61,11 @@ class Report(Model):
         ForeignKey("design_snapshots.id", ondelete="SET NULL"), index=True
     )
     comment_body: Mapped[str | None]
+    # The reported maze, and a copy of its title and layout.
+    maze_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("mazes.id", ondelete="SET NULL"), index=True
+    )
+    maze_content: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     decided_at: Mapped[datetime | None]
     decided_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

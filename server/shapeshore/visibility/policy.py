@@ -28,16 +28,20 @@ from shapeshore.blocks.models import Block
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
 from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
+from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
 from shapeshore.reports.models import Report, ReportStatus, TargetType
 from shapeshore.visibility import teaching
 from shapeshore.visibility.viewer import Viewer
 
 Predicate = ColumnElement[bool]
+PostModel = type[Design] | type[Maze]
 
 # Rendered inline: a prepared statement cannot use a partial index through a bound parameter.
 IS_SHARED = Design.status == literal(DesignStatus.SHARED.value, literal_execute=True)
-IS_PUBLIC = Design.visibility == literal(Visibility.PUBLIC.value, literal_execute=True)
+IS_PUBLISHED = Maze.status == literal(MazeStatus.PUBLISHED.value, literal_execute=True)
+_PUBLIC = literal(Visibility.PUBLIC.value, literal_execute=True)
+IS_PUBLIC = Design.visibility == _PUBLIC
 
 
 class CommentMode(StrEnum):
@@ -63,17 +67,22 @@ ANONYMOUS_YOUNG_MAKER = Maker(None, "A young maker", 0, None)
 
 def build_design_filter(viewer: Viewer, *, is_public_only: bool = False) -> Predicate:
     """Match the designs whose shared snapshot `viewer` may see, or the public ones among them."""
-    return and_(
-        IS_SHARED,
-        _build_public_filter(viewer) if is_public_only else _build_audience_filter(viewer),
-        build_not_blocked_filter(viewer, Design.owner_id),
-        _build_not_reported_filter(viewer, TargetType.DESIGN, Design.id),
-    )
+    return and_(IS_SHARED, _build_post_filter(viewer, Design, TargetType.DESIGN, is_public_only))
 
 
 def build_class_design_filter(viewer: Viewer) -> Predicate:
     """Match the visible designs that are shared with one of the viewer's classes."""
-    return and_(build_design_filter(viewer), _build_class_filter(viewer))
+    return and_(build_design_filter(viewer), _build_class_filter(viewer, Design))
+
+
+def build_maze_filter(viewer: Viewer, *, is_public_only: bool = False) -> Predicate:
+    """Match the published mazes that `viewer` may see, or the public ones among them."""
+    return and_(IS_PUBLISHED, _build_post_filter(viewer, Maze, TargetType.MAZE, is_public_only))
+
+
+def build_class_maze_filter(viewer: Viewer) -> Predicate:
+    """Match the visible mazes that are published to one of the viewer's classes."""
+    return and_(build_maze_filter(viewer), _build_class_filter(viewer, Maze))
 
 
 def build_comment_filter(viewer: Viewer) -> Predicate:
@@ -172,40 +181,52 @@ def can_report(viewer: Viewer, author_id: UUID) -> bool:
     return author_id != viewer.id
 
 
-def can_feature(design: Design) -> bool:
+def can_rate(viewer: Viewer, maze: Maze) -> bool:
+    return maze.owner_id != viewer.id
+
+
+def can_feature(post: Design | Maze) -> bool:
     """Featured is all that an under-13 sees of the public gallery, and never an under-13's work."""
-    return (
-        design.status is DesignStatus.SHARED
-        and design.visibility is Visibility.PUBLIC
-        and not design.owner.is_minor
-    )
+    return post.is_public and not post.owner.is_minor
 
 
-def can_publish_publicly(viewer: Viewer, design: Design) -> bool:
-    return not viewer.is_minor and design.remix_class_id is None
+def can_publish_publicly(viewer: Viewer, post: Design | Maze) -> bool:
+    return not viewer.is_minor and (isinstance(post, Maze) or post.remix_class_id is None)
 
 
-def list_publishable_class_ids(viewer: Viewer, design: Design) -> frozenset[UUID]:
+def list_publishable_class_ids(viewer: Viewer, post: Design | Maze) -> frozenset[UUID]:
     """Return the viewer's classes; for a remix of a class-only design, that class alone."""
-    if design.remix_class_id:
-        return viewer.class_ids & {design.remix_class_id}
+    if isinstance(post, Design) and post.remix_class_id:
+        return viewer.class_ids & {post.remix_class_id}
     return viewer.class_ids
 
 
-def _build_public_filter(viewer: Viewer) -> Predicate:
-    return and_(IS_PUBLIC, Design.featured_at.is_not(None)) if viewer.is_minor else IS_PUBLIC
+def _build_post_filter(
+    viewer: Viewer, model: PostModel, target_type: TargetType, is_public_only: bool
+) -> Predicate:
+    build_audience_filter = _build_public_filter if is_public_only else _build_audience_filter
+    return and_(
+        build_audience_filter(viewer, model),
+        build_not_blocked_filter(viewer, model.owner_id),
+        _build_not_reported_filter(viewer, target_type, model.id),
+    )
 
 
-def _build_class_filter(viewer: Viewer) -> Predicate:
-    return and_(Design.visibility == Visibility.CLASS, Design.class_id.in_(viewer.class_ids))
+def _build_public_filter(viewer: Viewer, model: PostModel) -> Predicate:
+    is_public = model.visibility == _PUBLIC
+    return and_(is_public, model.featured_at.is_not(None)) if viewer.is_minor else is_public
 
 
-def _build_audience_filter(viewer: Viewer) -> Predicate:
+def _build_class_filter(viewer: Viewer, model: PostModel) -> Predicate:
+    return and_(model.visibility == Visibility.CLASS, model.class_id.in_(viewer.class_ids))
+
+
+def _build_audience_filter(viewer: Viewer, model: PostModel) -> Predicate:
     if viewer.is_moderator:
         return true()
-    conditions = [_build_public_filter(viewer), Design.owner_id == viewer.id]
+    conditions = [_build_public_filter(viewer, model), model.owner_id == viewer.id]
     if viewer.class_ids:
-        conditions.append(_build_class_filter(viewer))
+        conditions.append(_build_class_filter(viewer, model))
     return or_(*conditions)
 
 

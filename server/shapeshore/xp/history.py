@@ -11,6 +11,7 @@ from shapeshore.api.pagination import split_page
 from shapeshore.challenges.models import Challenge, ChallengeTemplate
 from shapeshore.database import db
 from shapeshore.designs.models import Design
+from shapeshore.mazes.models import Maze
 from shapeshore.xp.daily_cap import compute_cap_day
 from shapeshore.xp.models import XpEntry, XpReason
 from shapeshore.xp.service import MAX_FIRST_SAVE_AWARDS_PER_DAY, count_first_save_awards
@@ -36,9 +37,16 @@ def list_xp_history(user: User, limit: int, cursor: int | None = None) -> XpHist
     challenge_title = (
         select(ChallengeTemplate.title).join(Challenge).where(Challenge.id == XpEntry.source_id)
     )
+    maze_title = (
+        select(Maze.title)
+        .where(Maze.layout_key == XpEntry.source_id, Maze.owner_id == XpEntry.user_id)
+        .order_by(Maze.publish_sequence)
+        .limit(1)
+    )
     source_title = case(
         (XpEntry.reason == XpReason.FIRST_SAVE, design_title.scalar_subquery()),
         (XpEntry.reason == XpReason.CHALLENGE, challenge_title.scalar_subquery()),
+        (XpEntry.reason == XpReason.MAZE, maze_title.scalar_subquery()),
     ).label("source_title")
     query = (
         select(XpEntry.id, XpEntry.reason, XpEntry.amount, XpEntry.created_at, source_title)

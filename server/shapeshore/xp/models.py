@@ -12,6 +12,7 @@ from shapeshore.database import Model
 class XpReason(StrEnum):
     FIRST_SAVE = "first_save"
     CHALLENGE = "challenge"
+    MAZE = "maze"
 
 
 class XpEntry(Model):

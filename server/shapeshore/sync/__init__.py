@@ -1,0 +1,1 @@
+"""The offline sync rules that designs and mazes share."""
