@@ -126,7 +126,9 @@ export function createFakeClassRoutes(database) {
     'GET /classes': () => ({ body: { classes } }),
     'POST /classes': ({ body }) => ({
       status: 201,
-      body: database.addClass(body),
+      body:
+        database.classes.find(({ id }) => id === body.id) ??
+        database.addClass(body),
     }),
     'GET /classes/{id}': withClass(schoolClass => ({ body: schoolClass })),
     'PATCH /classes/{id}': withClass((schoolClass, { body }) => {

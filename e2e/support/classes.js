@@ -13,7 +13,10 @@ export function createTeacher(overrides) {
 }
 
 export function createClass(teacher, name = 'Year 4 Otters') {
-  return requestApi('POST', '/classes', { account: teacher, body: { name } });
+  return requestApi('POST', '/classes', {
+    account: teacher,
+    body: { id: randomUUID(), name },
+  });
 }
 
 export function updateClass(teacher, schoolClass, changes) {

@@ -16,7 +16,7 @@ def create_teacher(client, **overrides):
 
 
 def create_class(teacher, name="Otters"):
-    response = teacher.send_request("POST", "/classes", json={"name": name})
+    response = teacher.send_request("POST", "/classes", json={"id": str(uuid4()), "name": name})
     assert response.status_code == 201, response.json
     return response.json
 

@@ -5,6 +5,7 @@ The scenario is built once and shared. A test sends only reads, and writes that 
 
 from datetime import timedelta
 from functools import cache
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -377,7 +378,7 @@ def test_class_reads(scenario, fetch_path, viewer, teacher):
 
 @pytest.mark.parametrize("viewer", [viewer for viewer in VIEWERS if viewer not in TEACHERS])
 def test_only_a_teacher_creates_a_class(scenario, viewer):
-    requests = [("POST", "/classes", {"name": "Otters"})]
+    requests = [("POST", "/classes", {"id": str(uuid4()), "name": "Otters"})]
 
     assert list_unrefused(scenario.accounts[viewer], requests) == []
 

@@ -2,12 +2,14 @@
 
 import re
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from shapeshore.classes import service
 from tests.class_support import (
     create_class,
+    create_teacher,
     join_class,
     post_join,
     request_membership,
@@ -18,8 +20,9 @@ from tests.moderation_support import list_audit_entries
 from tests.support import assert_error, assert_field_error
 
 
-def post_class(teacher, name):
-    return teacher.send_request("POST", "/classes", json={"name": name})
+def post_class(teacher, name, class_id=None):
+    body = {"id": class_id or str(uuid4()), "name": name}
+    return teacher.send_request("POST", "/classes", json=body)
 
 
 def rotate_join_code(teacher, school_class):
@@ -42,6 +45,17 @@ def test_new_class_is_open_for_seven_days(school_class):
         "pendingCount": 0,
         "createdAt": "2030-06-15T12:00:00.000Z",
     }
+
+
+def test_repeated_id_returns_the_first_class(teacher, school_class):
+    assert post_class(teacher, "Otters", school_class["id"]).json == school_class
+    assert list_classes(teacher) == [school_class]
+
+
+def test_id_of_another_teachers_class_is_refused(client, school_class):
+    response = post_class(create_teacher(client), "Otters", school_class["id"])
+
+    assert_error(response, 409, "mutation_id_reused")
 
 
 def test_name_stays_text_on_one_line(teacher):

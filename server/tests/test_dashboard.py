@@ -30,21 +30,6 @@ ACCESS_ENDPOINTS = {
 }
 
 
-@pytest.fixture
-def teacher(client):
-    return create_teacher(client)
-
-
-@pytest.fixture
-def school_class(teacher):
-    return create_class(teacher)
-
-
-@pytest.fixture
-def student(client, school_class):
-    return join_class(client, school_class)
-
-
 def list_rows(teacher, school_class):
     return teacher.send_request("GET", f"/classes/{school_class['id']}/students").json["students"]
 
@@ -164,8 +149,11 @@ def test_the_query_count_does_not_grow_with_the_class(
     assert count_queries() == baseline_count
 
 
-def test_a_design_from_before_joining_appears_once_it_is_edited(teacher, school_class, account):
+def test_a_design_from_before_joining_appears_once_it_is_edited(
+    teacher, school_class, account, clock
+):
     design = account.create_design()
+    clock.shift(timedelta(minutes=1))
     enrol_account(teacher, school_class, account)
     assert get_list(teacher, school_class, account, "designs")["items"] == []
     assert get_media(teacher, design["sceneFileKey"]).status_code == 404
@@ -177,6 +165,14 @@ def test_a_design_from_before_joining_appears_once_it_is_edited(teacher, school_
     [item] = get_list(teacher, school_class, account, "designs")["items"]
     assert item["title"] == "Edited"
     assert teacher.send_request("GET", item["scenePath"]).status_code == 200
+
+
+def test_a_design_from_a_device_with_a_slow_clock_is_listed(teacher, school_class, student):
+    design = student.create_design(updatedAt="2020-01-01T00:00:00Z")
+
+    [item] = get_list(teacher, school_class, student, "designs")["items"]
+
+    assert item["id"] == design["id"]
 
 
 def test_only_the_own_teacher_reads_a_drafts_media(client, teacher, school_class, student):

@@ -1,4 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { v4 as createUuid } from 'uuid';
 import * as classApi from '../api/classes';
 import {
   getClassListQuery,
@@ -32,12 +34,19 @@ function storeClass(queryClient, services, schoolClass) {
 export function useCreateClass() {
   const services = useUserServices();
   const queryClient = useQueryClient();
-  return async name =>
-    storeClass(
-      queryClient,
-      services,
-      await classApi.postClass(services.client, { name }),
+  // A retry reuses the id, because the first request may have succeeded without a reply.
+  const unconfirmedBodyRef = useRef(null);
+  return async name => {
+    if (unconfirmedBodyRef.current?.name !== name) {
+      unconfirmedBodyRef.current = { id: createUuid(), name };
+    }
+    const schoolClass = await classApi.postClass(
+      services.client,
+      unconfirmedBodyRef.current,
     );
+    unconfirmedBodyRef.current = null;
+    return storeClass(queryClient, services, schoolClass);
+  };
 }
 
 /** Returns a function that refetches everything on screen about the class. It never rejects. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   clearLoginDelay,
   deleteStudent,
@@ -15,7 +17,7 @@ import {
 } from '../../../src/api/classes';
 
 export async function callClassRoutes(client, database) {
-  const { id } = await postClass(client, { name: 'Otters' });
+  const { id } = await postClass(client, { id: randomUUID(), name: 'Otters' });
   await fetchClasses(client);
   await fetchClass(client, id);
   await patchClass(client, id, { name: 'Herons', isJoiningOpen: false });

@@ -45,12 +45,16 @@ def list_classes() -> dict[str, list[ClassSummary]]:
 
 @blueprint.post("/classes")
 @jwt_required()
-@blueprint.operation("createClass", errors=_NOT_FOUND | _TEXT_ERRORS | {409: "class_limit_reached"})
+@blueprint.operation(
+    "createClass",
+    errors=_NOT_FOUND | _TEXT_ERRORS | {409: "class_limit_reached, mutation_id_reused"},
+)
 @blueprint.arguments(CreateClassRequestSchema)
 @blueprint.response(201, ClassSchema)
-def create_class(body: dict[str, str]) -> ClassSummary:
-    """Create a class that is open for joining."""
-    return service.summarize_class(service.create_class(get_current_teacher(), body["name"]))
+def create_class(body: dict[str, Any]) -> ClassSummary:
+    """Create a class that is open for joining. Repeating an id returns that class."""
+    school_class = service.create_class(get_current_teacher(), body["id"], body["name"])
+    return service.summarize_class(school_class)
 
 
 @blueprint.get("/classes/<uuid:id>")

@@ -19,6 +19,7 @@ class ClassName(VisibleText):
 
 
 class CreateClassRequestSchema(CamelCaseSchema):
+    id = fields.UUID(required=True, metadata={"description": "Client-generated; reused on retry."})
     name = ClassName(required=True)
 
 

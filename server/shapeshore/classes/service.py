@@ -1,6 +1,7 @@
 """Creating and changing classes. Each change commits with its audit entry."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select
 
@@ -15,7 +16,7 @@ from shapeshore.classes.models import JOIN_CODE_LENGTH, ClassMember, SchoolClass
 from shapeshore.classes.types import ClassSummary
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
-from shapeshore.errors import ApiError
+from shapeshore.errors import ApiError, MutationIdReusedError
 from shapeshore.mail.messages import enqueue_class_created_mail
 from shapeshore.text_filter import check_text_fields
 
@@ -32,10 +33,19 @@ def summarize_class(school_class: SchoolClass) -> ClassSummary:
     return _list_summaries(SchoolClass.id == school_class.id)[0]
 
 
-def create_class(teacher: User, name: str) -> SchoolClass:
+def create_class(teacher: User, class_id: UUID, name: str) -> SchoolClass:
+    """Create the class `class_id` once. A repeat returns it unchanged."""
+    lock_user(teacher)
+    if existing := db.session.get(SchoolClass, class_id):
+        if existing.teacher_id != teacher.id:
+            raise MutationIdReusedError
+        db.session.commit()
+        return existing
+
     check_text_fields({"name": name})
     _check_class_limit(teacher)
     school_class = SchoolClass(
+        id=class_id,
         teacher=teacher,
         name=name,
         join_code=_generate_join_code(),

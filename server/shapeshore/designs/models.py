@@ -97,6 +97,8 @@ class Design(Model):
     created_at: Mapped[datetime]
     # The device's time of the edit that produced this revision, clamped to the server's time.
     updated_at: Mapped[datetime]
+    # The server's time of receiving this revision.
+    saved_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     # The published version, and all that other users see. Null until the first share.
     shared_snapshot_id: Mapped[UUID | None] = mapped_column(

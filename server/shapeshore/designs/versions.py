@@ -1,6 +1,6 @@
 """The content of a design at one moment, and the ways to store it."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import UTC, datetime
 from typing import Self
 from uuid import UUID, uuid4
@@ -36,6 +36,7 @@ class DesignVersion:
     thumbnail_key: str | None
     bounds_mm: dict[str, float]
     updated_at: datetime
+    saved_at: datetime = field(default_factory=get_current_time)
 
     @classmethod
     def from_request(cls, owner: User, request: SaveRequest) -> Self:
@@ -62,6 +63,7 @@ class DesignVersion:
             thumbnail_key=design.thumbnail_key,
             bounds_mm=design.bounds_mm,
             updated_at=design.updated_at,
+            saved_at=design.saved_at,
         )
 
     def has_same_scene(self, design: Design) -> bool:
@@ -94,6 +96,7 @@ def insert_design(
         is_first_save_xp_pending=not (is_duplicate or is_conflict_copy),
         created_at=version.updated_at,
         updated_at=version.updated_at,
+        saved_at=version.saved_at,
     )
     db.session.add(design)
     try:
@@ -126,7 +129,7 @@ def update_design(owner: User, design: Design, version: DesignVersion) -> None:
     previous_media_keys = design.media_keys
     if not version.has_same_content(design):
         design.revision += 1
-        design.updated_at = version.updated_at
+        design.updated_at, design.saved_at = version.updated_at, version.saved_at
     if not version.has_same_scene(design):
         design.thumbnail_key = None
     design.module = version.module

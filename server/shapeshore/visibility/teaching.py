@@ -48,7 +48,7 @@ def build_work_filter(class_id: IdOperand) -> Predicate:
     """Match the designs, drafts too, that a student has created or edited since joining."""
     return and_(
         Design.status != DesignStatus.REMOVED,
-        build_since_joining_filter(class_id, Design.owner_id, Design.updated_at),
+        build_since_joining_filter(class_id, Design.owner_id, Design.saved_at),
     )
 
 
