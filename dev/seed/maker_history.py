@@ -6,7 +6,8 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 import time_machine
-from sample_designs import SCENE_PATHS, seed_design, upload_design
+from flask import current_app
+from sample_designs import SCENE_PATHS, save_scene, seed_design
 from sqlalchemy import select
 
 from shapeshore.accounts.models import User
@@ -20,10 +21,17 @@ from shapeshore.challenges.types import REFLECTION_PRESET_IDS, SubmitRequest
 from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
 from shapeshore.designs.service import delete_design
+from shapeshore.scenes.types import Module
+from shapeshore.starters.service import read_manifest
 from shapeshore.xp.service import FIRST_SAVE_XP, award_first_save_xp
 
 SUBMISSION_DAYS_AGO = (29, 27, 26, 23, 21, 19, 16, 14, 12, 9, 7, 5, 4, 2)
 EARLY_SAVES_PER_DAY = 3
+STARTER_SLUGS_BY_MODULE = {
+    Module.BLOCKER: "steam-train",
+    Module.SHAPER: "flying-saucer",
+    Module.CHARACTER: "star-wizard",
+}
 
 
 def seed_history(user: User, total_xp: int) -> None:
@@ -64,7 +72,17 @@ def seed_early_saves(user: User, save_count: int, end_date: date) -> None:
 def seed_submission(user: User, challenge: Challenge, index: int) -> None:
     """Hand in a temporary design, so that the Workshop holds only the sample designs."""
     design_id = uuid4()
-    upload_design(user, design_id, SCENE_PATHS[0], duplicate_of_id=uuid4())
+    directory = current_app.config["STARTER_DIRECTORY"]
+    slug = STARTER_SLUGS_BY_MODULE[challenge.template.module]
+    starter = next(starter for starter in read_manifest(directory) if starter.slug == slug)
+    save_scene(
+        user,
+        design_id,
+        challenge.template.title,
+        (directory / "library" / f"{slug}.json").read_bytes(),
+        bounds_mm=starter.bounds_mm,
+        duplicate_of_id=uuid4(),
+    )
     submit_answer(user, challenge, design_id, index)
     delete_design(user, design_id, uuid4(), base_revision=1)
 

@@ -25,17 +25,11 @@ def seed_design(owner: User, scene_path: Path) -> None:
     if db.session.get(Design, design_id) or db.session.get(DesignTombstone, design_id):
         return
 
-    upload_design(owner, design_id, scene_path)
+    title = scene_path.stem.replace("-", " ").capitalize()
+    save_scene(owner, design_id, title, scene_path.read_bytes())
     thumbnail_path = scene_path.with_suffix(".png")
     if thumbnail_path.exists():
         upload_thumbnail(owner, design_id, thumbnail_path)
-
-
-def upload_design(
-    owner: User, design_id: UUID, scene_path: Path, *, duplicate_of_id: UUID | None = None
-) -> None:
-    title = scene_path.stem.replace("-", " ").capitalize()
-    save_scene(owner, design_id, title, scene_path.read_bytes(), duplicate_of_id=duplicate_of_id)
 
 
 def save_scene(
@@ -45,8 +39,10 @@ def save_scene(
     scene_bytes: bytes,
     *,
     base_revision: int = 0,
+    bounds_mm: dict[str, float] | None = None,
     duplicate_of_id: UUID | None = None,
 ) -> None:
+    """`bounds_mm` is required unless the scene is a Blocker scene."""
     scene = json.loads(scene_bytes)
     request = SaveRequest(
         mutation_id=uuid4(),
@@ -54,7 +50,7 @@ def save_scene(
         module=Module(scene["module"]),
         title=title,
         scene_file_key=create_media(owner, MediaKind.SCENE, scene_bytes, "scene.json").key,
-        bounds_mm=compute_bounds_mm(scene),
+        bounds_mm=bounds_mm or compute_bounds_mm(scene),
         updated_at=get_current_time(),
         duplicate_of_id=duplicate_of_id,
     )
