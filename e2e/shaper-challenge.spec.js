@@ -17,5 +17,9 @@ test('a Shaper challenge goes from its brief to a star', async ({ page }) => {
   await getButton(page, 'Hand in').tap();
   await getButton(page, 'It works!').tap();
   await getButton(page, 'Hand it in').tap();
-  await expect(page.getByText('You earned a star!').first()).toBeVisible();
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByRole('heading', { name: 'You earned a star!' }),
+  ).toBeVisible();
 });
