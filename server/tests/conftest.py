@@ -28,10 +28,12 @@ START_TIME = datetime(2030, 6, 15, 12, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
-def environment(tmp_path_factory):
+def environment(tmp_path_factory, worker_id):
+    # Each xdist worker needs its own stores, such as DATABASE_URL_gw0.
+    suffix = "" if worker_id == "master" else f"_{worker_id}"
     return {
-        "DATABASE_URL": os.environ.get("DATABASE_URL", ""),
-        "REDIS_URL": os.environ.get("REDIS_URL", ""),
+        "DATABASE_URL": os.environ.get(f"DATABASE_URL{suffix}", ""),
+        "REDIS_URL": os.environ.get(f"REDIS_URL{suffix}", ""),
         # The tests of delivery replace the port with that of their own server.
         "SMTP_URL": "smtp://127.0.0.1:2525",
         "MAIL_SENDER": "Shapeshore <hello@example.com>",

@@ -18,7 +18,10 @@ import { prepareDatabase, prepareRedisIndex } from './stores.mjs';
 /** Each command has its own database, Redis index and state directory. */
 const PROFILES = {
   development: { redisIndex: 10, isTemporary: false },
-  test: { redisIndex: 11, isTemporary: true },
+  test0: { redisIndex: 11, isTemporary: true },
+  test1: { redisIndex: 9, isTemporary: true },
+  test2: { redisIndex: 8, isTemporary: true },
+  test3: { redisIndex: 7, isTemporary: true },
   e2e: { redisIndex: 12, isTemporary: true },
   screenshots: { redisIndex: 13, isTemporary: true },
   schema: { redisIndex: 14, isTemporary: true },
