@@ -179,10 +179,11 @@ test.describe('a submission', () => {
   }
 
   test.beforeEach(async () => {
-    ({ today: challenge } = await fetchChallenges(
+    const { today, past } = await fetchChallenges(
       phone.services.client,
       getLocalDate(),
-    ));
+    );
+    challenge = [today, ...past].find(({ module }) => module === 'blocker');
     designId = await phone.createDesign(1, 'Bookend', challenge.id);
     await tablet.synchronize();
   });
