@@ -5,9 +5,9 @@ import {
   grantXp,
   listServerDesigns,
   openAppSignedIn,
+  openProfile,
   openLevels,
   requestApi,
-  selectTab,
   test,
   uploadSampleDesign,
 } from './support';
@@ -104,7 +104,7 @@ test('the celebration is animated after an offline cold start', async ({
 }) => {
   await openAppSignedIn(page, account);
   // The sheet holds the celebration back until the device is offline.
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await getButton(page, 'Change your hero').tap();
   await grantXp(account, 100);
   await refreshUser(page);
@@ -134,7 +134,7 @@ test('the path, the profile and the history show earned XP', async ({
   ).toBeInViewport();
 
   await getButton(page, 'Back').tap();
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await expect(getButton(page, 'First Design badge, Earned')).toBeVisible();
   await getButton(page, 'XP earned: 6,710').tap();
   await expect(page.getByText('Moon rocket').last()).toBeVisible();

@@ -145,6 +145,7 @@ test('a blocked maker leaves the gallery until they are unblocked', async ({
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await getButton(page, 'Back').tap();
   await getButton(page, 'Back').tap();
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Gallery');
 
   await expect(getGalleryCard(page, design.title)).toBeVisible();

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SIGNED_IN_ROUTES_BY_ROLE } from '../../src/navigation/routes';
 import { renderWithProviders } from './renderWithProviders';
 
-const TAB_NAMES = ['World', 'Workshop', 'Challenges', 'Gallery', 'Profile'];
+const TAB_NAMES = ['World', 'Workshop', 'Challenges', 'Gallery', 'Games'];
 const STACK_NAMES = Object.values(SIGNED_IN_ROUTES_BY_ROLE)
   .flat()
   .map(route => route.name);

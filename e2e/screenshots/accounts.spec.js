@@ -90,6 +90,7 @@ test('account', async ({ page }) => {
   await openSettings(page);
   await captureScreenshot(page, 'account', 'default');
   await getButton(page, 'Back').tap();
+  await getButton(page, 'Back').tap();
   await goOffline(page);
   await selectTab(page, 'Workshop');
   await renameDesign(page, 'Rocket', 'Moon rocket');

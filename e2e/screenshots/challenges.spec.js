@@ -6,6 +6,7 @@ import {
   getButton,
   goOffline,
   openAppSignedIn,
+  openProfile,
   selectTab,
   test,
 } from '../support';
@@ -218,7 +219,7 @@ test('a challenge that is not cached', async ({ page, account }) => {
   const challengeUrl = `${API_URL}/challenges/${today.id}`;
   await page.route(challengeUrl, route => heldRoutes.push(route));
   await openAppSignedIn(page, account);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await page.getByRole('button', { name: today.title }).last().tap();
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   await captureScreenshot(page, 'challenge', 'loading');

@@ -8,6 +8,7 @@ import {
   getGalleryCard,
   goOffline,
   openAppSignedIn,
+  openProfile,
   publishSampleDesign,
   requestApi,
   selectTab,
@@ -182,10 +183,11 @@ test('gallery: strips', async ({ page, account }) => {
   }
   await completeChallenge(account, past[0]);
   await openAppSignedIn(page, account);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await waitForThumbnails(page, 3);
   await captureScreenshot(page, 'profile', 'shared-designs');
 
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Challenges');
   await page.getByTestId('challenge-row').first().tap();
   await page

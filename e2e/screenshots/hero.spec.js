@@ -8,6 +8,7 @@ import {
   goOffline,
   grantXp,
   openAppSignedIn,
+  openProfile,
   publishSampleDesign,
   searchGallery,
   selectTab,
@@ -103,11 +104,12 @@ test('hero across the app', async ({ page, account }) => {
   await searchGallery(page, word);
   await getGalleryCard(page, `${word} rocket`).nth(3).waitFor();
   await capture('gallery');
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await capture('profile');
   await getButton(page, 'Change your hero').tap();
   await capture('picker');
   await getButton(page, 'Done').tap();
+  await getButton(page, 'Back').tap();
   await selectTab(page, 'Workshop');
   await getButton(page, 'Options for Wizard').tap();
   await capture('workshop-options');

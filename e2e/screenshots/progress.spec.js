@@ -6,8 +6,8 @@ import {
   goOffline,
   grantXp,
   openAppSignedIn,
+  openProfile,
   openLevels,
-  selectTab,
   test,
   uploadSampleDesign,
 } from '../support';
@@ -91,7 +91,7 @@ test('level path', async ({ page }) => {
 
 test('profile and history of a level 8 maker', async ({ page }) => {
   await openAppSignedIn(page, LEVEL_8_ACCOUNT);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await getButton(page, /won a star$/)
     .first()
     .waitFor();
@@ -114,7 +114,7 @@ test('new maker', async ({ page }) => {
   await openLevels(page);
   await captureScreenshot(page, 'levels', 'level-1');
   await getButton(page, 'Back').tap();
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await getButton(page, 'Find a challenge').waitFor();
   await captureScreenshot(page, 'profile', 'empty');
   await page.setViewportSize(SMALL_PHONE);
@@ -134,7 +134,7 @@ test('daily cap', async ({ page, account }) => {
     await uploadSampleDesign(account, 'moon-rocket', title);
   }
   await openAppSignedIn(page, account);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await openHistory(page);
   await page.getByText(/^What a busy day/).waitFor();
   await captureScreenshot(page, 'xp-history', 'cap-reached');
@@ -143,9 +143,10 @@ test('daily cap', async ({ page, account }) => {
 test('offline with pending XP', async ({ page, account }) => {
   await uploadSampleDesign(account, 'moon-rocket', 'Moon rocket');
   await openAppSignedIn(page, account);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await openHistory(page);
   await page.getByText('New designs today').waitFor();
+  await getButton(page, 'Back').tap();
   await getButton(page, 'Back').tap();
   await goOffline(page);
   await startNewDesign(page);
@@ -154,7 +155,7 @@ test('offline with pending XP', async ({ page, account }) => {
   await openLevels(page);
   await captureScreenshot(page, 'levels', 'offline');
   await getButton(page, 'Back').tap();
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await captureScreenshot(page, 'profile', 'offline');
   await openHistory(page);
   await captureScreenshot(page, 'xp-history', 'offline');
@@ -174,7 +175,7 @@ test('loading, then an error', async ({ page, account }) => {
     });
   });
   await openAppSignedIn(page, account);
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await captureScreenshot(page, 'profile', 'loading');
   await openHistory(page);
   await captureScreenshot(page, 'xp-history', 'loading');
@@ -185,7 +186,7 @@ test('loading, then an error', async ({ page, account }) => {
   await captureScreenshot(page, 'profile', 'error');
   await goOffline(page);
   await page.reload();
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await captureScreenshot(page, 'profile', 'offline-first-visit');
   await openHistory(page);
   await captureScreenshot(page, 'xp-history', 'offline-first-visit');

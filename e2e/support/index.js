@@ -32,6 +32,7 @@ export {
   getButton,
   getField,
   openLevels,
+  openProfile,
   openSettings,
   renameDesign,
   selectDesignOption,

@@ -10,9 +10,15 @@ export async function selectTab(page, name) {
   await page.getByRole('tab', { name }).tap();
 }
 
+/** Opens the profile, starting from any tab. */
+export async function openProfile(page) {
+  await selectTab(page, 'World');
+  await getButton(page, 'Your profile and settings').tap();
+}
+
 /** Opens the Account screen, starting from any tab. */
 export async function openSettings(page) {
-  await selectTab(page, 'Me');
+  await openProfile(page);
   await getButton(page, 'Settings').tap();
 }
 

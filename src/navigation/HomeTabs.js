@@ -34,8 +34,8 @@ export function HomeTabs() {
         getComponent={() => require('../screens/GalleryScreen').GalleryScreen}
       />
       <Tab.Screen
-        name="Profile"
-        getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
+        name="Games"
+        getComponent={() => require('../screens/GamesScreen').GamesScreen}
       />
     </Tab.Navigator>
   );

@@ -14,7 +14,7 @@ const ICON_NAMES = {
   Challenges: 'lightbulb-on',
   World: 'island',
   Gallery: 'image-multiple',
-  Profile: 'account-circle',
+  Games: 'gamepad-variant',
 };
 
 /** The bottom bar, with the World raised in its centre. */

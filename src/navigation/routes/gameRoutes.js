@@ -1,2 +1,7 @@
 /** Friends and the profile. */
-export const GAME_ROUTES = [];
+export const GAME_ROUTES = [
+  {
+    name: 'Profile',
+    getComponent: () => require('../../screens/ProfileScreen').ProfileScreen,
+  },
+];

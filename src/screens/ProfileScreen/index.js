@@ -1,6 +1,6 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -27,8 +27,7 @@ export function ProfileScreen({ navigation }) {
   const badges = useBadges();
   const [isChoosingHero, setIsChoosingHero] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const scrollRef = useRef(null);
-  useScrollToTop(scrollRef);
+  const insets = useSafeAreaInsets();
   const areTotalsKnown = !submissions.isLoading && !submissions.error;
 
   async function refreshProfile() {
@@ -39,7 +38,7 @@ export function ProfileScreen({ navigation }) {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title={text.title}>
+      <ScreenHeader title={text.title} onBack={navigation.goBack}>
         <IconButton
           icon="cog"
           label={text.settings}
@@ -48,14 +47,16 @@ export function ProfileScreen({ navigation }) {
         />
       </ScreenHeader>
       <ScrollView
-        ref={scrollRef}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
             onRefresh={refreshProfile}
           />
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.xl },
+        ]}
       >
         {isOffline && <OfflineBanner />}
         <HeroCard
@@ -92,6 +93,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.lg,
     padding: spacing.lg,
-    paddingBottom: spacing.xxl,
   },
 });

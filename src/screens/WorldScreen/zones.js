@@ -56,6 +56,7 @@ export const ZONES = {
     height: 3.8,
   },
   games: {
+    route: 'Games',
     icon: 'gamepad-variant',
     addLandmark: addMaze,
     position: [2.7, LOWER_Y, 5],

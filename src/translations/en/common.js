@@ -23,7 +23,7 @@ export const common = {
     Challenges: 'Challenges',
     World: 'World',
     Gallery: 'Gallery',
-    Profile: 'Me',
+    Games: 'Games',
   },
   level: level => `Level ${level}`,
   xpProgress: (xp, requiredXp) => `${xp} / ${requiredXp} XP`,

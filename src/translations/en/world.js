@@ -9,6 +9,7 @@ export const world = {
   },
   visitZone: zoneName => `Visit ${zoneName}`,
   openLevels: (levelText, xpText) => `${levelText}, ${xpText}. See your levels`,
+  openProfile: 'Your profile and settings',
   pendingXp: xp => `+${xp} XP on its way`,
   firstDesign: { caption: 'Start here', title: 'Make your first design' },
   newDesign: { caption: 'Got an idea?', title: 'Make a new design' },

@@ -42,7 +42,7 @@ export function BadgeSheet({ isVisible, badge, onClose }) {
     : {
         label: strings.progress.findChallenge,
         icon: 'lightbulb-on',
-        run: () => navigation.navigate('Challenges'),
+        run: () => navigation.popTo('Tabs', { screen: 'Challenges' }),
       };
 
   return (

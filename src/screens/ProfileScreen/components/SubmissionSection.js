@@ -62,7 +62,7 @@ export function SubmissionSection({ query, isOffline }) {
           isCompact
           icon="lightbulb-on"
           label={strings.progress.findChallenge}
-          onPress={() => navigation.navigate('Challenges')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Challenges' })}
         />
       </SectionMessage>
     );

@@ -56,17 +56,26 @@ test('the level bar opens the levels', async () => {
   expect(mockNavigate).toHaveBeenCalledWith('Levels');
 });
 
+test('the avatar opens the profile', async () => {
+  await renderWorld();
+  fireEvent.press(
+    screen.getByRole('button', { name: 'Your profile and settings' }),
+  );
+  expect(mockNavigate).toHaveBeenCalledWith('Profile');
+});
+
 test('only a zone with a route has a button', async () => {
   await renderWorld();
   expect(
     screen.getAllByRole('button', { name: /^Visit |^Make your hero$/ }),
-  ).toHaveLength(4);
+  ).toHaveLength(5);
 });
 
 test.each([
   ['Challenges', 'Challenges'],
   ['Workshop', 'Workshop'],
   ['Gallery', 'Gallery'],
+  ['Game Zone', 'Games'],
 ])('the %s zone opens the %s tab', async (zoneName, routeName) => {
   await renderWorld();
   fireEvent.press(screen.getByRole('button', { name: `Visit ${zoneName}` }));

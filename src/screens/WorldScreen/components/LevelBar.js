@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { HeroAvatar } from '../../../components/HeroAvatar';
+import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { XpRing } from '../../../components/XpRing';
-import { colors, radii, shadows, spacing } from '../../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 /** The user's hero, level and confirmed XP. */
-export function LevelBar({ user, onPress }) {
+export function LevelBar({ user, onOpenProfile, onOpenLevels }) {
   const progress = user.xpIntoLevel / user.xpForNextLevel;
   const levelText = strings.common.level(user.level);
   const xpText = strings.common.xpProgress(
@@ -17,16 +18,21 @@ export function LevelBar({ user, onPress }) {
   );
 
   return (
-    <PressableScale
-      label={strings.world.openLevels(levelText, xpText)}
-      pressedScale={0.97}
-      onPress={onPress}
-      style={styles.bar}
-    >
-      <XpRing size={56} progress={progress}>
-        <HeroAvatar maker={user} size={45} />
-      </XpRing>
-      <View style={styles.details}>
+    <View style={styles.bar}>
+      <PressableScale label={strings.world.openProfile} onPress={onOpenProfile}>
+        <XpRing size={56} progress={progress}>
+          <HeroAvatar maker={user} size={45} />
+        </XpRing>
+        <View style={styles.settingsBadge}>
+          <Icon name="cog" size={14} color={colors.textInverse} />
+        </View>
+      </PressableScale>
+      <PressableScale
+        label={strings.world.openLevels(levelText, xpText)}
+        pressedScale={0.97}
+        onPress={onOpenLevels}
+        style={styles.details}
+      >
         <View style={styles.textRow}>
           <AppText variant="subheading">{levelText}</AppText>
           <AppText variant="captionBold" color={colors.textSecondary}>
@@ -34,8 +40,8 @@ export function LevelBar({ user, onPress }) {
           </AppText>
         </View>
         <ProgressBar progress={progress} label={xpText} />
-      </View>
-    </PressableScale>
+      </PressableScale>
+    </View>
   );
 }
 
@@ -50,7 +56,23 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.card,
   },
-  details: { flex: 1, gap: spacing.xs, paddingBottom: spacing.xs },
+  settingsBadge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -2,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  details: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
   textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,7 +54,11 @@ export function TopBar({ user }) {
   return (
     <View style={styles.bar}>
       <View style={styles.level}>
-        <LevelBar user={user} onPress={() => navigate('Levels')} />
+        <LevelBar
+          user={user}
+          onOpenProfile={() => navigate('Profile')}
+          onOpenLevels={() => navigate('Levels')}
+        />
       </View>
       {user.role === 'moderator' && (
         <ModerationButton onPress={() => navigate('Moderation')} />
