@@ -64,6 +64,7 @@ export function createFakeClassTables() {
         createdAt: new Date().toISOString(),
         author: createFakeMaker(),
         reporter: createFakeMaker({ displayName: 'Jolly Puffin' }),
+        maze: null,
         design: {
           id: randomUUID(),
           title: 'Moon rocket',
@@ -117,7 +118,7 @@ export function createFakeClassRoutes(database) {
   const setHidden =
     isHidden =>
     ({ params }) => {
-      const targetId = params.designId ?? params.commentId;
+      const targetId = params.designId ?? params.mazeId ?? params.commentId;
       teacherHiddenIds[isHidden ? 'add' : 'delete'](targetId);
       return NO_CONTENT_REPLY;
     };
@@ -177,6 +178,8 @@ export function createFakeClassRoutes(database) {
 
     'PUT /classes/{id}/hidden-designs/{designId}': setHidden(true),
     'DELETE /classes/{id}/hidden-designs/{designId}': setHidden(false),
+    'PUT /classes/{id}/hidden-mazes/{mazeId}': setHidden(true),
+    'DELETE /classes/{id}/hidden-mazes/{mazeId}': setHidden(false),
     'PUT /classes/{id}/hidden-comments/{commentId}': setHidden(true),
     'DELETE /classes/{id}/hidden-comments/{commentId}': setHidden(false),
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAZE_LAYOUT } from './mazeFixtures';
+
 export const FAKE_CARD_PDF = Buffer.from('%PDF-1.7 fake cards');
 
 function createViewableDesign() {
@@ -31,6 +33,13 @@ const ITEM_FACTORIES = {
     submittedAt: now,
   }),
   posts: now => ({ ...createViewableDesign(), description: '', sharedAt: now }),
+  mazes: now => ({
+    id: randomUUID(),
+    title: 'Twisty Garden',
+    layout: MAZE_LAYOUT,
+    playCount: 3,
+    publishedAt: now,
+  }),
   comments: now => ({
     id: randomUUID(),
     body: 'Great colours!',
@@ -38,7 +47,7 @@ const ITEM_FACTORIES = {
     createdAt: now,
   }),
 };
-const HIDEABLE_LIST_NAMES = ['posts', 'comments'];
+const HIDEABLE_LIST_NAMES = ['posts', 'mazes', 'comments'];
 
 /** The lists of a student's page, which are the same for every student. */
 export function createFakeDashboardTables() {
@@ -46,6 +55,7 @@ export function createFakeDashboardTables() {
     designs: [],
     submissions: [],
     posts: [],
+    mazes: [],
     comments: [],
   };
   return {

@@ -30,6 +30,7 @@ export function createFakeInboxTables() {
         classId: null,
         className: null,
         challenge: null,
+        maze: null,
         isRead: false,
         createdAt: new Date().toISOString(),
         ...fields,
@@ -47,15 +48,19 @@ export function createFakeInboxTables() {
         reasons: [{ reason: 'unkind', count: 1 }],
         firstReportedAt: new Date().toISOString(),
         author: createFakeActor('Sam'),
-        design: {
-          id: randomUUID(),
-          title: 'Moon rocket',
-          description: '',
-          tags: [],
-          thumbnailPath: null,
-          scenePath: `/media/${randomUUID()}`,
-          ...design,
-        },
+        maze: null,
+        design:
+          design === null
+            ? null
+            : {
+                id: randomUUID(),
+                title: 'Moon rocket',
+                description: '',
+                tags: [],
+                thumbnailPath: null,
+                scenePath: `/media/${randomUUID()}`,
+                ...design,
+              },
         commentBody: null,
         ...fields,
       };

@@ -21,6 +21,7 @@ from shapeshore.media import models as media
 from shapeshore.notifications import models as notifications
 from shapeshore.password_reset import models as password_reset
 from shapeshore.reports import models as reports
+from shapeshore.sync import models as sync
 from shapeshore.xp import models as xp
 
 __all__ = [
@@ -45,5 +46,6 @@ __all__ = [
     "notifications",
     "password_reset",
     "reports",
+    "sync",
     "xp",
 ]

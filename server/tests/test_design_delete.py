@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from shapeshore.database import db
-from shapeshore.designs.models import DesignMutation
 from shapeshore.media.models import Media
+from shapeshore.sync.models import Mutation
 from tests.support import (
     assert_error,
     assert_field_error,
@@ -65,7 +65,7 @@ def test_delete_erases_the_title_from_stored_responses(app, account):
     account.delete_design(copy["id"])
 
     with app.app_context():
-        stored_text = str(db.session.scalars(select(DesignMutation.response_body)).all())
+        stored_text = str(db.session.scalars(select(Mutation.response_body)).all())
     assert ("Secret" in stored_text, "Kept" in stored_text) == (False, True)
 
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from shapeshore.designs.models import DesignMutation
+from shapeshore.sync.models import Mutation
 from shapeshore.sync.mutations import delete_expired_mutations
 from tests.support import assert_error, count_rows, run_concurrently
 
@@ -77,4 +77,4 @@ def test_responses_are_purged_after_90_days(app, account, clock):
     with app.app_context():
         delete_expired_mutations()
 
-    assert count_rows(app, DesignMutation) == 1
+    assert count_rows(app, Mutation) == 1

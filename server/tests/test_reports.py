@@ -104,7 +104,7 @@ def test_unknown_target_is_404(account, target_type):
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [
-        ("targetType", "maze"),
+        ("targetType", "user"),
         ("targetId", "1' OR '1'='1"),
         ("targetId", 7),
         ("reason", "\0"),

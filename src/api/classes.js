@@ -117,7 +117,7 @@ export async function fetchSignInCards(client, classId) {
  *
  * @param {AxiosInstance} client
  * @param {string} classId
- * @param {{ targetType: 'design' | 'comment', targetId: string }} target
+ * @param {{ targetType: 'design' | 'maze' | 'comment', targetId: string }} target
  * @param {boolean} isHidden
  */
 export async function sendHidden(client, classId, target, isHidden) {

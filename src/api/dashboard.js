@@ -11,6 +11,7 @@ export const STUDENT_LIST_NAMES = [
   'designs',
   'submissions',
   'posts',
+  'mazes',
   'comments',
 ];
 

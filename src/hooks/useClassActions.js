@@ -88,8 +88,10 @@ export function useClassActions(classId) {
   const updateWithToast = (message, ...request) =>
     runWithToast(message, () => updateClass(...request));
 
-  function updateGallery({ targetType, targetId }, isHidden) {
-    if (!isHidden) {
+  function updateLists({ targetType, targetId }, isHidden) {
+    if (targetType === 'maze') {
+      queryClient.invalidateQueries({ queryKey: [services.userId, 'mazes'] });
+    } else if (!isHidden) {
       queryClient.invalidateQueries({
         queryKey: galleryKeys.all(services.userId),
       });
@@ -150,7 +152,7 @@ export function useClassActions(classId) {
         isHidden ? text.hiding.hidden : text.hiding.restored,
         async () => {
           await sendAndRefresh(classApi.sendHidden, target, isHidden);
-          updateGallery(target, isHidden);
+          updateLists(target, isHidden);
         },
       ),
   };

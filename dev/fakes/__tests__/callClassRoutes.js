@@ -30,7 +30,7 @@ export async function callClassRoutes(client, database) {
   await fetchSignInCards(client, id);
   await deleteStudent(client, id, student.id);
 
-  for (const targetType of ['design', 'comment']) {
+  for (const targetType of ['design', 'maze', 'comment']) {
     const report = database.addClassReport({ targetType });
     await sendHidden(client, id, report, true);
     await sendHidden(client, id, report, false);

@@ -37,7 +37,7 @@ def upgrade() -> None:
             "completion_rate",
             sa.Double(),
             sa.Computed(
-                "completion_count::double precision / NULLIF(play_count, 0)",
+                "completion_count::double precision / NULLIF(play_count, 0)", persisted=True
             ),
             nullable=True,
         ),

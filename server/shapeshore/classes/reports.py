@@ -16,7 +16,8 @@ from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus
 from shapeshore.errors import NotFoundError
-from shapeshore.moderation.queue import build_reported_design
+from shapeshore.mazes.models import Maze, MazeStatus
+from shapeshore.moderation.queue import build_reported_design, build_reported_maze
 from shapeshore.reports.models import Report, TargetType
 from shapeshore.visibility import policy, teaching
 from shapeshore.visibility.viewer import Viewer, load_class_viewer
@@ -29,6 +30,7 @@ def list_reports(
     viewer = load_class_viewer(school_class)
     author, reporter = aliased(User, name="author"), aliased(User, name="reporter")
     is_about_design = Report.target_type == TargetType.DESIGN
+    is_about_maze = Report.target_type == TargetType.MAZE
     query = (
         select(
             Report,
@@ -36,22 +38,28 @@ def list_reports(
             author,
             reporter,
             case((policy.build_design_filter(viewer), Design.id)).label("visible_design_id"),
+            case((policy.build_maze_filter(viewer), Maze.id)).label("visible_maze_id"),
             _build_seen_filter(school_class).label("is_seen"),
             case(
                 (is_about_design, teaching.build_post_filter(school_class.id)),
+                (is_about_maze, teaching.build_maze_filter(school_class.id)),
                 else_=teaching.build_comment_filter(school_class.id),
             ).label("can_hide"),
             case(
                 (is_about_design, Design.status == DesignStatus.HIDDEN),
+                (is_about_maze, Maze.status == MazeStatus.HIDDEN),
                 else_=Comment.status == CommentStatus.HIDDEN,
             ).label("is_hidden"),
         )
         .select_from(Report)
-        .join(DesignSnapshot, DesignSnapshot.id == Report.snapshot_id)
-        .join(Design, Design.id == Report.design_id)
+        .outerjoin(DesignSnapshot, DesignSnapshot.id == Report.snapshot_id)
+        .outerjoin(Design, Design.id == Report.design_id)
+        .outerjoin(Maze, Maze.id == Report.maze_id)
         .join(author, author.id == Report.author_id)
         .join(reporter, reporter.id == Report.reporter_id)
-        .outerjoin(Comment, and_(~is_about_design, Comment.id == Report.target_id))
+        .outerjoin(
+            Comment, and_(Report.target_type == TargetType.COMMENT, Comment.id == Report.target_id)
+        )
         .where(_build_report_filter(school_class))
         .order_by(Report.sequence.desc())
         .limit(limit + 1)
@@ -107,6 +115,7 @@ def _present_report(viewer: Viewer, row: Row[*tuple[Any, ...]]) -> ClassReport:
         author=policy.present_maker(viewer, row.author),
         reporter=policy.present_maker(viewer, row.reporter) if is_reporter_in_class else None,
         design=build_reported_design(row.DesignSnapshot, row.visible_design_id),
+        maze=build_reported_maze(report, row.visible_maze_id),
         comment_body=report.comment_body,
         is_seen=row.is_seen,
         can_hide=bool(row.can_hide),

@@ -151,6 +151,24 @@ def restore_design(id: UUID, designId: UUID) -> None:
     hiding.set_design_hidden(get_taught_class(id), designId, is_hidden=False)
 
 
+@blueprint.put("/classes/<uuid:id>/hidden-mazes/<uuid:mazeId>")
+@jwt_required()
+@blueprint.operation("hideStudentMaze", errors=_NOT_FOUND)
+@blueprint.response(204)
+def hide_maze(id: UUID, mazeId: UUID) -> None:
+    """Hide a student's published maze and notify the student."""
+    hiding.set_maze_hidden(get_taught_class(id), mazeId, is_hidden=True)
+
+
+@blueprint.delete("/classes/<uuid:id>/hidden-mazes/<uuid:mazeId>")
+@jwt_required()
+@blueprint.operation("restoreStudentMaze", errors=_NOT_FOUND)
+@blueprint.response(204)
+def restore_maze(id: UUID, mazeId: UUID) -> None:
+    """Restore a maze that a teacher hid."""
+    hiding.set_maze_hidden(get_taught_class(id), mazeId, is_hidden=False)
+
+
 @blueprint.put("/classes/<uuid:id>/hidden-comments/<uuid:commentId>")
 @jwt_required()
 @blueprint.operation("hideStudentComment", errors=_NOT_FOUND)

@@ -6,9 +6,8 @@ from shapeshore.api.fields import StrictBoolean, Text, Timestamp, VisibleText
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.class_accounts.schemas import PictureIds
 from shapeshore.classes.models import MAX_CLASS_NAME_LENGTH, MAX_LABEL_LENGTH, MemberStatus
-from shapeshore.moderation.schemas import ReportedDesignSchema
+from shapeshore.moderation.schemas import ReportedContentSchema
 from shapeshore.reports.models import ReportReason
-from shapeshore.reports.schemas import TargetSchema
 from shapeshore.visibility.schemas import MakerSchema
 
 
@@ -78,7 +77,7 @@ class SignInCardListResponseSchema(CamelCaseSchema):
     cards = fields.List(fields.Nested(SignInCardSchema), required=True)
 
 
-class ClassReportSchema(TargetSchema):
+class ClassReportSchema(ReportedContentSchema):
     id = fields.UUID(required=True)
     reason = fields.Enum(ReportReason, by_value=fields.String, required=True)
     created_at = Timestamp(required=True)
@@ -89,8 +88,6 @@ class ClassReportSchema(TargetSchema):
         allow_none=True,
         metadata={"description": "Null when the reporter is outside the class."},
     )
-    design = fields.Nested(ReportedDesignSchema, required=True)
-    comment_body = fields.String(required=True, allow_none=True)
     is_seen = fields.Boolean(required=True)
     can_hide = fields.Boolean(
         required=True, metadata={"description": "Whether the teacher may hide or restore it."}

@@ -16,6 +16,8 @@ from shapeshore.database import db
 from shapeshore.designs import sharing
 from shapeshore.designs.models import Design
 from shapeshore.errors import ApiError, NotFoundError
+from shapeshore.mazes.models import Maze
+from shapeshore.mazes.publishing import hide_maze
 from shapeshore.notifications.models import Notification, NotificationType
 from shapeshore.notifications.service import add_notification, publish_notification_change
 
@@ -100,13 +102,13 @@ def _approve_member(member: ClassMember) -> None:
 
 def _withdraw_class_posts(member: ClassMember) -> None:
     """Hide the member's class-only posts in their own name, so they can share them elsewhere."""
-    designs = db.session.scalars(
-        select(Design)
-        .filter_by(owner_id=member.user_id, class_id=member.class_id)
-        .with_for_update(key_share=True)
-    ).all()
-    for design in designs:
+    class_filter = {"owner_id": member.user_id, "class_id": member.class_id}
+    designs = select(Design).filter_by(**class_filter).with_for_update(key_share=True)
+    for design in db.session.scalars(designs).all():
         sharing.hide_design(design, member.user_id)
+    mazes = select(Maze).filter_by(**class_filter).with_for_update(key_share=True)
+    for maze in db.session.scalars(mazes).all():
+        hide_maze(maze, member.user_id)
 
 
 def _delete_class_notifications(member: ClassMember) -> None:

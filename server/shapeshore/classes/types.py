@@ -2,7 +2,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from shapeshore.moderation.types import ReportedDesign
+from shapeshore.moderation.types import ReportedDesign, ReportedMaze
 from shapeshore.reports.models import ReportReason, TargetType
 from shapeshore.visibility.policy import Maker
 
@@ -37,7 +37,8 @@ class ClassReport:
     created_at: datetime
     author: Maker
     reporter: Maker | None
-    design: ReportedDesign
+    design: ReportedDesign | None
+    maze: ReportedMaze | None
     comment_body: str | None
     is_seen: bool
     can_hide: bool

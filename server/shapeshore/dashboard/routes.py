@@ -16,6 +16,7 @@ from shapeshore.dashboard.card_sheet import render_card_sheet
 from shapeshore.dashboard.schemas import (
     StudentCommentPageSchema,
     StudentDesignPageSchema,
+    StudentMazePageSchema,
     StudentPostPageSchema,
     StudentSubmissionPageSchema,
     StudentTableSchema,
@@ -25,6 +26,7 @@ from shapeshore.dashboard.types import (
     Page,
     StudentComment,
     StudentDesign,
+    StudentMaze,
     StudentPost,
     StudentRow,
     StudentSubmission,
@@ -75,6 +77,16 @@ def list_submissions(query: dict[str, Any], id: UUID, userId: UUID) -> Page[Stud
 def list_posts(query: dict[str, Any], id: UUID, userId: UUID) -> Page[StudentPost]:
     """List the student's posts that the teacher may hide or restore."""
     return student_work.list_posts(get_class_student(get_taught_class(id), userId), **query)
+
+
+@blueprint.get("/classes/<uuid:id>/students/<uuid:userId>/mazes")
+@jwt_required()
+@blueprint.operation("listStudentMazes", errors=_LIST_ERRORS)
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, StudentMazePageSchema)
+def list_mazes(query: dict[str, Any], id: UUID, userId: UUID) -> Page[StudentMaze]:
+    """List the student's published mazes that the teacher may hide or restore."""
+    return student_work.list_mazes(get_class_student(get_taught_class(id), userId), **query)
 
 
 @blueprint.get("/classes/<uuid:id>/students/<uuid:userId>/comments")

@@ -5,6 +5,7 @@ from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.challenges.schemas import CriterionResultSchema, ReflectionSchema
 from shapeshore.challenges.template_schemas import CriterionSchema
 from shapeshore.classes.models import MemberStatus
+from shapeshore.mazes.schemas import MazeContentSchema
 from shapeshore.scenes.types import Module
 from shapeshore.visibility.schemas import MakerSchema
 
@@ -42,6 +43,12 @@ class StudentDesignSchema(ViewableDesignSchema):
 class StudentPostSchema(ViewableDesignSchema):
     description = fields.String(required=True)
     shared_at = Timestamp(required=True)
+    is_hidden = fields.Boolean(required=True)
+
+
+class StudentMazeSchema(MazeContentSchema):
+    play_count = fields.Integer(required=True)
+    published_at = Timestamp(required=True)
     is_hidden = fields.Boolean(required=True)
 
 
@@ -85,6 +92,10 @@ class StudentSubmissionPageSchema(_PageSchema):
 
 class StudentPostPageSchema(_PageSchema):
     items = fields.List(fields.Nested(StudentPostSchema), required=True)
+
+
+class StudentMazePageSchema(_PageSchema):
+    items = fields.List(fields.Nested(StudentMazeSchema), required=True)
 
 
 class StudentCommentPageSchema(_PageSchema):

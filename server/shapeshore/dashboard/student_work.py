@@ -15,12 +15,14 @@ from shapeshore.dashboard.types import (
     Page,
     StudentComment,
     StudentDesign,
+    StudentMaze,
     StudentPost,
     StudentSubmission,
     ViewableDesign,
 )
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus
+from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.paths import build_media_path
 from shapeshore.visibility import policy, teaching
 
@@ -87,6 +89,25 @@ def list_posts(member: ClassMember, limit: int, cursor: int | None = None) -> Pa
         for design, snapshot, _ in rows
     ]
     return Page(posts, next_cursor)
+
+
+def list_mazes(member: ClassMember, limit: int, cursor: int | None = None) -> Page[StudentMaze]:
+    statement = select(Maze).where(
+        Maze.owner_id == member.user_id, teaching.build_maze_filter(member.class_id)
+    )
+    rows, next_cursor = _fetch_page(statement, Maze.publish_sequence, limit, cursor)
+    mazes = [
+        StudentMaze(
+            id=maze.id,
+            title=maze.title,
+            layout=maze.layout,
+            play_count=maze.play_count,
+            published_at=maze.published_at,
+            is_hidden=maze.status is MazeStatus.HIDDEN,
+        )
+        for maze, _ in rows
+    ]
+    return Page(mazes, next_cursor)
 
 
 def list_comments(

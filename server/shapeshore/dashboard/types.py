@@ -5,6 +5,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from shapeshore.classes.models import MemberStatus
+from shapeshore.mazes.layout import LayoutJson
 from shapeshore.scenes.types import Module
 from shapeshore.visibility.policy import Maker
 
@@ -48,6 +49,16 @@ class StudentDesign(ViewableDesign):
 class StudentPost(ViewableDesign):
     description: str
     shared_at: datetime | None
+    is_hidden: bool
+
+
+@dataclass(frozen=True)
+class StudentMaze:
+    id: UUID
+    title: str
+    layout: LayoutJson
+    play_count: int
+    published_at: datetime | None
     is_hidden: bool
 
 

@@ -5,7 +5,7 @@ from sqlalchemy.orm import joinedload
 from shapeshore.accounts.models import User
 from shapeshore.designs.models import Design, DesignTombstone
 from shapeshore.designs.types import ChangePage
-from shapeshore.sync.changes import allocate_change_sequence, read_changes  # noqa: F401
+from shapeshore.sync.changes import read_changes
 
 
 def list_changes(owner: User, cursor: str, limit: int) -> ChangePage:

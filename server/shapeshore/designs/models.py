@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, Self
+from typing import Self
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Sequence, Text, UniqueConstraint, false, text
@@ -29,15 +29,6 @@ class DesignStatus(StrEnum):
 class Visibility(StrEnum):
     PUBLIC = "public"
     CLASS = "class"
-
-
-class MutationKind(StrEnum):
-    SAVE = "save"
-    DELETE = "delete"
-    SHARE = "share"
-    HIDE = "hide"
-    UNHIDE = "unhide"
-    REMIX = "remix"
 
 
 def _build_gallery_index(name: str, *column_names: str, condition: str = "") -> Index:
@@ -196,18 +187,3 @@ class DesignTombstone(Model):
     design_id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     change_sequence: Mapped[int] = mapped_column(BigInteger)
-
-
-class DesignMutation(Model):
-    """The response to a completed write, replayed when its mutation id is repeated."""
-
-    __tablename__ = "design_mutations"
-
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
-    kind: Mapped[MutationKind]
-    design_id: Mapped[UUID]
-    response_body: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

@@ -1,31 +1,28 @@
 """The content of a design at one moment, and the ways to store it."""
 
 from dataclasses import dataclass, field, replace
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Self
 from uuid import UUID, uuid4
 
-from psycopg.errors import UniqueViolation
 from sqlalchemy import update
-from sqlalchemy.exc import IntegrityError
 
 from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
-from shapeshore.designs.changes import allocate_change_sequence
 from shapeshore.designs.events import publish_share_events
 from shapeshore.designs.models import MAX_TITLE_LENGTH, Design
 from shapeshore.designs.snapshots import fill_missing_thumbnails
 from shapeshore.designs.types import SaveRequest
-from shapeshore.errors import InvalidRequestError, NotFoundError
+from shapeshore.errors import InvalidRequestError
 from shapeshore.heroes.appearance import refresh_hero
 from shapeshore.media.models import Media, MediaKind
 from shapeshore.media.retention import release_media
 from shapeshore.media.service import lock_owned_media
 from shapeshore.scenes.types import Module
-
-COPY_SUFFIX = " copy"
-_UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+from shapeshore.sync.changes import allocate_change_sequence
+from shapeshore.sync.conflicts import build_copy_title, clamp_edit_time
+from shapeshore.sync.items import insert_item
 
 
 @dataclass(frozen=True)
@@ -49,9 +46,7 @@ class DesignVersion:
             scene=scene,
             thumbnail_key=None,
             bounds_mm=request.bounds_mm,
-            updated_at=max(_UNIX_EPOCH, min(request.updated_at, get_current_time())).astimezone(
-                UTC
-            ),
+            updated_at=clamp_edit_time(request.updated_at),
         )
 
     @classmethod
@@ -98,22 +93,12 @@ def insert_design(
         updated_at=version.updated_at,
         saved_at=version.saved_at,
     )
-    db.session.add(design)
-    try:
-        db.session.flush()
-    except IntegrityError as error:
-        if (
-            isinstance(error.orig, UniqueViolation)
-            and error.orig.diag.constraint_name == "pk_designs"
-        ):
-            # Another user inserted the same id concurrently.
-            raise NotFoundError from error
-        raise
+    insert_item(design)
     return design
 
 
 def insert_conflict_copy(owner: User, version: DesignVersion) -> Design:
-    title = version.title[: MAX_TITLE_LENGTH - len(COPY_SUFFIX)].rstrip() + COPY_SUFFIX
+    title = build_copy_title(version.title, MAX_TITLE_LENGTH)
     return insert_design(owner, uuid4(), replace(version, title=title), is_conflict_copy=True)
 
 

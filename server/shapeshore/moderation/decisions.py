@@ -15,6 +15,9 @@ from shapeshore.designs.models import Design, DesignStatus
 from shapeshore.designs.sharing import lock_design_with_owner, remove_design
 from shapeshore.designs.snapshots import delete_unused_snapshots
 from shapeshore.errors import NotFoundError
+from shapeshore.mazes.lookups import lock_maze_with_owner
+from shapeshore.mazes.models import Maze, MazeStatus
+from shapeshore.mazes.publishing import remove_maze
 from shapeshore.media import storage
 from shapeshore.moderation.types import Decision, DecisionAction, DecisionOutcome
 from shapeshore.notifications.models import NotificationType
@@ -26,11 +29,11 @@ from shapeshore.realtime.events import (
     publish_after_commit,
 )
 from shapeshore.reports.models import Report, ReportStatus, TargetType
-from shapeshore.reports.targets import lock_design_owner
+from shapeshore.reports.targets import lock_post_owner
 
 
 def apply_decision(moderator: User, decision: Decision) -> DecisionOutcome:
-    lock_design_owner(decision.target_type, decision.target_id)
+    lock_post_owner(decision.target_type, decision.target_id)
     target = _lock_target(decision.target_type, decision.target_id)
     reports = _lock_reports(decision.target_type, decision.target_id)
     if target is None and not reports:
@@ -61,10 +64,13 @@ def apply_decision(moderator: User, decision: Decision) -> DecisionOutcome:
     return DecisionOutcome.APPLIED
 
 
-def _lock_target(target_type: TargetType, target_id: UUID) -> Design | Comment | None:
-    """Return the target, or None if it is deleted or is a design that was never shared."""
+def _lock_target(target_type: TargetType, target_id: UUID) -> Design | Maze | Comment | None:
+    """Return the target, or None if it is deleted or was never published."""
     if target_type is TargetType.COMMENT:
         return db.session.get(Comment, target_id, with_for_update={"key_share": True})
+    if target_type is TargetType.MAZE:
+        maze = lock_maze_with_owner(target_id)
+        return maze if maze and maze.status is not MazeStatus.DRAFT else None
     design = lock_design_with_owner(target_id)
     return design if design and design.status is not DesignStatus.DRAFT else None
 
@@ -94,12 +100,16 @@ def _has_same_content(report: Report, other: Report) -> bool:
     return report.snapshot_id == other.snapshot_id
 
 
-def _remove_target(moderator: User, target: Design | Comment | None) -> bool:
+def _remove_target(moderator: User, target: Design | Maze | Comment | None) -> bool:
     """Return whether there was anything left to remove."""
     if isinstance(target, Design) and target.status is not DesignStatus.REMOVED:
         remove_design(target, moderator.id)
         add_notification(target.owner_id, NotificationType.REMOVED, design_id=target.id)
         publish_notification_change(target.owner_id)
+        return True
+    if isinstance(target, Maze) and target.status is not MazeStatus.REMOVED:
+        remove_maze(target, moderator.id)
+        add_notification(target.owner_id, NotificationType.REMOVED, maze_id=target.id)
         return True
     if isinstance(target, Comment) and target.status is not CommentStatus.REMOVED:
         _remove_comment(moderator, target)
@@ -130,5 +140,6 @@ def _close_reports(
         report.decided_by_user_id = moderator.id
         report.snapshot_id = None
         report.comment_body = None
+        report.maze_content = None
     db.session.flush()
     return delete_unused_snapshots(snapshot_ids)

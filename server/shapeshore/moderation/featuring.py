@@ -1,4 +1,4 @@
-"""Adding designs to Featured and taking them out. A repeat changes and records nothing."""
+"""Adding designs and mazes to Featured and taking them out. A repeat changes nothing."""
 
 from uuid import UUID
 
@@ -9,6 +9,8 @@ from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs.models import Design
 from shapeshore.errors import ApiError
+from shapeshore.mazes.lookups import get_visible_maze
+from shapeshore.mazes.publishing import set_featured_time
 from shapeshore.notifications.models import NotificationType
 from shapeshore.notifications.service import add_notification, publish_notification_change
 from shapeshore.realtime.events import (
@@ -47,6 +49,29 @@ def unfeature_design(moderator: User, design_id: UUID) -> None:
         design.featured_at = None
         publish_notification_change(design.owner_id)
         _record_change(moderator, AuditAction.UNFEATURE, design)
+    db.session.commit()
+
+
+def feature_maze(moderator: User, maze_id: UUID) -> None:
+    """A published maze is immutable, so there is no version to compare."""
+    maze = get_visible_maze(load_viewer(moderator), maze_id, for_update=True)
+    if not policy.can_feature(maze):
+        raise ApiError(
+            409, "not_featurable", "Only public mazes by makers aged 13 or over can be featured."
+        )
+    if not maze.is_featured:
+        set_featured_time(maze, get_current_time())
+        add_notification(maze.owner_id, NotificationType.FEATURED, maze_id=maze.id)
+        record_action(moderator, AuditAction.FEATURE, TargetType.MAZE, maze.id)
+    db.session.commit()
+
+
+def unfeature_maze(moderator: User, maze_id: UUID) -> None:
+    maze = get_visible_maze(load_viewer(moderator), maze_id, for_update=True)
+    if maze.is_featured:
+        set_featured_time(maze, None)
+        publish_notification_change(maze.owner_id)
+        record_action(moderator, AuditAction.UNFEATURE, TargetType.MAZE, maze.id)
     db.session.commit()
 
 

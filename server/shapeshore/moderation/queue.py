@@ -10,8 +10,15 @@ from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot
+from shapeshore.mazes.models import Maze
 from shapeshore.media.paths import build_media_path
-from shapeshore.moderation.types import QueueItem, QueuePage, ReasonCount, ReportedDesign
+from shapeshore.moderation.types import (
+    QueueItem,
+    QueuePage,
+    ReasonCount,
+    ReportedDesign,
+    ReportedMaze,
+)
 from shapeshore.reports.models import Report, ReportReason, ReportStatus
 from shapeshore.visibility import policy
 from shapeshore.visibility.viewer import Viewer
@@ -41,11 +48,12 @@ def list_queue(viewer: Viewer, limit: int, cursor: int | None = None) -> QueuePa
         .subquery()
     )
     query = (
-        select(Report, groups.c.reasons, User, DesignSnapshot, Design.id)
+        select(Report, groups.c.reasons, User, DesignSnapshot, Design.id, Maze.id)
         .join_from(Report, groups, Report.sequence == groups.c.first_sequence)
         .join(User, User.id == Report.author_id)
-        .join(DesignSnapshot, DesignSnapshot.id == Report.snapshot_id)
+        .outerjoin(DesignSnapshot, DesignSnapshot.id == Report.snapshot_id)
         .outerjoin(Design, and_(Design.id == Report.design_id, policy.build_design_filter(viewer)))
+        .outerjoin(Maze, and_(Maze.id == Report.maze_id, policy.build_maze_filter(viewer)))
         .where(IS_OPEN)
         .order_by(Report.sequence)
     )
@@ -55,7 +63,11 @@ def list_queue(viewer: Viewer, limit: int, cursor: int | None = None) -> QueuePa
     return QueuePage([_build_item(viewer, *row) for row in rows], next_cursor)
 
 
-def build_reported_design(snapshot: DesignSnapshot, visible_id: UUID | None) -> ReportedDesign:
+def build_reported_design(
+    snapshot: DesignSnapshot | None, visible_id: UUID | None
+) -> ReportedDesign | None:
+    if snapshot is None:
+        return None
     return ReportedDesign(
         id=visible_id,
         title=snapshot.title,
@@ -66,13 +78,18 @@ def build_reported_design(snapshot: DesignSnapshot, visible_id: UUID | None) -> 
     )
 
 
+def build_reported_maze(report: Report, visible_id: UUID | None) -> ReportedMaze | None:
+    return ReportedMaze(visible_id, **report.maze_content) if report.maze_content else None
+
+
 def _build_item(
     viewer: Viewer,
     report: Report,
     reasons: Sequence[str],
     author: User,
-    snapshot: DesignSnapshot,
+    snapshot: DesignSnapshot | None,
     visible_design_id: UUID | None,
+    visible_maze_id: UUID | None,
 ) -> QueueItem:
     return QueueItem(
         target_type=report.target_type,
@@ -86,5 +103,6 @@ def _build_item(
         first_reported_at=report.created_at,
         author=policy.present_maker(viewer, author),
         design=build_reported_design(snapshot, visible_design_id),
+        maze=build_reported_maze(report, visible_maze_id),
         comment_body=report.comment_body,
     )

@@ -77,3 +77,23 @@ def feature_design(body: dict[str, str], id: UUID) -> None:
 def unfeature_design(id: UUID) -> None:
     """Take a shared design out of Featured. Idempotent."""
     featuring.unfeature_design(get_current_user(), id)
+
+
+@blueprint.put("/moderation/mazes/<uuid:id>/feature")
+@jwt_required()
+@require_moderator
+@blueprint.operation("featureMaze", errors={404: "not_found", 409: "not_featurable"})
+@blueprint.response(204)
+def feature_maze(id: UUID) -> None:
+    """Add a published maze to Featured. Idempotent."""
+    featuring.feature_maze(get_current_user(), id)
+
+
+@blueprint.delete("/moderation/mazes/<uuid:id>/feature")
+@jwt_required()
+@require_moderator
+@blueprint.operation("unfeatureMaze", errors={404: "not_found"})
+@blueprint.response(204)
+def unfeature_maze(id: UUID) -> None:
+    """Take a published maze out of Featured. Idempotent."""
+    featuring.unfeature_maze(get_current_user(), id)

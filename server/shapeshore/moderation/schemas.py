@@ -4,6 +4,7 @@ from marshmallow import fields, post_load
 
 from shapeshore.api.fields import Timestamp
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.mazes.schemas import MazeContentSchema
 from shapeshore.moderation.types import Decision, DecisionAction, DecisionOutcome
 from shapeshore.reports.models import ReportReason
 from shapeshore.reports.schemas import TargetSchema
@@ -34,7 +35,21 @@ class ReportedDesignSchema(CamelCaseSchema):
     scene_path = fields.String(required=True, allow_none=True)
 
 
-class ModerationQueueItemSchema(TargetSchema):
+class ReportedMazeSchema(MazeContentSchema):
+    id = fields.UUID(
+        required=True, allow_none=True, metadata={"description": "Null unless it can be run."}
+    )
+
+
+class ReportedContentSchema(TargetSchema):
+    """Exactly one of `design` and `maze` is null."""
+
+    design = fields.Nested(ReportedDesignSchema, required=True, allow_none=True)
+    maze = fields.Nested(ReportedMazeSchema, required=True, allow_none=True)
+    comment_body = fields.String(required=True, allow_none=True)
+
+
+class ModerationQueueItemSchema(ReportedContentSchema):
     report_id = fields.UUID(
         required=True, metadata={"description": "The oldest open report, whose content is shown."}
     )
@@ -42,8 +57,6 @@ class ModerationQueueItemSchema(TargetSchema):
     reasons = fields.List(fields.Nested(ReasonCountSchema), required=True)
     first_reported_at = Timestamp(required=True)
     author = fields.Nested(MakerSchema, required=True)
-    design = fields.Nested(ReportedDesignSchema, required=True)
-    comment_body = fields.String(required=True, allow_none=True)
 
 
 class ModerationQueuePageSchema(CamelCaseSchema):

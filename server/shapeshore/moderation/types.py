@@ -3,6 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from shapeshore.mazes.layout import LayoutJson
 from shapeshore.reports.models import ReportReason, TargetType
 from shapeshore.visibility.policy import Maker
 
@@ -42,6 +43,13 @@ class ReportedDesign:
 
 
 @dataclass(frozen=True)
+class ReportedMaze:
+    id: UUID | None
+    title: str
+    layout: LayoutJson
+
+
+@dataclass(frozen=True)
 class QueueItem:
     target_type: TargetType
     target_id: UUID
@@ -50,7 +58,8 @@ class QueueItem:
     reasons: list[ReasonCount]
     first_reported_at: datetime
     author: Maker
-    design: ReportedDesign
+    design: ReportedDesign | None
+    maze: ReportedMaze | None
     comment_body: str | None
 
 

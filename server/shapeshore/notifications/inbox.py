@@ -21,6 +21,7 @@ from shapeshore.comments.models import Comment
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot
 from shapeshore.likes.models import Like
+from shapeshore.mazes.models import Maze
 from shapeshore.media.paths import build_media_path
 from shapeshore.notifications.models import Notification, NotificationType
 from shapeshore.notifications.service import publish_notification_change
@@ -47,6 +48,7 @@ class NotificationView:
     class_id: UUID | None
     class_name: str | None
     challenge: Challenge | None
+    maze: Maze | None
     is_read: bool
     created_at: datetime
 
@@ -131,6 +133,12 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
             else_=True,
         ),
     )
+    own_maze_is_visible = exists().where(
+        Maze.id == Notification.maze_id,
+        Maze.owner_id == viewer.id,
+        policy.IS_PUBLISHED,
+        or_(Notification.type != NotificationType.FEATURED, Maze.featured_at.is_not(None)),
+    )
     membership_exists = (
         exists()
         .where(
@@ -149,7 +157,7 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
         .where(
             Notification.user_id == viewer.id,
             or_(Notification.assignment_id.is_(None), IS_ASSIGNED),
-            or_(_IS_TAKEDOWN, membership_exists, cause_is_visible),
+            or_(_IS_TAKEDOWN, membership_exists, cause_is_visible, own_maze_is_visible),
         )
     )
 
@@ -188,12 +196,14 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
             Comment.body.label("comment_body"),
             SchoolClass.name.label("class_name"),
             Challenge,
+            Maze,
         )
         .select_from(Notification)
         .join(groups, groups.c.sequence == Notification.sequence)
         .outerjoin(Design, Design.id == Notification.design_id)
         .outerjoin(DesignSnapshot, DesignSnapshot.id == Design.shared_snapshot_id)
         .outerjoin(Comment, Comment.id == Notification.comment_id)
+        .outerjoin(Maze, and_(Maze.id == Notification.maze_id, Maze.owner_id == viewer.id))
         .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
         .outerjoin(Assignment, Assignment.id == Notification.assignment_id)
         .outerjoin(Challenge, Challenge.id == Assignment.challenge_id)
@@ -220,6 +230,7 @@ def _present_notification(
         class_id=notification.class_id,
         class_name=row.class_name,
         challenge=row.Challenge,
+        maze=row.Maze,
         is_read=row.is_read,
         created_at=notification.created_at,
     )

@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from shapeshore.api.fields import Timestamp
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.challenges.schemas import ImagePath
+from shapeshore.mazes.schemas import MazeContentSchema
 from shapeshore.notifications.models import NotificationType
 from shapeshore.visibility.schemas import MakerSchema
 
@@ -37,6 +38,12 @@ class NotificationSchema(CamelCaseSchema):
     class_id = fields.UUID(required=True, allow_none=True)
     class_name = fields.String(required=True, allow_none=True)
     challenge = fields.Nested(NotificationChallengeSchema, required=True, allow_none=True)
+    maze = fields.Nested(
+        MazeContentSchema,
+        required=True,
+        allow_none=True,
+        metadata={"description": "The recipient's own maze."},
+    )
     is_read = fields.Boolean(required=True)
     created_at = Timestamp(required=True)
 

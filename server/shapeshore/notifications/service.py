@@ -22,13 +22,14 @@ def add_notification(
     design_id: UUID | None = None,
     actor_id: UUID | None = None,
     comment_id: UUID | None = None,
+    maze_id: UUID | None = None,
     class_id: UUID | None = None,
     assignment_id: UUID | None = None,
 ) -> None:
     """Add a row to the current transaction, unless `user_id` is the actor or the system account.
 
     `actor_id` is None for a moderator's action. For a like or a feature, the caller must hold the
-    design's row lock, which serialises the check for an earlier row.
+    design's or maze's row lock, which serialises the check for an earlier row.
     """
     if user_id in {actor_id, SYSTEM_USER_ID}:
         return
@@ -38,6 +39,7 @@ def add_notification(
         "design_id": design_id,
         "actor_id": actor_id,
         "comment_id": comment_id,
+        "maze_id": maze_id,
         "class_id": class_id,
         "assignment_id": assignment_id,
     }

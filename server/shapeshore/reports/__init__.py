@@ -1,1 +1,1 @@
-"""Reports of designs and comments."""
+"""Reports of designs, comments and mazes."""

@@ -10,7 +10,7 @@ from shapeshore.visibility.viewer import get_current_viewer
 
 REPORTS_PER_ACCOUNT = "30 per hour"
 
-blueprint = Blueprint("reports", __name__, description="Reports of designs and comments.")
+blueprint = Blueprint("reports", __name__, description="Reports of designs, comments and mazes.")
 
 
 @blueprint.post("/reports")
@@ -25,5 +25,5 @@ blueprint = Blueprint("reports", __name__, description="Reports of designs and c
 @blueprint.arguments(CreateReportRequestSchema)
 @blueprint.response(204)
 def create_report(report: dict[str, Any]) -> None:
-    """Report a design or a comment, which hides it from the current user. Idempotent."""
+    """Report a design, a comment or a maze, which hides it from the current user. Idempotent."""
     service.create_report(get_current_viewer(), **report)

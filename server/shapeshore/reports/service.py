@@ -1,5 +1,6 @@
 """Filing reports. The visibility policy hides a reported item from its reporter."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -7,6 +8,7 @@ from sqlalchemy import exists, select
 from shapeshore.classes.events import publish_student_changed
 from shapeshore.database import db
 from shapeshore.errors import ApiError
+from shapeshore.mazes.lookups import get_visible_maze
 from shapeshore.realtime.events import (
     MODERATORS_ROOM,
     EventType,
@@ -14,7 +16,7 @@ from shapeshore.realtime.events import (
     publish_after_commit,
 )
 from shapeshore.reports.models import Report, ReportReason, TargetType
-from shapeshore.reports.targets import lock_design_owner
+from shapeshore.reports.targets import lock_post_owner
 from shapeshore.visibility import policy
 from shapeshore.visibility.lookups import get_visible_comment, get_visible_design
 from shapeshore.visibility.viewer import Viewer
@@ -25,10 +27,20 @@ def create_report(
 ) -> None:
     """Store a report with the content as it is now. A repeat keeps the first report unchanged."""
     # Without the lock, the owner could delete the snapshot before the report references it.
-    lock_design_owner(target_type, target_id)
+    lock_post_owner(target_type, target_id)
     # Checked before visibility, because the first report hid the target from `viewer`.
     if not _has_reported(viewer, target_type, target_id):
-        report = _build_report(viewer, target_type, target_id, reason)
+        report = Report(
+            target_type=target_type,
+            target_id=target_id,
+            reporter_id=viewer.id,
+            reason=reason,
+            **_read_content(viewer, target_type, target_id),
+        )
+        if not policy.can_report(viewer, report.author_id):
+            raise ApiError(
+                409, "own_content", "This one is yours, so you can take it down yourself."
+            )
         db.session.add(report)
         # A teacher gets no sign of a report about themselves.
         if report.author_id not in viewer.teacher_ids:
@@ -48,21 +60,17 @@ def _has_reported(viewer: Viewer, target_type: TargetType, target_id: UUID) -> b
     return db.session.scalars(select(is_reported)).one()
 
 
-def _build_report(
-    viewer: Viewer, target_type: TargetType, target_id: UUID, reason: ReportReason
-) -> Report:
+def _read_content(viewer: Viewer, target_type: TargetType, target_id: UUID) -> dict[str, Any]:
+    """Return the report's columns that describe the target."""
+    if target_type is TargetType.MAZE:
+        maze = get_visible_maze(viewer, target_id)
+        content = {"title": maze.title, "layout": maze.layout}
+        return {"author_id": maze.owner_id, "maze_id": maze.id, "maze_content": content}
     comment = get_visible_comment(viewer, target_id) if target_type is TargetType.COMMENT else None
     design = get_visible_design(viewer, comment.design_id if comment else target_id)
-    author_id = comment.author_id if comment else design.owner_id
-    if not policy.can_report(viewer, author_id):
-        raise ApiError(409, "own_content", "This one is yours, so you can take it down yourself.")
-    return Report(
-        target_type=target_type,
-        target_id=target_id,
-        reporter_id=viewer.id,
-        author_id=author_id,
-        reason=reason,
-        design_id=design.id,
-        snapshot_id=design.shared_snapshot_id,
-        comment_body=comment.body if comment else None,
-    )
+    return {
+        "author_id": comment.author_id if comment else design.owner_id,
+        "design_id": design.id,
+        "snapshot_id": design.shared_snapshot_id,
+        "comment_body": comment.body if comment else None,
+    }

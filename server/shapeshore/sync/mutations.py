@@ -36,11 +36,11 @@ def apply_once(
             user_id=user.id,
             mutation_id=mutation_id,
             kind=kind,
-            design_id=item_id,
+            item_id=item_id,
             response_body=apply_change(),
         )
         db.session.add(mutation)
-    elif (mutation.kind, mutation.design_id) != (kind, item_id):
+    elif (mutation.kind, mutation.item_id) != (kind, item_id):
         raise MutationIdReusedError
     db.session.commit()
     return mutation.response_body
@@ -56,14 +56,14 @@ def erase_item_from_responses(
     copy_id = Mutation.response_body["conflictCopy"]["id"].astext
     mutations = db.session.scalars(
         select(Mutation).where(
-            Mutation.user_id == user.id, or_(Mutation.design_id == item_id, copy_id == str(item_id))
+            Mutation.user_id == user.id, or_(Mutation.item_id == item_id, copy_id == str(item_id))
         )
     )
     for mutation in mutations:
         if mutation.kind is MutationKind.DELETE:
             mutation.response_body = {"outcome": DeleteOutcome.DELETED, item_key: None}
         else:
-            key = item_key if mutation.design_id == item_id else "conflictCopy"
+            key = item_key if mutation.item_id == item_id else "conflictCopy"
             body = mutation.response_body
             mutation.response_body = body | {key: body.get(key) and body[key] | erased_fields}
 

@@ -15,6 +15,7 @@ from shapeshore.classes.memberships import IS_UNARCHIVED
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
 from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
+from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
 from shapeshore.reports.models import Report, ReportStatus
 from shapeshore.visibility.viewer import Viewer
@@ -84,6 +85,27 @@ def build_post_filter(class_id: IdOperand) -> Predicate:
     )
 
 
+def build_maze_filter(class_id: IdOperand) -> Predicate:
+    """Match the mazes that the teacher may hide or restore, by the rules of `build_post_filter`."""
+    is_hidden_by_teacher = and_(
+        Maze.status == MazeStatus.HIDDEN, Maze.hidden_by_user_id != Maze.owner_id
+    )
+    member = aliased(ClassMember)
+    is_student_maze = exists().where(
+        member.class_id == class_id,
+        member.user_id == Maze.owner_id,
+        member.status == MemberStatus.ACTIVE,
+        or_(
+            Maze.class_id == class_id,
+            and_(Maze.visibility == Visibility.PUBLIC, member.joined_at <= Maze.published_at),
+        ),
+    )
+    return and_(
+        or_(Maze.status == MazeStatus.PUBLISHED, is_hidden_by_teacher),
+        is_student_maze.correlate_except(member),
+    )
+
+
 def build_comment_filter(class_id: IdOperand) -> Predicate:
     """Match the comments that the teacher may hide or restore.
 
@@ -111,22 +133,24 @@ def build_comment_filter(class_id: IdOperand) -> Predicate:
 
 def build_report_filter(class_id: IdOperand, teacher_id: UUID) -> Predicate:
     """Match the open reports of class-only content, and of public content by or from a student."""
-    design = aliased(Design)
     involves_student = or_(
         build_since_joining_filter(class_id, Report.author_id, Report.created_at),
         build_since_joining_filter(class_id, Report.reporter_id, Report.created_at),
     )
-    concerns_class = exists().where(
-        design.id == Report.design_id,
-        or_(
-            design.class_id == class_id,
-            and_(design.visibility == Visibility.PUBLIC, involves_student),
-        ),
-    )
+    concerns_class = [
+        exists()
+        .where(
+            post.id == post_id,
+            or_(
+                post.class_id == class_id,
+                and_(post.visibility == Visibility.PUBLIC, involves_student),
+            ),
+        )
+        .correlate_except(post)
+        for post, post_id in ((aliased(Design), Report.design_id), (aliased(Maze), Report.maze_id))
+    ]
     return and_(
-        Report.status == ReportStatus.OPEN,
-        Report.author_id != teacher_id,
-        concerns_class.correlate_except(design),
+        Report.status == ReportStatus.OPEN, Report.author_id != teacher_id, or_(*concerns_class)
     )
 
 
@@ -158,11 +182,17 @@ def build_media_filter(teacher_id: UUID) -> Predicate:
     return or_(is_in_work, *is_in_snapshots)
 
 
-def build_hide_class_column(viewer: Viewer, model: type[Design | Comment]) -> ColumnElement[Any]:
+def build_hide_class_column(
+    viewer: Viewer, model: type[Design | Maze | Comment]
+) -> ColumnElement[Any]:
     """Select the id of a class through which `viewer` may hide the row of `model`, or null."""
     if not viewer.is_teacher:
         return null()
-    build_filter = build_post_filter if model is Design else build_comment_filter
+    build_filter = {
+        Design: build_post_filter,
+        Maze: build_maze_filter,
+        Comment: build_comment_filter,
+    }[model]
     return (
         select(SchoolClass.id)
         .where(SchoolClass.teacher_id == viewer.id, IS_UNARCHIVED, build_filter(SchoolClass.id))

@@ -4,7 +4,7 @@ import { AsyncButton } from './AsyncButton';
 
 const text = strings.teaching.hiding;
 
-/** @param {{ targetType: 'design' | 'comment', targetId: string }} props.target */
+/** @param {{ targetType: 'design' | 'maze' | 'comment', targetId: string }} props.target */
 export function HideButton({ classId, target, isHidden, style }) {
   const actions = useClassActions(classId);
   return (

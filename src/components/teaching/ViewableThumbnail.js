@@ -8,6 +8,8 @@ import { PressableScale } from '../PressableScale';
 
 const text = strings.teaching.student;
 
+export const THUMBNAIL_SIZE = 96;
+
 /** Returns a function that opens `{ title, scenePath, thumbnailPath }` in 3D. */
 export function useOpenStudentDesign(studentName) {
   const navigation = useNavigation();
@@ -34,7 +36,7 @@ export function ViewableThumbnail({ design, studentName }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 96, borderRadius: radii.control },
+  thumbnail: { width: THUMBNAIL_SIZE, borderRadius: radii.control },
   chip: {
     position: 'absolute',
     left: spacing.xs,

@@ -11,6 +11,14 @@ const MODERATION_TYPES = ['removed', 'hidden', 'restored'];
 export const isModeratedComment = ({ type, commentBody }) =>
   MODERATION_TYPES.includes(type) && commentBody !== null;
 
+function getWordingKey(notification) {
+  const { type, maze } = notification;
+  if (maze && MODERATION_TYPES.includes(type)) {
+    return `${type}Maze`;
+  }
+  return isModeratedComment(notification) ? `${type}Comment` : type;
+}
+
 /** `sentenceParts` alternates plain and bold text, starting with plain. */
 export function describeNotification(notification) {
   const { type, actors, actorCount, designTitle, commentBody } = notification;
@@ -18,11 +26,12 @@ export function describeNotification(notification) {
     actors.map(({ displayName }) => displayName),
     actorCount,
   );
-  const kind = isModeratedComment(notification) ? `${type}Comment` : type;
+  const kind = getWordingKey(notification);
   return {
     sentenceParts: text.sentences[kind](
       actorText,
       designTitle ??
+        notification.maze?.title ??
         notification.challenge?.title ??
         notification.className ??
         text.untitled,

@@ -35,7 +35,7 @@ export function NotificationsScreen({ navigation }) {
 
   /** The user's own design is in the Workshop once it has left the gallery. */
   function getPressHandler(notification) {
-    const { type, designId, classId, challenge } = notification;
+    const { type, designId, classId, challenge, maze } = notification;
     if (challenge) {
       return () =>
         navigation.navigate('Challenge', { challengeId: challenge.id });
@@ -49,6 +49,10 @@ export function NotificationsScreen({ navigation }) {
           screen: 'Gallery',
           params: { tab: 'class' },
         });
+    }
+    if (maze) {
+      return () =>
+        navigation.popTo('Tabs', { screen: 'Games', params: { tab: 'mine' } });
     }
     if (designId) {
       return () => navigation.navigate('SharedDesign', { designId });

@@ -1,6 +1,7 @@
 const removalMessages = {
   design:
     'It disappears for everyone and its maker is told. It can never be shared again.',
+  maze: 'It disappears for everyone and its maker is told. It can never be published again.',
   comment: 'It disappears for everyone. This can’t be undone.',
 };
 
@@ -8,7 +9,7 @@ export const moderation = {
   title: 'Moderation',
   open: count => (count > 0 ? `Moderation, ${count} waiting` : 'Moderation'),
   waitingCount: count => `${count} waiting`,
-  targets: { design: 'Design', comment: 'Comment' },
+  targets: { design: 'Design', comment: 'Comment', maze: 'Maze' },
   reportCount: count => `${count} ${count === 1 ? 'report' : 'reports'}`,
   reasons: {
     unkind: 'Unkind',

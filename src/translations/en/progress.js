@@ -13,6 +13,7 @@ export const progress = {
     xpAwarded: {
       first_save: xp => `+${xp} XP for a new design!`,
       challenge: xp => `+${xp} XP for your challenge!`,
+      maze: xp => `+${xp} XP for your new maze!`,
     },
     levelReached: (xp, level) => `+${xp} XP. You reached level ${level}!`,
     badgeEarned: name => `New badge: ${name}!`,
@@ -95,7 +96,11 @@ export const progress = {
     dayThisYear: date => date.format('dddd D MMMM'),
     dayOtherYear: date => date.format('D MMMM YYYY'),
     time: date => date.format('h:mm a'),
-    reasons: { first_save: 'New design', challenge: 'Challenge' },
+    reasons: {
+      first_save: 'New design',
+      challenge: 'Challenge',
+      maze: 'New maze',
+    },
     loadMore: 'Load earlier XP',
     otherReason: 'Bonus',
     pendingMessage: 'It counts once your work has uploaded.',

@@ -143,6 +143,7 @@ export const teaching = {
       designs: 'Designs',
       submissions: 'Handed in',
       posts: 'Posts',
+      mazes: 'Mazes',
       comments: 'Comments',
     },
     empty: {
@@ -158,6 +159,10 @@ export const teaching = {
         title: 'No posts yet',
         message: 'Designs shared with the class appear here.',
       },
+      mazes: {
+        title: 'No mazes yet',
+        message: 'Mazes published to the class appear here.',
+      },
       comments: {
         title: 'No comments yet',
         message: "Comments on the class's designs appear here.",
@@ -168,6 +173,7 @@ export const teaching = {
     viewerTitle: 'In 3D',
     madeBy: name => `By ${name}`,
     goalCount: (metCount, count) => `${metCount} of ${count} goals`,
+    playCount: count => countOf(count, 'play'),
     reflection: 'Reflection',
     designDeleted: 'The design has been deleted.',
     commentedOn: title =>
@@ -215,7 +221,11 @@ export const teaching = {
     restore: 'Restore',
     hiddenChip: 'Hidden',
     options: 'Teacher options',
-    hideOption: { design: 'Hide this post', comment: 'Hide this comment' },
+    hideOption: {
+      design: 'Hide this post',
+      maze: 'Hide this maze',
+      comment: 'Hide this comment',
+    },
     confirmHide: {
       title: 'Hide this from the class?',
       message:
@@ -231,8 +241,8 @@ export const teaching = {
     title: 'Reports',
     emptyTitle: 'All clear',
     emptyMessage:
-      "When someone reports a post or a comment from your class, it appears here. Shapeshore's moderators check every report too.",
-    targets: { design: 'Post', comment: 'Comment' },
+      "When someone reports a post, a maze or a comment from your class, it appears here. Shapeshore's moderators check every report too.",
+    targets: { design: 'Post', maze: 'Maze', comment: 'Comment' },
     by: (target, name) => `${target} by ${name}`,
     reportedBy: name => `Reported by ${name ?? 'someone outside the class'}`,
     seenChip: 'Seen',

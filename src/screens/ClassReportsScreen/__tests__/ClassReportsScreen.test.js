@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ClassReportsScreen } from '..';
+import { MAZE_LAYOUT } from '../../../../dev/fakes/mazeFixtures';
 import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import { renderTeacherScreen } from '../../../../dev/fakes/renderTeacherScreen';
 
@@ -33,4 +34,14 @@ test('content from outside the class cannot be hidden', async () => {
   await renderReport({ canHide: false });
   await screen.findByRole('button', { name: 'Seen it' });
   expect(screen.queryByRole('button', { name: 'Hide' })).toBeNull();
+});
+
+test('a reported maze is drawn, and can be hidden', async () => {
+  const maze = { id: null, title: 'Twisty Garden', layout: MAZE_LAYOUT };
+  await renderReport({ targetType: 'maze', design: null, maze });
+  await screen.findByText('Maze by Amira');
+  expect(screen.getByTestId('maze-thumbnail')).toBeOnTheScreen();
+  await pressButtons('Hide');
+  await screen.findByRole('button', { name: 'Restore' });
+  expect(screen.getByText('Twisty Garden')).toBeOnTheScreen();
 });

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { MazeThumbnail } from '../../../components/MazeThumbnail';
 import { AsyncButton } from '../../../components/teaching/AsyncButton';
 import { getStudentName } from '../../../components/teaching/describeStudent';
 import { HiddenChip } from '../../../components/teaching/HiddenChip';
 import { HideButton } from '../../../components/teaching/HideButton';
-import { ViewableThumbnail } from '../../../components/teaching/ViewableThumbnail';
+import {
+  THUMBNAIL_SIZE,
+  ViewableThumbnail,
+} from '../../../components/teaching/ViewableThumbnail';
 import { QuotedComment, WorkCard } from '../../../components/teaching/WorkCard';
 import { useClassActions } from '../../../hooks/useClassActions';
 import { useClassStudents } from '../../../hooks/useClasses';
@@ -15,27 +19,35 @@ import { strings } from '../../../translations';
 const text = strings.teaching.reports;
 
 export function ReportCard({ classId, report }) {
-  const { targetType, targetId, design, commentBody, reporter } = report;
+  const { targetType, targetId, design, maze, commentBody, reporter } = report;
   const actions = useClassActions(classId);
   const { students = [] } = useClassStudents(classId);
   const getName = maker =>
     getStudentName(students.find(({ id }) => id === maker.id) ?? maker);
   const authorName = getName(report.author);
   const isComment = targetType === 'comment';
+  const isDesign = targetType === 'design';
+
+  function renderPicture() {
+    if (maze) {
+      return <MazeThumbnail layout={maze.layout} size={THUMBNAIL_SIZE} />;
+    }
+    return (
+      design.scenePath && (
+        <ViewableThumbnail
+          design={design}
+          studentName={isComment ? undefined : authorName}
+        />
+      )
+    );
+  }
 
   return (
     <WorkCard
       testID="class-report"
       title={text.by(text.targets[targetType], authorName)}
       timestamp={report.createdAt}
-      picture={
-        design.scenePath && (
-          <ViewableThumbnail
-            design={design}
-            studentName={isComment ? undefined : authorName}
-          />
-        )
-      }
+      picture={renderPicture()}
       chips={
         <>
           <Chip
@@ -53,12 +65,12 @@ export function ReportCard({ classId, report }) {
         <AppText variant="bodyBold">
           {isComment
             ? strings.teaching.student.commentedOn(design.title)
-            : design.title}
+            : (maze ?? design).title}
         </AppText>
-        {!isComment && Boolean(design.description) && (
+        {isDesign && Boolean(design.description) && (
           <AppText>{design.description}</AppText>
         )}
-        {!isComment && design.tags.length > 0 && (
+        {isDesign && design.tags.length > 0 && (
           <AppText variant="captionBold" color={colors.primary}>
             {strings.moderation.tags(design.tags)}
           </AppText>

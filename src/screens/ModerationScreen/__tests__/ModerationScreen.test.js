@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ModerationScreen } from '..';
 import { createErrorReply } from '../../../../dev/fakes/createErrorReply';
+import { MAZE_LAYOUT } from '../../../../dev/fakes/mazeFixtures';
 import { renderWithSocket } from '../../../../dev/fakes/renderWithSocket';
 import { ToastHost } from '../../../components/ToastHost';
 
@@ -48,6 +49,14 @@ test("shows a design's text, author, reasons and counts", async () => {
   ]) {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   }
+});
+
+test('shows a maze with its title and picture', async () => {
+  const maze = { id: null, title: 'Twisty Garden', layout: MAZE_LAYOUT };
+  await renderQueue([{ targetType: 'maze', design: null, maze }]);
+  expect(screen.getByText('Maze · 1 report')).toBeOnTheScreen();
+  expect(screen.getByText('Twisty Garden')).toBeOnTheScreen();
+  expect(screen.getByTestId('maze-thumbnail')).toBeOnTheScreen();
 });
 
 test('shows a comment with its design, also once that is no longer shared', async () => {

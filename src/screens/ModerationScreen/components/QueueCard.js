@@ -10,7 +10,11 @@ import { strings } from '../../../translations';
 import { ReportedContent } from './ReportedContent';
 
 const text = strings.moderation;
-const TARGET_ICONS = { design: 'cube', comment: 'chat' };
+const TARGET_ICONS = {
+  design: 'cube',
+  comment: 'chat',
+  maze: 'gamepad-variant',
+};
 
 /** One reported target. `isLocked` ignores taps without dimming the buttons. */
 export function QueueCard({

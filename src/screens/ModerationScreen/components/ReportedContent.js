@@ -4,11 +4,13 @@ import { Chip } from '../../../components/Chip';
 import { SharedThumbnail } from '../../../components/gallery/SharedThumbnail';
 import { HeroAvatar } from '../../../components/HeroAvatar';
 import { Icon } from '../../../components/Icon';
+import { MazeThumbnail } from '../../../components/MazeThumbnail';
 import { PressableScale } from '../../../components/PressableScale';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 const text = strings.moderation;
+const THUMBNAIL_SIZE = 116;
 
 /** A button that opens the 3D view, or a plain view when there is nothing to open. */
 function ViewerLink({ design, onPress, ...viewProps }) {
@@ -21,6 +23,33 @@ function ViewerLink({ design, onPress, ...viewProps }) {
     />
   ) : (
     <View {...viewProps} />
+  );
+}
+
+function Author({ author }) {
+  return (
+    <View style={styles.author}>
+      <HeroAvatar maker={author} size={24} />
+      <AppText
+        variant="captionBold"
+        color={colors.textSecondary}
+        style={styles.authorName}
+      >
+        {author.displayName}
+      </AppText>
+    </View>
+  );
+}
+
+function ReportedMaze({ item: { maze, author } }) {
+  return (
+    <View style={styles.row}>
+      <MazeThumbnail layout={maze.layout} size={THUMBNAIL_SIZE} />
+      <View style={styles.text}>
+        <AppText variant="subheading">{maze.title}</AppText>
+        <Author author={author} />
+      </View>
+    </View>
   );
 }
 
@@ -40,16 +69,7 @@ function ReportedDesign({ item: { design, author }, onView }) {
       </ViewerLink>
       <View style={styles.text}>
         <AppText variant="subheading">{design.title}</AppText>
-        <View style={styles.author}>
-          <HeroAvatar maker={author} size={24} />
-          <AppText
-            variant="captionBold"
-            color={colors.textSecondary}
-            style={styles.authorName}
-          >
-            {author.displayName}
-          </AppText>
-        </View>
+        <Author author={author} />
         {Boolean(design.description) && <AppText>{design.description}</AppText>}
         {design.tags.length > 0 && (
           <AppText variant="captionBold" color={colors.primary}>
@@ -91,6 +111,9 @@ function ReportedComment({ item: { design, author, commentBody }, onView }) {
 
 /** The target as it was when reported, never truncated. `onView` opens its design in 3D. */
 export function ReportedContent({ item, onView }) {
+  if (item.maze) {
+    return <ReportedMaze item={item} />;
+  }
   const Content =
     item.targetType === 'comment' ? ReportedComment : ReportedDesign;
   return <Content item={item} onView={item.design.scenePath && onView} />;
@@ -100,7 +123,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   designLink: { alignSelf: 'flex-start' },
-  designThumbnail: { width: 116, borderRadius: radii.control },
+  designThumbnail: { width: THUMBNAIL_SIZE, borderRadius: radii.control },
   viewChip: {
     position: 'absolute',
     right: spacing.xs,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SharedThumbnail } from '../../../components/gallery/SharedThumbnail';
+import { MazeThumbnail } from '../../../components/MazeThumbnail';
 import { PressableScale } from '../../../components/PressableScale';
 import { Skeleton } from '../../../components/Skeleton';
 import { useRelativeTime } from '../../../hooks/useRelativeTime';
@@ -12,7 +13,7 @@ import { ICON_SIZE, NotificationIcon } from './NotificationIcon';
 const THUMBNAIL_SIZE = 60;
 
 export function NotificationRow({ notification, isNew, onPress }) {
-  const { type, actors, designId, challenge } = notification;
+  const { type, actors, designId, challenge, maze } = notification;
   const thumbnailPath =
     challenge?.illustrationPath ?? notification.thumbnailPath;
   const { sentenceParts, detail } = describeNotification(notification);
@@ -62,6 +63,7 @@ export function NotificationRow({ notification, isNew, onPress }) {
           </AppText>
         </View>
       </View>
+      {maze && <MazeThumbnail layout={maze.layout} size={THUMBNAIL_SIZE} />}
       {thumbnailPath && (
         <SharedThumbnail
           design={{ id: designId, thumbnailPath }}

@@ -47,6 +47,7 @@ test('a submission shows its goals and reflection, also once its design is delet
 
 test.each([
   ['posts', 'Posts', 'hidden-designs/{designId}'],
+  ['mazes', 'Mazes', 'hidden-mazes/{mazeId}'],
   ['comments', 'Comments', 'hidden-comments/{commentId}'],
 ])('%s can be hidden and restored', async (listName, tabName, path) => {
   const { fakeApi } = await renderStudent({ listName });

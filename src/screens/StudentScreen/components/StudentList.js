@@ -14,6 +14,7 @@ import { colors, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { CommentCard } from './CommentCard';
 import { DesignCard } from './DesignCard';
+import { MazeCard } from './MazeCard';
 import { PostCard } from './PostCard';
 import { SubmissionCard } from './SubmissionCard';
 
@@ -23,6 +24,7 @@ const LISTS = {
   designs: { Card: DesignCard, image: images.emptyWorkshop, isGrid: true },
   submissions: { Card: SubmissionCard, image: images.designSteps.test },
   posts: { Card: PostCard, image: images.emptyGallery },
+  mazes: { Card: MazeCard, image: images.emptyGallery },
   comments: { Card: CommentCard, image: images.communityRules },
 };
 
