@@ -11,6 +11,7 @@ from shapeshore.api.pagination import split_page
 from shapeshore.blocks.models import Block
 from shapeshore.database import db
 from shapeshore.errors import ApiError, NotFoundError
+from shapeshore.friends.service import end_friendship, publish_friends_change
 from shapeshore.realtime.events import EventType, get_user_room, publish_after_commit
 from shapeshore.visibility import policy
 from shapeshore.visibility.viewer import Viewer
@@ -37,6 +38,7 @@ def add_block(viewer: Viewer, user_id: UUID) -> None:
         .returning(Block.blocked_id)
     )
     if inserted_id:
+        end_friendship(viewer.id, user_id)
         _publish_block_change(viewer.id, user_id)
     db.session.commit()
 
@@ -68,6 +70,7 @@ def list_blocks(viewer: Viewer, limit: int, cursor: int | None = None) -> BlockP
 
 
 def _publish_block_change(*user_ids: UUID) -> None:
+    publish_friends_change(*user_ids)
     for user_id in user_ids:
         publish_after_commit(EventType.GALLERY, get_user_room(user_id))
         publish_after_commit(EventType.NOTIFICATION, get_user_room(user_id))

@@ -22,6 +22,11 @@ class NotificationType(StrEnum):
     JOIN_APPROVED = "join_approved"
     ASSIGNMENT = "assignment"
     FEEDBACK = "feedback"
+    FRIEND_REQUEST = "friend_request"
+    FRIEND_ACCEPTED = "friend_accepted"
+    MAZE_CHALLENGE = "maze_challenge"
+    MAZE_CHALLENGE_PLAYED = "maze_challenge_played"
+    MAZE_CHALLENGE_BEATEN = "maze_challenge_beaten"
 
 
 class Notification(Model):

@@ -24,6 +24,7 @@ class EventType(StrEnum):
     CLASS = "class.changed"
     MEMBERSHIP = "membership"
     ASSIGNMENT = "assignment"
+    FRIENDS = "friends"
 
 
 def get_user_room(user_id: UUID) -> str:
