@@ -3,6 +3,7 @@ import { ACCESSORY_TILE_ARTWORKS } from './artworks/accessoryTiles';
 import { BADGE_ARTWORKS } from './artworks/badges';
 import { BRANDING_ARTWORKS } from './artworks/branding';
 import { CLASS_ACCOUNT_ARTWORKS } from './artworks/classAccounts';
+import { COMPETITION_ARTWORKS } from './artworks/competitions';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
@@ -33,6 +34,7 @@ export const ARTWORKS = [
   ...REWARD_ARTWORKS,
   ...ACCESSORY_TILE_ARTWORKS,
   ...BADGE_ARTWORKS,
+  ...COMPETITION_ARTWORKS,
   ...DESIGN_STEP_ARTWORKS,
   ...PORTRAIT_ARTWORKS,
   ...SHAPE_ARTWORKS,

@@ -9,6 +9,7 @@ from flask import Flask
 from shapeshore.accounts.tasks import purge_expired_sessions
 from shapeshore.app import create_app
 from shapeshore.challenges.tasks import schedule_daily_challenges
+from shapeshore.competitions.tasks import advance_competitions
 from shapeshore.designs.tasks import purge_expired_mutations
 from shapeshore.mail.tasks import deliver_mail
 from shapeshore.media.tasks import purge_unreferenced_media
@@ -19,6 +20,7 @@ PERIODIC_TASKS = (
     (purge_expired_mutations, crontab(hour=3, minute=10)),
     (purge_unreferenced_media, crontab(minute=20)),
     (schedule_daily_challenges, crontab(minute=40)),
+    (advance_competitions, crontab()),
     (deliver_mail, crontab()),
     (deliver_notifications, crontab()),
 )

@@ -33,6 +33,7 @@ const MEDAL_STYLES = {
   explorer: [circle, silver, green, blue],
   level_five: [shield, silver, green, orange],
   level_ten: [shield, gold, blue, red],
+  competition_winner: [sunburst, gold, MAGENTA, blue],
 };
 
 function defineBadge([badgeId, [shape, metal, color, ribbonColor]]) {

@@ -79,6 +79,21 @@ function addTrophyCup(batch) {
   );
 }
 
+function addPodium(batch) {
+  [
+    [-0.52, 0.5, sky],
+    [0, 0.74, white],
+    [0.52, 0.34, sky],
+  ].forEach(([x, height, color]) =>
+    batch.addBox(color, {
+      size: [0.52, height, 0.4],
+      radius: 0.06,
+      position: [x, height / 2 - 0.68, 0.25],
+    }),
+  );
+  addStar(batch, { scale: 0.46, position: [0, 0.48, 0.3] });
+}
+
 function addThreeStars(batch) {
   [-1, 1].forEach(side =>
     addStar(batch, {
@@ -245,4 +260,5 @@ export const BADGE_EMBLEMS = {
   explorer: addCompass,
   level_five: addFive,
   level_ten: addTen,
+  competition_winner: addPodium,
 };

@@ -30,6 +30,9 @@ class AuditAction(StrEnum):
     CHANGE_DUE_DATE = "change_due_date"
     WITHDRAW = "withdraw"
     SEND_FEEDBACK = "send_feedback"
+    EDIT = "edit"
+    AWARD = "award"
+    ANNOUNCE = "announce"
 
 
 class AuditTargetType(StrEnum):
@@ -38,6 +41,8 @@ class AuditTargetType(StrEnum):
     DESIGN = "design"
     COMMENT = "comment"
     MAZE = "maze"
+    ENTRY = "entry"
+    COMPETITION = "competition"
     CLASS = "class"
     USER = "user"
     ASSIGNMENT = "assignment"

@@ -15,6 +15,7 @@ class Metric(StrEnum):
     REFLECTION_COUNT = auto()
     CURRICULUM_TAG_COUNT = auto()
     LEVEL = auto()
+    WIN_COUNT = auto()
 
 
 @dataclass(frozen=True)
@@ -41,4 +42,5 @@ BADGES = (
     Badge("explorer", Metric.CURRICULUM_TAG_COUNT, 4),
     Badge("level_five", Metric.LEVEL, 5),
     Badge("level_ten", Metric.LEVEL, 10),
+    Badge("competition_winner", Metric.WIN_COUNT, 1),
 )

@@ -13,6 +13,7 @@ from shapeshore.classes.events import publish_class_changed
 from shapeshore.classes.models import SchoolClass, SeenReport
 from shapeshore.classes.types import ClassReport, ClassReportPage
 from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.competitions.models import CompetitionEntry, EntryStatus
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus
 from shapeshore.errors import NotFoundError
@@ -31,6 +32,7 @@ def list_reports(
     author, reporter = aliased(User, name="author"), aliased(User, name="reporter")
     is_about_design = Report.target_type == TargetType.DESIGN
     is_about_maze = Report.target_type == TargetType.MAZE
+    is_about_entry = Report.target_type == TargetType.ENTRY
     query = (
         select(
             Report,
@@ -43,11 +45,13 @@ def list_reports(
             case(
                 (is_about_design, teaching.build_post_filter(school_class.id)),
                 (is_about_maze, teaching.build_maze_filter(school_class.id)),
+                (is_about_entry, teaching.build_entry_filter(school_class.id)),
                 else_=teaching.build_comment_filter(school_class.id),
             ).label("can_hide"),
             case(
                 (is_about_design, Design.status == DesignStatus.HIDDEN),
                 (is_about_maze, Maze.status == MazeStatus.HIDDEN),
+                (is_about_entry, CompetitionEntry.status == EntryStatus.HIDDEN),
                 else_=Comment.status == CommentStatus.HIDDEN,
             ).label("is_hidden"),
         )
@@ -55,6 +59,7 @@ def list_reports(
         .outerjoin(DesignSnapshot, DesignSnapshot.id == Report.snapshot_id)
         .outerjoin(Design, Design.id == Report.design_id)
         .outerjoin(Maze, Maze.id == Report.maze_id)
+        .outerjoin(CompetitionEntry, and_(is_about_entry, CompetitionEntry.id == Report.target_id))
         .join(author, author.id == Report.author_id)
         .join(reporter, reporter.id == Report.reporter_id)
         .outerjoin(

@@ -29,6 +29,7 @@ from shapeshore.visibility.audience import check_class_membership, resolve_audie
 
 __all__ = [
     "ShareRequest",
+    "check_not_taken_down",
     "hide_design",
     "lock_design",
     "lock_design_with_owner",
@@ -59,7 +60,7 @@ def lock_design_with_owner(design_id: UUID) -> Design | None:
 
 def publish_design(owner: User, design: Design, request: ShareRequest) -> None:
     """Share the design's current revision, replacing any earlier shared version."""
-    _check_not_taken_down(design)
+    check_not_taken_down(design)
     if request.revision not in {None, design.revision}:
         raise ApiError(
             409, "design_changed", "This design has changed. Have a look, then share it again."
@@ -106,7 +107,7 @@ def hide_design(design: Design, user_id: UUID) -> None:
 
 def unhide_design(design: Design) -> None:
     """Restore the snapshot that the owner hid."""
-    _check_not_taken_down(design)
+    check_not_taken_down(design)
     if design.status is DesignStatus.DRAFT:
         raise ApiError(409, "design_not_shared", "This design hasn't been shared yet.")
     if design.status is DesignStatus.HIDDEN:
@@ -126,7 +127,7 @@ def remove_design(design: Design, moderator_id: UUID) -> None:
     _set_status(design, DesignStatus.REMOVED, moderator_id, was_public=design.is_public)
 
 
-def _check_not_taken_down(design: Design) -> None:
+def check_not_taken_down(design: Design) -> None:
     if design.status is DesignStatus.REMOVED or _is_copy_of_removed_design(design):
         raise ApiError(
             409, "design_removed", "A moderator removed this design, so it can't be shared again."

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select, update
 
 from shapeshore.challenges.models import ChallengeSubmission
+from shapeshore.competitions.models import CompetitionEntry
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot
 from shapeshore.media import retention
@@ -18,6 +19,7 @@ _IS_UNUSED = (
     ~_HAS_OPEN_REPORT
     & ~exists().where(Design.shared_snapshot_id == DesignSnapshot.id)
     & ~exists().where(ChallengeSubmission.snapshot_id == DesignSnapshot.id)
+    & ~exists().where(CompetitionEntry.snapshot_id == DesignSnapshot.id)
 )
 
 
@@ -47,10 +49,17 @@ def create_snapshot(
 
 
 def fill_missing_thumbnails(design: Design) -> Sequence[UUID]:
-    """Give the design's thumbnail to snapshots that preceded its upload; return their ids."""
+    """Give the design's thumbnail to snapshots that preceded its upload; return their ids.
+
+    An entry with a placement is left as the moderator judged it, because under-13s see winners.
+    """
+    is_placed = exists().where(
+        CompetitionEntry.snapshot_id == DesignSnapshot.id, CompetitionEntry.placement.is_not(None)
+    )
     return db.session.scalars(
         update(DesignSnapshot)
         .filter_by(design_id=design.id, revision=design.revision, thumbnail_key=None)
+        .where(~is_placed)
         .values(thumbnail_key=design.thumbnail_key)
         .returning(DesignSnapshot.id)
     ).all()

@@ -10,6 +10,9 @@ from shapeshore.audit.models import AuditAction
 from shapeshore.audit.service import record_action
 from shapeshore.clock import get_current_time
 from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.competitions.lookups import lock_entry
+from shapeshore.competitions.models import CompetitionEntry, EntryStatus
+from shapeshore.competitions.takedowns import remove_entry
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignStatus
 from shapeshore.designs.sharing import lock_design_with_owner, remove_design
@@ -30,6 +33,8 @@ from shapeshore.realtime.events import (
 )
 from shapeshore.reports.models import Report, ReportStatus, TargetType
 from shapeshore.reports.targets import lock_post_owner
+
+Target = Design | Maze | Comment | CompetitionEntry
 
 
 def apply_decision(moderator: User, decision: Decision) -> DecisionOutcome:
@@ -64,10 +69,12 @@ def apply_decision(moderator: User, decision: Decision) -> DecisionOutcome:
     return DecisionOutcome.APPLIED
 
 
-def _lock_target(target_type: TargetType, target_id: UUID) -> Design | Maze | Comment | None:
+def _lock_target(target_type: TargetType, target_id: UUID) -> Target | None:
     """Return the target, or None if it is deleted or was never published."""
     if target_type is TargetType.COMMENT:
         return db.session.get(Comment, target_id, with_for_update={"key_share": True})
+    if target_type is TargetType.ENTRY:
+        return lock_entry(target_id)
     if target_type is TargetType.MAZE:
         maze = lock_maze_with_owner(target_id)
         return maze if maze and maze.status is not MazeStatus.DRAFT else None
@@ -100,7 +107,7 @@ def _has_same_content(report: Report, other: Report) -> bool:
     return report.snapshot_id == other.snapshot_id
 
 
-def _remove_target(moderator: User, target: Design | Maze | Comment | None) -> bool:
+def _remove_target(moderator: User, target: Target | None) -> bool:
     """Return whether there was anything left to remove."""
     if isinstance(target, Design) and target.status is not DesignStatus.REMOVED:
         remove_design(target, moderator.id)
@@ -110,6 +117,9 @@ def _remove_target(moderator: User, target: Design | Maze | Comment | None) -> b
     if isinstance(target, Maze) and target.status is not MazeStatus.REMOVED:
         remove_maze(target, moderator.id)
         add_notification(target.owner_id, NotificationType.REMOVED, maze_id=target.id)
+        return True
+    if isinstance(target, CompetitionEntry) and target.status is not EntryStatus.REMOVED:
+        remove_entry(target, moderator)
         return True
     if isinstance(target, Comment) and target.status is not CommentStatus.REMOVED:
         _remove_comment(moderator, target)

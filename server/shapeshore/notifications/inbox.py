@@ -18,6 +18,7 @@ from shapeshore.classes.memberships import IS_UNARCHIVED
 from shapeshore.classes.models import ClassMember, SchoolClass
 from shapeshore.clock import get_current_time
 from shapeshore.comments.models import Comment
+from shapeshore.competitions.models import Competition, CompetitionEntry
 from shapeshore.database import db
 from shapeshore.designs.models import Design, DesignSnapshot
 from shapeshore.likes.models import Like
@@ -49,6 +50,8 @@ class NotificationView:
     class_name: str | None
     challenge: Challenge | None
     maze: Maze | None
+    competition: Competition | None
+    placement: int | None
     is_read: bool
     created_at: datetime
 
@@ -157,7 +160,13 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
         .where(
             Notification.user_id == viewer.id,
             or_(Notification.assignment_id.is_(None), IS_ASSIGNED),
-            or_(_IS_TAKEDOWN, membership_exists, cause_is_visible, own_maze_is_visible),
+            or_(
+                _IS_TAKEDOWN,
+                Notification.competition_id.is_not(None),
+                membership_exists,
+                cause_is_visible,
+                own_maze_is_visible,
+            ),
         )
     )
 
@@ -196,6 +205,8 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
             Comment.body.label("comment_body"),
             SchoolClass.name.label("class_name"),
             Challenge,
+            Competition,
+            CompetitionEntry.placement,
             Maze,
         )
         .select_from(Notification)
@@ -207,6 +218,15 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
         .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
         .outerjoin(Assignment, Assignment.id == Notification.assignment_id)
         .outerjoin(Challenge, Challenge.id == Assignment.challenge_id)
+        .outerjoin(Competition, Competition.id == Notification.competition_id)
+        .outerjoin(
+            CompetitionEntry,
+            and_(
+                Notification.type == NotificationType.COMPETITION_RESULT,
+                CompetitionEntry.competition_id == Notification.competition_id,
+                CompetitionEntry.user_id == viewer.id,
+            ),
+        )
         # The relationship's default inner join would drop the rows that have no challenge.
         .options(joinedload(Challenge.template, innerjoin=False))
         .where(Notification.user_id == viewer.id)
@@ -231,6 +251,8 @@ def _present_notification(
         class_name=row.class_name,
         challenge=row.Challenge,
         maze=row.Maze,
+        competition=row.Competition,
+        placement=row.placement,
         is_read=row.is_read,
         created_at=notification.created_at,
     )

@@ -22,6 +22,8 @@ class NotificationType(StrEnum):
     JOIN_APPROVED = "join_approved"
     ASSIGNMENT = "assignment"
     FEEDBACK = "feedback"
+    COMPETITION_CLOSED = "competition_closed"
+    COMPETITION_RESULT = "competition_result"
     FRIEND_REQUEST = "friend_request"
     FRIEND_ACCEPTED = "friend_accepted"
     MAZE_CHALLENGE = "maze_challenge"
@@ -65,6 +67,9 @@ class Notification(Model):
     )
     assignment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("assignments.id", ondelete="CASCADE"), index=True
+    )
+    competition_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("competitions.id", ondelete="CASCADE"), index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]

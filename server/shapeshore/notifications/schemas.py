@@ -16,6 +16,12 @@ class NotificationChallengeSchema(CamelCaseSchema):
     illustration_path = ImagePath(required=True, attribute="template.illustration_hash")
 
 
+class NotificationCompetitionSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    theme = fields.String(required=True)
+    art_id = fields.String(required=True)
+
+
 class NotificationSchema(CamelCaseSchema):
     id = fields.UUID(required=True, metadata={"description": "For likes, that of the newest."})
     type = fields.Enum(NotificationType, by_value=fields.String, required=True)
@@ -43,6 +49,10 @@ class NotificationSchema(CamelCaseSchema):
         required=True,
         allow_none=True,
         metadata={"description": "The recipient's own maze."},
+    )
+    competition = fields.Nested(NotificationCompetitionSchema, required=True, allow_none=True)
+    placement = fields.Integer(
+        required=True, allow_none=True, metadata={"description": "Set in a winner's result."}
     )
     is_read = fields.Boolean(required=True)
     created_at = Timestamp(required=True)

@@ -25,6 +25,7 @@ def add_notification(
     maze_id: UUID | None = None,
     class_id: UUID | None = None,
     assignment_id: UUID | None = None,
+    competition_id: UUID | None = None,
 ) -> None:
     """Add a row to the current transaction, unless `user_id` is the actor or the system account.
 
@@ -42,6 +43,7 @@ def add_notification(
         "maze_id": maze_id,
         "class_id": class_id,
         "assignment_id": assignment_id,
+        "competition_id": competition_id,
     }
     if notification_type in _NON_REPEATING_TYPES and db.session.scalar(
         select(exists(select(Notification.id).filter_by(**values)))

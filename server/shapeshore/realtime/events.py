@@ -24,6 +24,7 @@ class EventType(StrEnum):
     CLASS = "class.changed"
     MEMBERSHIP = "membership"
     ASSIGNMENT = "assignment"
+    COMPETITION = "competition"
     FRIENDS = "friends"
 
 

@@ -15,6 +15,7 @@ class TargetType(StrEnum):
     DESIGN = "design"
     COMMENT = "comment"
     MAZE = "maze"
+    ENTRY = "entry"
 
 
 class ReportReason(StrEnum):
@@ -53,7 +54,7 @@ class Report(Model):
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     reason: Mapped[ReportReason]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
-    # The reported design or the design of the reported comment, and its shared snapshot.
+    # The design that is reported, commented on or entered, and the snapshot that was visible.
     design_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("designs.id", ondelete="SET NULL"), index=True
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from shapeshore.classes.events import publish_student_changed
+from shapeshore.competitions.lookups import get_visible_entry
 from shapeshore.database import db
 from shapeshore.errors import ApiError
 from shapeshore.mazes.lookups import get_visible_maze
@@ -66,6 +67,13 @@ def _read_content(viewer: Viewer, target_type: TargetType, target_id: UUID) -> d
         maze = get_visible_maze(viewer, target_id)
         content = {"title": maze.title, "layout": maze.layout}
         return {"author_id": maze.owner_id, "maze_id": maze.id, "maze_content": content}
+    if target_type is TargetType.ENTRY:
+        entry = get_visible_entry(viewer, target_id)
+        return {
+            "author_id": entry.user_id,
+            "design_id": entry.design_id,
+            "snapshot_id": entry.snapshot_id,
+        }
     comment = get_visible_comment(viewer, target_id) if target_type is TargetType.COMMENT else None
     design = get_visible_design(viewer, comment.design_id if comment else target_id)
     return {

@@ -27,6 +27,7 @@ from shapeshore.accounts.system_account import SYSTEM_USER_ID
 from shapeshore.blocks.models import Block
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
 from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.competitions.models import Competition, CompetitionEntry, EntryStatus
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
 from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
@@ -42,6 +43,15 @@ IS_SHARED = Design.status == literal(DesignStatus.SHARED.value, literal_execute=
 IS_PUBLISHED = Maze.status == literal(MazeStatus.PUBLISHED.value, literal_execute=True)
 _PUBLIC = literal(Visibility.PUBLIC.value, literal_execute=True)
 IS_PUBLIC = Design.visibility == _PUBLIC
+# A design's removal, or its hiding by a teacher, also applies to its competition entries.
+IS_ENTRY_DESIGN_AVAILABLE = (
+    exists()
+    .where(
+        Design.id == CompetitionEntry.design_id,
+        or_(Design.hidden_by_user_id.is_(None), Design.hidden_by_user_id == Design.owner_id),
+    )
+    .correlate_except(Design)
+)
 
 
 class CommentMode(StrEnum):
@@ -85,6 +95,21 @@ def build_class_maze_filter(viewer: Viewer) -> Predicate:
     return and_(build_maze_filter(viewer), _build_class_filter(viewer, Maze))
 
 
+def build_entry_filter(viewer: Viewer) -> Predicate:
+    """Match the competition entries whose snapshot `viewer` may see."""
+    return and_(build_entrant_filter(viewer), IS_ENTRY_DESIGN_AVAILABLE)
+
+
+def build_entrant_filter(viewer: Viewer) -> Predicate:
+    """Match the entries that `viewer` may see, including those whose design is deleted."""
+    return and_(
+        CompetitionEntry.status == EntryStatus.VISIBLE,
+        _build_entry_audience_filter(viewer),
+        build_not_blocked_filter(viewer, CompetitionEntry.user_id),
+        _build_not_reported_filter(viewer, TargetType.ENTRY, CompetitionEntry.id),
+    )
+
+
 def build_comment_filter(viewer: Viewer) -> Predicate:
     """Match the comments that `viewer` may read, given that the design is visible."""
     conditions = [
@@ -109,6 +134,11 @@ def build_media_filter(viewer: Viewer) -> Predicate:
             teaching.SNAPSHOT_REFERENCES_MEDIA,
             Design.shared_snapshot_id == DesignSnapshot.id,
             build_design_filter(viewer),
+        ),
+        exists().where(
+            teaching.SNAPSHOT_REFERENCES_MEDIA,
+            CompetitionEntry.snapshot_id == DesignSnapshot.id,
+            build_entry_filter(viewer),
         ),
     ]
     if viewer.is_moderator:
@@ -185,6 +215,17 @@ def can_rate(viewer: Viewer, maze: Maze) -> bool:
     return maze.owner_id != viewer.id
 
 
+def can_enter_competitions(viewer: Viewer) -> bool:
+    return not viewer.is_moderator
+
+
+def can_enter_design(viewer: Viewer, design: Design) -> bool:
+    """A remix of a class-only design can be entered only if the entry reaches no other class."""
+    return design.remix_class_id is None or (
+        viewer.is_minor and viewer.class_ids <= {design.remix_class_id}
+    )
+
+
 def can_feature(post: Design | Maze) -> bool:
     """Featured is all that an under-13 sees of the public gallery, and never an under-13's work."""
     return post.is_public and not post.owner.is_minor
@@ -228,6 +269,19 @@ def _build_audience_filter(viewer: Viewer, model: PostModel) -> Predicate:
     if viewer.class_ids:
         conditions.append(_build_class_filter(viewer, model))
     return or_(*conditions)
+
+
+def _build_entry_audience_filter(viewer: Viewer) -> Predicate:
+    if viewer.is_moderator:
+        return true()
+    conditions: list[Predicate] = [CompetitionEntry.is_public.is_(True)]
+    if viewer.is_minor:
+        announced_ids = select(Competition.id).where(Competition.announced_at.is_not(None))
+        conditions += [
+            CompetitionEntry.placement.is_not(None),
+            CompetitionEntry.competition_id.in_(announced_ids.correlate(None)),
+        ]
+    return or_(CompetitionEntry.user_id.in_(viewer.classmate_ids | {viewer.id}), and_(*conditions))
 
 
 def _build_owner_can_read_filter(viewer: Viewer) -> Predicate:

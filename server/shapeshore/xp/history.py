@@ -9,6 +9,7 @@ from sqlalchemy import Row, case, select
 from shapeshore.accounts.models import User
 from shapeshore.api.pagination import split_page
 from shapeshore.challenges.models import Challenge, ChallengeTemplate
+from shapeshore.competitions.models import Competition
 from shapeshore.database import db
 from shapeshore.designs.models import Design
 from shapeshore.mazes.models import Maze
@@ -43,10 +44,12 @@ def list_xp_history(user: User, limit: int, cursor: int | None = None) -> XpHist
         .order_by(Maze.publish_sequence)
         .limit(1)
     )
+    theme = select(Competition.theme).where(Competition.id == XpEntry.source_id)
     source_title = case(
         (XpEntry.reason == XpReason.FIRST_SAVE, design_title.scalar_subquery()),
         (XpEntry.reason == XpReason.CHALLENGE, challenge_title.scalar_subquery()),
         (XpEntry.reason == XpReason.MAZE, maze_title.scalar_subquery()),
+        (XpEntry.reason == XpReason.COMPETITION, theme.scalar_subquery()),
     ).label("source_title")
     query = (
         select(XpEntry.id, XpEntry.reason, XpEntry.amount, XpEntry.created_at, source_title)

@@ -13,6 +13,7 @@ class XpReason(StrEnum):
     FIRST_SAVE = "first_save"
     CHALLENGE = "challenge"
     MAZE = "maze"
+    COMPETITION = "competition"
 
 
 class XpEntry(Model):
