@@ -2,6 +2,7 @@ import { ShapeList } from '../shapes/ShapeList';
 import {
   addArm,
   addSeatedLegs,
+  addStandingLeg,
   addStandingLegs,
   addStandingSkirt,
   HAND_POSITION,
@@ -25,11 +26,18 @@ const RAISED_ARM_LIFT = 1;
  * Each `add` method draws one joint about its own origin into a `ShapeList`.
  */
 export class CharacterRig {
-  /** @param {(kind: string, partId: string) => boolean} [options.isPartVisible] a hidden part still affects the others' fit */
+  /**
+   * @param {(kind: string, partId: string) => boolean} [options.isPartVisible] a hidden part still affects the others' fit
+   * @param {boolean} [options.isArticulated] leaves standing legs and large wheels out of `addBody`
+   */
   constructor(
     parts,
     colors,
-    { expression = 'happy', isPartVisible = () => true } = {},
+    {
+      expression = 'happy',
+      isPartVisible = () => true,
+      isArticulated = false,
+    } = {},
   ) {
     const { body, outfit, accessories } = parts;
     const [widthScale, heightScale] = body.torsoScale;
@@ -37,6 +45,7 @@ export class CharacterRig {
     this.colors = colors;
     this.expression = expression;
     this.isPartVisible = isPartVisible;
+    this.isArticulated = isArticulated;
     this.garmentColors = {
       ...outfit.getGarmentColors(colors),
       skin: colors.skin,
@@ -74,6 +83,7 @@ export class CharacterRig {
       colors: this.colors,
       fit: hair.fit,
       isSeated: this.isSeated,
+      isArticulated: this.isArticulated,
     };
     accessories
       .filter(
@@ -110,7 +120,7 @@ export class CharacterRig {
       }
       this.addAccessories(batch, 'torso');
     });
-    if (this.isVisible('body')) {
+    if (this.isVisible('body') && (this.isSeated || !this.isArticulated)) {
       (this.isSeated ? addSeatedLegs : addStandingLegs)(
         batch,
         body,
@@ -118,6 +128,13 @@ export class CharacterRig {
       );
     }
     this.addAccessories(batch, 'ground');
+  }
+
+  /** About the hip. */
+  addLeg(batch, side) {
+    batch.addGroup({ position: [0, -this.hipY, 0] }, () =>
+      addStandingLeg(batch, this.parts.body, this.garmentColors, side),
+    );
   }
 
   addHead(batch) {

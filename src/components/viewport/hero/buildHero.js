@@ -1,6 +1,10 @@
 import { Group } from 'three';
 import { CharacterRig } from '../../../modeling/character/CharacterRig';
 import { getCharacterParts } from '../../../modeling/character/getCharacterParts';
+import {
+  addWheel,
+  getWheelTransform,
+} from '../../../modeling/character/parts/accessories/wheelchair';
 import { EYE_Y, SIDES } from '../../../modeling/character/parts/skull';
 import { buildMesh } from '../shapes/ShapeBatch';
 import { applyHeroPose, STANDING_POSE } from './poseHero';
@@ -20,13 +24,29 @@ function chooseDetail(rig, { detail = 1, maxTriangleCount }) {
   return chosenDetail;
 }
 
+function buildLeg(rig, buildJoint, side) {
+  const leg = buildJoint(batch => rig.addLeg(batch, side));
+  leg.position.y = rig.hipY;
+  return leg;
+}
+
+/** The wheel spins about its own Z axis. */
+function buildWheel(rig, buildJoint, side) {
+  const wheel = buildJoint(batch => addWheel(batch, rig.colors.outfit));
+  const { position, rotation } = getWheelTransform(rig.parts.body, side);
+  wheel.position.fromArray(position);
+  wheel.rotation.set(...rotation, 'YXZ');
+  return wheel;
+}
+
 /**
  * Builds a hero about 3 units tall, standing on y = 0 and facing +Z, as five meshes.
  * @param {{ partIds: object, colors: { skin: string, hair: string, outfit: string } }} character
  * @param {object} [options] those of `CharacterRig`, and:
  * @param {number} [options.detail] multiplies segment counts
  * @param {number} [options.maxTriangleCount] lowers `detail` until the hero fits
- * @returns the `root` group and the joints that `applyHeroPose` moves
+ * @returns the `root` group and the joints that `applyHeroPose` moves. With `isArticulated`, either
+ *   `legs` or `wheels` holds two more meshes, the right one first.
  */
 export function buildHero({ partIds, colors }, options) {
   return assembleHero(getCharacterParts(partIds), colors, options);
@@ -50,9 +70,15 @@ export function assembleHero(parts, colors, options = {}) {
     return arm;
   });
 
+  const articulatedSides = rig.isArticulated ? SIDES : [];
+  const buildLowerJoint = rig.isSeated ? buildWheel : buildLeg;
+  const lowerJoints = articulatedSides.map(side =>
+    buildLowerJoint(rig, buildJoint, side),
+  );
+
   eyes.position.y = EYE_Y;
   head.position.fromArray(rig.headPosition);
-  torso.add(head.add(eyes), rightArm, leftArm);
+  torso.add(head.add(eyes), rightArm, leftArm, ...lowerJoints);
 
   const hero = {
     root: new Group().add(torso),
@@ -61,6 +87,8 @@ export function assembleHero(parts, colors, options = {}) {
     eyes,
     leftArm,
     rightArm,
+    legs: rig.isSeated ? [] : lowerJoints,
+    wheels: rig.isSeated ? lowerJoints : [],
   };
   applyHeroPose(hero, STANDING_POSE);
   return hero;

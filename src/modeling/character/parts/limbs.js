@@ -33,33 +33,36 @@ function addShoe(batch, color, transform) {
   });
 }
 
-export function addStandingLegs(
+export function addStandingLeg(
   batch,
   { hipY, torsoScale, limbScale },
   { legs, shins, shoes },
+  side,
 ) {
   const radius = 0.16 * limbScale[0];
-  SIDES.forEach(side => {
-    const x = side * 0.21 * torsoScale[0];
-    batch.addCylinder(legs, {
-      radius,
-      taper: 1.15,
-      height: hipY + 0.04,
-      position: [x, 0.18, 0],
-    });
-    if (shins) {
-      batch.addCylinder(shins, {
-        radius: radius * 1.14,
-        height: (hipY - 0.2) * 0.6,
-        position: [x, 0.19, 0],
-      });
-    }
-    addShoe(batch, shoes, {
-      position: [x, 0, 0.06],
-      rotation: [0, side * 0.16, 0],
-      scale: [limbScale[0], 1, limbScale[2] ** 0.5],
-    });
+  const x = side * 0.21 * torsoScale[0];
+  batch.addCylinder(legs, {
+    radius,
+    taper: 1.15,
+    height: hipY + 0.04,
+    position: [x, 0.18, 0],
   });
+  if (shins) {
+    batch.addCylinder(shins, {
+      radius: radius * 1.14,
+      height: (hipY - 0.2) * 0.6,
+      position: [x, 0.19, 0],
+    });
+  }
+  addShoe(batch, shoes, {
+    position: [x, 0, 0.06],
+    rotation: [0, side * 0.16, 0],
+    scale: [limbScale[0], 1, limbScale[2] ** 0.5],
+  });
+}
+
+export function addStandingLegs(batch, body, colors) {
+  SIDES.forEach(side => addStandingLeg(batch, body, colors, side));
 }
 
 export function addSeatedLegs(

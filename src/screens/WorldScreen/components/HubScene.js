@@ -1,17 +1,10 @@
 import { useFrame, useThree } from '@react-three/fiber';
 import { useEffect, useLayoutEffect } from 'react';
+import { releaseGpuResources } from '../../../components/viewport/releaseGpuResources';
 import { getHubScene } from '../scene/getHubScene';
 
 /** The motion is slow, so half the display's frame rate is enough and saves battery. */
 const FRAME_INTERVAL_MS = 1000 / 30;
-
-/** Frees GPU buffers and the renderer's listeners; the vertex arrays stay for the next mount. */
-function releaseGpuResources(root) {
-  root.traverse(({ geometry, material }) => {
-    geometry?.dispose();
-    material?.dispose();
-  });
-}
 
 /** The island with the hero `character` and the decorations of `level`, seen through `camera`. */
 export function HubScene({ character, level, camera, isAnimated }) {

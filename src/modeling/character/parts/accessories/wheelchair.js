@@ -11,7 +11,7 @@ const CASTER_RADIUS = 0.11;
 const CAMBER = 0.2;
 
 /** Faces +Z. A solid spoke guard prints where spokes would not. */
-function addWheel(batch, color) {
+export function addWheel(batch, color) {
   batch.addTorus(navy, {
     radius: WHEEL_RADIUS - TYRE_RADIUS,
     tubeRadius: TYRE_RADIUS,
@@ -36,14 +36,22 @@ function addWheel(batch, color) {
   batch.addSphere(yellow, { radius: 0.07, position: [0, 0, 0.06] });
 }
 
-/** Stands on y = 0, and is as wide and as deep as `body` needs. */
-export function addWheelchair(batch, { body, colors }) {
-  const [widthScale, , depthScale] = body.torsoScale;
-  const halfWidth = 0.47 * widthScale;
+const AXLE_Y = (WHEEL_RADIUS - TYRE_RADIUS) * Math.cos(CAMBER) + TYRE_RADIUS;
+const getHalfWidth = body => 0.47 * body.torsoScale[0];
+
+export function getWheelTransform(body, side) {
+  return {
+    position: [side * (getHalfWidth(body) + 0.17), AXLE_Y, -0.05],
+    rotation: [-CAMBER, (side * Math.PI) / 2, 0],
+  };
+}
+
+/** Stands on y = 0, and is as wide and as deep as `body` needs. `isArticulated` omits the large wheels. */
+export function addWheelchair(batch, { body, colors, isArticulated }) {
+  const [, , depthScale] = body.torsoScale;
+  const halfWidth = getHalfWidth(body);
   const backZ = -0.36 * depthScale;
   const [, footY, footZ] = FOOTREST_POSITION;
-  const axleY = (WHEEL_RADIUS - TYRE_RADIUS) * Math.cos(CAMBER) + TYRE_RADIUS;
-  const wheelX = halfWidth + 0.17;
 
   batch.addBox(navy, {
     size: [2 * halfWidth, 0.16, 0.5 - backZ],
@@ -60,23 +68,21 @@ export function addWheelchair(batch, { body, colors }) {
     position: [0, footY - 0.03, footZ],
   });
   batch.addRod(silver, {
-    from: [-wheelX, axleY, -0.05],
-    to: [wheelX, axleY, -0.05],
+    from: getWheelTransform(body, -1).position,
+    to: getWheelTransform(body, 1).position,
     radius: 0.07,
   });
   SIDES.forEach(side => {
     const x = side * halfWidth;
     const frameCorner = [x, SEAT_Y - 0.08, 0.5];
     const casterPosition = [x + side * 0.03, CASTER_RADIUS, footZ];
-    batch.addGroup(
-      {
-        position: [side * wheelX, axleY, -0.05],
-        rotation: [-CAMBER, (side * Math.PI) / 2, 0],
-      },
-      () => addWheel(batch, colors.outfit),
-    );
+    if (!isArticulated) {
+      batch.addGroup(getWheelTransform(body, side), () =>
+        addWheel(batch, colors.outfit),
+      );
+    }
     batch.addRod(yellow, {
-      from: [x, axleY, -0.08],
+      from: [x, AXLE_Y, -0.08],
       to: frameCorner,
       radius: 0.06,
     });
