@@ -1,0 +1,1 @@
+export { MazePlayer } from './MazePlayer';
