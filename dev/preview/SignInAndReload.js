@@ -4,7 +4,8 @@ import { useCurrentUser } from '../../src/hooks/useCurrentUser';
 import { useSession } from '../../src/hooks/useSession';
 
 /** Signs in through the app's own session, then restarts the app. */
-export function SignInAndReload({ credentials: { email, password } }) {
+export function SignInAndReload({ credentials }) {
+  const { email, password, loginCode, pictureIds } = credentials;
   const session = useSession();
   const user = useCurrentUser();
   const [errorMessage, setErrorMessage] = useState(null);
@@ -13,7 +14,9 @@ export function SignInAndReload({ credentials: { email, password } }) {
     if (user) {
       await session.signOut();
     }
-    await session.signIn({ email, password });
+    await (email
+      ? session.signIn({ email, password })
+      : session.signInWithPictures({ loginCode, pictureIds }));
     location.reload();
   });
 
@@ -23,7 +26,9 @@ export function SignInAndReload({ credentials: { email, password } }) {
 
   return (
     errorMessage && (
-      <Text>{`\n\n\nSign-in as ${email} failed: ${errorMessage}`}</Text>
+      <Text>{`\n\n\nSign-in as ${
+        email ?? loginCode
+      } failed: ${errorMessage}`}</Text>
     )
   );
 }

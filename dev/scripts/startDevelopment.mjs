@@ -49,7 +49,10 @@ async function printSummary({ lanHost, metroPort, apiUrl }) {
     '',
     'Test logins:',
     ...accounts.map(
-      ({ email, password, label }) => `  ${email}  ${password}  (${label})`,
+      ({ email, password, loginCode, pictureIds, label }) =>
+        `  ${email ?? loginCode}  ${
+          password ?? pictureIds.join(', ')
+        }  (${label})`,
     ),
     '',
     'Press Ctrl-C to stop.',

@@ -1,4 +1,4 @@
-"""Creates the development accounts, their designs and the gallery. Safe to run repeatedly.
+"""Creates the development accounts, their designs, the gallery and a class. Idempotent.
 
 Run from the repository root, with the server's environment variables set:
 
@@ -9,6 +9,7 @@ import json
 from pathlib import Path
 from typing import Any
 
+from class_history import seed_class
 from gallery_activity import seed_gallery
 from maker_history import seed_history
 from sample_designs import SCENE_PATHS, seed_design
@@ -26,7 +27,8 @@ ACCOUNTS_PATH = Path(__file__).parent / "accounts.json"
 
 def seed_database() -> None:
     users_by_label = {}
-    for account in json.loads(ACCOUNTS_PATH.read_bytes()):
+    accounts = json.loads(ACCOUNTS_PATH.read_bytes())
+    for account in (account for account in accounts if "email" in account):
         fill_schedule(get_local_date(account["timeZone"]))
         user = find_user_by_email(account["email"]) or create_account(account)
         users_by_label[account["label"]] = user
@@ -34,6 +36,8 @@ def seed_database() -> None:
             for scene_path in SCENE_PATHS:
                 seed_design(user, scene_path)
     seed_gallery(users_by_label["Level 8 maker"], users_by_label["Moderator"])
+    class_login = next(account for account in accounts if "loginCode" in account)
+    seed_class(users_by_label["Teacher"], class_login)
 
 
 def create_account(account: dict[str, Any]) -> User:

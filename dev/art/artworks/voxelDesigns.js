@@ -6,6 +6,7 @@ import { createVoxelMaterial } from '../../../src/components/viewport/createVoxe
 import { createEmptyScene, serializeScene } from '../../../src/modeling/scene';
 import { encodeVoxelRuns } from '../../../src/modeling/voxel/voxelRuns';
 import { SEED_DESIGNS } from '../designs';
+import { CLASS_WORK } from '../designs/classWork';
 import { SEED_REMIXES } from '../designs/remixes';
 import {
   drawCenteredGrid,
@@ -56,6 +57,10 @@ export const VOXEL_DESIGN_ARTWORKS = [
       { exportScale: STARTER_EXPORT_SCALE },
     ),
   ),
+  ...Object.entries(CLASS_WORK).map(([name, createGrid]) => ({
+    ...defineVoxelArtwork(name, 'dev/seed/classWork', createGrid),
+    paletteQuality: 40,
+  })),
   ...Object.entries(STARTER_DESIGNS).map(([slug, drawDesign]) =>
     defineVoxelArtwork(
       slug,

@@ -2,13 +2,14 @@ const PHONE_HEIGHT_WITH_MARGIN_PX = 900;
 
 const appFrame = document.querySelector('iframe');
 
-function createAccountButton({ label, email, password }) {
+function createAccountButton(account) {
   const button = document.createElement('button');
-  const emailLine = document.createElement('small');
-  emailLine.textContent = email;
-  button.append(label, emailLine);
+  const loginLine = document.createElement('small');
+  loginLine.textContent =
+    account.email ?? [account.loginCode, ...account.pictureIds].join(' ');
+  button.append(account.label, loginLine);
   button.addEventListener('click', () =>
-    appFrame.contentWindow.shapeshorePreview.signIn({ email, password }),
+    appFrame.contentWindow.shapeshorePreview.signIn(account),
   );
   return button;
 }
