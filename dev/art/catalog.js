@@ -6,6 +6,7 @@ import { CLASS_ACCOUNT_ARTWORKS } from './artworks/classAccounts';
 import { COMPETITION_ARTWORKS } from './artworks/competitions';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
+import { GAME_ILLUSTRATION_ARTWORKS } from './artworks/gameIllustrations';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
@@ -29,6 +30,7 @@ import { VOXEL_DESIGN_ARTWORKS } from './artworks/voxelDesigns';
 export const ARTWORKS = [
   ...ILLUSTRATION_ARTWORKS,
   ...GALLERY_ILLUSTRATION_ARTWORKS,
+  ...GAME_ILLUSTRATION_ARTWORKS,
   ...CLASS_ACCOUNT_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,

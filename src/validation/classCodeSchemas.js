@@ -8,7 +8,7 @@ import { strings } from '../translations';
 
 const text = strings.classAccounts;
 
-function createCodeSchema(length, message) {
+export function createCodeSchema(length, message) {
   return Joi.string()
     .custom((typedText, helpers) => {
       const code = normalizeCode(typedText);
