@@ -18,7 +18,7 @@ export const getSharedSceneQuery = (services, scenePath) => ({
   retry: false,
 });
 
-async function downloadScene(client, scenePath) {
+export async function downloadScene(client, scenePath) {
   const response = await client.get(scenePath, {
     // The request carries the token, so `scenePath` must not be able to name another host.
     allowAbsoluteUrls: false,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { images } from '../../assets';
+import { useClass } from '../../hooks/useClasses';
 import { colors } from '../../theme';
 import { strings } from '../../translations';
 import { Button } from '../Button';
@@ -17,13 +18,14 @@ const text = strings.assignments;
 /** A class's assignments: the next one due first, then the past ones from the newest. */
 export function AssignmentsTab({ classId }) {
   const navigation = useNavigation();
+  const { schoolClass } = useClass(classId);
   const resource = useAssignments(classId);
   const { data: assignments } = resource;
 
   if (!assignments) {
     return <PageFallback resource={resource} errorText={text.list.error} />;
   }
-  const assignButton = (
+  const assignButton = !schoolClass?.isArchived && (
     <Button
       icon="clipboard-plus"
       label={text.assignChallenge}

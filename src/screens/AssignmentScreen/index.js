@@ -8,6 +8,7 @@ import {
 } from '../../components/assignments/useAssignments';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
+import { ClassPrintSheet } from '../../components/insights/ClassPrintSheet';
 import { runWithToast } from '../../components/runWithToast';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { colors } from '../../theme';
@@ -57,9 +58,13 @@ export function AssignmentScreen({ navigation, route }) {
           detail={detail}
           onRefresh={resource.refresh}
           onChangeDueDate={() => openSheet('dueDate')}
+          onPrint={() => openSheet('print')}
         />
       ) : (
         <PageFallback resource={resource} errorText={text.error} />
+      )}
+      {detail && (
+        <ClassPrintSheet {...getSheetProps('print')} detail={detail} />
       )}
       <DueDateSheet
         {...getSheetProps('dueDate')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AssignmentsTab } from '../../components/assignments/AssignmentsTab';
 import { IconButton } from '../../components/IconButton';
+import { InsightsTab } from '../../components/insights/InsightsTab';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ActionFooter } from '../../components/teaching/ActionFooter';
 import { QueryFallback } from '../../components/teaching/QueryFallback';
@@ -21,6 +22,7 @@ const text = strings.teaching;
 const TABS = [
   { id: 'students', label: text.tabs.students, Content: StudentsTab },
   { id: 'assignments', label: text.tabs.assignments, Content: AssignmentsTab },
+  { id: 'insights', label: strings.insights.tab, Content: InsightsTab },
 ];
 
 export function ClassScreen({ navigation, route }) {

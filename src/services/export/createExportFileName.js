@@ -1,18 +1,19 @@
 const MAX_STEM_LENGTH = 40;
 const FALLBACK_STEM = 'design';
 
-/**
- * Returns a name that is valid on every file system and needs no shell quoting, such as
- * "Moon-rocket-45mm.stl". The size suffix also rules out Windows' reserved names.
- */
-export function createExportFileName(title, longestSideMm) {
+/** Joins the words of `title` with hyphens: valid on every file system, with no shell quoting. */
+export function createFileStem(title) {
   const words = title
     .normalize('NFC')
     .replace(/['’]/g, '')
     .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu);
-  const stem = Array.from((words ?? [FALLBACK_STEM]).join('-'))
+  return Array.from((words ?? [FALLBACK_STEM]).join('-'))
     .slice(0, MAX_STEM_LENGTH)
     .join('')
     .replace(/-$/, '');
-  return `${stem}-${longestSideMm}mm.stl`;
+}
+
+/** Such as "Moon-rocket-45mm.stl". The size suffix also rules out Windows' reserved names. */
+export function createExportFileName(title, longestSideMm) {
+  return `${createFileStem(title)}-${longestSideMm}mm.stl`;
 }

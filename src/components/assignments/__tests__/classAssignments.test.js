@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   CLASS_ID,
   getDateAfter,
   renderTeacherRoute,
 } from '../../../../dev/fakes/assignmentSetup';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
+import { renderTeacherScreen } from '../../../../dev/fakes/renderTeacherScreen';
+import { strings } from '../../../translations';
 import { AssignmentsTab } from '../AssignmentsTab';
 import { CurrentAssignmentCard } from '../CurrentAssignmentCard';
 
@@ -40,6 +42,16 @@ test('the empty tab leads to the library', async () => {
   const { press, navigation } = await renderWithDueDates(AssignmentsTab, []);
   await press('Assign a challenge');
   expect(navigation.getCurrentRoute().name).toBe('AssignChallenge');
+});
+
+test('an archived class offers no new assignment', async () => {
+  await renderTeacherScreen(
+    'Class',
+    ({ route }) => <AssignmentsTab {...route.params} />,
+    { classFields: { isArchived: true } },
+  );
+  await screen.findByText(strings.assignments.list.empty.title);
+  await waitFor(() => expect(screen.queryByRole('button')).toBeNull());
 });
 
 test.each([

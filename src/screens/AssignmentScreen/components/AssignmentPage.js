@@ -19,11 +19,20 @@ export function AssignmentPage({
   detail: { assignment, students },
   onRefresh,
   onChangeDueDate,
+  onPrint,
 }) {
   const navigation = useNavigation();
 
+  const printButton = assignment.submittedCount > 0 && (
+    <Button
+      icon="printer-3d"
+      label={strings.insights.printing.open}
+      onPress={onPrint}
+    />
+  );
+
   return (
-    <ScrollPage onRefresh={onRefresh}>
+    <ScrollPage onRefresh={onRefresh} footer={printButton}>
       <AssignmentCard assignment={assignment} />
       <View style={styles.actions}>
         <Button

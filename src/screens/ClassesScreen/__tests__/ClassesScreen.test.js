@@ -21,6 +21,28 @@ test('a new class opens once it is created', async () => {
   ).toBe('Year 4 Herons');
 });
 
+test('a retry after a lost reply creates no second class', async () => {
+  const { navigation, fakeApi, database } = await renderTeacherScreen(
+    'Classes',
+    ClassesScreen,
+  );
+  fakeApi.overrideOnce('POST /classes', (request, runRoute) => {
+    runRoute(request);
+    return null;
+  });
+  await submitClassName('Herons');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Class name').props['aria-invalid']).toBe(
+      true,
+    ),
+  );
+  await pressButtons('Create class');
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Class'));
+  expect(database.classes.filter(({ name }) => name === 'Herons')).toHaveLength(
+    1,
+  );
+});
+
 test('a blank name is not sent', async () => {
   const { fakeApi } = await renderTeacherScreen('Classes', ClassesScreen);
   await submitClassName('  ');

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { createExportFileName } from '../../../services/export/createExportFileName';
 import { strings } from '../../../translations';
-import { ExportProgress } from './ExportProgress';
+import { ExportProgress } from '../../../components/ExportProgress';
 import { PrintabilityNotices } from './PrintabilityNotices';
 import { SizeControls } from './SizeControls';
 import { usePrintSize } from './usePrintSize';

@@ -5,7 +5,7 @@ import { useSteps } from '../../../hooks/useSteps';
 import { analyzePrint } from '../../../modeling/export';
 import { strings } from '../../../translations';
 import { ExportForm } from './ExportForm';
-import { ExportProgress } from './ExportProgress';
+import { ExportProgress } from '../../../components/ExportProgress';
 
 const text = strings.exportSheet;
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { colors, spacing } from '../theme';
+import { strings } from '../translations';
 
 /** Has the height of the export button, which it replaces. */
 export function ExportProgress({ label, progress, onCancel }) {
