@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tests.assignment_support import Classroom, list_class_challenges, submit_assignment
-from tests.class_support import enrol_account, request_membership, update_student
+from tests.class_support import enrol_account, request_membership, update_class, update_student
 from tests.support import build_scene
 
 AFTER_DUE_DATE = datetime(2030, 6, 21, tzinfo=UTC)
@@ -125,6 +125,11 @@ def test_students_are_sorted_by_label(classroom, assignment):
         update_student(classroom.teacher, classroom.school_class, student, label=label)
     students = classroom.send_assignment_request("GET", assignment).json["students"]
     assert [student["label"] for student in students] == ["aaron", "Zara"]
+
+
+def test_archived_class_still_names_its_students(classroom, assignment):
+    update_class(classroom.teacher, classroom.school_class, isArchived=True)
+    assert classroom.get_progress(assignment)["maker"]["displayName"] == "Brave Otter"
 
 
 def test_query_counts_do_not_grow_with_students_or_assignments(classroom, assignment, statements):

@@ -158,6 +158,19 @@ def test_daily_challenge_pays_nothing_after_the_assignment(classroom, assignment
     assert student.submit_challenge(student.list_challenges().json["today"]).json["xpAwarded"] == 0
 
 
+def test_challenge_that_pays_nothing_shows_no_reward(classroom, assignment):
+    student = classroom.student
+    submit_assignment(student)
+    listed = student.list_challenges().json["today"]
+    linked = student.send_request("GET", f"/challenges/{listed['id']}").json
+    assert (listed["xpReward"], linked["xpReward"]) == (0, 0)
+
+
+def test_submitted_assignment_shows_the_reward_that_it_paid(classroom, assignment):
+    expected_xp = submit_assignment(classroom.student).json["xpAwarded"]
+    assert list_class_challenges(classroom.student)[0]["xpReward"] == expected_xp > 0
+
+
 def test_template_pays_when_it_recurs_after_the_assignment(classroom, library, clock):
     tomorrow = library.load_schedule()["2030-06-16"]
     classroom.create_assignment(templateId=str(tomorrow.template_id))

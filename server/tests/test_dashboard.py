@@ -18,7 +18,7 @@ from tests.class_support import (
     request_membership,
     update_student,
 )
-from tests.gallery_support import get_media, post_action, put_share
+from tests.gallery_support import get_media, post_action, post_remix, put_share
 from tests.social_support import put_comment
 from tests.support import assert_error, format_past_time
 
@@ -183,6 +183,19 @@ def test_only_the_own_teacher_reads_a_drafts_media(client, teacher, school_class
         assert [get_media(reader, key).status_code for reader in readers] == [200, 404, 404]
 
 
+def test_a_remix_from_another_class_is_private(client, teacher, school_class, student):
+    other_teacher = create_teacher(client)
+    other_class = create_class(other_teacher)
+    original = share_with_class(join_class(client, other_class), other_class)
+    request_membership(student, other_class)
+
+    remix = post_remix(student, original["id"]).json["design"]
+
+    assert get_list(teacher, school_class, student, "designs")["items"] == []
+    assert get_media(teacher, remix["sceneFileKey"]).status_code == 404
+    assert get_media(other_teacher, remix["sceneFileKey"]).status_code == 200
+
+
 def test_removal_ends_access_to_media(teacher, school_class, student):
     design = create_current_design(student)
 
@@ -294,6 +307,19 @@ def test_a_label_stays_text_on_its_card(teacher, school_class, student, label, e
     [text] = read_page_texts(get_cards(teacher, school_class))
 
     assert expected in text.splitlines()
+
+
+@pytest.mark.parametrize(
+    ("label", "has_notice"), [("Wei 伟", True), ("أميرة", True), ("Zoë 🦊", False), ("", False)]
+)
+def test_a_card_says_that_letters_of_its_label_are_missing(
+    teacher, school_class, student, label, has_notice
+):
+    update_student(teacher, school_class, student, label=label)
+
+    [text] = read_page_texts(get_cards(teacher, school_class))
+
+    assert ("Please write it in" in text) is has_notice
 
 
 def test_a_class_without_class_accounts_has_no_cards(teacher, school_class, account):

@@ -73,6 +73,17 @@ def test_subject_stays_one_header(app, account, smtp_server):
     assert message["Bcc"] is None
 
 
+@pytest.mark.parametrize("email", ["zoë@example.com", f"a@{'ü' * 60}.com"], ids=["local", "domain"])
+def test_unencodable_address_does_not_block_the_outbox(app, client, account, smtp_server, email):
+    create_class(create_teacher(client, email=email))
+    add_message(app, account)
+
+    deliver_messages(app)
+
+    assert [message["To"] for message in smtp_server.messages] == [account.user["email"]]
+    assert len(list_outbox(app)) == 0
+
+
 def test_new_class_is_mailed_without_its_join_code(app, client, smtp_server):
     school_class = create_class(create_teacher(client), name="=Year 4/<b>")
 

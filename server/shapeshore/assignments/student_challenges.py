@@ -1,8 +1,7 @@
-"""Assignments as a student reads them, and the rule that pays their XP once."""
+"""Assignments as a student reads them."""
 
 from dataclasses import replace
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import contains_eager
@@ -41,27 +40,6 @@ def list_class_challenges(user: User) -> list[UserChallenge]:
     return items + [
         item for item in started if item.challenge.class_id and item.challenge.id not in listed_ids
     ]
-
-
-def is_reward_paid(user: User, challenge: Challenge) -> bool:
-    """Whether an earlier submission of the same template has used up this challenge's XP.
-
-    Any submission does for a class's challenge. For a daily challenge only a submission to a
-    class's does, on or after that challenge's date, so a template still pays when it recurs.
-    """
-    rows = db.session.execute(
-        select(Challenge.class_id, ChallengeSubmission.submitted_at)
-        .join(ChallengeSubmission.challenge)
-        .where(
-            ChallengeSubmission.user_id == user.id, Challenge.template_id == challenge.template_id
-        )
-    ).all()
-    if challenge.class_id:
-        return bool(rows)
-    return any(
-        class_id and submitted_at.astimezone(ZoneInfo(user.time_zone)).date() >= challenge.date
-        for class_id, submitted_at in rows
-    )
 
 
 def _list_assigned(user: User) -> list[UserChallenge]:

@@ -26,7 +26,7 @@ from shapeshore.errors import NotFoundError
 from shapeshore.media.paths import build_media_path
 from shapeshore.visibility import teaching
 from shapeshore.visibility.policy import present_maker
-from shapeshore.visibility.viewer import load_viewer
+from shapeshore.visibility.viewer import load_class_viewer
 
 
 def select_assignments(school_class: SchoolClass) -> Select[Assignment]:
@@ -67,7 +67,7 @@ def list_assignments(school_class: SchoolClass) -> list[AssignmentSummary]:
 
 def load_assignment_detail(school_class: SchoolClass, assignment_id: UUID) -> AssignmentDetail:
     assignment = get_assignment(school_class, assignment_id)
-    viewer = load_viewer(school_class.teacher)
+    viewer = load_class_viewer(school_class)
     students = [
         StudentProgress(
             user_id=row.User.id,

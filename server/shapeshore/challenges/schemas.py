@@ -65,7 +65,7 @@ class BriefSchema(CamelCaseSchema):
     difficulty = fields.Enum(
         Difficulty, by_value=fields.String, required=True, attribute="terms.difficulty"
     )
-    xp_reward = fields.Integer(required=True, attribute="terms.xp_reward")
+    xp_reward = fields.Integer(required=True, attribute="template.xp_reward")
     curriculum_tag = fields.String(required=True, attribute="template.curriculum_tag")
     brief = fields.String(required=True, attribute="template.brief")
     illustration_path = ImagePath(required=True, attribute="template.illustration_hash")
@@ -100,6 +100,10 @@ class StudentAssignmentSchema(CamelCaseSchema):
 class ChallengeSchema(BriefSchema):
     id = fields.UUID(required=True, attribute="challenge.id")
     date = fields.Date(required=True, attribute="challenge.date")
+    xp_reward = fields.Integer(
+        required=True,
+        metadata={"description": "0 if another challenge of the template has paid its XP."},
+    )
     submission = fields.Nested(SubmissionSchema, required=True, allow_none=True)
     assignment = fields.Nested(
         StudentAssignmentSchema,

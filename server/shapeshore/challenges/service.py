@@ -1,5 +1,7 @@
 """Reading challenges."""
 
+from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -11,6 +13,7 @@ from shapeshore.api.pagination import split_page
 from shapeshore.assignments.student_challenges import list_class_challenges
 from shapeshore.challenges.models import IS_DAILY, Challenge, ChallengeSubmission
 from shapeshore.challenges.queries import build_started_filter, select_with_submission
+from shapeshore.challenges.rewards import compute_xp_rewards
 from shapeshore.challenges.schedule import ensure_schedule
 from shapeshore.challenges.types import ChallengePage, UserChallenge
 from shapeshore.classes.memberships import select_class_ids
@@ -44,14 +47,15 @@ def list_challenges(
         lambda item: item.challenge.date.toordinal(),
     )
     class_challenges = [] if cursor else list_class_challenges(user)
-    return ChallengePage(today_challenge, past, class_challenges, next_cursor)
+    today_challenge, *others = _add_unclaimed_xp(user, [today_challenge, *past, *class_challenges])
+    return ChallengePage(today_challenge, others[: len(past)], others[len(past) :], next_cursor)
 
 
 def get_challenge(user: User, challenge_id: UUID) -> UserChallenge:
     user_challenge = _load_one(select_with_submission(user).where(Challenge.id == challenge_id))
     if not is_challenge_open(user, user_challenge.challenge):
         raise NotFoundError
-    return user_challenge
+    return _add_unclaimed_xp(user, [user_challenge])[0]
 
 
 def is_challenge_open(user: User, challenge: Challenge) -> bool:
@@ -60,6 +64,11 @@ def is_challenge_open(user: User, challenge: Challenge) -> bool:
         return challenge.date <= get_local_date(user.time_zone)
     is_open = or_(Challenge.class_id.in_(select_class_ids(user.id)), build_started_filter(user))
     return db.session.scalars(select(exists().where(Challenge.id == challenge.id, is_open))).one()
+
+
+def _add_unclaimed_xp(user: User, items: Sequence[UserChallenge]) -> list[UserChallenge]:
+    xp_rewards = compute_xp_rewards(user, [item.challenge for item in items])
+    return [replace(item, unclaimed_xp=xp_rewards[item.challenge.id]) for item in items]
 
 
 def _load_one(query: Select[Challenge, ChallengeSubmission]) -> UserChallenge:

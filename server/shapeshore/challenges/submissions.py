@@ -9,7 +9,6 @@ from sqlalchemy.orm import joinedload
 from shapeshore.accounts.models import User
 from shapeshore.accounts.service import lock_user
 from shapeshore.api.pagination import split_page
-from shapeshore.assignments.student_challenges import is_reward_paid
 from shapeshore.badges.catalog import Metric
 from shapeshore.badges.service import record_metrics
 from shapeshore.challenges.models import (
@@ -18,6 +17,7 @@ from shapeshore.challenges.models import (
     ChallengeTemplate,
     Difficulty,
 )
+from shapeshore.challenges.rewards import compute_xp_rewards
 from shapeshore.challenges.service import is_challenge_open
 from shapeshore.challenges.types import SubmissionPage, SubmitRequest, SubmitResult
 from shapeshore.classes.events import publish_student_changed
@@ -99,7 +99,7 @@ def _insert_submission(
         criteria=template.criteria,
         difficulty=template.difficulty,
         curriculum_tag=template.curriculum_tag,
-        xp_reward=0 if is_reward_paid(user, challenge) else template.xp_reward,
+        xp_reward=compute_xp_rewards(user, [challenge])[challenge.id],
     )
     db.session.add(submission)
     db.session.flush()

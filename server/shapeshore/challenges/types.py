@@ -36,6 +36,8 @@ class UserChallenge:
     challenge: Challenge
     submission: ChallengeSubmission | None
     assignment: StudentAssignment | None = None
+    # The XP that a new submission would pay. `service` sets it before it returns the challenge.
+    unclaimed_xp: int = 0
 
     @property
     def template(self) -> ChallengeTemplate:
@@ -43,8 +45,12 @@ class UserChallenge:
 
     @property
     def terms(self) -> ChallengeSubmission | ChallengeTemplate:
-        """The source of `criteria`, `difficulty` and `xp_reward`."""
+        """The source of `criteria` and `difficulty`."""
         return self.submission or self.template
+
+    @property
+    def xp_reward(self) -> int:
+        return self.submission.xp_reward if self.submission else self.unclaimed_xp
 
 
 @dataclass(frozen=True)

@@ -30,6 +30,7 @@ _BADGE_COLOR = "#FFC233"
 
 _INSTRUCTION = "Shapeshore: tap “Join class with code”, then “Yes”. Keep this card safe."
 _NO_PICTURES = "Ask your teacher for new pictures."
+_UNPRINTABLE_LABEL = "Some letters of this name can’t be printed. Please write it in."
 
 
 def render_card_sheet(class_name: str, cards: Sequence[SignInCard]) -> bytes:
@@ -59,9 +60,7 @@ def _draw_card(pdf: FPDF, left: float, top: float, class_name: str, card: SignIn
 
     _draw_text(pdf, x, top + 7.5, class_name, size=9, color=_SECONDARY_COLOR)
     _draw_text(pdf, x, top + 15.5, card.student.display_name, size=20, color=_PRIMARY_COLOR)
-    if not _draw_text(pdf, x, top + 22, card.label, size=12):
-        # Room to write the student's name by hand.
-        pdf.line(x, top + 24, x + TEXT_WIDTH, top + 24)
+    _draw_label(pdf, x, top + 22, card.label)
 
     _draw_text(pdf, x, top + 31, "Maker code", size=9, color=_SECONDARY_COLOR)
     _draw_text(pdf, x + 20, top + 32, f"{card.login_code[:4]} {card.login_code[4:]}", size=20)
@@ -72,6 +71,17 @@ def _draw_card(pdf: FPDF, left: float, top: float, class_name: str, card: SignIn
     else:
         _draw_text(pdf, x, top + 47, _NO_PICTURES, size=12)
     _draw_text(pdf, x, top + 60, _INSTRUCTION, size=7, color=_SECONDARY_COLOR, style="")
+
+
+def _draw_label(pdf: FPDF, x: float, baseline: float, label: str) -> None:
+    """Draw `label`, and a line to write on if it is empty or the font lacks one of its letters."""
+    pdf.set_font(_FONT_FAMILY, "B")
+    missing_characters = set(label) - set(_remove_unsupported_characters(pdf, label))
+    has_missing_letters = any(character.isalpha() for character in missing_characters)
+    if not _draw_text(pdf, x, baseline, label, size=12) or has_missing_letters:
+        pdf.line(x, baseline + 2, x + TEXT_WIDTH, baseline + 2)
+    if has_missing_letters:
+        _draw_text(pdf, x, baseline + 4.4, _UNPRINTABLE_LABEL, size=6, color=_SECONDARY_COLOR)
 
 
 def _draw_picture(pdf: FPDF, left: float, top: float, picture_id: str, position: int) -> None:
@@ -97,12 +107,16 @@ def _draw_text(
     Return whether any text remained.
     """
     pdf.set_font(_FONT_FAMILY, style, size)
-    font = pdf.current_font
-    assert isinstance(font, TTFFont)
-    drawable_text = "".join(character for character in text if ord(character) in font.cmap).strip()
+    drawable_text = _remove_unsupported_characters(pdf, text).strip()
     if not drawable_text:
         return False
     pdf.set_font_size(size * min(1, TEXT_WIDTH / max(1, pdf.get_string_width(drawable_text))))
     pdf.set_text_color(color)
     pdf.text(x, baseline, drawable_text)
     return True
+
+
+def _remove_unsupported_characters(pdf: FPDF, text: str) -> str:
+    font = pdf.current_font
+    assert isinstance(font, TTFFont)
+    return "".join(character for character in text if ord(character) in font.cmap)

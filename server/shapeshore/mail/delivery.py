@@ -5,7 +5,7 @@ from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
 
 from flask import current_app
-from flask_mail import Message
+from flask_mail import Message, sanitize_address
 from sqlalchemy import select
 
 from shapeshore.clock import get_current_time
@@ -15,6 +15,7 @@ from shapeshore.mail.models import OutboxMessage
 
 MAX_RETRY_DELAY_MINUTES = 15
 MIN_PERMANENT_REPLY_CODE = 500
+NON_ASCII_ADDRESS_REPLY = (553, b"Non-ASCII addresses are not permitted")
 
 _logger = logging.getLogger(__name__)
 
@@ -46,8 +47,17 @@ def _lock_next_message() -> OutboxMessage | None:
 
 
 def _send_message(message: OutboxMessage) -> None:
+    _check_recipient(message.recipient)
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
         connection.send(Message(message.subject, [message.recipient], message.body))
+
+
+def _check_recipient(recipient: str) -> None:
+    """Refuse an address that has no ASCII form, as a server without SMTPUTF8 does."""
+    try:
+        sanitize_address(recipient)
+    except UnicodeError as error:
+        raise SMTPRecipientsRefused({recipient: NON_ASCII_ADDRESS_REPLY}) from error
 
 
 def _is_permanent_refusal(error: OSError) -> bool:

@@ -46,9 +46,13 @@ def build_since_joining_filter(
 
 
 def build_work_filter(class_id: IdOperand) -> Predicate:
-    """Match the designs, drafts too, that a student has created or edited since joining."""
+    """Match the designs, drafts too, that a student has created or edited since joining.
+
+    A remix of another class's post is excluded: it contains the work of that class's student.
+    """
     return and_(
         Design.status != DesignStatus.REMOVED,
+        or_(Design.remix_class_id.is_(None), Design.remix_class_id == class_id),
         build_since_joining_filter(class_id, Design.owner_id, Design.saved_at),
     )
 
