@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { describeRequestFailure } from '../../api/describeRequestFailure';
 import { images } from '../../assets';
 import { useFriends } from '../../hooks/useFriends';
-import { formatRunTime } from '../../maze/formatRunTime';
+import { formatRunTime } from '../../maze/run/formatRunTime';
 import { colors, radii, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { AppText } from '../AppText';
