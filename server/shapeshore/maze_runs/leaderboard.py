@@ -74,7 +74,8 @@ def compute_rank(maze_id: UUID, time_ms: int) -> int:
         MazeBestRun.maze_id == maze_id, MazeBestRun.time_ms.between(start_ms, time_ms - 1)
     )
     faster_count = count_in_faster_buckets.scalar_subquery() + count_in_own_bucket.scalar_subquery()
-    return db.session.scalars(select(faster_count)).one() + 1
+    rank: int = db.session.scalars(select(faster_count + 1)).one()
+    return rank
 
 
 def get_leaderboard(viewer: Viewer, maze_id: UUID) -> Leaderboard:

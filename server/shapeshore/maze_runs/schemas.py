@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 
 from shapeshore.api.schemas import CamelCaseSchema
+from shapeshore.maze_challenges.schemas import MazeChallengeSchema
 from shapeshore.maze_runs.fields import Moves
 from shapeshore.visibility.schemas import MakerSchema
 
@@ -16,7 +17,7 @@ class RunResultSchema(CamelCaseSchema):
     is_personal_best = fields.Boolean(required=True)
     personal_best_ms = fields.Integer(required=True)
     rank = fields.Integer(required=True, metadata={"description": "That of the personal best."})
-    maze_challenge = fields.Dict(required=True, allow_none=True)
+    maze_challenge = fields.Nested(MazeChallengeSchema, required=True, allow_none=True)
 
 
 class LeaderboardEntrySchema(CamelCaseSchema):

@@ -7,6 +7,7 @@ from shapeshore.accounts.models import User
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
 from shapeshore.errors import NotFoundError
+from shapeshore.maze_challenges.service import record_result
 from shapeshore.maze_runs.leaderboard import compute_rank, record_finish
 from shapeshore.maze_runs.models import MazeRun
 from shapeshore.maze_runs.plays import record_play
@@ -48,7 +49,7 @@ def finish_run(
                 "is_personal_best": best.run_id == run.id,
                 "personal_best_ms": best.time_ms,
                 "rank": compute_rank(maze.id, best.time_ms),
-                "maze_challenge": None,
+                "maze_challenge": record_result(user, maze, run, maze_challenge_id),
             }
         )
     db.session.commit()

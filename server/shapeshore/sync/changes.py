@@ -17,7 +17,6 @@ from shapeshore.accounts.models import User
 from shapeshore.database import db
 from shapeshore.errors import InvalidRequestError
 from shapeshore.sync.items import Item, Tombstone
-from shapeshore.sync.models import SyncedRow
 
 _CURSOR_PATTERN = re.compile(r"[0-9]{0,18}")
 
@@ -52,7 +51,7 @@ def read_changes(
         # The database was restored from a backup that predates the cursor: resend everything.
         seen_sequence = 0
 
-    rows: list[SyncedRow] = []
+    rows: list[Item | Tombstone] = []
     for model, options in ((item_model, item_options), (tombstone_model, ())):
         rows += db.session.scalars(
             select(model)

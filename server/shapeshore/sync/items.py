@@ -8,11 +8,12 @@ from sqlalchemy.exc import IntegrityError
 
 from shapeshore.accounts.models import User
 from shapeshore.database import Model, db
+from shapeshore.designs.models import Design, DesignTombstone
 from shapeshore.errors import NotFoundError
-from shapeshore.sync.models import SyncedRow
+from shapeshore.mazes.models import Maze, MazeTombstone
 
-Item = TypeVar("Item", bound=SyncedRow)
-Tombstone = TypeVar("Tombstone", bound=SyncedRow)
+Item = TypeVar("Item", Design, Maze)
+Tombstone = TypeVar("Tombstone", DesignTombstone, MazeTombstone)
 
 
 def find_item_or_tombstone(

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, Protocol
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -9,13 +9,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from shapeshore.clock import get_current_time
 from shapeshore.database import Model
-
-
-class SyncedRow(Protocol):
-    """A design, a maze, or the tombstone of either."""
-
-    owner_id: Mapped[UUID]
-    change_sequence: Mapped[int]
 
 
 class MutationKind(StrEnum):
