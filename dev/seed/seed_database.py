@@ -12,6 +12,7 @@ from typing import Any
 from class_history import seed_class
 from gallery_activity import seed_gallery
 from maker_history import seed_history
+from maze_activity import seed_mazes
 from sample_designs import SCENE_PATHS, seed_design
 
 from shapeshore import create_app
@@ -38,6 +39,7 @@ def seed_database() -> None:
     seed_gallery(users_by_label["Level 8 maker"], users_by_label["Moderator"])
     class_login = next(account for account in accounts if "loginCode" in account)
     seed_class(users_by_label["Teacher"], class_login)
+    seed_mazes(users_by_label["Teacher"])
 
 
 def create_account(account: dict[str, Any]) -> User:

@@ -56,7 +56,7 @@ class User(Model):
     # The date and end of the latest day with a first-save award; see xp.daily_cap.
     xp_cap_date: Mapped[date | None]
     xp_cap_ends_at: Mapped[datetime | None]
-    # The sequence number of the user's latest design change; see designs.changes.
+    # The sequence number of the user's latest design or maze change; see sync.changes.
     design_change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     failed_login_count: Mapped[int] = mapped_column(default=0)
     login_delayed_until: Mapped[datetime | None]
