@@ -29,7 +29,7 @@ MEDIA_COLUMN_NAMES = inspect(Media).columns.keys()
 
 
 class ClassDesigns:
-    """A model's name is `<template slug>.<variant>`, as in classWork/. Rows wait for `insert_rows`."""
+    """A model's name is `<template slug>.<variant>`. New rows are pending until `insert_rows`."""
 
     def __init__(self) -> None:
         output = subprocess.check_output(["node", SEED_DIRECTORY / "printClassScenes.mjs"])

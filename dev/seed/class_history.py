@@ -80,7 +80,7 @@ def seed_class(teacher: User, class_login: dict[str, Any]) -> None:
 
 @contextmanager
 def join_single_transaction() -> Iterator[None]:
-    """Defer the services' commits to the end, so that an interrupted run stores no partial class."""
+    """Defer the services' commits, so that an interrupted run stores no partial class."""
     db.session.remove()
     with db.engine.begin() as connection:
         db.session.registry.set(Session(connection, expire_on_commit=False))

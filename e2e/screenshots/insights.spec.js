@@ -34,24 +34,22 @@ test('insights and print files of the seeded class', async ({ page }) => {
   await scrollToText(page, 'Curriculum coverage');
   await captureAllSizes(page, 'insights', 'coverage');
 
+  const detailResponse = page.waitForResponse(
+    response =>
+      /\/assignments\/[\w-]+$/.test(response.url()) &&
+      response.request().method() === 'GET',
+  );
   await openPrintSheet(page, 'A bridge for a toy car');
+  const { students } = await (await detailResponse).json();
   await captureScreenshot(page, 'class-print', 'form');
   await getField(page, 'Maximum size (optional)').fill('0');
   await getButton(page, 'Make ZIP').tap();
   await captureScreenshot(page, 'class-print', 'invalid-size');
 
-  // The tenth download waits, and then fails.
-  let requestCount = 0;
-  let failDownload;
-  const failure = new Promise(resolve => {
-    failDownload = resolve;
-  });
-  await page.route(`${API_URL}/media/*`, async route => {
-    requestCount += 1;
-    await (requestCount === 10
-      ? failure.then(() => route.abort())
-      : route.fallback());
-  });
+  const failDownload = await holdThenFailRequests(
+    page,
+    `${API_URL}${students[9].submission.design.scenePath}`,
+  );
   await getField(page, 'Maximum size (optional)').fill('80');
   await getButton(page, 'Make ZIP').tap();
   await page.getByText('Model 10 of 25…').waitFor();

@@ -1,11 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { FilterPill } from '../FilterPill';
 
 /** Selects what a chart shows, from the keys of `titlesById`. */
 export function ChartSwitch({ label, titlesById, selectedId, onSelect }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {Object.entries(titlesById).map(([id, title]) => (
         <FilterPill
           key={id}
@@ -15,10 +22,12 @@ export function ChartSwitch({ label, titlesById, selectedId, onSelect }) {
           onPress={() => onSelect(id)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  // Scrolls to the edges of the enclosing card.
+  scroller: { marginHorizontal: -spacing.lg },
+  row: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });
