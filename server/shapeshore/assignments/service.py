@@ -16,6 +16,7 @@ from shapeshore.classes.authorization import get_class_student
 from shapeshore.classes.events import publish_class_changed
 from shapeshore.classes.memberships import IS_ACTIVE_MEMBER
 from shapeshore.classes.models import ClassMember, SchoolClass
+from shapeshore.classes.service import check_not_archived, lock_class
 from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
 from shapeshore.errors import ApiError, InvalidRequestError, MutationIdReusedError, NotFoundError
@@ -31,7 +32,7 @@ def assign_template(
     school_class: SchoolClass, assignment_id: UUID, template_id: UUID, due_date: date
 ) -> None:
     """Create the assignment `assignment_id`. If it exists, only its due date can change."""
-    _lock_class(school_class)
+    _lock_unarchived_class(school_class)
     if existing := db.session.get(Assignment, assignment_id):
         challenge = existing.challenge
         if (challenge.class_id, challenge.template_id) != (school_class.id, template_id):
@@ -51,7 +52,7 @@ def assign_unit(school_class: SchoolClass, unit_id: str, first_due_date: date) -
     """Assign each lesson a week after the last. An existing assignment moves into the unit."""
     if unit_id not in UNITS_BY_ID:
         raise NotFoundError
-    _lock_class(school_class)
+    _lock_unarchived_class(school_class)
     _check_due_date(school_class, first_due_date, "firstDueDate")
     new_assignments = []
     for index, lesson in enumerate(UNITS_BY_ID[unit_id].lessons):
@@ -68,7 +69,7 @@ def assign_unit(school_class: SchoolClass, unit_id: str, first_due_date: date) -
 
 def change_due_date(school_class: SchoolClass, assignment_id: UUID, due_date: date) -> None:
     assignment = get_assignment(school_class, assignment_id)
-    _lock_class(school_class)
+    _lock_unarchived_class(school_class)
     if due_date != assignment.due_date:
         _check_due_date(school_class, due_date, "dueDate")
     _set_due_date(school_class, assignment, due_date)
@@ -77,7 +78,7 @@ def change_due_date(school_class: SchoolClass, assignment_id: UUID, due_date: da
 
 def withdraw_assignment(school_class: SchoolClass, assignment_id: UUID) -> None:
     """Keep the challenge, with its designs, submissions and feedback."""
-    _lock_class(school_class)
+    _lock_unarchived_class(school_class)
     assignment = db.session.scalar(
         select_assignments(school_class).where(Assignment.id == assignment_id)
     )
@@ -95,7 +96,7 @@ def send_feedback(
     """Replace the student's feedback. An unchanged `body` does not notify again."""
     assignment = get_assignment(school_class, assignment_id)
     get_class_student(school_class, user_id)
-    _lock_class(school_class)
+    _lock_unarchived_class(school_class)
     check_text_fields({"body": body})
     key = {"challenge_id": assignment.challenge_id, "user_id": user_id}
     feedback = db.session.get(AssignmentFeedback, key) or AssignmentFeedback(**key)
@@ -110,11 +111,10 @@ def send_feedback(
     return feedback
 
 
-def _lock_class(school_class: SchoolClass) -> None:
+def _lock_unarchived_class(school_class: SchoolClass) -> None:
     """Serialise the class's assignment writes, and refuse them once it is archived."""
-    db.session.refresh(school_class, with_for_update={"key_share": True})
-    if school_class.is_archived:
-        raise ApiError(409, "class_archived", "This class is archived. Restore it first.")
+    lock_class(school_class)
+    check_not_archived(school_class)
 
 
 def _check_due_date(school_class: SchoolClass, due_date: date, field_name: str) -> None:

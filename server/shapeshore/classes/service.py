@@ -67,7 +67,7 @@ def update_class(
     is_archived: bool | None = None,
     is_joining_open: bool | None = None,
 ) -> SchoolClass:
-    _lock_class(school_class)
+    lock_class(school_class)
     if name is not None and name != school_class.name:
         _rename_class(school_class, name)
     if is_archived is not None and is_archived != school_class.is_archived:
@@ -80,13 +80,23 @@ def update_class(
 
 def rotate_join_code(school_class: SchoolClass) -> SchoolClass:
     """Replace the code, which opens joining. Members are unaffected."""
-    _lock_class(school_class)
-    _check_not_archived(school_class)
+    lock_class(school_class)
+    check_not_archived(school_class)
     school_class.join_code = _generate_join_code()
     school_class.joining_closes_at = _compute_closing_time()
     _record_change(school_class, AuditAction.ROTATE_JOIN_CODE)
     db.session.commit()
     return school_class
+
+
+def lock_class(school_class: SchoolClass) -> None:
+    """Reload the class and hold the row lock that a join also takes."""
+    db.session.refresh(school_class, with_for_update={"key_share": True})
+
+
+def check_not_archived(school_class: SchoolClass) -> None:
+    if school_class.is_archived:
+        raise ApiError(409, "class_archived", "This class is archived. Restore it first.")
 
 
 def _list_summaries(condition: ColumnElement[bool]) -> list[ClassSummary]:
@@ -122,11 +132,6 @@ def _build_summary(
     )
 
 
-def _lock_class(school_class: SchoolClass) -> None:
-    """Reload the class and hold the row lock that a join also takes."""
-    db.session.refresh(school_class, with_for_update={"key_share": True})
-
-
 def _rename_class(school_class: SchoolClass, name: str) -> None:
     check_text_fields({"name": name})
     school_class.name = name
@@ -145,14 +150,9 @@ def _set_archived(school_class: SchoolClass, is_archived: bool) -> None:
 
 def _set_joining_open(school_class: SchoolClass, is_open: bool) -> None:
     if is_open:
-        _check_not_archived(school_class)
+        check_not_archived(school_class)
     school_class.joining_closes_at = _compute_closing_time() if is_open else None
     _record_change(school_class, AuditAction.OPEN_JOINING if is_open else AuditAction.CLOSE_JOINING)
-
-
-def _check_not_archived(school_class: SchoolClass) -> None:
-    if school_class.is_archived:
-        raise ApiError(409, "class_archived", "This class is archived. Restore it first.")
 
 
 def _check_class_limit(teacher: User) -> None:

@@ -27,6 +27,8 @@ class Comment(Model):
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     design_id: Mapped[UUID] = mapped_column(ForeignKey("designs.id", ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The design's class when the comment was written. Null on a public design.
+    class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id"))
     # The preset's text when `preset_id` is set.
     body: Mapped[str]
     preset_id: Mapped[str | None]

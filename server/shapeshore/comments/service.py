@@ -82,7 +82,12 @@ def add_comment(
     is_inserted = db.session.scalar(
         insert(Comment)
         .values(
-            id=comment_id, design_id=design_id, author_id=viewer.id, body=body, preset_id=preset_id
+            id=comment_id,
+            design_id=design_id,
+            author_id=viewer.id,
+            class_id=design.class_id,
+            body=body,
+            preset_id=preset_id,
         )
         .on_conflict_do_nothing()
         .returning(Comment.id)

@@ -30,7 +30,7 @@ _BADGE_COLOR = "#FFC233"
 
 _INSTRUCTION = "Shapeshore: tap “Join class with code”, then “Yes”. Keep this card safe."
 _NO_PICTURES = "Ask your teacher for new pictures."
-_UNPRINTABLE_LABEL = "Some letters of this name can’t be printed. Please write it in."
+_UNPRINTABLE_LABEL = "Some letters of this name cannot be printed. Please write it in."
 
 
 def render_card_sheet(class_name: str, cards: Sequence[SignInCard]) -> bytes:

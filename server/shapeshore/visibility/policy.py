@@ -118,7 +118,7 @@ def build_comment_filter(viewer: Viewer) -> Predicate:
         _build_not_reported_filter(viewer, TargetType.COMMENT, Comment.id),
     ]
     if not viewer.is_moderator:
-        conditions.append(_build_owner_can_read_filter(viewer))
+        conditions += [_build_comment_audience_filter(viewer), _build_owner_can_read_filter(viewer)]
     if viewer.is_minor:
         conditions.append(
             or_(Comment.preset_id.is_not(None), Comment.author_id.in_(viewer.teacher_ids))
@@ -282,6 +282,15 @@ def _build_entry_audience_filter(viewer: Viewer) -> Predicate:
             CompetitionEntry.competition_id.in_(announced_ids.correlate(None)),
         ]
     return or_(CompetitionEntry.user_id.in_(viewer.classmate_ids | {viewer.id}), and_(*conditions))
+
+
+def _build_comment_audience_filter(viewer: Viewer) -> Predicate:
+    """Keep a comment in its class after the design has moved to another audience."""
+    return or_(
+        Comment.class_id.is_(None),
+        Comment.class_id.in_(viewer.class_ids),
+        Comment.author_id == viewer.id,
+    )
 
 
 def _build_owner_can_read_filter(viewer: Viewer) -> Predicate:

@@ -121,6 +121,7 @@ def build_comment_filter(class_id: IdOperand) -> Predicate:
         design.id == Comment.design_id,
         school_class.id == class_id,
         school_class.teacher_id != Comment.author_id,
+        or_(Comment.class_id.is_(None), Comment.class_id == school_class.id),
         or_(
             design.class_id == class_id,
             and_(
