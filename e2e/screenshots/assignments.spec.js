@@ -29,6 +29,7 @@ import {
   joinClass,
   updateStudent,
 } from '../support/classes';
+import { openSeededClass } from '../support/insights';
 import { openNotifications } from '../support/notifications';
 import { closeSheet, openClassDashboard } from '../support/teaching';
 
@@ -152,6 +153,25 @@ test('following an assignment', async ({ page }) => {
   await getButton(page, 'Back').last().tap();
   await goOffline(page);
   await captureScreenshot(page, 'assignment', 'offline');
+});
+
+test('late work in the seeded class', async ({ page }) => {
+  await openSeededClass(page);
+  await selectTab(page, 'Assignments');
+  await scrollToHeading(page, 'Past the due date');
+  await captureAllSizes(page, 'assignments', 'past-due');
+  await page
+    .getByRole('button', { name: /\d late/ })
+    .first()
+    .tap();
+  await scrollToHeading(page, /^Late/);
+  await captureAllSizes(page, 'assignment', 'late');
+  await page
+    .getByTestId('assignment-screen')
+    .getByText(/after the due date/)
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreenshot(page, 'assignment', 'submitted-late');
 });
 
 test('an assignment without data', async ({ page }) => {

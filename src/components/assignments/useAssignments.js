@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   getAssignmentQuery,
   getAssignmentsQuery,
   getLessonLibraryQuery,
 } from '../../api/assignments';
+import { useRefreshClass } from '../../hooks/useClassActions';
 import { useQueryStatus } from '../../hooks/useQueryStatus';
 import { useUserServices } from '../../hooks/useUserServices';
 
@@ -42,14 +43,12 @@ export function useAssignmentLookup(classId) {
 /** A mutation of `sendRequest(client, variables)` that then refetches the class's queries. */
 export function useClassMutation(classId, sendRequest) {
   const services = useUserServices();
-  const queryClient = useQueryClient();
+  const refreshClass = useRefreshClass(classId);
   return useMutation({
     mutationFn: variables => sendRequest(services.client, variables),
     // After a timeout the server may still have applied the request.
     onSettled() {
-      queryClient.invalidateQueries({
-        queryKey: [services.userId, 'classes', classId],
-      });
+      refreshClass();
     },
   });
 }

@@ -83,6 +83,14 @@ test('an old assignment stays first until it is done, then joins the past challe
   expect(screen.getByText('Crane')).toBeOnTheScreen();
 });
 
+test('an assignment that pays no XP shows no reward', async () => {
+  addAssigned('Bridge', 1).xpReward = 0;
+  addAssigned('Crane', 2).xpReward = 0;
+  await renderChallenges();
+  expect(getAssignedSection().queryByText(/XP/)).toBeNull();
+  expect(getAssignedSection().queryByLabelText(/XP/)).toBeNull();
+});
+
 test("the World's card prefers an open assignment", async () => {
   addAssigned('Bridge', 1);
   await renderScreens({ World: NextActionCard });

@@ -96,7 +96,10 @@ export const challenges = {
     goalCount: (metCount, count) => `You met ${metCount} of ${count} goals.`,
     goalMet: text => `${text}: met`,
     goalUnmet: text => `${text}: not met`,
-    pendingMessage: xp => `Your ${xp} XP will arrive when you're online.`,
+    pendingMessage: xp =>
+      xp > 0
+        ? `Your ${xp} XP will arrive when you're online.`
+        : "It will be handed in when you're online.",
     designTitle: 'Your design',
     idea: label => `Idea: ${label}`,
     openDesign: 'Open my design',

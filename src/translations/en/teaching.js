@@ -192,7 +192,7 @@ export const teaching = {
     confirmRemove: name => ({
       title: `Remove ${name}?`,
       message:
-        'They keep their account and designs, but leave the class gallery. You will no longer see their work.',
+        'They keep their account and designs, but leave the class gallery. You will no longer see their work. To stop them joining again, close joining or make a new code.',
       confirm: 'Yes, remove',
       cancel: 'Keep in class',
     }),

@@ -36,7 +36,7 @@ export function ChallengeRow({ challenge, onOpen, onContinue }) {
   const label = [
     challenge.title,
     ...facts,
-    text.xpReward(challenge.xpReward),
+    challenge.xpReward > 0 && text.xpReward(challenge.xpReward),
     text.states[state],
     feedbackLabel,
   ]

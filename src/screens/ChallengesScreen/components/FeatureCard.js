@@ -48,9 +48,11 @@ export function FeatureCard({ challenge, badge, testID, onOpen, onContinue }) {
   const label = [
     badge,
     challenge.title,
-    text.xpReward(challenge.xpReward),
+    challenge.xpReward > 0 && text.xpReward(challenge.xpReward),
     text.states[state],
-  ].join(', ');
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <View testID={testID} style={[styles.card, isWide && styles.wideCard]}>

@@ -78,7 +78,7 @@ export function ReflectionStep({
   onChange,
   onSubmit,
 }) {
-  const canWriteText = Boolean(useCurrentUser()?.email);
+  const canWriteText = useCurrentUser()?.isMinor === false;
   // The presets give way to the keyboard, so that the field and the button stay in view.
   const isKeyboardVisible = useIsKeyboardVisible();
   const { control, handleSubmit, setError, subscribe, watch, formState } =

@@ -42,11 +42,15 @@ export function ResultStep({ challenge }) {
             </View>
           )}
         </RewardBurst>
-        <View style={styles.xp}>
-          <AppText variant="heading">
-            {isSubmissionPending ? text.pendingXp(xpReward) : text.xp(xpReward)}
-          </AppText>
-        </View>
+        {xpReward > 0 && (
+          <View style={styles.xp}>
+            <AppText variant="heading">
+              {isSubmissionPending
+                ? text.pendingXp(xpReward)
+                : text.xp(xpReward)}
+            </AppText>
+          </View>
+        )}
       </Gradient>
       {isSubmissionPending ? (
         <Notice

@@ -94,6 +94,28 @@ test('a tap opens the design', async () => {
   });
 });
 
+test.each([
+  ['student_joined', { name: 'Class', params: { classId: 'otters' } }],
+  ['join_requested', { name: 'Class', params: { classId: 'otters' } }],
+  ['join_approved', { name: 'Gallery', params: { tab: 'class' } }],
+  ['assignment', { name: 'Challenge', params: { challengeId: 'bridge' } }],
+])('a tap on %s opens %j', async (type, expectedRoute) => {
+  const challenge =
+    type === 'assignment'
+      ? {
+          id: 'bridge',
+          title: 'Otters’ bridge',
+          illustrationPath: '/bridge.png',
+        }
+      : null;
+  const { navigation } = await renderNotifications([
+    { type, challenge, ...CLASS_FIELDS },
+  ]);
+  const row = await screen.findByRole('button', { name: /Otters/ });
+  await act(async () => fireEvent.press(row));
+  expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
+});
+
 test('a tap on a removed design opens the Workshop', async () => {
   const { navigation } = await renderNotifications([
     { type: 'removed', actors: [], designId: null },

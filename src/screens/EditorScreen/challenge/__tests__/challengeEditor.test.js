@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { createStudentAssignment } from '../../../../../dev/fakes/assignmentSetup';
 import { createFakeApi } from '../../../../../dev/fakes/createFakeApi';
 import { createErrorReply } from '../../../../../dev/fakes/fakeRoutes';
 import { celebrationHolds } from '../../../../hooks/useCelebrationHold';
@@ -18,6 +19,7 @@ import { REPLY_TIMEOUT_MS } from '../../../../hooks/useIsAwaitingReply';
 
 const SUBMIT_OPERATION = 'PUT /challenges/{id}/submission';
 const TEXT_LABEL = 'Tell us more, if you like';
+const CLASS_ACCOUNT = { accountType: 'class', email: null, isMinor: true };
 const CRITERIA = [
   { id: 'count', text: 'Uses 2 blocks', rule: { type: 'voxelCount', min: 2 } },
   { id: 'friendly', text: 'Looks friendly', rule: null },
@@ -26,9 +28,12 @@ const CRITERIA = [
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
-async function renderChallenge(user) {
+async function renderChallenge(user, challengeFields) {
   const fakeApi = createFakeApi();
-  const challenge = fakeApi.database.addChallenge({ criteria: CRITERIA });
+  const challenge = fakeApi.database.addChallenge({
+    criteria: CRITERIA,
+    ...challengeFields,
+  });
   const result = await renderNewDesign(
     { fakeApi, user },
     { challengeId: challenge.id },
@@ -55,8 +60,8 @@ function pressCheckbox(name) {
   fireEvent.press(screen.getByRole('checkbox', { name }));
 }
 
-async function renderReflection() {
-  const result = await renderChallenge();
+async function renderReflection(user, challengeFields) {
+  const result = await renderChallenge(user, challengeFields);
   await placeBlocks(1);
   await pressAndWait('Hand in');
   await pressAndWait('Hand in anyway');
@@ -258,6 +263,44 @@ describe('handing in', () => {
     await pressAndWait('Hand it in');
     await advanceTime(REPLY_TIMEOUT_MS);
     expectText('+50 XP on its way');
+  });
+
+  test('an under-13 reflects with presets only', async () => {
+    const { listSubmissions } = await renderReflection(CLASS_ACCOUNT);
+    expect(screen.queryByLabelText(TEXT_LABEL)).toBeNull();
+    pressCheckbox('It was tricky');
+    await pressAndWait('Hand it in');
+    expectText('Challenge done!');
+    expect(listSubmissions()).toMatchObject([
+      { reflection: { presetIds: ['tricky'], text: '' } },
+    ]);
+  });
+
+  test('an assignment that is handed in offline is sent after reconnecting', async () => {
+    const { challenge, fakeApi, platform, listSubmissions } =
+      await renderChallenge(CLASS_ACCOUNT, {
+        assignment: createStudentAssignment(1),
+      });
+    fakeApi.isOffline = true;
+    act(() => platform.setReachable(false));
+    await placeBlocks(1);
+    for (const name of ['Hand in', 'Hand in anyway', 'Hand it in']) {
+      await pressAndWait(name);
+    }
+    expectText(/handed in when you're back online/);
+
+    fakeApi.isOffline = false;
+    act(() => platform.setReachable(true));
+    await advanceTime(1000);
+    expectText(`+${challenge.xpReward} XP`);
+    expect(listSubmissions()).toMatchObject([{ designId: DESIGN_ID }]);
+  });
+
+  test('a challenge that pays no XP promises none', async () => {
+    await renderReflection(undefined, { xpReward: 0 });
+    await pressAndWait('Hand it in');
+    expectText('Challenge done!');
+    expect(screen.queryByText(/\+0 XP/)).toBeNull();
   });
 
   test('a failed save submits nothing and says so', async () => {
