@@ -1,21 +1,25 @@
 import { StyleSheet, View } from 'react-native';
+import { strings } from '../translations';
 import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { colors, radii, sizes, spacing } from '../theme';
 
-/** @param {{ tabs: { id: string, label: string, icon?: string }[] }} props */
+/** @param {{ tabs: { id: string, label: string, icon?: string, count?: number }[] }} props */
 export function UnderlineTabs({ tabs, selectedId, onSelect }) {
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ id, label, icon }) => {
+        {tabs.map(({ id, label, icon, count }) => {
           const isSelected = id === selectedId;
           return (
             <PressableScale
               key={id}
               role="tab"
-              label={label}
+              label={
+                count > 0 ? strings.common.countWaiting(label, count) : label
+              }
               aria-selected={isSelected}
               onPress={() => onSelect(id)}
               style={styles.tab}
@@ -36,6 +40,7 @@ export function UnderlineTabs({ tabs, selectedId, onSelect }) {
               >
                 {label}
               </AppText>
+              <CountBadge count={count} />
               {isSelected && <View style={styles.underline} />}
             </PressableScale>
           );

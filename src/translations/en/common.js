@@ -25,6 +25,7 @@ export const common = {
     Gallery: 'Gallery',
     Games: 'Games',
   },
+  countWaiting: (label, count) => `${label}, ${count} waiting`,
   level: level => `Level ${level}`,
   xpProgress: (xp, requiredXp) => `${xp} / ${requiredXp} XP`,
   rename: {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { CountButton } from '../../../components/CountButton';
 import { useUnreadCount } from '../../../hooks/useUnreadCount';
 import { useWaitingCount } from '../../../hooks/useWaitingCount';
 import { colors, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { CountButton } from './CountButton';
 import { LevelBar } from './LevelBar';
 
 function NotificationsButton({ onPress }) {
