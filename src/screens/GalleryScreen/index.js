@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listGalleryTabs } from '../../api/gallery';
 import { JoinClassSheet } from '../../components/classAccounts/JoinClassSheet';
+import { NoClassState } from '../../components/classAccounts/NoClassState';
 import { GalleryList } from '../../components/gallery/GalleryList';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { listActiveClasses } from '../../services/classes/memberships';
@@ -10,7 +11,6 @@ import { EmptyGallery } from './components/EmptyGallery';
 import { FilterRow } from './components/FilterRow';
 import { GalleryHeader } from './components/GalleryHeader';
 import { GalleryTabs } from './components/GalleryTabs';
-import { NoClassState } from './components/NoClassState';
 import { useGalleryFilters } from './hooks/useGalleryFilters';
 import { useMountedLists } from './hooks/useMountedLists';
 

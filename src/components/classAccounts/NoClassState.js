@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { images } from '../../../assets';
-import { Button } from '../../../components/Button';
-import { STATE_RESERVED_HEIGHT } from '../../../components/gallery/LoadFailureState';
-import { MessageState } from '../../../components/MessageState';
-import { colors } from '../../../theme';
-import { strings } from '../../../translations';
+import { images } from '../../assets';
+import { Button } from '../Button';
+import { STATE_RESERVED_HEIGHT } from '../gallery/LoadFailureState';
+import { MessageState } from '../MessageState';
+import { colors } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.classroom;
 
