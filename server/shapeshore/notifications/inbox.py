@@ -24,6 +24,7 @@ from shapeshore.designs.models import Design, DesignSnapshot
 from shapeshore.likes.models import Like
 from shapeshore.mazes.models import Maze
 from shapeshore.media.paths import build_media_path
+from shapeshore.notifications.friend_filter import IS_MAZE_CHALLENGE, build_friend_filter
 from shapeshore.notifications.models import Notification, NotificationType
 from shapeshore.notifications.service import publish_notification_change
 from shapeshore.visibility import policy
@@ -140,6 +141,7 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
         Maze.id == Notification.maze_id,
         Maze.owner_id == viewer.id,
         policy.IS_PUBLISHED,
+        ~IS_MAZE_CHALLENGE,
         or_(Notification.type != NotificationType.FEATURED, Maze.featured_at.is_not(None)),
     )
     membership_exists = (
@@ -166,6 +168,7 @@ def _select_visible_rows(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ..
                 membership_exists,
                 cause_is_visible,
                 own_maze_is_visible,
+                build_friend_filter(viewer),
             ),
         )
     )
@@ -192,6 +195,7 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
     if cursor is not None:
         group_query = group_query.having(last_sequence < cursor)
     groups = group_query.subquery()
+    is_maze_shown = or_(Maze.owner_id == viewer.id, IS_MAZE_CHALLENGE)
     return (
         select(
             Notification,
@@ -214,7 +218,7 @@ def _build_page_query(viewer: Viewer, limit: int, cursor: int | None) -> Select[
         .outerjoin(Design, Design.id == Notification.design_id)
         .outerjoin(DesignSnapshot, DesignSnapshot.id == Design.shared_snapshot_id)
         .outerjoin(Comment, Comment.id == Notification.comment_id)
-        .outerjoin(Maze, and_(Maze.id == Notification.maze_id, Maze.owner_id == viewer.id))
+        .outerjoin(Maze, and_(Maze.id == Notification.maze_id, is_maze_shown))
         .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
         .outerjoin(Assignment, Assignment.id == Notification.assignment_id)
         .outerjoin(Challenge, Challenge.id == Assignment.challenge_id)

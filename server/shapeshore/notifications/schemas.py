@@ -48,7 +48,7 @@ class NotificationSchema(CamelCaseSchema):
         MazeContentSchema,
         required=True,
         allow_none=True,
-        metadata={"description": "The recipient's own maze."},
+        metadata={"description": "The recipient's own maze, or that of a maze challenge."},
     )
     competition = fields.Nested(NotificationCompetitionSchema, required=True, allow_none=True)
     placement = fields.Integer(
