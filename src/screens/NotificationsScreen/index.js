@@ -50,9 +50,13 @@ export function NotificationsScreen({ navigation }) {
           params: { tab: 'class' },
         });
     }
+    if (type === 'friend_request' || type === 'friend_accepted') {
+      return () => navigation.navigate('Friends');
+    }
     if (maze) {
+      const tab = type.startsWith('maze_challenge') ? 'challenges' : 'mine';
       return () =>
-        navigation.popTo('Tabs', { screen: 'Games', params: { tab: 'mine' } });
+        navigation.popTo('Tabs', { screen: 'Games', params: { tab } });
     }
     if (designId) {
       return () => navigation.navigate('SharedDesign', { designId });

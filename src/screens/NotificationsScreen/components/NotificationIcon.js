@@ -19,6 +19,15 @@ const APPEARANCES = {
   join_approved: { icon: 'school', fill: colors.success },
   assignment: { icon: 'lightbulb-on', fill: colors.accentText },
   feedback: { icon: 'message-text', fill: colors.primary },
+  friend_request: { icon: 'account-plus', fill: colors.primary },
+  friend_accepted: { icon: 'account-check', fill: colors.success },
+  maze_challenge: { icon: 'flag-checkered', fill: colors.accentText },
+  maze_challenge_played: { icon: 'timer-outline', fill: colors.primary },
+  maze_challenge_beaten: {
+    icon: 'trophy',
+    fill: colors.xp,
+    content: colors.text,
+  },
   removed: {
     icon: 'shield-outline',
     fill: colors.tints.violet,
