@@ -147,7 +147,6 @@ function recordRun(row, user, moves) {
     isPersonalBest,
     personalBestMs: row.card.myBestMs,
     rank: buildLeaderboard(row.entries).myEntry?.rank ?? 1,
-    mazeChallenge: null,
   };
 }
 
@@ -280,7 +279,12 @@ export function createFakeMazeRoutes(database) {
     'PUT /mazes/{id}/runs/{runId}/result': withPublishedMaze(
       (row, { user, params: { runId }, body }) => {
         if (!mazeResultsByRunId.has(runId)) {
-          mazeResultsByRunId.set(runId, recordRun(row, user, body.moves));
+          const result = recordRun(row, user, body.moves);
+          const mazeChallenge = database.settleMazeChallenge(
+            body.mazeChallengeId,
+            result.timeMs,
+          );
+          mazeResultsByRunId.set(runId, { ...result, mazeChallenge });
         }
         return { body: mazeResultsByRunId.get(runId) };
       },
