@@ -166,12 +166,6 @@ test('late work in the seeded class', async ({ page }) => {
     .tap();
   await scrollToHeading(page, /^Late/);
   await captureAllSizes(page, 'assignment', 'late');
-  await page
-    .getByTestId('assignment-screen')
-    .getByText(/after the due date/)
-    .first()
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-  await captureScreenshot(page, 'assignment', 'submitted-late');
 });
 
 test('an assignment without data', async ({ page }) => {
