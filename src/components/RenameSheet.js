@@ -11,12 +11,12 @@ const titleSchema = createTextSchema({
   tooLongMessage: text.tooLong(MAX_TITLE_LENGTH),
 });
 
-/** Asks for a design's title. Closes once `onRename(title)` has resolved. */
-export function RenameSheet({ title, onRename, ...sheetProps }) {
+/** Asks for a title, and closes once `onRename(title)` has resolved. `labels` replace a design's. */
+export function RenameSheet({ title, labels, onRename, ...sheetProps }) {
   return (
     <TextFieldSheet
       {...sheetProps}
-      text={text}
+      text={{ ...text, ...labels }}
       schema={titleSchema}
       defaultValue={title}
       describeFailure={() => text.failed}

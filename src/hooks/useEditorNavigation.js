@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
+import { findUnusedTitle } from '../components/library/findUnusedTitle';
 import { showToast } from '../components/toast';
 import { findChallengeDesign } from '../services/challenges/challengeView';
 import {
@@ -11,16 +12,6 @@ import { strings } from '../translations';
 import { useDesignLibrary } from './useDesignLibrary';
 import { useDesigns } from './useDesigns';
 import { useUserServices } from './useUserServices';
-
-/** The first of "My design 1", "My design 2", … that no design has as its title. */
-function findUnusedTitle(designs) {
-  const titles = new Set(designs.map(design => design.title));
-  let number = 1;
-  while (titles.has(strings.workshop.defaultTitle(number))) {
-    number += 1;
-  }
-  return strings.workshop.defaultTitle(number);
-}
 
 function getEditorParams({ id, module, challengeId }) {
   return {
@@ -61,7 +52,7 @@ export function useEditorNavigation() {
   /** `params` are further editor parameters, such as `initialToolId`. */
   function startDesign(module, params) {
     if (checkCanCreateDesign()) {
-      const title = findUnusedTitle(designs);
+      const title = findUnusedTitle(designs, strings.workshop.defaultTitle);
       openEditor({
         designId: createUuid(),
         module,

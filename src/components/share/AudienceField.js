@@ -10,23 +10,28 @@ import { SettingText } from './SettingText';
 const text = strings.share.form;
 const classText = strings.classroom.share;
 
-function describeAudience({ classId, className }, user) {
+function describeAudience({ classId, className }, publicMessage) {
   return classId
     ? { icon: 'school', title: className, message: classText.audienceMessage }
     : {
         icon: 'earth',
         title: text.audienceTitle,
-        message: text.audienceMessage(user?.displayName),
+        message: publicMessage,
       };
 }
 
-/** Who will see the design: a radio group, or a statement if there is no choice. */
-export function AudienceField({ audiences, selectedAudience, onSelect }) {
-  const user = useCurrentUser();
+/** Who will see a design or a maze: a radio group, or a statement if there is no choice. */
+export function AudienceField({
+  audiences,
+  selectedAudience,
+  onSelect,
+  getPublicMessage = text.audienceMessage,
+}) {
+  const publicMessage = getPublicMessage(useCurrentUser()?.displayName);
 
   function renderOption(audience) {
     const isSelected = audience.classId === selectedAudience.classId;
-    const description = describeAudience(audience, user);
+    const description = describeAudience(audience, publicMessage);
     const color = isSelected ? colors.success : colors.textSecondary;
     return (
       <PressableScale
@@ -62,7 +67,7 @@ export function AudienceField({ audiences, selectedAudience, onSelect }) {
       ) : (
         <View accessible style={styles.row}>
           <SettingText
-            {...describeAudience(selectedAudience, user)}
+            {...describeAudience(selectedAudience, publicMessage)}
             color={colors.success}
           />
         </View>

@@ -8,15 +8,22 @@ import { RewardBurst } from '../RewardBurst';
 
 const text = strings.share;
 
+/** `children`, a card, tilted in a burst of confetti. */
+export function PublishBanner({ children }) {
+  return (
+    <Gradient direction="diagonal" style={styles.banner}>
+      <RewardBurst>
+        <View style={styles.card}>{children}</View>
+      </RewardBurst>
+    </Gradient>
+  );
+}
+
 /** Celebrates a publish that the server has accepted, or that is queued. `children` is the card. */
 export function PublishResult({ isQueued, isClassOnly, children }) {
   return (
     <>
-      <Gradient direction="diagonal" style={styles.banner}>
-        <RewardBurst>
-          <View style={styles.card}>{children}</View>
-        </RewardBurst>
-      </Gradient>
+      <PublishBanner>{children}</PublishBanner>
       {isQueued ? (
         <Notice icon="cloud-upload-outline" message={text.queued.message} />
       ) : (

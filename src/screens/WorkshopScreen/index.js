@@ -3,9 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { images } from '../../assets';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import {
+  LibraryGrid,
+  LibraryGridSkeleton,
+} from '../../components/library/LibraryGrid';
 import { MessageState } from '../../components/MessageState';
-import { RetryState } from '../../components/RetryState';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryState } from '../../components/RetryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareSheet } from '../../components/share/ShareSheet';
 import { ThumbnailRenderer } from '../../components/thumbnails/ThumbnailRenderer';
@@ -15,7 +19,7 @@ import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
-import { DesignGrid, DesignGridSkeleton } from './components/DesignGrid';
+import { DesignCard } from './components/DesignCard';
 import { DesignSheets } from './components/DesignSheets';
 import { ModulePickerSheet } from './components/ModulePickerSheet';
 
@@ -34,10 +38,15 @@ export function WorkshopScreen() {
     if (designs.length > 0) {
       return (
         <>
-          <DesignGrid
-            designs={designs}
-            onOpen={openDesign}
-            onShowOptions={setSelectedDesign}
+          <LibraryGrid
+            items={designs}
+            renderCard={design => (
+              <DesignCard
+                design={design}
+                onOpen={openDesign}
+                onShowOptions={setSelectedDesign}
+              />
+            )}
             onRefresh={refresh}
           />
           <Button
@@ -50,7 +59,7 @@ export function WorkshopScreen() {
       );
     }
     if (isLoading) {
-      return <DesignGridSkeleton />;
+      return <LibraryGridSkeleton />;
     }
     if (error) {
       return (

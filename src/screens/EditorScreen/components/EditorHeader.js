@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { EditorTitle } from '../../../components/editor/EditorTitle';
 import { Gradient } from '../../../components/Gradient';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { PressableScale } from '../../../components/PressableScale';
-import { RenameSheet } from '../../../components/RenameSheet';
 import { useDesign } from '../../../hooks/useDesign';
-import { colors, gradients, sizes, spacing } from '../../../theme';
+import { gradients, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { SaveStatus } from './SaveStatus';
 
 const text = strings.editor;
 /** Fades the sky over a model that is behind the title and the status bar. */
@@ -23,15 +18,10 @@ const SCRIM_COLORS = ['F0', 'F0', 'F0', 'E0', '00'].map(
 export function EditorHeader({ saver, onExport, onShare, onHint }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const title = useSyncExternalStore(saver.subscribe, saver.getTitle);
-  const localStatus = useSyncExternalStore(saver.subscribe, saver.getStatus);
   const isSynced = useDesign(saver.design.id)?.syncState === 'synced';
-  const status =
-    localStatus === 'saved' && !isSynced ? 'savedLocally' : localStatus;
-  const [isRenaming, setIsRenaming] = useState(false);
 
   async function saveDesign() {
-    if (localStatus === 'new' && saver.document.isEmpty()) {
+    if (saver.getStatus() === 'new' && saver.document.isEmpty()) {
       onHint({ icon: 'gesture-tap', message: text.nothingToSave });
     } else if (await saver.saveOnRequest()) {
       onHint({ icon: 'check-bold', message: text.saved });
@@ -51,20 +41,7 @@ export function EditorHeader({ saver, onExport, onShare, onHint }) {
         label={strings.common.back}
         onPress={navigation.goBack}
       />
-      <PressableScale
-        label={text.rename(title, text.saveStatus[status])}
-        pressedScale={0.97}
-        onPress={() => setIsRenaming(true)}
-        style={styles.titleButton}
-      >
-        <View style={styles.titleRow}>
-          <AppText variant="subheading" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
-          <Icon name="pencil" size={14} color={colors.textSecondary} />
-        </View>
-        <SaveStatus status={status} />
-      </PressableScale>
+      <EditorTitle saver={saver} isSynced={isSynced} />
       <IconButton icon="printer-3d" label={text.export} onPress={onExport} />
       <IconButton
         icon="share-variant"
@@ -72,12 +49,6 @@ export function EditorHeader({ saver, onExport, onShare, onHint }) {
         onPress={onShare}
       />
       <Button isCompact label={strings.common.save} onPress={saveDesign} />
-      <RenameSheet
-        isVisible={isRenaming}
-        title={title}
-        onRename={newTitle => saver.rename(newTitle)}
-        onClose={() => setIsRenaming(false)}
-      />
     </View>
   );
 }
@@ -90,13 +61,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   scrim: { position: 'absolute', right: 0, bottom: -spacing.xl, left: 0 },
-  titleButton: {
-    flexShrink: 1,
-    marginRight: 'auto',
-    marginLeft: spacing.xs,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-  },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
 });

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EditorControls } from '../../../components/editor/EditorControls';
+import { EditorNotices } from '../../../components/editor/EditorNotices';
+import { HintBubble } from '../../../components/editor/HintBubble';
+import { LeaveGuard } from '../../../components/editor/LeaveGuard';
+import { ToolbarPanel } from '../../../components/editor/ToolbarPanel';
+import { useDesignSaver } from '../../../components/editor/useDesignSaver';
+import { useEditorArbiter } from '../../../components/editor/useEditorArbiter';
+import { useHint } from '../../../components/editor/useHint';
 import { Gradient } from '../../../components/Gradient';
 import { ShareSheet } from '../../../components/share/ShareSheet';
 import { CameraRig } from '../../../components/viewport/CameraRig';
@@ -8,6 +16,7 @@ import { TouchSurface } from '../../../components/viewport/TouchSurface';
 import { ViewCube } from '../../../components/viewport/ViewCube';
 import { Viewport } from '../../../components/viewport/Viewport';
 import { useCelebrationHold } from '../../../hooks/useCelebrationHold';
+import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { useSetting } from '../../../hooks/useSetting';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { gradients, spacing } from '../../../theme';
@@ -17,17 +26,9 @@ import { ChallengeOverlay } from '../challenge/ChallengeOverlay';
 import { ExportSheet } from '../export/ExportSheet';
 import { getMaxUndoSteps } from '../getMaxUndoSteps';
 import { EditorGuide } from '../guide/EditorGuide';
-import { useDesignSaver } from '../hooks/useDesignSaver';
-import { useEditorArbiter } from '../hooks/useEditorArbiter';
 import { useEditorCamera } from '../hooks/useEditorCamera';
-import { useHint } from '../hooks/useHint';
-import { EditorControls } from './EditorControls';
 import { EditorHeader } from './EditorHeader';
-import { EditorNotices } from './EditorNotices';
-import { HintBubble } from './HintBubble';
-import { LeaveGuard } from './LeaveGuard';
 import { StatusChips } from './StatusChips';
-import { ToolbarPanel } from './ToolbarPanel';
 
 /**
  * Everything that the editors share, around one open design.
@@ -53,7 +54,7 @@ export function EditorShell({
       maxUndoSteps: getMaxUndoSteps(device.totalMemoryBytes),
     }),
   );
-  const saver = useDesignSaver(design, document);
+  const saver = useDesignSaver(useDesignLibrary(), design, document);
   const [hint, showHint] = useHint();
   const [hasSeenGuide, setHasSeenGuide] = useSetting(guide?.settingName);
   const [isGuideVisible, setIsGuideVisible] = useState(

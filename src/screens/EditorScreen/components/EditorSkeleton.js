@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToolbarPanel } from '../../../components/editor/ToolbarPanel';
+import { TOOL_BUTTON_HEIGHT } from '../../../components/editor/ToolTile';
 import { IconButton } from '../../../components/IconButton';
 import { Skeleton } from '../../../components/Skeleton';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ToolbarPanel } from './ToolbarPanel';
-import { TOOL_BUTTON_HEIGHT } from './ToolButton';
 
 const COLUMN_INDICES = [0, 1, 2, 3, 4, 5];
 

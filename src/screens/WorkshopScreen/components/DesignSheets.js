@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { createCopyTitle } from '../../../components/library/createCopyTitle';
 import { RenameSheet } from '../../../components/RenameSheet';
 import { showToast } from '../../../components/toast';
 import { useDesign } from '../../../hooks/useDesign';
@@ -7,7 +8,6 @@ import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
 import { useShareActions } from '../../../hooks/useShareActions';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { strings } from '../../../translations';
-import { createCopyTitle } from '../createCopyTitle';
 import { useSheetSequence } from '../hooks/useSheetSequence';
 import { DeletionNotices } from './DeletionNotices';
 import { DesignOptionsSheet } from './DesignOptionsSheet';

@@ -4,11 +4,11 @@ import { Button } from '../../../components/Button';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { getShareStateStyle } from '../../../components/library/shareStateStyles';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { listActiveClasses } from '../../../services/classes/memberships';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { getShareStateStyle } from '../shareStateStyles';
 
 const text = strings.workshop.sharing;
 

@@ -2,11 +2,11 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
+import { HintBubble } from '../../../../components/editor/HintBubble';
 import { Notice } from '../../../../components/Notice';
 import { ProgressBar } from '../../../../components/ProgressBar';
 import { colors, radii, shadows, sizes, spacing } from '../../../../theme';
 import { strings } from '../../../../translations';
-import { HintBubble } from '../../components/HintBubble';
 
 const text = strings.shaper;
 

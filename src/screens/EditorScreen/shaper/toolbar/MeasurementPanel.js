@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { TOOL_BUTTON_HEIGHT } from '../../../../components/editor/ToolTile';
 import { PressableScale } from '../../../../components/PressableScale';
-import { canStretchNodes } from '../../../../modeling/solid/editing/selectionBox';
 import { MEASUREMENTS } from '../../../../modeling/solid/editing/measurements';
+import { canStretchNodes } from '../../../../modeling/solid/editing/selectionBox';
 import { colors, radii } from '../../../../theme';
 import { strings } from '../../../../translations';
-import { TOOL_BUTTON_HEIGHT, ToolButton } from '../../components/ToolButton';
+import { ToolButton } from '../../components/ToolButton';
 import { AXIS_COLORS, DISPLAYED_AXES } from '../axes';
 import { useSelectionValues } from '../useSelection';
 import { ToolRow } from './ToolRow';

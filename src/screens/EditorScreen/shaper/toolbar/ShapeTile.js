@@ -1,10 +1,10 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '../../../../assets';
 import { AppText } from '../../../../components/AppText';
+import { TOOL_BUTTON_HEIGHT } from '../../../../components/editor/ToolTile';
 import { Icon } from '../../../../components/Icon';
 import { PressableScale } from '../../../../components/PressableScale';
 import { colors, radii, sizes, spacing } from '../../../../theme';
-import { TOOL_BUTTON_HEIGHT } from '../../components/ToolButton';
 
 const PICTURE_SIZE = 36;
 

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOOL_BUTTON_HEIGHT } from '../../../../components/editor/ToolTile';
 import { getToolMinLevel } from '../../../../config/toolUnlocks';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import { strings } from '../../../../translations';
-import { TOOL_BUTTON_HEIGHT, ToolButton } from '../../components/ToolButton';
+import { ToolButton } from '../../components/ToolButton';
 import { useSelection } from '../useSelection';
 import { AddPanel } from './AddPanel';
 import { AlignSheet, FlipSheet } from './ArrangeSheets';

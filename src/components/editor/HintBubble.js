@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { colors, radii, shadows, spacing } from '../../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { colors, radii, shadows, spacing } from '../../theme';
 
 /**
  * A short message near the toolbar, where the user is looking. Touches pass through it unless it

@@ -1,8 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { colors, spacing } from '../../theme';
 
 // Below this window width, the header has room for the longest label but not for its icon too.
 const MIN_WIDTH_FOR_ICON = 380;
@@ -16,7 +15,7 @@ const APPEARANCES = {
   failed: { icon: 'alert-circle', color: colors.dangerEdge },
 };
 
-export function SaveStatus({ status }) {
+export function SaveStatus({ status, label }) {
   const { icon, color } = APPEARANCES[status];
   const { width } = useWindowDimensions();
   return (
@@ -31,7 +30,7 @@ export function SaveStatus({ status }) {
         numberOfLines={1}
         style={styles.label}
       >
-        {strings.editor.saveStatus[status]}
+        {label}
       </AppText>
     </View>
   );

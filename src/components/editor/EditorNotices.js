@@ -1,9 +1,9 @@
 import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Notice } from '../../../components/Notice';
-import { shadows, sizes } from '../../../theme';
-import { strings } from '../../../translations';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { shadows, sizes } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.editor;
 
@@ -17,7 +17,11 @@ function ActionNotice({ action, ...noticeProps }) {
 }
 
 /** Messages that stay until they are resolved: a failed save, or a recovery from an older copy. */
-export function EditorNotices({ saver, wasRecovered }) {
+export function EditorNotices({
+  saver,
+  wasRecovered = false,
+  failureMessage = text.saveFailure.notice,
+}) {
   const hasSaveFailed =
     useSyncExternalStore(saver.subscribe, saver.getStatus) === 'failed';
   const [isRecoveryVisible, setIsRecoveryVisible] = useState(wasRecovered);
@@ -27,7 +31,7 @@ export function EditorNotices({ saver, wasRecovered }) {
       <ActionNotice
         tone="error"
         icon="alert-circle"
-        message={text.saveFailure.notice}
+        message={failureMessage}
         action={{
           icon: 'refresh',
           label: strings.common.tryAgain,

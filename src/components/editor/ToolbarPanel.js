@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 
 const FLOATING_WIDTH = 576;
 

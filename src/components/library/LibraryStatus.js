@@ -1,22 +1,25 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { PressableScale } from '../../../components/PressableScale';
-import { showToast } from '../../../components/toast';
-import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
-import { colors, sizes, spacing } from '../../../theme';
-import { strings } from '../../../translations';
-import { getShareStateStyle } from '../shareStateStyles';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
+import { showToast } from '../toast';
+import { colors, sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { getShareStateStyle } from './shareStateStyles';
 
 const text = strings.workshop;
 
-/** A design's status chip, or its retry chip after a failed upload or publish. */
-export function DesignStatus({ design, onShowOptions }) {
-  const library = useDesignLibrary();
-  // An id, not a flag: FlashList reuses this component for other designs.
+/** The status chip of a design or a maze, or its retry chip after a failed upload or publish. */
+export function LibraryStatus({
+  item,
+  statusLabels = text.statuses,
+  onRetryUpload,
+  onShowOptions,
+}) {
+  // An id, not a flag: FlashList reuses this component for other items.
   const retriedIdRef = useRef(null);
-  const { id, syncState, failureMessage, sharing } = design;
+  const { id, syncState, failureMessage, sharing } = item;
 
   useEffect(() => {
     if (retriedIdRef.current === id && syncState === 'failed') {
@@ -27,13 +30,13 @@ export function DesignStatus({ design, onShowOptions }) {
 
   function retryUpload() {
     retriedIdRef.current = id;
-    library.retryUpload(id);
+    onRetryUpload(id);
   }
 
   if (syncState === 'failed') {
     return (
       <PressableScale
-        label={text.retryUploadOf(design.title)}
+        label={text.retryUploadOf(item.title)}
         onPress={retryUpload}
         style={styles.row}
       >
@@ -49,8 +52,8 @@ export function DesignStatus({ design, onShowOptions }) {
   if (sharing.failure) {
     return (
       <PressableScale
-        label={text.shareFailureOf(design.title)}
-        onPress={() => onShowOptions(design)}
+        label={text.shareFailureOf(item.title)}
+        onPress={() => onShowOptions(item)}
         style={styles.row}
       >
         <Chip
@@ -69,7 +72,7 @@ export function DesignStatus({ design, onShowOptions }) {
       <Chip
         tone={tone}
         icon={chipIcon}
-        label={text.statuses[sharing.state]}
+        label={statusLabels[sharing.state]}
         style={chipIcon && styles.compactChip}
       />
       {hasUpdate && syncState === 'synced' && (

@@ -2,20 +2,20 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColumnCount } from '../../../hooks/useColumnCount';
-import { sizes, spacing } from '../../../theme';
-import { strings } from '../../../translations';
-import { DesignCard, DesignCardSkeleton } from './DesignCard';
+import { useColumnCount } from '../../hooks/useColumnCount';
+import { sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { LibraryCardSkeleton } from './LibraryCard';
 
 const CELL_PADDING = 6;
 const SKELETON_ROW_COUNT = 3;
 
-export function DesignGrid({ designs, onOpen, onShowOptions, onRefresh }) {
+export function LibraryGrid({ items, renderCard, onRefresh }) {
   const listRef = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useScrollToTop(listRef);
 
-  async function refreshDesigns() {
+  async function refreshItems() {
     setIsRefreshing(true);
     await onRefresh();
     setIsRefreshing(false);
@@ -24,28 +24,22 @@ export function DesignGrid({ designs, onOpen, onShowOptions, onRefresh }) {
   return (
     <FlashList
       ref={listRef}
-      data={designs}
+      data={items}
       numColumns={useColumnCount()}
-      keyExtractor={design => design.id}
+      keyExtractor={item => item.id}
       renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <DesignCard
-            design={item}
-            onOpen={onOpen}
-            onShowOptions={onShowOptions}
-          />
-        </View>
+        <View style={styles.cell}>{renderCard(item)}</View>
       )}
-      // A design that was just saved moves to the top and must stay in view.
+      // An item that was just saved moves to the top and must stay in view.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
-      onRefresh={refreshDesigns}
+      onRefresh={refreshItems}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-export function DesignGridSkeleton() {
+export function LibraryGridSkeleton() {
   const columnCount = useColumnCount();
   return (
     <View
@@ -58,7 +52,7 @@ export function DesignGridSkeleton() {
           key={index}
           style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
-          <DesignCardSkeleton />
+          <LibraryCardSkeleton />
         </View>
       ))}
     </View>

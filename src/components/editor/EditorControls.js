@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { ZoomControls } from '../../../components/viewport/ZoomControls';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { IconButton } from '../IconButton';
+import { ZoomControls } from '../viewport/ZoomControls';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.editor;
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { acquireCelebrationHold } from '../../../hooks/useCelebrationHold';
-import { useLevelCelebration } from '../../../hooks/useLevelCelebration';
-import { ObservableArbiter } from '../ObservableArbiter';
+import { acquireCelebrationHold } from '../../hooks/useCelebrationHold';
+import { useLevelCelebration } from '../../hooks/useLevelCelebration';
+import { ObservableArbiter } from './ObservableArbiter';
 
 /** Routes touches to `activeTool` or `camera`, and defers the level-up while a finger is down. */
 export function useEditorArbiter(camera, activeTool) {

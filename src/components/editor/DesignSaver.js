@@ -5,7 +5,7 @@
 export class DesignSaver {
   /**
    * @param {object} options
-   * @param {object} options.library The result of `useDesignLibrary`.
+   * @param {object} options.library Has `saveDesign` and `closeDesign`, as `useDesignLibrary` does.
    * @param {{ id: string, module: string, title: string, isNew: boolean, challengeId?: string }} options.design
    * @param {object} options.document
    */
@@ -17,6 +17,7 @@ export class DesignSaver {
     this.hasFile = !design.isNew;
     this.savedVersion = document.getVersion();
     this.isUploadQueued = true;
+    this.allowsEmpty = false;
     this.isWriting = false;
     this.hasFailed = false;
     this.lastWrite = Promise.resolve();
@@ -48,7 +49,7 @@ export class DesignSaver {
   /** A new design gets no file while it is empty or untouched. */
   hasUnsavedChanges = () =>
     this.savedVersion !== this.document.getVersion() &&
-    (this.hasFile || !this.document.isEmpty());
+    (this.hasFile || this.allowsEmpty || !this.document.isEmpty());
 
   /** Resolves to false if a write was needed and failed; never rejects. */
   save({ shouldUpload }) {
@@ -62,9 +63,10 @@ export class DesignSaver {
     );
   }
 
-  /** As `save` with an upload, but also writes a new design that has content and no edits. */
-  async saveOnRequest() {
-    if (!this.hasFile && !this.document.isEmpty()) {
+  /** As `save` with an upload, but also writes a new design without edits, if it has content or `allowsEmpty`. */
+  async saveOnRequest({ allowsEmpty = false } = {}) {
+    this.allowsEmpty = allowsEmpty;
+    if (!this.hasFile && (allowsEmpty || !this.document.isEmpty())) {
       this.savedVersion = null;
     }
     return this.save({ shouldUpload: true });

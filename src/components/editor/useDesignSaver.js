@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../../../components/toast';
-import { useDesignLibrary } from '../../../hooks/useDesignLibrary';
-import { strings } from '../../../translations';
-import { DesignSaver } from '../DesignSaver';
+import { showToast } from '../toast';
+import { strings } from '../../translations';
+import { DesignSaver } from './DesignSaver';
 
 export const AUTOSAVE_INTERVAL_MS = 10000;
 
@@ -11,8 +10,7 @@ export const AUTOSAVE_INTERVAL_MS = 10000;
  * Autosaves locally, and saves and queues the upload when the app leaves the
  * foreground or the editor unmounts. A 401 unmounts it with no navigation event.
  */
-export function useDesignSaver(design, document) {
-  const library = useDesignLibrary();
+export function useDesignSaver(library, design, document) {
   const [saver] = useState(
     () => new DesignSaver({ library, design, document }),
   );

@@ -1,18 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, useSyncExternalStore } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { colors } from '../../../theme';
-import { strings } from '../../../translations';
-
-const text = strings.editor.saveFailure;
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { colors } from '../../theme';
+import { strings } from '../../translations';
 
 /**
  * Holds back the header's button, Android's back and the iOS swipe until the
  * design is saved, and asks the user if it cannot be.
  */
-export function LeaveGuard({ saver }) {
+export function LeaveGuard({ saver, text = strings.editor.saveFailure }) {
   const navigation = useNavigation();
   const hasUnsavedChanges = useSyncExternalStore(
     saver.subscribe,
