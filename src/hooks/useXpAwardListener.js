@@ -4,7 +4,7 @@ import { SessionContext } from '../state/SessionContext';
 
 /**
  * Calls `listener({ reason, xpAwarded, previousLevel, user })` when the server has awarded XP.
- * `reason` is 'first_save' or 'challenge'.
+ * `reason` is 'first_save', 'challenge' or 'maze'.
  */
 export function useXpAwardListener(listener) {
   const session = useContext(SessionContext);

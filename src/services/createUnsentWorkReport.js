@@ -1,10 +1,12 @@
 import { waitAtMost } from './sync/waitAtMost';
 
 const SIGN_OUT_UPLOAD_WAIT_MS = 5000;
+const MAZE_PUBLISH_XP = 30;
 
 /** Describes the writes that the server does not have yet. */
 export function createUnsentWorkReport({
   summaries,
+  mazes,
   submissions,
   xpEstimator,
   requestSync,
@@ -20,7 +22,12 @@ export function createUnsentWorkReport({
       .filter(
         ({ designId }) => !unsentDesigns.some(({ id }) => id === designId),
       );
-    return [...unsentDesigns, ...otherSubmissions].map(({ title }) => title);
+    const unsentMazes = mazes
+      .listSummaries()
+      .filter(maze => maze.syncState !== 'synced');
+    return [...unsentDesigns, ...unsentMazes, ...otherSubmissions].map(
+      ({ title }) => title,
+    );
   }
 
   function getPendingCounts() {
@@ -32,7 +39,16 @@ export function createUnsentWorkReport({
         (sum, { xpReward }) => sum + xpReward,
         xpEstimator.getPendingXp(pendingXpDesignCount),
       );
-    return { pendingCount, failedCount, pendingXp };
+    const countMazes = predicate =>
+      mazes.listSummaries().filter(predicate).length;
+    return {
+      pendingCount:
+        pendingCount + countMazes(maze => maze.syncState === 'pending'),
+      failedCount:
+        failedCount + countMazes(maze => maze.syncState === 'failed'),
+      pendingXp:
+        pendingXp + MAZE_PUBLISH_XP * countMazes(maze => maze.isPublishPending),
+    };
   }
 
   return { listUnsentTitles, getPendingCounts };

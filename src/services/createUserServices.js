@@ -25,6 +25,7 @@ import { createDesignRepository } from './designs/designRepository';
 import { createDesignSummaries } from './designs/designSummaries';
 import { createPendingXpEstimator } from './designs/pendingXp';
 import { createHeroChoice } from './hero/createHeroChoice';
+import { createOwnMazes } from './mazes/createOwnMazes';
 import { createRemixAction } from './sharing/createRemixAction';
 import { createSharing } from './sharing/createSharing';
 import { createShareStore } from './sharing/shareStore';
@@ -41,7 +42,7 @@ import { createSyncScheduler } from './sync/syncScheduler';
  * @param {string} options.userId
  * @param {() => number} [options.getNowMs]
  * @param {(token: string) => void} [options.onUnauthorized]
- * @param {(progress: { reason: 'first_save' | 'challenge', xpAwarded: number, user: object | null }) => void} [options.onProgress]
+ * @param {(progress: { reason: 'first_save' | 'challenge' | 'maze', xpAwarded: number, user: object | null }) => void} [options.onProgress]
  */
 export function createUserServices(options) {
   const {
@@ -110,6 +111,7 @@ export function createUserServices(options) {
     await heroChoice.loadChoice();
     await repository.loadDesigns();
     await queue.loadMutations();
+    await mazes.loadMazes();
     await xpEstimator.loadAwards();
     const hasPulled = (await repository.readCursor()) !== null;
     await summaries.loadSummaries();
@@ -144,7 +146,9 @@ export function createUserServices(options) {
       await enqueuePendingSubmissions({ submissions, repository, queue });
       await sharing.enqueuePending();
       await heroChoice.enqueuePending();
+      await mazes.enqueuePending();
     },
+    pullMazes: () => mazes.pullMazes(),
     onPullSettled: error =>
       updateState({ error, hasPulled: state.hasPulled || !error }),
   });
@@ -167,6 +171,18 @@ export function createUserServices(options) {
     queue,
     loadData,
     requestSync,
+    onChange: notifyListeners,
+  });
+
+  const mazes = createOwnMazes({
+    client,
+    userStorage,
+    queue,
+    loadData,
+    requestSync,
+    requestPull: scheduler.requestMazePull,
+    getNowMs,
+    onProgress,
     onChange: notifyListeners,
   });
 
@@ -249,6 +265,7 @@ export function createUserServices(options) {
 
   const { listUnsentTitles, getPendingCounts } = createUnsentWorkReport({
     summaries,
+    mazes,
     submissions,
     xpEstimator,
     requestSync,
@@ -268,6 +285,7 @@ export function createUserServices(options) {
     client,
     queue,
     library,
+    mazes,
     heroChoice,
     shareActions: sharing.actions,
     subscribeToSharing: sharing.subscribe,
@@ -293,6 +311,7 @@ export function createUserServices(options) {
     disconnect,
     requestSync,
     requestPull,
+    requestMazePull: scheduler.requestMazePull,
     synchronize: scheduler.synchronize,
     waitUntilIdle: scheduler.waitUntilIdle,
     listUnsentTitles,

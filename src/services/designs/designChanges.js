@@ -1,9 +1,10 @@
 import { isRefusal } from '../../api/ApiError';
 import { fetchDesignChanges } from '../../api/designs';
 import { downloadMediaText } from '../../api/media';
+import { hasUnsentEdits } from '../sync/localEdits';
+import { pullChangeFeed } from '../sync/pullChangeFeed';
 import {
   getSharingFields,
-  hasUnsentEdits,
   mergeServerDesign,
   selectLaterChange,
 } from './designRecord';
@@ -65,17 +66,6 @@ export function createDesignChanges({ client, repository, queue }) {
     });
   }
 
-  async function fetchPage(cursor) {
-    try {
-      return await fetchDesignChanges(client, cursor);
-    } catch (error) {
-      if (cursor !== null && isRefusal(error)) {
-        return fetchDesignChanges(client, null);
-      }
-      throw error;
-    }
-  }
-
   /** Gives a recovered design its title back, and its revision too if the scenes are equal. */
   async function reconcileRecoveredDesign({ id, deferredChange }) {
     const design = deferredChange?.design;
@@ -110,18 +100,16 @@ export function createDesignChanges({ client, repository, queue }) {
 
   /** Resolves with whether it left recovered designs to upload. */
   async function pullChanges() {
-    let page = { nextCursor: await repository.readCursor(), hasMore: true };
-    while (page.hasMore) {
-      const cursor = page.nextCursor;
-      page = await fetchPage(cursor);
-      await Promise.all([
-        ...page.designs.map(design => receiveChange(design.id, { design })),
-        ...page.deletedIds.map(id => receiveChange(id, { design: null })),
-      ]);
-      if (page.nextCursor !== cursor) {
-        await repository.writeCursor(page.nextCursor);
-      }
-    }
+    await pullChangeFeed({
+      cursor: await repository.readCursor(),
+      fetchPage: cursor => fetchDesignChanges(client, cursor),
+      applyPage: page =>
+        Promise.all([
+          ...page.designs.map(design => receiveChange(design.id, { design })),
+          ...page.deletedIds.map(id => receiveChange(id, { design: null })),
+        ]),
+      writeCursor: repository.writeCursor,
+    });
     const recoveredRecords = repository
       .listRecords()
       .filter(record => record.isRecovered);

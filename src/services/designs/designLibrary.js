@@ -3,15 +3,10 @@ import { v4 as createUuid } from 'uuid';
 import { MAX_DESIGN_COUNT } from '../../config/limits';
 import { getSceneBoundsMm, serializeScene } from '../../modeling/scene';
 import { strings } from '../../translations';
+import { hasUnsentEdits, normalizeTitle } from '../sync/localEdits';
 import { convertError, DesignError, requireListed } from './DesignError';
 import { DELETE_DESIGN, SAVE_DESIGN } from './designMutations';
-import {
-  createRecord,
-  getEditChanges,
-  hasUnsentEdits,
-  isListed,
-  normalizeTitle,
-} from './designRecord';
+import { createRecord, getEditChanges, isListed } from './designRecord';
 import { isCompletePng } from './isCompletePng';
 import { createSceneLoader } from './sceneLoader';
 

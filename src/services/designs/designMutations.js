@@ -3,10 +3,14 @@ import { uploadMedia } from '../../api/media';
 import { SceneError } from '../../modeling/scene';
 import { isNewerVersionError } from '../../storage/designFiles';
 import { strings } from '../../translations';
+import {
+  createDeletionHandler,
+  enqueueUnsentRecords,
+} from '../sync/entityMutations';
+import { hasUnsentEdits } from '../sync/localEdits';
 import { MutationError } from '../sync/syncQueue';
 import {
   getRecordAtVersion,
-  hasUnsentEdits,
   hasUnsentScene,
   hasVolume,
   isSceneOutdated,
@@ -209,63 +213,28 @@ export function createDeleteHandler({ client, repository, onDesignRestored }) {
     onDesignRestored();
   }
 
-  return {
-    isCoalesced: true,
-
-    prepareRequest: ({ entityId }) =>
-      repository.withDesign(entityId, async record => {
-        if (!record?.isDeleted) {
-          return null;
-        }
-        if (record.revision > 0) {
-          return { baseRevision: record.revision };
-        }
-        await finishDeletion(record, record.deferredChange?.design);
-        return null;
-      }),
-
-    sendRequest: ({ entityId, request }) =>
-      deleteDesign(client, entityId, {
-        mutationId: request.mutationId,
-        ...request.content,
-      }),
-
-    applyReply: ({ entityId }, { outcome, design }) =>
-      repository.withDesign(entityId, async record => {
-        if (record?.isDeleted) {
-          await finishDeletion(record, outcome === 'ignored' ? design : null);
-        }
-      }),
-  };
+  return createDeletionHandler({
+    withRecord: repository.withDesign,
+    sendDeletion: (id, params) => deleteDesign(client, id, params),
+    finishDeletion(record, reply) {
+      const survivor = reply?.outcome === 'ignored' ? reply.design : null;
+      return finishDeletion(
+        record,
+        reply ? survivor : record.deferredChange?.design,
+      );
+    },
+  });
 }
 
-/** Queues the designs whose upload or deletion an autosave, a kill or a corrupt entry left out. */
-export async function enqueueUnsentDesigns({ repository, queue }) {
-  const records = repository
-    .listRecords()
-    .filter(record => !repository.getPinnedVersion(record.id))
-    .filter(
-      record =>
-        record.isDeleted ||
-        (hasUnsentEdits(record) &&
-          !record.isRecovered &&
-          !repository.isOpen(record.id)),
-    )
-    .sort(
-      (first, second) =>
-        Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
-    );
-  for (const { id, isDeleted } of records) {
-    const type = isDeleted ? DELETE_DESIGN : SAVE_DESIGN;
-    const { editCount } = repository.getRecord(id) ?? {};
-    const coversRecord = ({ request, ...mutation }) =>
-      mutation.type === type &&
-      (isDeleted || !request || request.content.editCount === editCount);
-    if (!queue.listMutations(id).some(coversRecord)) {
-      if (isDeleted) {
-        await queue.discardUnsentMutations(id);
-      }
-      await queue.enqueueMutation({ type, entityId: id });
-    }
-  }
+export function enqueueUnsentDesigns({ repository, queue }) {
+  return enqueueUnsentRecords({
+    records: repository
+      .listRecords()
+      .filter(record => !repository.getPinnedVersion(record.id))
+      .filter(record => record.isDeleted || !record.isRecovered),
+    repository,
+    queue,
+    saveType: SAVE_DESIGN,
+    deleteType: DELETE_DESIGN,
+  });
 }

@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '../../config/limits';
+import { getEditStamp, hasUnsentEdits } from '../sync/localEdits';
 
 /**
  * The index entry of one design.
@@ -69,17 +69,8 @@ export function isValidRecord(record) {
   );
 }
 
-/** Trims and shortens rather than rejects: a title must never cost a save. */
-export function normalizeTitle(title, fallbackTitle) {
-  const codePoints = [...(title ?? '').normalize('NFC').trim()];
-  return codePoints.slice(0, MAX_TITLE_LENGTH).join('').trim() || fallbackTitle;
-}
-
 export const hasVolume = boundsMm =>
   boundsMm.x > 0 && boundsMm.y > 0 && boundsMm.z > 0;
-
-export const hasUnsentEdits = record =>
-  record.editCount > record.uploadedEditCount;
 
 export const hasUnsentScene = record =>
   record.sequence > record.uploadedSequence;
@@ -122,18 +113,8 @@ export const needsThumbnailUpload = record =>
 
 /** The changes that mark a local edit. */
 export function getEditChanges(record, nowMs) {
-  // An edit is later than every version that this device has seen, even if its clock is behind.
-  const knownTimes = [
-    record.updatedAt,
-    record.deferredChange?.design?.updatedAt,
-  ].filter(Boolean);
-  const updatedAtMs = Math.max(
-    nowMs,
-    ...knownTimes.map(time => Date.parse(time) + 1),
-  );
   return {
-    editCount: record.editCount + 1,
-    updatedAt: new Date(updatedAtMs).toISOString(),
+    ...getEditStamp(record, record.deferredChange?.design, nowMs),
     isRecovered: false,
   };
 }

@@ -3,8 +3,8 @@ import {
   createDesignFiles,
   isNewerVersionError,
 } from '../../storage/designFiles';
-import { createKeyedLock } from '../../storage/keyedLock';
 import { strings } from '../../translations';
+import { createEntityIndex } from '../sync/createEntityIndex';
 import {
   createRecord,
   getEditChanges,
@@ -13,7 +13,6 @@ import {
 } from './designRecord';
 
 const SHARD_COUNT = 64;
-const CURSOR_NAME = 'designCursor';
 // The time of a recovered edit is unknown. This one loses a conflict, and so becomes the copy.
 const UNKNOWN_TIME = '2000-01-01T00:00:00.000Z';
 
@@ -31,27 +30,23 @@ export function createDesignRepository({
   listPinnedVersions,
 }) {
   const files = createDesignFiles(fileSystem, userStorage.directory);
-  const index = userStorage.createRecordStore('designs', {
+  const index = createEntityIndex(userStorage, {
+    name: 'designs',
+    cursorName: 'designCursor',
     shardCount: SHARD_COUNT,
     isValidRecord,
   });
-  const runExclusive = createKeyedLock();
-  const openCountsById = new Map();
-  const removedIds = new Set();
+  const { runExclusive, updateRecord } = index;
 
   const getPinnedVersion = id =>
     listPinnedVersions(id).sort(
       (first, second) => first.editCount - second.editCount,
     )[0];
 
-  const updateRecord = (record, changes) =>
-    index.putRecord({ ...record, ...changes });
-
   /** The files go first: files without a record would be recovered as a design. */
   async function removeDesign(id) {
     await files.removeDesign(id);
-    await index.removeRecord(id);
-    removedIds.add(id);
+    await index.removeEntity(id);
   }
 
   async function settlePendingWrite(record) {
@@ -153,7 +148,7 @@ export function createDesignRepository({
   async function recoverDesign(id) {
     const { scene, sequence } = await files.readLatestScene(id);
     if (scene) {
-      await userStorage.writeValue(CURSOR_NAME, null);
+      await index.writeCursor(null);
       await index.putRecord(
         createRecord({
           id,
@@ -172,10 +167,7 @@ export function createDesignRepository({
 
   /** Loads the index. It reads the files only of interrupted writes and of unindexed designs. */
   async function loadDesigns() {
-    const { hasCorruptRecords } = await index.loadRecords();
-    if (hasCorruptRecords) {
-      await userStorage.writeValue(CURSOR_NAME, null);
-    }
+    await index.loadRecords();
     const unindexedIds = (await files.listDesignIds()).filter(
       id => !index.getRecord(id),
     );
@@ -203,12 +195,11 @@ export function createDesignRepository({
     commitThumbnail,
     readCurrentScene,
     removeDesign,
-    wasRemoved: id => removedIds.has(id),
-    readCursor: () => userStorage.readValue(CURSOR_NAME),
-    writeCursor: cursor => userStorage.writeValue(CURSOR_NAME, cursor),
-    isOpen: id => openCountsById.get(id) > 0,
-    markOpen: id => openCountsById.set(id, (openCountsById.get(id) ?? 0) + 1),
-    markClosed: id =>
-      openCountsById.set(id, Math.max(0, (openCountsById.get(id) ?? 0) - 1)),
+    wasRemoved: index.wasRemoved,
+    readCursor: index.readCursor,
+    writeCursor: index.writeCursor,
+    isOpen: index.isOpen,
+    markOpen: index.markOpen,
+    markClosed: index.markClosed,
   };
 }

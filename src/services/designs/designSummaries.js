@@ -1,10 +1,10 @@
 import { getShareSummary } from '../sharing/getShareSummary';
 import {
+  compareNewestFirst,
+  describeSyncState,
   hasUnsentEdits,
-  isListed,
-  isThumbnailStale,
-  isXpPending,
-} from './designRecord';
+} from '../sync/localEdits';
+import { isListed, isThumbnailStale, isXpPending } from './designRecord';
 
 /**
  * @typedef {object} DesignSummary
@@ -22,13 +22,6 @@ import {
  * @property {string | null} thumbnailUri
  * @property {boolean} isThumbnailStale
  */
-
-function compareNewestFirst(first, second) {
-  if (first.updatedAt !== second.updatedAt) {
-    return first.updatedAt < second.updatedAt ? 1 : -1;
-  }
-  return first.id < second.id ? -1 : 1;
-}
 
 function setMembership(set, value, isMember) {
   if (isMember) {
@@ -48,14 +41,7 @@ export function createDesignSummaries({ repository, queue, shares, onChange }) {
   let sortedSummaries = [];
 
   function buildSummary(record) {
-    const mutations = queue.listMutations(record.id);
-    const failure = mutations.find(mutation => mutation.failure)?.failure;
     const shareRecord = shares.getRecord(record.id);
-    const isPending =
-      hasUnsentEdits(record) ||
-      mutations.length > 0 ||
-      Boolean(shareRecord?.intent);
-    const unfailedState = isPending ? 'pending' : 'synced';
     return {
       id: record.id,
       module: record.module,
@@ -66,8 +52,10 @@ export function createDesignSummaries({ repository, queue, shares, onChange }) {
       updatedAt: record.updatedAt,
       boundsMm: record.boundsMm,
       sequence: record.sequence,
-      syncState: failure ? 'failed' : unfailedState,
-      failureMessage: failure?.userMessage ?? null,
+      ...describeSyncState(
+        queue.listMutations(record.id),
+        hasUnsentEdits(record) || Boolean(shareRecord?.intent),
+      ),
       thumbnailUri: thumbnailsById.get(record.id)?.uri ?? null,
       isThumbnailStale: isThumbnailStale(record),
     };

@@ -26,6 +26,7 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
       invalidateKey(galleryKeys.maker(userId));
     },
     own_design: () => services.requestPull(),
+    own_maze: () => services.requestMazePull(),
     'class.changed'(classId) {
       invalidateKey(getClassQueryKey(userId, classId));
       invalidateKey(getClassListQuery(services).queryKey);

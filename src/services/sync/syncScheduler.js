@@ -6,7 +6,7 @@ import { waitAtMost } from './waitAtMost';
 const COPY_DOWNLOAD_WAIT_MS = 10000;
 
 /**
- * Decides when to push, pull and transfer media. The three run and back off independently, so
+ * Decides when to push, pull and transfer media. The tasks run and back off independently, so
  * that a long download never delays an upload.
  */
 export function createSyncScheduler({
@@ -17,6 +17,7 @@ export function createSyncScheduler({
   media,
   enqueuePendingActions,
   onPullSettled,
+  pullMazes,
 }) {
   const mediaTask = createRetryingTask(async () => {
     await loadData();
@@ -60,19 +61,23 @@ export function createSyncScheduler({
     mediaTask.run();
   });
 
-  const tasks = [pushTask, pullTask, mediaTask];
+  const mazePullTask = createRetryingTask(pullMazes);
+
+  const tasks = [pushTask, pullTask, mediaTask, mazePullTask];
 
   return {
     requestPush: pushTask.run,
     requestPull: pullTask.run,
+    requestMazePull: mazePullTask.run,
     enable: () => tasks.forEach(task => task.enable()),
     disable: () => tasks.forEach(task => task.disable()),
 
-    /** Pushes and pulls now, whatever the backoff. Resolves when the pull has ended. */
+    /** Pushes and pulls now, whatever the backoff. Resolves when the designs' pull has ended. */
     async synchronize() {
       tasks.forEach(task => task.resetBackoff());
       media.resetAbandonedTransfers();
       pushTask.run();
+      mazePullTask.run();
       await pullTask.run();
     },
 
