@@ -9,6 +9,7 @@ export const MAZE_THEMES = {
     wallDetail: '#A4E673',
     wallSide: '#1E8E78',
     border: '#1E8E78',
+    unreachable: 'rgba(31, 35, 64, 0.22)',
     path: '#BF4A08',
   },
   castle: {
@@ -20,6 +21,7 @@ export const MAZE_THEMES = {
     wallDetail: '#CFCCF2',
     wallSide: '#625CA8',
     border: '#625CA8',
+    unreachable: 'rgba(31, 35, 64, 0.3)',
     path: '#C2277F',
   },
   space: {
@@ -31,6 +33,7 @@ export const MAZE_THEMES = {
     wallDetail: '#C4F3FF',
     wallSide: '#2A74D0',
     border: '#12143A',
+    unreachable: 'rgba(0, 0, 0, 0.55)',
     path: '#FF9AD0',
   },
 };

@@ -44,17 +44,24 @@ export function findTagError(tags) {
   return tags.length > MAX_TAG_COUNT ? text.tooManyTags(MAX_TAG_COUNT) : null;
 }
 
+const titleSchema = createTextSchema({
+  minLength: MIN_SHARED_TITLE_LENGTH,
+  maxLength: MAX_TITLE_LENGTH,
+  tooShortMessage: text.titleTooShort(MIN_SHARED_TITLE_LENGTH),
+  tooLongMessage: text.titleTooLong(MAX_TITLE_LENGTH),
+});
+
+export const mazePublicationSchema = Joi.object({
+  title: titleSchema,
+  classId: Joi.string().allow(null).strip(),
+});
+
 /**
  * `tagText`, the tag input's unfinished text, is merged into `tags` and removed. `classId` is
  * removed too, because the form resolves it against the user's current classes.
  */
 export const shareSchema = Joi.object({
-  title: createTextSchema({
-    minLength: MIN_SHARED_TITLE_LENGTH,
-    maxLength: MAX_TITLE_LENGTH,
-    tooShortMessage: text.titleTooShort(MIN_SHARED_TITLE_LENGTH),
-    tooLongMessage: text.titleTooLong(MAX_TITLE_LENGTH),
-  }),
+  title: titleSchema,
   description: createTextSchema({
     minLength: 0,
     maxLength: MAX_DESCRIPTION_LENGTH,

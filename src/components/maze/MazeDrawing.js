@@ -12,7 +12,16 @@ import {
 } from './svgPaths';
 
 /** The width of the frame around the grid, in SVG units. */
-export const BORDER_WIDTH = 6;
+const BORDER_WIDTH = 6;
+
+/** The `viewBox` that holds the whole drawing of `layout`. */
+export const getViewBox = ({ width, height }) =>
+  [
+    -BORDER_WIDTH,
+    -BORDER_WIDTH,
+    width * CELL_SIZE + 2 * BORDER_WIDTH,
+    height * CELL_SIZE + 2 * BORDER_WIDTH,
+  ].join(' ');
 
 const FACE_SHAPE = 'm7 7.5v1m6-1v1m-6.5 3.5q3.5 3 7 0';
 const FLAG_SHAPE = 'm6.5 15.5v-11.5h1.5l7.5 3.5l-7.5 3.5v4.5z';

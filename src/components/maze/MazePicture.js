@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import Svg from 'react-native-svg';
 
-import { BORDER_WIDTH, MazeDrawing } from './MazeDrawing';
-import { CELL_SIZE } from './svgPaths';
+import { getViewBox, MazeDrawing } from './MazeDrawing';
 
 // Below this many points a cell, the wall texture is noise.
 const MIN_TEXTURED_CELL_SIZE = 11;
@@ -10,14 +9,14 @@ const MIN_TEXTURED_CELL_SIZE = 11;
 /** A maze from above, centred in a transparent square of `size` points. It is decorative. */
 export const MazePicture = memo(function MazePicture({ layout, size, style }) {
   const { width, height } = layout;
-  const viewBox = [
-    -BORDER_WIDTH,
-    -BORDER_WIDTH,
-    width * CELL_SIZE + 2 * BORDER_WIDTH,
-    height * CELL_SIZE + 2 * BORDER_WIDTH,
-  ].join(' ');
   return (
-    <Svg width={size} height={size} viewBox={viewBox} style={style} aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox={getViewBox(layout)}
+      style={style}
+      aria-hidden
+    >
       <MazeDrawing
         layout={layout}
         hasTexture={size / Math.max(width, height) >= MIN_TEXTURED_CELL_SIZE}
