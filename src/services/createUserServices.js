@@ -25,6 +25,7 @@ import { createDesignRepository } from './designs/designRepository';
 import { createDesignSummaries } from './designs/designSummaries';
 import { createPendingXpEstimator } from './designs/pendingXp';
 import { createHeroChoice } from './hero/createHeroChoice';
+import { createMazeRuns } from './mazeRuns/createMazeRuns';
 import { createOwnMazes } from './mazes/createOwnMazes';
 import { createRemixAction } from './sharing/createRemixAction';
 import { createSharing } from './sharing/createSharing';
@@ -286,6 +287,13 @@ export function createUserServices(options) {
     queue,
     library,
     mazes,
+    mazeRuns: createMazeRuns({
+      client,
+      queue,
+      loadData,
+      requestSync,
+      onChange: notifyListeners,
+    }),
     heroChoice,
     shareActions: sharing.actions,
     subscribeToSharing: sharing.subscribe,

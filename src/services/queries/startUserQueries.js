@@ -6,6 +6,7 @@ import {
   getXpHistoryQuery,
 } from '../../api/progress';
 import { watchOwnHero } from '../hero/watchOwnHero';
+import { watchMazeRuns } from '../mazeRuns/watchMazeRuns';
 import { createRetryingTask } from '../sync/retryingTask';
 import { watchAccount } from './watchAccount';
 import { watchChallenges } from './watchChallenges';
@@ -41,6 +42,7 @@ export function startUserQueries({ services, store, queryClient }) {
     }),
     watchChallenges({ services, queryClient }),
     watchGallery({ services, queryClient }),
+    watchMazeRuns({ services, queryClient }),
     watchOwnHero({ services, store, queryClient }),
     // The owner sees a publish or a hide in the gallery even with no socket.
     services.subscribeToSharing(() =>
