@@ -6,11 +6,13 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBadges } from '../../hooks/useBadges';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFriends } from '../../hooks/useFriends';
 import { useSubmissions } from '../../hooks/useSubmissions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { BadgeSection } from './components/BadgeSection';
+import { FriendSection } from './components/FriendSection';
 import { HeroCard } from './components/HeroCard';
 import { HeroSheet } from './components/HeroSheet';
 import { SharedSection } from './components/SharedSection';
@@ -25,6 +27,7 @@ export function ProfileScreen({ navigation }) {
   const { isOffline, pendingXp } = useSyncStatus();
   const submissions = useSubmissions();
   const badges = useBadges();
+  const friends = useFriends();
   const [isChoosingHero, setIsChoosingHero] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const insets = useSafeAreaInsets();
@@ -32,7 +35,11 @@ export function ProfileScreen({ navigation }) {
 
   async function refreshProfile() {
     setIsRefreshing(true);
-    await Promise.all([submissions.refresh(), badges.refresh()]);
+    await Promise.all([
+      submissions.refresh(),
+      badges.refresh(),
+      friends.refresh(),
+    ]);
     setIsRefreshing(false);
   }
 
@@ -72,6 +79,11 @@ export function ProfileScreen({ navigation }) {
             onOpenHistory={() => navigation.navigate('XpHistory')}
           />
         </HeroCard>
+        <FriendSection
+          friendCode={user.friendCode}
+          query={friends}
+          isOffline={isOffline}
+        />
         <SharedSection userId={user.id} />
         <SubmissionSection query={submissions} isOffline={isOffline} />
         <BadgeSection query={badges} isOffline={isOffline} />

@@ -58,6 +58,7 @@ export const friends = {
   },
   profile: {
     empty: 'Add a friend, and race each other through mazes.',
+    add: 'Add',
     addFriend: 'Add a friend',
     seeAll: 'See all friends',
     requestCount: count => (count === 1 ? '1 request' : `${count} requests`),

@@ -14,7 +14,7 @@ export const games = {
   },
   card: {
     play: (title, author) => `Play ${title} by ${author}`,
-    unrated: 'New',
+    unrated: '–',
     rating: average => `${average} out of 5 stars`,
     plays: countPlays,
     bestTime: time => `best time ${time}`,
