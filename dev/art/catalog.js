@@ -8,7 +8,6 @@ import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
 import { GAME_ILLUSTRATION_ARTWORKS } from './artworks/gameIllustrations';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
-import { MAZE_BUILDER_ARTWORKS } from './artworks/mazeBuilder';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
 import { SHAPE_ARTWORKS } from './artworks/shapes';
@@ -33,7 +32,6 @@ export const ARTWORKS = [
   ...GALLERY_ILLUSTRATION_ARTWORKS,
   ...GAME_ILLUSTRATION_ARTWORKS,
   ...CLASS_ACCOUNT_ARTWORKS,
-  ...MAZE_BUILDER_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,
   ...ACCESSORY_TILE_ARTWORKS,
