@@ -9,6 +9,7 @@ import { useUserServices } from '../../hooks/useUserServices';
 import {
   evictComments,
   evictDesign,
+  evictMazes,
 } from '../../services/gallery/evictContent';
 import { colors } from '../../theme';
 import { strings } from '../../translations';
@@ -19,6 +20,13 @@ import { Sheet } from '../Sheet';
 import { ReasonPicker } from './ReasonPicker';
 
 const text = strings.sharedDesign.report;
+
+const EVICTORS_BY_TYPE = {
+  design: evictDesign,
+  comment: (queryClient, services, commentId) =>
+    evictComments(queryClient, services, ({ id }) => id === commentId),
+  maze: evictMazes,
+};
 
 function ThankYou() {
   useAnnouncement(text.thanksTitle);
@@ -35,7 +43,7 @@ function ThankYou() {
  * Asks for a reason, reports `target` and evicts it from the cache. `onReported` runs once the
  * sheet has hidden, so it may remove the screen.
  *
- * @param {{ type: 'design' | 'comment', id: string }} props.target
+ * @param {{ type: 'design' | 'comment' | 'maze', id: string }} props.target
  */
 export function ReportSheet({
   target,
@@ -60,9 +68,7 @@ export function ReportSheet({
         }
       }),
     onSuccess: () =>
-      target.type === 'design'
-        ? evictDesign(queryClient, services, target.id)
-        : evictComments(queryClient, services, ({ id }) => id === target.id),
+      EVICTORS_BY_TYPE[target.type](queryClient, services, target.id),
   });
 
   function handleHidden() {

@@ -1,2 +1,7 @@
 /** Running mazes. */
-export const MAZE_RUN_ROUTES = [];
+export const MAZE_RUN_ROUTES = [
+  {
+    name: 'MazeRun',
+    getComponent: () => require('../../screens/MazeRunScreen').MazeRunScreen,
+  },
+];

@@ -1,14 +1,14 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TopButtons } from '../../components/gallery/TopButtons';
 import { colors } from '../../theme';
 import { CommentBar } from './components/CommentBar';
 import { CommentList } from './components/CommentList';
 import { CommentSheet } from './components/CommentSheet';
 import { ContentSheets } from './components/ContentSheets';
 import { DesignFailure } from './components/DesignFailure';
-import { DesignLayout } from './components/DesignLayout';
+import { DesignLayout, useSidePanelWidth } from './components/DesignLayout';
 import { DetailsSkeleton } from './components/DetailsSkeleton';
-import { TopButtons } from './components/TopButtons';
 import { usePostComment } from './hooks/usePostComment';
 import { useSharedDesign } from './hooks/useSharedDesign';
 import { useSheets } from './hooks/useSheets';
@@ -28,6 +28,7 @@ export function SharedDesignScreen({ navigation, route }) {
 function SharedDesign({ designId }) {
   const { design, isUnavailable, error, refresh } = useSharedDesign(designId);
   const sheets = useSheets({ isDesignUnavailable: isUnavailable });
+  const sidePanelWidth = useSidePanelWidth();
   const listRef = useRef(null);
   const postComment = usePostComment(designId, () =>
     listRef.current?.showNewestComment(),
@@ -71,6 +72,7 @@ function SharedDesign({ designId }) {
       )}
       <TopButtons
         permissions={design?.permissions}
+        rightInset={sidePanelWidth}
         onOpenOptions={() => sheets.openSheet('options', { design })}
       />
       <CommentSheet

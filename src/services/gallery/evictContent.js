@@ -1,5 +1,7 @@
 import { ApiError } from '../../api/ApiError';
+import { friendKeys } from '../../api/friends';
 import { galleryKeys } from '../../api/gallery';
+import { getMazesQueryKey } from '../../api/mazeQueries';
 import { getBlockedMakersQuery } from '../../api/safety';
 import { removeCachedCards } from './cardCache';
 
@@ -69,12 +71,20 @@ export function evictComments(queryClient, services, predicate) {
   resetNotifications(queryClient, services);
 }
 
+/** Drops every published maze, leaderboard, friend and maze challenge, and refetches those on screen. */
+export function evictMazes(queryClient, { userId }) {
+  [getMazesQueryKey(userId), friendKeys.all(userId)].forEach(queryKey =>
+    queryClient.resetQueries({ queryKey }),
+  );
+}
+
 /** Drops everything by a maker who has just been blocked. */
 export function evictMaker(queryClient, services, makerId) {
   const { userId } = services;
   const isByMaker = ({ author }) => author.id === makerId;
   evictDesigns(queryClient, services, isByMaker);
   evictComments(queryClient, services, isByMaker);
+  evictMazes(queryClient, services);
   queryClient.resetQueries({ queryKey: galleryKeys.maker(userId, makerId) });
   // Other details may credit the maker, or count their remixes.
   queryClient.invalidateQueries({
@@ -99,5 +109,8 @@ export function restoreMaker(queryClient, services, makerId) {
   );
   queryClient.invalidateQueries({ queryKey });
   queryClient.invalidateQueries({ queryKey: galleryKeys.all(services.userId) });
+  queryClient.invalidateQueries({
+    queryKey: getMazesQueryKey(services.userId),
+  });
   resetNotifications(queryClient, services);
 }

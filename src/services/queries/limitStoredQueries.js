@@ -1,10 +1,12 @@
 import { isTabQuery } from '../../api/gallery';
+import { isMazeDetailQuery } from '../../api/mazeQueries';
 
 export const MAX_STORED_GALLERY_QUERY_COUNT = 30;
 
-// Browsing creates these without limit: one for each search, design and maker.
+// Browsing creates these without limit: one for each search, design, maker and maze.
 const isUnboundedQuery = query =>
-  query.queryKey[1] === 'gallery' && !isTabQuery(query);
+  (query.queryKey[1] === 'gallery' && !isTabQuery(query)) ||
+  isMazeDetailQuery(query);
 
 function keepFirstPage(query) {
   const { data } = query.state;
@@ -18,7 +20,7 @@ function keepFirstPage(query) {
   return { ...query, state: { ...query.state, data: firstPageData } };
 }
 
-/** Of the gallery's queries, keeps the tabs and the first page of the most recently fetched others. */
+/** Of the gallery's and the mazes' queries, keeps the tabs and the first page of the most recently fetched others. */
 export function limitStoredQueries(queries) {
   const recentQueries = queries
     .filter(isUnboundedQuery)

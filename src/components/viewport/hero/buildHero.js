@@ -26,6 +26,7 @@ function chooseDetail(rig, { detail = 1, maxTriangleCount }) {
 
 function buildLeg(rig, buildJoint, side) {
   const leg = buildJoint(batch => rig.addLeg(batch, side));
+  leg.name = 'leg';
   leg.position.y = rig.hipY;
   return leg;
 }
@@ -34,6 +35,7 @@ function buildLeg(rig, buildJoint, side) {
 function buildWheel(rig, buildJoint, side) {
   const wheel = buildJoint(batch => addWheel(batch, rig.colors.outfit));
   const { position, rotation } = getWheelTransform(rig.parts.body, side);
+  wheel.name = 'wheel';
   wheel.position.fromArray(position);
   wheel.rotation.set(...rotation, 'YXZ');
   return wheel;

@@ -1,28 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { getMakerQuery } from '../../../api/gallery';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { BlockSheet } from '../../../components/gallery/BlockSheet';
 import { ReportSheet } from '../../../components/gallery/ReportSheet';
 import { OptionsSheet } from '../../../components/OptionsSheet';
+import { useCanBlock } from '../../../hooks/useCanBlock';
 import { useClassActions } from '../../../hooks/useClassActions';
-import { useUserServices } from '../../../hooks/useUserServices';
 import { strings } from '../../../translations';
 import { useContentActions } from '../hooks/useContentActions';
 import { CommentBubble } from './CommentRow';
 
 const text = strings.sharedDesign;
 const hidingText = strings.teaching.hiding;
-
-/** Only a maker's own page says whether they can be blocked; until it loads, they nearly all can. */
-function useCanBlock(maker, isReportable) {
-  const isCandidate = Boolean(maker.id) && isReportable;
-  const { data } = useQuery({
-    ...getMakerQuery(useUserServices(), maker.id),
-    enabled: isCandidate,
-  });
-  return isCandidate && data?.canBlock !== false;
-}
 
 function getOptionsTitle({ design, comment }) {
   if (comment) {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components/IconButton';
-import { spacing } from '../../../theme';
-import { strings } from '../../../translations';
-import { useSidePanelWidth } from './DesignLayout';
+import { IconButton } from '../IconButton';
+import { spacing } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.sharedDesign;
 
@@ -19,10 +18,11 @@ function describeOptions({ canModerate, hideClassId, canReport }) {
   return canReport ? { icon: 'flag-outline', label: text.options } : null;
 }
 
-export function TopButtons({ permissions, onOpenOptions }) {
+/** Back and options, over a shared design or a maze. `rightInset` is the width of a side panel. */
+export function TopButtons({ permissions, rightInset = 0, onOpenOptions }) {
   const navigation = useNavigation();
   const top = useSafeAreaInsets().top + spacing.sm;
-  const right = useSidePanelWidth() + spacing.lg;
+  const right = rightInset + spacing.lg;
   const optionsProps = describeOptions(permissions ?? {});
 
   return (
