@@ -10,7 +10,7 @@ import { LibraryCardSkeleton } from './LibraryCard';
 const CELL_PADDING = 6;
 const SKELETON_ROW_COUNT = 3;
 
-export function LibraryGrid({ items, renderCard, onRefresh }) {
+export function LibraryGrid({ items, renderCard, onRefresh, onEndReached }) {
   const listRef = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useScrollToTop(listRef);
@@ -34,6 +34,7 @@ export function LibraryGrid({ items, renderCard, onRefresh }) {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refreshItems}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
     />
   );
