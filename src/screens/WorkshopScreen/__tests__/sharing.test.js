@@ -196,6 +196,23 @@ test('an immediate refusal keeps the form and its covers', async () => {
   expect(screen.queryByText(FILTER_MESSAGE)).toBeNull();
 });
 
+test('refused 3D text is explained beside the button', async () => {
+  const { fakeApi } = await renderForm();
+  await finishCaptures();
+  fakeApi.overrideOnce(PUT_SHARE, () => ({
+    status: 422,
+    body: {
+      code: 'text_rejected',
+      message: FILTER_MESSAGE,
+      fieldErrors: { sceneText: FILTER_MESSAGE },
+    },
+  }));
+  await pressButtons('Share to Gallery');
+  expectText(
+    `The words built into your model need a change. ${FILTER_MESSAGE}`,
+  );
+});
+
 test('an empty design says why it cannot be shared', async () => {
   await renderWorkshop({ voxelCount: 0 });
   await pressButtons('Options for Boat', 'Share');
