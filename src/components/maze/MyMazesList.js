@@ -5,11 +5,13 @@ import { images } from '../../assets';
 import { useMazeNavigation } from '../../hooks/useMazeNavigation';
 import { useMazes } from '../../hooks/useMazes';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { Button } from '../Button';
 import { LibraryGrid, LibraryGridSkeleton } from '../library/LibraryGrid';
 import { MessageState } from '../MessageState';
+import { OfflineBanner } from '../OfflineBanner';
 import { RetryState } from '../RetryState';
 import { OwnMazeCard } from './OwnMazeCard';
 import { OwnMazeSheets } from './OwnMazeSheets';
@@ -21,6 +23,7 @@ const RESERVED_HEIGHT = 480;
 /** The content of the My Games tab. It fills its parent. */
 export function MyMazesList() {
   const { mazes, isLoading, error, refresh } = useMazes();
+  const { isOffline } = useSyncStatus();
   const { startMaze, openMaze } = useMazeNavigation();
   const sheets = useNamedSheets();
   const showOptions = maze => sheets.openSheet('options', maze);
@@ -97,6 +100,7 @@ export function MyMazesList() {
 
   return (
     <View style={styles.container}>
+      {isOffline && <OfflineBanner style={styles.banner} />}
       {renderContent()}
       {sheets.subject && <OwnMazeSheets sheets={sheets} />}
     </View>
@@ -105,6 +109,7 @@ export function MyMazesList() {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   newButton: {
     position: 'absolute',
     right: spacing.lg,

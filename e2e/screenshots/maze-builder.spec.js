@@ -1,0 +1,168 @@
+import { generateMaze } from '../../src/maze/generator';
+import {
+  API_URL,
+  captureAllSizes,
+  captureScreenshot,
+  expect,
+  getButton,
+  getField,
+  getPoint,
+  goOffline,
+  holdThenFailRequests,
+  openAppSignedIn,
+  pinchFingers,
+  test,
+} from '../support';
+import {
+  dragCells,
+  getBoard,
+  openMyGames,
+  selectMazeTool,
+  startFirstMaze,
+} from '../support/mazeBuilder';
+import { runMaze } from '../support/mazeRun';
+import {
+  createMazeDraft,
+  createPublishedMaze,
+  MAZE_LAYOUT,
+} from '../support/mazes';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+const selectRadio = (page, name) =>
+  page.getByRole('radio', { name, exact: true }).tap();
+
+test('maze builder: drawing', async ({ signedInPage: page }) => {
+  const capture = state => captureScreenshot(page, 'maze-builder', state);
+  await openMyGames(page);
+  await getButton(page, 'Build a maze').waitFor();
+  await captureScreenshot(page, 'my-games', 'empty');
+  await startFirstMaze(page);
+  await capture('new');
+
+  await selectMazeTool(page, 'Coin');
+  await dragCells(page, [7, 1], [7, 2]);
+  await dragCells(page, [1, 1], [3, 1]);
+  await selectMazeTool(page, 'Wall');
+  await dragCells(page, [0, 6], [6, 6]);
+  await dragCells(page, [2, 2], [2, 4]);
+  await dragCells(page, [5, 0], [5, 3]);
+  await dragCells(page, [5, 3], [8, 3], {
+    beforeRelease: () => capture('blocked'),
+  });
+  await page.setViewportSize(SMALL_PHONE);
+  await getButton(page, 'Publish').tap();
+  await capture('no-path');
+  await getButton(page, 'Keep building').tap();
+
+  await getButton(page, 'Size').tap();
+  await selectRadio(page, 'Small');
+  await capture('size');
+  await selectRadio(page, 'Huge');
+  await getButton(page, 'Use this size').tap();
+  await getButton(page, 'Surprise me').tap();
+  await getButton(page, 'Look').tap();
+  await capture('theme');
+  await selectRadio(page, 'Castle');
+  await expect(page.getByText('Now make it your own!')).toHaveCount(0);
+  await capture('largest');
+  await pinchFingers(page, await getPoint(getBoard(page)), 60, 180);
+  await capture('zoomed');
+});
+
+test('maze builder: publishing', async ({ page, account }) => {
+  const capture = state => captureScreenshot(page, 'maze-builder', state);
+  await createMazeDraft(account, { title: 'Rainy day' });
+  await createMazeDraft(account);
+  await createMazeDraft(account, {
+    title: 'Lost in the rings of Saturn, part two',
+    layout: generateMaze({ width: 11, height: 13, theme: 'space' }),
+  });
+  await openAppSignedIn(page, account);
+  await openMyGames(page);
+  await getButton(page, 'Open Lost in the rings of Saturn, part two').tap();
+  await captureAllSizes(page, 'maze-builder', 'space');
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, 'Open Twisty Garden').tap();
+  await getButton(page, 'Publish').tap();
+  await capture('test-run');
+  await getButton(page, 'Start test run').tap();
+  await runMaze(page, MAZE_LAYOUT);
+  await getButton(page, 'I promise').tap();
+  await capture('form');
+  await getField(page, 'Title').fill('Call 07700 900123');
+  await getButton(page, 'Publish maze').tap();
+  await page.getByText('Please change some words').waitFor();
+  await capture('title-refused');
+  await getField(page, 'Title').fill('Twisty Garden');
+  await getButton(page, 'Publish maze').tap();
+  await page.getByText('+30 XP').first().waitFor();
+  await capture('published');
+  await getButton(page, 'Done').tap();
+
+  await getButton(page, 'Open Rainy day').tap();
+  await getButton(page, 'Try your maze').tap();
+  await runMaze(page, MAZE_LAYOUT);
+  await goOffline(page);
+  await getButton(page, 'Publish').tap();
+  await getButton(page, 'Publish maze').tap();
+  await page.getByText('Ready to publish!').waitFor();
+  await capture('queued');
+  await getButton(page, 'Done').tap();
+  await captureScreenshot(page, 'my-games', 'offline');
+});
+
+test('maze builder: my games', async ({ page, account }) => {
+  const capture = state => captureScreenshot(page, 'my-games', state);
+  const changesUrl = `${API_URL}/mazes/changes*`;
+  const statesByTitle = {
+    'Secret tunnels': { status: 'removed' },
+    'Dragon keep': { status: 'hidden' },
+    'Moon base': { playCount: 24, ratingAverage: 4.5 },
+  };
+  const themes = ['hedge', 'castle', 'space'];
+  for (const [index, title] of Object.keys(statesByTitle).entries()) {
+    const sideLength = 7 + 4 * index;
+    const layout = generateMaze({
+      width: sideLength,
+      height: sideLength,
+      theme: themes[index],
+    });
+    await createPublishedMaze(account, { title, layout });
+  }
+  await createMazeDraft(account);
+
+  const failRequests = await holdThenFailRequests(page, changesUrl);
+  await openAppSignedIn(page, account);
+  await openMyGames(page);
+  await capture('loading');
+  failRequests();
+  await getButton(page, 'Try again').waitFor();
+  await capture('error');
+
+  await page.route(changesUrl, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.mazes.forEach(maze => Object.assign(maze, statesByTitle[maze.title]));
+    await route.fulfill({ response, json });
+  });
+  await getButton(page, 'Options for Moon base').waitFor({ timeout: 30_000 });
+  await captureAllSizes(page, 'my-games', 'list');
+
+  for (const [title, state] of [
+    ['Twisty Garden', 'options-draft'],
+    ['Dragon keep', 'hidden-by-teacher'],
+    ['Secret tunnels', 'removed'],
+  ]) {
+    await getButton(page, `Options for ${title}`).dispatchEvent('click');
+    await capture(state);
+    await getButton(page, 'Close').tap();
+    await expect(getButton(page, 'Close')).toHaveCount(0);
+  }
+  await getButton(page, 'Options for Moon base').tap();
+  await capture('options-published');
+  await getButton(page, 'Delete').tap();
+  await getButton(page, 'Keep it').waitFor();
+  await capture('delete');
+});
