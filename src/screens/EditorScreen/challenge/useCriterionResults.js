@@ -33,7 +33,7 @@ function evaluateDocument(criteria, { design, document }, previous) {
  * a timer after a change, and never while a finger is on the viewport. Pending results are then
  * resolved in time slices, which a touch or another change cancels.
  *
- * @param {import('../DesignSaver').DesignSaver} saver
+ * @param {import('../../../components/editor/DesignSaver').DesignSaver} saver
  * @param {import('../ObservableArbiter').ObservableArbiter} arbiter
  */
 export function useCriterionResults(criteria, saver, arbiter) {
