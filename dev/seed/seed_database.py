@@ -10,6 +10,7 @@ from pathlib import Path
 from typing import Any
 
 from class_history import seed_class
+from friend_activity import seed_friends
 from gallery_activity import seed_gallery
 from maker_history import seed_history
 from maze_activity import seed_mazes
@@ -40,6 +41,7 @@ def seed_database() -> None:
     class_login = next(account for account in accounts if "loginCode" in account)
     seed_class(users_by_label["Teacher"], class_login)
     seed_mazes(users_by_label["Teacher"])
+    seed_friends(users_by_label["Level 8 maker"])
 
 
 def create_account(account: dict[str, Any]) -> User:
