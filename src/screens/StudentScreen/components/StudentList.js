@@ -24,7 +24,7 @@ const LISTS = {
   designs: { Card: DesignCard, image: images.emptyWorkshop, isGrid: true },
   submissions: { Card: SubmissionCard, image: images.designSteps.test },
   posts: { Card: PostCard, image: images.emptyGallery },
-  mazes: { Card: MazeCard, image: images.emptyGallery },
+  mazes: { Card: MazeCard, image: images.emptyMazes },
   comments: { Card: CommentCard, image: images.communityRules },
 };
 
