@@ -42,6 +42,7 @@ export function createRealtime({ platform, queryClient }) {
       invalidateKey,
     });
     socket.on('change', ({ type, id }) => handlers[type]?.(id));
+    let hasConnected = false;
     socket.on('connect', () => {
       // The server forgets subscriptions, and replays no event.
       subscriberCountsByDesignId.forEach((_, designId) =>
@@ -52,6 +53,11 @@ export function createRealtime({ platform, queryClient }) {
       handlers.moderation();
       handlers.gallery(null);
       handlers.own_design();
+      // The session's start has just requested the user and the challenges.
+      if (hasConnected) {
+        handlers.membership();
+      }
+      hasConnected = true;
     });
     socket.on('connect_error', error => {
       // A 401 from the API is what ends a session.

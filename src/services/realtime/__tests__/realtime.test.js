@@ -70,6 +70,16 @@ describe('events', () => {
     expect(queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
+  test.each(['challenges', 'me'])(
+    'a reconnect refetches %s, which a teacher may have changed',
+    async name => {
+      const queryFn = await observeQuery([name]);
+      server.dropConnections();
+      await advanceTime(MAX_BACKOFF_MS);
+      expect(queryFn).toHaveBeenCalledTimes(1);
+    },
+  );
+
   test('own_design pulls the change feed', () => {
     server.emitChange('own_design', DESIGN_ID);
     expect(services.requestPull).toHaveBeenCalledTimes(1);
