@@ -62,12 +62,12 @@ def _draw_card(pdf: FPDF, left: float, top: float, class_name: str, card: SignIn
     _draw_text(pdf, x, top + 15.5, card.student.display_name, size=20, color=_PRIMARY_COLOR)
     _draw_label(pdf, x, top + 22, card.label)
 
-    _draw_text(pdf, x, top + 31, "Maker code", size=9, color=_SECONDARY_COLOR)
-    _draw_text(pdf, x + 20, top + 32, f"{card.login_code[:4]} {card.login_code[4:]}", size=20)
+    _draw_text(pdf, x, top + 32.5, "Maker code", size=9, color=_SECONDARY_COLOR)
+    _draw_text(pdf, x + 20, top + 33.5, f"{card.login_code[:4]} {card.login_code[4:]}", size=20)
     if card.picture_ids:
         for index, picture_id in enumerate(card.picture_ids):
             picture_left = x + index * (PICTURE_SIZE + 2 * PICTURE_GAP)
-            _draw_picture(pdf, picture_left, top + 36, picture_id, index + 1)
+            _draw_picture(pdf, picture_left, top + 36.5, picture_id, index + 1)
     else:
         _draw_text(pdf, x, top + 47, _NO_PICTURES, size=12)
     _draw_text(pdf, x, top + 60, _INSTRUCTION, size=7, color=_SECONDARY_COLOR, style="")
