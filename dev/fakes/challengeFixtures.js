@@ -19,6 +19,7 @@ const BADGE_TARGETS = {
   explorer: 4,
   level_five: 5,
   level_ten: 10,
+  competition_winner: 1,
 };
 
 /** Today's challenge unless `fields.date` says otherwise. Two stacked voxels meet its measured goals. */

@@ -30,6 +30,8 @@ export function createFakeInboxTables() {
         classId: null,
         className: null,
         challenge: null,
+        competition: null,
+        placement: null,
         maze: null,
         isRead: false,
         createdAt: new Date().toISOString(),

@@ -10,12 +10,12 @@ from pathlib import Path
 from typing import Any
 
 from class_history import seed_class
+from competition_history import seed_competitions
 from friend_activity import seed_friends
 from gallery_activity import seed_gallery
 from maker_history import seed_history
 from maze_activity import seed_mazes
 from sample_designs import SCENE_PATHS, seed_design
-
 from shapeshore import create_app
 from shapeshore.accounts.models import Role, User
 from shapeshore.accounts.service import Registration, create_user, find_user_by_email
@@ -42,6 +42,7 @@ def seed_database() -> None:
     seed_class(users_by_label["Teacher"], class_login)
     seed_mazes(users_by_label["Teacher"])
     seed_friends(users_by_label["Level 8 maker"])
+    seed_competitions(users_by_label["Moderator"])
 
 
 def create_account(account: dict[str, Any]) -> User:

@@ -15,10 +15,10 @@ def upload_runs(account, voxel_runs):
     return account.upload_media("scene", build_scene(voxelRuns=voxel_runs)).json["key"]
 
 
-def test_new_user_has_16_badges_to_earn(account):
+def test_new_user_has_17_badges_to_earn(account):
     badges = account.send_request("GET", "/me/badges").json["badges"]
 
-    assert [badge["awardedAt"] for badge in badges] == [None] * 16
+    assert [badge["awardedAt"] for badge in badges] == [None] * 17
 
 
 @pytest.mark.parametrize(

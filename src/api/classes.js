@@ -121,9 +121,11 @@ export async function fetchSignInCards(client, classId) {
  * @param {boolean} isHidden
  */
 export async function sendHidden(client, classId, target, isHidden) {
+  const { targetType, targetId } = target;
+  const collection = targetType === 'entry' ? 'entries' : `${targetType}s`;
   await client.request({
     method: isHidden ? 'put' : 'delete',
-    url: `/classes/${classId}/hidden-${target.targetType}s/${target.targetId}`,
+    url: `/classes/${classId}/hidden-${collection}/${targetId}`,
   });
 }
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import * as classApi from '../api/classes';
+import { getCompetitionsKey } from '../api/competitions';
 import {
   getClassListQuery,
   getClassQuery,
@@ -91,6 +92,10 @@ export function useClassActions(classId) {
   function updateLists({ targetType, targetId }, isHidden) {
     if (targetType === 'maze') {
       queryClient.invalidateQueries({ queryKey: [services.userId, 'mazes'] });
+    } else if (targetType === 'entry') {
+      queryClient.invalidateQueries({
+        queryKey: getCompetitionsKey(services.userId),
+      });
     } else if (!isHidden) {
       queryClient.invalidateQueries({
         queryKey: galleryKeys.all(services.userId),

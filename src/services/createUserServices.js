@@ -9,6 +9,7 @@ import {
   SUBMIT_CHALLENGE,
 } from './challenges/submissionMutations';
 import { createSubmissionStore } from './challenges/submissionStore';
+import { createEntryAction } from './competitions/createEntryAction';
 import { createImageCache } from './createImageCache';
 import { createUnsentWorkReport } from './createUnsentWorkReport';
 import { createDesignChanges } from './designs/designChanges';
@@ -43,7 +44,7 @@ import { createSyncScheduler } from './sync/syncScheduler';
  * @param {string} options.userId
  * @param {() => number} [options.getNowMs]
  * @param {(token: string) => void} [options.onUnauthorized]
- * @param {(progress: { reason: 'first_save' | 'challenge' | 'maze', xpAwarded: number, user: object | null }) => void} [options.onProgress]
+ * @param {(progress: { reason: 'first_save' | 'challenge' | 'competition' | 'maze', xpAwarded: number, user: object | null }) => void} [options.onProgress]
  */
 export function createUserServices(options) {
   const {
@@ -298,6 +299,12 @@ export function createUserServices(options) {
     shareActions: sharing.actions,
     subscribeToSharing: sharing.subscribe,
     createRemix: createRemixAction({ client, library, changes, loadData }),
+    enterCompetition: createEntryAction({
+      client,
+      summaries,
+      scheduler,
+      onProgress,
+    }),
     challengeActions: createChallengeActions({
       submissions,
       repository,

@@ -49,7 +49,9 @@ function buildModel(slug, { position, width, height, yaw }) {
   model.scale.setScalar(scale);
   model.position.fromArray(position);
   model.rotation.y = yaw;
-  const topPoint = new Vector3(0, sizeY * scale, -width / 3).add(model.position);
+  const topPoint = new Vector3(0, sizeY * scale, -width / 3).add(
+    model.position,
+  );
   return { model, topPoint };
 }
 

@@ -52,11 +52,13 @@ def save_competition(moderator: User, month: date, fields: CompetitionFields) ->
     if competition.announced_at:
         raise _build_announced_error()
     if created_id or fields.closes_at != competition.closes_at:
-        if not competition.opens_at < fields.closes_at <= competition.opens_at + MAX_DURATION:
+        closes_at = max(fields.closes_at, get_current_time())
+        latest_time = competition.opens_at + MAX_DURATION
+        if closes_at <= competition.opens_at or fields.closes_at > latest_time:
             raise InvalidRequestError(
                 {"closesAt": f"Choose a day within {MAX_DURATION.days} days of the month's start."}
             )
-        competition.closes_at = max(fields.closes_at, get_current_time())
+        competition.closes_at = closes_at
     competition.theme, competition.description = fields.theme, fields.description
     competition.art_id = fields.art_id
     if competition.status is CompetitionStatus.OPEN:

@@ -7,17 +7,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, null, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, null, or_, select
 from sqlalchemy.orm import aliased
 
 from shapeshore.challenges.models import ChallengeSubmission
 from shapeshore.classes.memberships import IS_UNARCHIVED
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
 from shapeshore.comments.models import Comment, CommentStatus
+from shapeshore.competitions.models import CompetitionEntry, EntryStatus
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
 from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
-from shapeshore.reports.models import Report, ReportStatus
+from shapeshore.reports.models import Report, ReportStatus, TargetType
 from shapeshore.visibility.viewer import Viewer
 
 Predicate = ColumnElement[bool]
@@ -110,6 +111,25 @@ def build_maze_filter(class_id: IdOperand) -> Predicate:
     )
 
 
+def build_entry_filter(class_id: IdOperand) -> Predicate:
+    """Match the competition entries that the teacher may hide or restore.
+
+    They are a student's class-only entries, and the public ones made since joining.
+    """
+    member = aliased(ClassMember)
+    is_student_entry = exists().where(
+        member.class_id == class_id,
+        member.user_id == CompetitionEntry.user_id,
+        member.status == MemberStatus.ACTIVE,
+        or_(~CompetitionEntry.is_public, member.joined_at <= CompetitionEntry.entered_at),
+    )
+    return and_(
+        CompetitionEntry.status != EntryStatus.REMOVED,
+        CompetitionEntry.design_id.is_not(None),
+        is_student_entry.correlate_except(member),
+    )
+
+
 def build_comment_filter(class_id: IdOperand) -> Predicate:
     """Match the comments that the teacher may hide or restore.
 
@@ -154,8 +174,21 @@ def build_report_filter(class_id: IdOperand, teacher_id: UUID) -> Predicate:
         .correlate_except(post)
         for post, post_id in ((aliased(Design), Report.design_id), (aliased(Maze), Report.maze_id))
     ]
+    entry = aliased(CompetitionEntry)
+    entry_concerns_class = exists().where(
+        entry.id == Report.target_id,
+        or_(
+            build_since_joining_filter(class_id, Report.author_id, Report.created_at),
+            and_(entry.is_public, involves_student),
+        ),
+    )
     return and_(
-        Report.status == ReportStatus.OPEN, Report.author_id != teacher_id, or_(*concerns_class)
+        Report.status == ReportStatus.OPEN,
+        Report.author_id != teacher_id,
+        case(
+            (Report.target_type == TargetType.ENTRY, entry_concerns_class.correlate_except(entry)),
+            else_=or_(*concerns_class),
+        ),
     )
 
 
@@ -174,6 +207,7 @@ def build_media_filter(teacher_id: UUID) -> Predicate:
     snapshot_conditions = [
         (ChallengeSubmission.snapshot_id, build_submission_filter(class_id)),
         (Design.shared_snapshot_id, build_post_filter(class_id)),
+        (CompetitionEntry.snapshot_id, build_entry_filter(class_id)),
         (Report.snapshot_id, build_report_filter(class_id, teacher_id)),
     ]
     is_in_snapshots = [
@@ -188,7 +222,7 @@ def build_media_filter(teacher_id: UUID) -> Predicate:
 
 
 def build_hide_class_column(
-    viewer: Viewer, model: type[Design | Maze | Comment]
+    viewer: Viewer, model: type[Design | Maze | Comment | CompetitionEntry]
 ) -> ColumnElement[Any]:
     """Select the id of a class through which `viewer` may hide the row of `model`, or null."""
     if not viewer.is_teacher:
@@ -197,6 +231,7 @@ def build_hide_class_column(
         Design: build_post_filter,
         Maze: build_maze_filter,
         Comment: build_comment_filter,
+        CompetitionEntry: build_entry_filter,
     }[model]
     return (
         select(SchoolClass.id)

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import { getCompetitionsKey } from '../../api/competitions';
 import { describeRequestFailure } from '../../api/describeRequestFailure';
 import { createReport } from '../../api/safety';
 import { images } from '../../assets';
@@ -22,6 +23,10 @@ import { ReasonPicker } from './ReasonPicker';
 const text = strings.sharedDesign.report;
 
 const EVICTORS_BY_TYPE = {
+  // Not awaited: the entry's own refetch is now a 404.
+  entry(queryClient, { userId }) {
+    queryClient.invalidateQueries({ queryKey: getCompetitionsKey(userId) });
+  },
   design: evictDesign,
   comment: (queryClient, services, commentId) =>
     evictComments(queryClient, services, ({ id }) => id === commentId),
@@ -43,7 +48,7 @@ function ThankYou() {
  * Asks for a reason, reports `target` and evicts it from the cache. `onReported` runs once the
  * sheet has hidden, so it may remove the screen.
  *
- * @param {{ type: 'design' | 'comment' | 'maze', id: string }} props.target
+ * @param {{ type: 'design' | 'comment' | 'maze' | 'entry', id: string }} props.target
  */
 export function ReportSheet({
   target,

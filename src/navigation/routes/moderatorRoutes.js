@@ -10,4 +10,9 @@ export const MODERATOR_ROUTES = [
     getComponent: () =>
       require('../../screens/ReportedDesignScreen').ReportedDesignScreen,
   },
+  {
+    name: 'EditCompetition',
+    getComponent: () =>
+      require('../../screens/EditCompetitionScreen').EditCompetitionScreen,
+  },
 ];

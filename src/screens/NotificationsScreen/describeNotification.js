@@ -12,7 +12,13 @@ export const isModeratedComment = ({ type, commentBody }) =>
   MODERATION_TYPES.includes(type) && commentBody !== null;
 
 function getWordingKey(notification) {
-  const { type, maze } = notification;
+  const { type, maze, competition, placement } = notification;
+  if (placement) {
+    return 'competitionWin';
+  }
+  if (competition && MODERATION_TYPES.includes(type)) {
+    return `${type}Entry`;
+  }
   if (maze && MODERATION_TYPES.includes(type)) {
     return `${type}Maze`;
   }
@@ -33,8 +39,10 @@ export function describeNotification(notification) {
       designTitle ??
         notification.maze?.title ??
         notification.challenge?.title ??
+        notification.competition?.theme ??
         notification.className ??
         text.untitled,
+      strings.competitions.place(notification.placement),
     ),
     detail:
       type === 'comment' ? text.quote(commentBody) : text.details[kind] ?? null,

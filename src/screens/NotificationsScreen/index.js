@@ -36,6 +36,10 @@ export function NotificationsScreen({ navigation }) {
   /** The user's own design is in the Workshop once it has left the gallery. */
   function getPressHandler(notification) {
     const { type, designId, classId, challenge, maze } = notification;
+    if (notification.competition) {
+      const competitionId = notification.competition.id;
+      return () => navigation.navigate('Competition', { competitionId });
+    }
     if (challenge) {
       return () =>
         navigation.navigate('Challenge', { challengeId: challenge.id });

@@ -21,6 +21,7 @@ export const ZONES = {
     height: 5.5,
   },
   competitions: {
+    route: 'Competitions',
     icon: 'trophy',
     addLandmark: addTrophy,
     position: [2.3, UPPER_Y, -7.3],

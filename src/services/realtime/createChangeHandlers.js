@@ -1,3 +1,4 @@
+import { getCompetitionsKey } from '../../api/competitions';
 import { getClassListQuery, getClassQueryKey } from '../../api/dashboard';
 import { galleryKeys } from '../../api/gallery';
 import { getMeQueryKey } from '../../api/me';
@@ -32,6 +33,7 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
       invalidateKey(getClassListQuery(services).queryKey);
     },
     assignment: () => invalidateKey([userId, 'challenges']),
+    competition: () => invalidateKey(getCompetitionsKey(userId)),
     membership() {
       invalidateKey(getMeQueryKey(userId));
       invalidateKey([userId, 'challenges']);

@@ -2,6 +2,8 @@ const removalMessages = {
   design:
     'It disappears for everyone and its maker is told. It can never be shared again.',
   maze: 'It disappears for everyone and its maker is told. It can never be published again.',
+  entry:
+    'It leaves the competition and its maker is told. They can’t enter again this month.',
   comment: 'It disappears for everyone. This can’t be undone.',
 };
 
@@ -9,7 +11,12 @@ export const moderation = {
   title: 'Moderation',
   open: count => (count > 0 ? `Moderation, ${count} waiting` : 'Moderation'),
   waitingCount: count => `${count} waiting`,
-  targets: { design: 'Design', comment: 'Comment', maze: 'Maze' },
+  targets: {
+    design: 'Design',
+    comment: 'Comment',
+    maze: 'Maze',
+    entry: 'Entry',
+  },
   reportCount: count => `${count} ${count === 1 ? 'report' : 'reports'}`,
   reasons: {
     unkind: 'Unkind',

@@ -60,9 +60,41 @@ export const notifications = {
     join_approved: (actors, title) => ['Welcome to ', title, '!'],
     assignment: (actors, title) => ['', actors, ' set a challenge: ', title],
     feedback: (actors, title) => ['', actors, ' sent you a note about ', title],
+    competition_closed: (actors, title) => [
+      'Entries for ',
+      title,
+      ' have closed',
+    ],
+    competition_result: (actors, title) => [
+      'The results of ',
+      title,
+      ' are out!',
+    ],
+    competitionWin: (actors, title, place) => [
+      'You won ',
+      place,
+      ' in ',
+      title,
+      '!',
+    ],
+    removedEntry: (actors, title) => [
+      'Your entry for ',
+      title,
+      ' was taken down',
+    ],
+    hiddenEntry: (actors, title) => [
+      'Your teacher has hidden your entry for ',
+      title,
+    ],
+    restoredEntry: (actors, title) => ['Your entry for ', title, ' is back!'],
   },
   untitled: 'A design',
   details: {
+    competition_closed: 'Judging has started.',
+    competition_result: 'Thank you for taking part. Come and see the winners.',
+    competitionWin: 'Come and see yourself on the podium.',
+    removedEntry: 'It didn’t fit the community rules.',
+    hiddenEntry: 'That’s OK. You can ask your teacher about it.',
     featured: 'We loved it, so we picked it for everyone to see.',
     removed: 'It didn’t fit the community rules. It’s still in your Workshop.',
     removedComment:

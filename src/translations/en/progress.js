@@ -13,6 +13,7 @@ export const progress = {
     xpAwarded: {
       first_save: xp => `+${xp} XP for a new design!`,
       challenge: xp => `+${xp} XP for your challenge!`,
+      competition: xp => `+${xp} XP for your entry!`,
       maze: xp => `+${xp} XP for your new maze!`,
     },
     levelReached: (xp, level) => `+${xp} XP. You reached level ${level}!`,
@@ -98,6 +99,7 @@ export const progress = {
     time: date => date.format('h:mm a'),
     reasons: {
       first_save: 'New design',
+      competition: 'Competition entry',
       challenge: 'Challenge',
       maze: 'New maze',
     },

@@ -157,5 +157,9 @@ export const rewards = {
     },
     level_five: { name: 'High Five', description: 'Reach level 5.' },
     level_ten: { name: 'Top Ten', description: 'Reach level 10.' },
+    competition_winner: {
+      name: 'On the Podium',
+      description: 'Win a place in a monthly competition.',
+    },
   },
 };

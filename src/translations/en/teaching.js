@@ -242,7 +242,12 @@ export const teaching = {
     emptyTitle: 'All clear',
     emptyMessage:
       "When someone reports a post, a maze or a comment from your class, it appears here. Shapeshore's moderators check every report too.",
-    targets: { design: 'Post', maze: 'Maze', comment: 'Comment' },
+    targets: {
+      design: 'Post',
+      entry: 'Competition entry',
+      maze: 'Maze',
+      comment: 'Comment',
+    },
     by: (target, name) => `${target} by ${name}`,
     reportedBy: name => `Reported by ${name ?? 'someone outside the class'}`,
     seenChip: 'Seen',

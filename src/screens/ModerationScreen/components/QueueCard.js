@@ -13,6 +13,7 @@ const text = strings.moderation;
 const TARGET_ICONS = {
   design: 'cube',
   comment: 'chat',
+  entry: 'trophy',
   maze: 'gamepad-variant',
 };
 

@@ -28,6 +28,8 @@ const APPEARANCES = {
     fill: colors.xp,
     content: colors.text,
   },
+  competition_closed: { icon: 'timer-sand', fill: colors.primary },
+  competition_result: { icon: 'trophy', fill: colors.xp, content: colors.text },
   removed: {
     icon: 'shield-outline',
     fill: colors.tints.violet,

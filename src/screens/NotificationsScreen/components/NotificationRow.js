@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ThemeArt } from '../../../components/competitions/ThemeArt';
 import { SharedThumbnail } from '../../../components/gallery/SharedThumbnail';
 import { MazeThumbnail } from '../../../components/MazeThumbnail';
 import { PressableScale } from '../../../components/PressableScale';
@@ -13,7 +14,7 @@ import { ICON_SIZE, NotificationIcon } from './NotificationIcon';
 const THUMBNAIL_SIZE = 60;
 
 export function NotificationRow({ notification, isNew, onPress }) {
-  const { type, actors, designId, challenge, maze } = notification;
+  const { type, actors, designId, challenge, maze, competition } = notification;
   const thumbnailPath =
     challenge?.illustrationPath ?? notification.thumbnailPath;
   const { sentenceParts, detail } = describeNotification(notification);
@@ -64,6 +65,9 @@ export function NotificationRow({ notification, isNew, onPress }) {
         </View>
       </View>
       {maze && <MazeThumbnail layout={maze.layout} size={THUMBNAIL_SIZE} />}
+      {competition && (
+        <ThemeArt artId={competition.artId} style={styles.thumbnail} />
+      )}
       {thumbnailPath && (
         <SharedThumbnail
           design={{ id: designId, thumbnailPath }}

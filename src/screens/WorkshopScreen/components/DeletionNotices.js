@@ -1,5 +1,6 @@
 import { Notice } from '../../../components/Notice';
 import { useChallenge } from '../../../hooks/useChallenge';
+import { useCompetitionList } from '../../../hooks/useCompetitions';
 import { useHeroDesignId } from '../../../hooks/useHero';
 import { strings } from '../../../translations';
 
@@ -21,7 +22,22 @@ function SubmissionNotice({ design }) {
   );
 }
 
-/** What else goes when a design that is shared, handed in or the hero is deleted. */
+function EntryNotice({ design }) {
+  const competition = useCompetitionList().items.find(
+    ({ myEntry }) => myEntry?.designId === design.id,
+  );
+  return (
+    competition && (
+      <Notice
+        tone="info"
+        icon="trophy"
+        message={strings.competitions.deletionNotice(competition.theme)}
+      />
+    )
+  );
+}
+
+/** What else goes when a design that is shared, handed in, entered or the hero is deleted. */
 export function DeletionNotices({ design }) {
   const sharingMessage = getSharingMessage(design);
   const isHero = useHeroDesignId() === design.id;
@@ -36,6 +52,7 @@ export function DeletionNotices({ design }) {
         />
       )}
       {design.challengeId && <SubmissionNotice design={design} />}
+      <EntryNotice design={design} />
     </>
   );
 }

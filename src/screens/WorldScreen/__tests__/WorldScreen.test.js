@@ -68,7 +68,7 @@ test('only a zone with a route has a button', async () => {
   await renderWorld();
   expect(
     screen.getAllByRole('button', { name: /^Visit |^Make your hero$/ }),
-  ).toHaveLength(5);
+  ).toHaveLength(6);
 });
 
 test.each([

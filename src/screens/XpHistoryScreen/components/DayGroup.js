@@ -8,6 +8,7 @@ import { strings } from '../../../translations';
 
 const text = strings.progress;
 const REASON_PICTURES = {
+  competition: { image: images.trophy, tint: colors.tints.orange },
   first_save: { image: images.moduleBlocker, tint: colors.tints.blue },
   challenge: { image: images.designSteps.ideate, tint: colors.tints.violet },
 };
