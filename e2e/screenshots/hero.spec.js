@@ -16,6 +16,11 @@ import {
 } from '../support';
 import { waitForEditor } from '../support/editor';
 import { chooseOptions, toggleAccessory, uploadHero } from '../support/hero';
+import {
+  addComment,
+  getComment,
+  openSharedDesign,
+} from '../support/sharedDesign';
 
 function createCharacter([body, head, hair, outfit, ...accessories], hexes) {
   const [skin, hairColor, outfitColor] = hexes;
@@ -115,4 +120,20 @@ test('hero across the app', async ({ page, account }) => {
   await capture('workshop-options');
   await getButton(page, 'Delete').tap();
   await capture('delete-warning');
+});
+
+test('heroes in comments', async ({ page, account }) => {
+  const title = `${createUniqueWord()} rocket`;
+  const designId = await publishSampleDesign(account, 'moon-rocket', { title });
+  await Promise.all(
+    Object.entries(HEROES_BY_NAME).map(async ([displayName, character]) => {
+      const maker = await createAccount({ displayName });
+      await uploadHero(maker, displayName, character);
+      await addComment(maker, designId, { presetId: 'great_colours' });
+    }),
+  );
+  await openAppSignedIn(page, account);
+  await openSharedDesign(page, title);
+  await getComment(page, '').nth(3).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'hero', 'comments');
 });

@@ -1,4 +1,5 @@
 import { captureScreenshot, expect, getButton, test } from '../support';
+import { closeExportSheet, openExportSheet } from '../support/export';
 import { expectGoalCount, getGoalsCard } from '../support/goals';
 import { chooseOptions, toggleAccessory } from '../support/hero';
 import { addShape } from '../support/shaper';
@@ -26,6 +27,36 @@ test('goals: Shaper', async ({ page }) => {
   await captureState(page, 'shaper-small');
   await getButton(page, 'Hand in').tap();
   await captureState(page, 'shaper-test-unmet');
+});
+
+test('goals: Shaper on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await startFromBrief(page, await openAssignedBrief(page, 'snow-friend'));
+  await addShape(page, 'sphere');
+  await addShape(page, 'cone');
+  await captureState(page, 'shaper-small-building');
+  await openExportSheet(page);
+  await page.getByText(/Loose parts/).waitFor();
+  await captureState(page, 'shaper-small-loose-parts');
+  await closeExportSheet(page);
+  await getGoalsCard(page)
+    .getByRole('button', { name: /^Goals/ })
+    .tap();
+  // A finger on the viewport holds back the check.
+  await addShape(page, 'cube');
+  await getGoalsCard(page).getByText('Checking…').first().waitFor();
+  await page.mouse.move(8, 330);
+  await page.mouse.down();
+  await captureState(page, 'shaper-small-checking');
+  await page.mouse.up();
+});
+
+test('goals: Character on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await startFromBrief(page, await openAssignedBrief(page, 'space-explorer'));
+  await captureState(page, 'character-small');
+  await chooseOptions(page, 'Hair', 'Puffs');
+  await captureState(page, 'character-small-hair');
 });
 
 test('goals: Character', async ({ page }) => {

@@ -1,7 +1,7 @@
 /** A scene file that cannot be opened. `message` is for developers; screens translate `code`. */
 export class SceneError extends Error {
   /**
-   * @param {'scene_invalid' | 'scene_too_large' | 'scene_version_unsupported'} code
+   * @param {'scene_invalid' | 'scene_too_large' | 'scene_too_complex' | 'scene_version_unsupported'} code
    * @param {string} message
    */
   constructor(code, message) {

@@ -23,7 +23,7 @@ const RENDER_PRIORITY = 1;
 export function SceneCapture({ scene, direction, onCapture }) {
   const { captureView } = usePlatform();
   const viewRef = useRef(null);
-  const { model, error } = useDisplayModel(scene);
+  const { model, error } = useDisplayModel(scene, { canSkipCuts: true });
 
   useEffect(() => {
     if (error) {

@@ -12,6 +12,9 @@ function describeFailure(error) {
   if (error.code === 'scene_version_unsupported') {
     return { icon: 'cellphone-arrow-down', message: text.needsUpdate };
   }
+  if (error.code === 'scene_too_complex') {
+    return { icon: 'image-outline', message: text.tooComplex };
+  }
   if (error instanceof SceneError) {
     return { icon: 'cube-off-outline', message: text.damaged };
   }

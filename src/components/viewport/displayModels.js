@@ -1,7 +1,11 @@
 import { getCharacterBounds } from '../../modeling/character/measureCharacter';
 import { SceneError } from '../../modeling/scene';
-import { measurePositions, mergeBounds } from '../../modeling/solid/bounds';
-import { createDisplayParts } from '../../modeling/solid/createDisplayParts';
+import {
+  createDisplayParts,
+  createUncutParts,
+  measureDisplayParts,
+} from '../../modeling/solid/createDisplayParts';
+import { findExceededDisplayLimit } from '../../modeling/solid/displayLimits';
 import { decodeVoxelRuns } from '../../modeling/voxel/voxelRuns';
 import { CharacterModel } from './CharacterModel';
 import { SolidParts } from './SolidParts';
@@ -22,14 +26,21 @@ function createBlockerModel({ voxelRuns, palette }) {
   return { bounds: grid.getBounds(), element, grid };
 }
 
-function* createShaperModel({ nodes }) {
-  const parts = yield* createDisplayParts(nodes);
-  const bounds = mergeBounds(
-    parts.map(({ mesh, matrix }) =>
-      measurePositions(mesh.positions, matrix.elements),
-    ),
-  );
-  return { bounds, element: <SolidParts parts={parts} /> };
+function* createShaperModel({ nodes }, { canSkipCuts }) {
+  const limitCode = yield* findExceededDisplayLimit(nodes);
+  if (limitCode && !(canSkipCuts && limitCode === 'too_many_cut_triangles')) {
+    throw new SceneError(
+      'scene_too_complex',
+      `nodes must be within the display limits, got ${limitCode}`,
+    );
+  }
+  // This also caches the meshes that createDisplayParts would build in a single step.
+  const uncutParts = yield* createUncutParts(nodes);
+  const parts = limitCode ? uncutParts : yield* createDisplayParts(nodes);
+  return {
+    bounds: measureDisplayParts(parts),
+    element: <SolidParts parts={parts} />,
+  };
 }
 
 function createCharacterModel(scene) {
@@ -37,10 +48,10 @@ function createCharacterModel(scene) {
   return { bounds: getCharacterBounds(scene), element };
 }
 
-function* createModuleModel(scene) {
+function* createModuleModel(scene, options) {
   switch (scene.module) {
     case 'shaper':
-      return yield* createShaperModel(scene);
+      return yield* createShaperModel(scene, options);
     case 'character':
       return createCharacterModel(scene);
     default:
@@ -49,11 +60,12 @@ function* createModuleModel(scene) {
 }
 
 /**
+ * @param {boolean} [options.canSkipCuts] Draws the solids uncut if cutting would take too long.
  * @returns {Generator<number, DisplayModel>} for `runSteps`
- * @throws {SceneError} if the scene has nothing to draw
+ * @throws {SceneError} if the scene has nothing to draw, or too much
  */
-export function* createDisplayModel(scene) {
-  const model = yield* createModuleModel(scene);
+export function* createDisplayModel(scene, { canSkipCuts = false } = {}) {
+  const model = yield* createModuleModel(scene, { canSkipCuts });
   if (!model.bounds) {
     throw new SceneError(
       'scene_invalid',

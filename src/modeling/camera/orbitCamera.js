@@ -156,8 +156,22 @@ export function zoomPose(pose, size, factor, anchorPoint) {
   return panPose({ ...centered, distance: pose.distance / factor }, size, x, y);
 }
 
-/** Keeps the angles and fits `bounds` between `insets.top` and `insets.bottom`. */
-export function framePose(pose, size, insets, bounds) {
+/**
+ * Keeps the angles and fits `bounds` between `insets.top` and `insets.bottom`. The optional
+ * `insets.corner` is the size of a top corner to keep clear, by whichever fit is larger.
+ */
+export function framePose(pose, size, { top, bottom, corner }, bounds) {
+  if (!corner) {
+    return fitPose(pose, size, { top, bottom, side: 0 }, bounds);
+  }
+  const [below, beside] = [
+    { top: top + corner.height, bottom, side: 0 },
+    { top, bottom, side: corner.width },
+  ].map(insets => fitPose(pose, size, insets, bounds));
+  return below.distance < beside.distance ? below : beside;
+}
+
+function fitPose(pose, size, insets, bounds) {
   const centered = {
     ...pose,
     target: bounds.min.map((value, axis) => (value + bounds.max[axis]) / 2),
@@ -167,12 +181,13 @@ export function framePose(pose, size, insets, bounds) {
     size.height - insets.top - insets.bottom,
     size.height / 8,
   );
+  const visibleWidth = Math.max(size.width - 2 * insets.side, size.width / 8);
   const scale = (2 * getFocalLength(size)) / FRAME_FILL_FRACTION;
   const distances = getCorners(bounds).map(corner => {
     const [x, y, z] = toViewSpace(centered, corner);
     return (
       z +
-      scale * Math.max(Math.abs(x) / size.width, Math.abs(y) / visibleHeight)
+      scale * Math.max(Math.abs(x) / visibleWidth, Math.abs(y) / visibleHeight)
     );
   });
   return { ...centered, distance: Math.max(...distances) };

@@ -31,6 +31,14 @@ export function doBoundsOverlap(first, second) {
   return true;
 }
 
+export function doBoundsEnclose(outer, inner) {
+  return [0, 1, 2].every(
+    axis =>
+      outer.min[axis] - inner.min[axis] <= CONTACT_TOLERANCE_MM &&
+      inner.max[axis] - outer.max[axis] <= CONTACT_TOLERANCE_MM,
+  );
+}
+
 export function getBoundsSize({ min, max }) {
   return max.map((value, axis) => value - min[axis]);
 }

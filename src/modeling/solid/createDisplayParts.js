@@ -1,8 +1,13 @@
 import { Matrix4 } from 'three';
 import { scaleProgress } from '../steps';
 import { addNormals } from './addNormals';
+import { measurePositions, mergeBounds } from './bounds';
 import { evaluateExpression } from './evaluateExpression';
-import { getNodeMatrix, isNodeSubtractive } from './nodeTransform';
+import {
+  getNodeMatrix,
+  isNodeSubtractive,
+  listPrimitives,
+} from './nodeTransform';
 import { getPrimitiveMesh, getPrimitiveSurface } from './primitiveMeshes';
 import {
   createDifference,
@@ -14,6 +19,9 @@ import {
 
 /** Cuts that the latest call did not use stay cached up to this count, for undo. */
 const MAX_UNUSED_CUT_COUNT = 64;
+
+/** The editor, the viewer and thumbnails reuse each other's cuts, and a cancelled call's. */
+const sharedCache = new Map();
 
 /**
  * Lists the solid primitives. `cut` is null or what remains of one, in the frame of the outermost
@@ -67,7 +75,7 @@ function trimCache(cache, usedKeys) {
  * @returns {Generator<number, { nodeId: string, rootId: string, color: string, matrix: Matrix4,
  *   mesh: import('./primitiveMeshes').ShadedMesh }[]>}
  */
-export function* createDisplayParts(nodes, cache = new Map()) {
+export function* createDisplayParts(nodes, cache = sharedCache) {
   const plans = planParts(nodes).map(plan => {
     const key = plan.cut && getExpressionKey(plan.cut);
     const mesh = plan.cut ? cache.get(key) : getPrimitiveMesh(plan.node);
@@ -96,4 +104,28 @@ export function* createDisplayParts(nodes, cache = new Map()) {
       matrix,
       mesh,
     }));
+}
+
+/**
+ * Returns the display parts of the solids with no hole cut, building one mesh per step.
+ * @returns {Generator<number, object[]>}
+ */
+export function* createUncutParts(nodes) {
+  const parts = [];
+  for (const { node, matrix, isSubtractive } of listPrimitives(nodes)) {
+    if (!isSubtractive) {
+      parts.push({ color: node.color, matrix, mesh: getPrimitiveMesh(node) });
+      yield 0;
+    }
+  }
+  return parts;
+}
+
+/** @returns {import('./bounds').Bounds | null} null for no parts */
+export function measureDisplayParts(parts) {
+  return mergeBounds(
+    parts.map(({ mesh, matrix }) =>
+      measurePositions(mesh.positions, matrix.elements),
+    ),
+  );
 }

@@ -6,6 +6,7 @@ const ROUNDING_ERROR = 1e-14;
 
 /** Nodes are immutable, so a node's identity keys its bounds. */
 const boundsByNode = new WeakMap();
+const solidBoundsByNode = new WeakMap();
 
 /** A group of only subtractive nodes is itself subtractive. */
 export function isNodeSubtractive(node) {
@@ -98,11 +99,17 @@ export function getNodesBounds(nodes) {
   return mergeBounds(nodes.map(getNodeBounds));
 }
 
+function getNodeSolidBounds(node) {
+  if (!solidBoundsByNode.has(node)) {
+    const solids = listPrimitives([node]).filter(
+      primitive => !primitive.isSubtractive,
+    );
+    solidBoundsByNode.set(node, mergeBounds(solids.map(getPrimitiveBounds)));
+  }
+  return solidBoundsByNode.get(node);
+}
+
 /** Returns the bounds of the non-subtractive primitives before any cut, or null if there are none. */
 export function getSolidBounds(nodes) {
-  return mergeBounds(
-    listPrimitives(nodes)
-      .filter(primitive => !primitive.isSubtractive)
-      .map(getPrimitiveBounds),
-  );
+  return mergeBounds(nodes.map(getNodeSolidBounds).filter(Boolean));
 }

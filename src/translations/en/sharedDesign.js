@@ -36,6 +36,7 @@ export const sharedDesign = {
     offline: 'The 3D view needs the internet.',
     failed: "The 3D view didn't load.",
     damaged: "This design can't be shown in 3D.",
+    tooComplex: 'This design has too much detail for the 3D view.',
     needsUpdate: 'Update Shapeshore to see this design in 3D.',
   },
   comments: {

@@ -115,3 +115,15 @@ test('interpolation turns along the shorter arc', () => {
   const pose = interpolatePose({ ...POSE, yaw: 3 }, { ...POSE, yaw: -3 }, 0.5);
   expect(pose.yaw).toBeCloseTo(Math.PI);
 });
+
+test.each([
+  ['below it in a tall area', 200, ({ y }) => y > 160],
+  ['beside it in a short area', 560, ({ x }) => x < SIZE.width - 100],
+])('framing clears a corner by moving the model %s', (_, bottom, isClear) => {
+  const insets = { top: 60, bottom, corner: { width: 100, height: 100 } };
+  const bounds = { min: [-20, 0, 0], max: [20, 40, 0] };
+
+  const pose = framePose({ ...POSE, yaw: 0, pitch: 0 }, SIZE, insets, bounds);
+
+  expect(isClear(projectPoint(pose, SIZE, bounds.max))).toBe(true);
+});

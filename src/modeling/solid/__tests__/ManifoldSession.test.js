@@ -42,14 +42,14 @@ test('a scene with nothing to cut or join does not use Manifold', () => {
     createShape('cube', [0, 0, 0], [5, 5, 5]),
     createHole('cube', [50, 0, 0], [5, 5, 5]),
   ];
-  runAllSteps(createDisplayParts(nodes));
+  runAllSteps(createDisplayParts(nodes, new Map()));
   runAllSteps(createStlExport(createShaperScene(nodes)));
   expect(createSolid).not.toHaveBeenCalled();
 });
 
 test.each([
   ['an export', nodes => createStlExport(createShaperScene(nodes))],
-  ['a display cut', createDisplayParts],
+  ['a display cut', nodes => createDisplayParts(nodes, new Map())],
 ])(
   '%s frees every object, whether it ends or is cancelled',
   (_, createSteps) => {

@@ -13,6 +13,7 @@ export const characterModule = {
   useTools: useCharacterTools,
   SceneContent: CharacterScene,
   Toolbar: CharacterToolbar,
-  hasMeasuringAids: false,
+  hasSizeChip: false,
+  shouldAvoidViewCube: true,
   Actions: CharacterActions,
 };

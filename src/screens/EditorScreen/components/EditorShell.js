@@ -46,7 +46,7 @@ export function EditorShell({
 }) {
   const { SceneContent, Toolbar, Overlay, Notices, Actions, useTools, guide } =
     editorModule;
-  const { hasMeasuringAids = true } = editorModule;
+  const { hasSizeChip = true } = editorModule;
   const { device } = usePlatform();
   const insets = useSafeAreaInsets();
   const [document] = useState(() =>
@@ -166,9 +166,7 @@ export function EditorShell({
           style={styles.workArea}
         >
           {Overlay && <Overlay document={document} tools={tools} />}
-          {hasMeasuringAids && (
-            <ViewCube camera={camera} style={styles.viewCube} />
-          )}
+          <ViewCube camera={camera} style={styles.viewCube} />
           {isChallenge && (
             <ChallengeOverlay
               saver={saver}
@@ -185,8 +183,9 @@ export function EditorShell({
             <EditorNotices saver={saver} wasRecovered={wasRecovered} />
             <StatusChips
               document={document}
+              boundsSource={tools.boundsSource}
               isChallenge={isChallenge}
-              hasSize={hasMeasuringAids}
+              hasSize={hasSizeChip}
             />
           </View>
         </View>

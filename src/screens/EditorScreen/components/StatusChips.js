@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -10,8 +10,7 @@ import { shadows, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 /** Returns the size that a challenge's goals measure, else the printed size, or null when empty. */
-function getSizeLabel(document, isChallenge) {
-  const bounds = document.getBounds();
+function getSizeLabel(document, bounds, isChallenge) {
   if (!bounds) {
     return null;
   }
@@ -28,11 +27,29 @@ function getSizeLabel(document, isChallenge) {
   );
 }
 
-export function StatusChips({ document, isChallenge, hasSize }) {
+export function StatusChips({
+  document,
+  boundsSource = document,
+  isChallenge,
+  hasSize,
+}) {
   const { isOffline } = useSyncStatus();
   const hasLargeText = useWindowDimensions().fontScale > 1;
-  const sizeLabel = useSyncExternalStore(document.subscribe, () =>
-    hasSize ? getSizeLabel(document, isChallenge) : null,
+  const subscribe = useCallback(
+    listener => {
+      const unsubscribeFromDocument = document.subscribe(listener);
+      const unsubscribeFromSource = boundsSource.subscribe(listener);
+      return () => {
+        unsubscribeFromDocument();
+        unsubscribeFromSource();
+      };
+    },
+    [boundsSource, document],
+  );
+  const sizeLabel = useSyncExternalStore(subscribe, () =>
+    hasSize
+      ? getSizeLabel(document, boundsSource.getBounds(), isChallenge)
+      : null,
   );
 
   return (

@@ -1,4 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
+import { clampNumber } from '../../../modeling/camera/orbitCamera';
+import { MAX_EXPORT_SCALE, MIN_EXPORT_SCALE } from '../../../modeling/scene';
 import { parseSizeMm, roundSizeMm } from '../../../services/export/printSize';
 
 /**
@@ -21,7 +23,10 @@ export function usePrintSize(document, { min, max }) {
 
   function commitSize(sizeMm) {
     if (sizeMm !== storedSizeMm) {
-      document.setExportScale(sizeMm / longestExtent);
+      // A model over 1 m or under 0.1 mm long cannot reach every size.
+      document.setExportScale(
+        clampNumber(sizeMm / longestExtent, MIN_EXPORT_SCALE, MAX_EXPORT_SCALE),
+      );
     }
     setDraft(null);
   }

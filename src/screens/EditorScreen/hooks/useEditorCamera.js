@@ -9,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOrbitCamera } from '../../../components/viewport/useOrbitCamera';
 import { sizes, spacing } from '../../../theme';
 
+/** The part of the work area's top right corner that the view cube covers. */
+const VIEW_CUBE_SIZE_PT = 112;
+
 /** A phone's sheet is attached to the bottom edge; a tablet's is centred. */
 function getCoveredHeight(size, sheetHeight) {
   return size.width < sizes.tabletMinWidth
@@ -41,6 +44,10 @@ export function useEditorCamera(
       const insets = {
         top: workArea.y + topInset,
         bottom: size.height - workArea.y - workArea.height,
+        corner: editorModule.shouldAvoidViewCube && {
+          width: VIEW_CUBE_SIZE_PT,
+          height: Math.max(VIEW_CUBE_SIZE_PT - topInset, 0),
+        },
       };
       camera.frameBounds(bounds, insets, options);
     },

@@ -1,5 +1,12 @@
-import { createDisplayParts } from '../../../modeling/solid/createDisplayParts';
+import { doBoundsEnclose, mergeBounds } from '../../../modeling/solid/bounds';
 import {
+  createDisplayParts,
+  measureDisplayParts,
+} from '../../../modeling/solid/createDisplayParts';
+import {
+  getNodeBounds,
+  getNodeMatrix,
+  getSolidBounds,
   isNodeSubtractive,
   listPrimitives,
 } from '../../../modeling/solid/nodeTransform';
@@ -12,10 +19,22 @@ export function needsCut(nodes) {
   return holeCount > 0 && holeCount < primitives.length;
 }
 
+/** Returns whether the bounds of each solid in `nodes` lie inside those of a hole. */
+function mayRemoveEverything(nodes) {
+  const holeBounds = nodes.filter(isNodeSubtractive).map(getNodeBounds);
+  return nodes.every(
+    node =>
+      isNodeSubtractive(node) ||
+      holeBounds.some(bounds =>
+        doBoundsEnclose(bounds, getSolidBounds([node])),
+      ),
+  );
+}
+
 /**
  * Cuts holes in the background, one list of sibling nodes at a time: the children of each
- * top-level group, and the whole design while the cut is shown. A group is cut in its own frame,
- * so moving, turning or scaling it reuses the result. Nothing runs during a drag.
+ * top-level group, and the whole design while the cut is shown or may leave nothing. A group is cut
+ * in its own frame, so moving, turning or scaling it reuses the result. Nothing runs during a drag.
  */
 export class CutScheduler {
   /** @param {() => Promise<unknown>} saveDesign awaited before each cut */
@@ -23,9 +42,9 @@ export class CutScheduler {
     this.document = document;
     this.saveDesign = saveDesign;
     this.isSceneCutEnabled = false;
-    /** By node list: `{ parts }`, `{ error }`, or `{}` if it needs no cut or was cancelled. */
+    /** By node list: `{ parts, bounds }`, `{ error }`, or `{}` if it needs no cut or was cancelled. */
     this.outcomes = new WeakMap();
-    this.cache = new Map();
+    this.boundsByGroup = new WeakMap();
     this.job = null;
     this.listeners = new Set();
   }
@@ -70,6 +89,40 @@ export class CutScheduler {
     return this.outcomes.get(nodes)?.parts;
   }
 
+  /** Returns a group's display parts in the scene's frame, or undefined for any uncut node. */
+  getGroupParts(node) {
+    const parts =
+      node.type === 'group' &&
+      !isNodeSubtractive(node) &&
+      this.getParts(node.children);
+    // A group whose holes remove everything counts as uncut, so that it can still be found.
+    if (!parts?.length) {
+      return undefined;
+    }
+    const groupMatrix = getNodeMatrix(node);
+    return parts.map(part => ({
+      ...part,
+      matrix: part.matrix.clone().premultiply(groupMatrix),
+    }));
+  }
+
+  /** Returns the bounds of the solids after every finished cut, or null if there is no solid. */
+  getBounds() {
+    const { nodes } = this.document;
+    return (
+      this.outcomes.get(nodes)?.bounds ??
+      mergeBounds(nodes.map(node => this.measureNode(node)).filter(Boolean))
+    );
+  }
+
+  measureNode(node) {
+    const parts = !this.boundsByGroup.has(node) && this.getGroupParts(node);
+    if (parts) {
+      this.boundsByGroup.set(node, measureDisplayParts(parts));
+    }
+    return this.boundsByGroup.get(node) ?? getSolidBounds([node]);
+  }
+
   /** @returns {number | null} null when idle */
   getProgress = () => this.job?.progress ?? null;
 
@@ -89,7 +142,9 @@ export class CutScheduler {
     const groupTargets = nodes
       .filter(node => node.type === 'group' && !isNodeSubtractive(node))
       .map(group => group.children);
-    return this.isSceneCutEnabled ? [nodes, ...groupTargets] : groupTargets;
+    return this.isSceneCutEnabled || mayRemoveEverything(nodes)
+      ? [nodes, ...groupTargets]
+      : groupTargets;
   }
 
   findPendingTarget() {
@@ -130,8 +185,9 @@ export class CutScheduler {
     let outcome;
     try {
       await this.saveDesign();
-      const steps = createDisplayParts(nodes, this.cache);
-      outcome = { parts: await runSteps(steps, { signal, onProgress }) };
+      const steps = createDisplayParts(nodes);
+      const parts = await runSteps(steps, { signal, onProgress });
+      outcome = { parts, bounds: parts && measureDisplayParts(parts) };
     } catch (error) {
       outcome = { error };
     }

@@ -62,6 +62,7 @@ export function useShaperTools(document, context) {
     activeTool,
     actions: createShaperActions({ document, camera, revealSelection, onHint }),
     cuts,
+    boundsSource: cuts,
     sheets,
     workArea,
     railStyle,

@@ -5,6 +5,11 @@ import { createFakeMaker } from '../../../../dev/fakes/fakeGalleryRoutes';
 import { createErrorReply } from '../../../../dev/fakes/fakeRoutes';
 import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import {
+  createHole,
+  createShape,
+  createShaperScene,
+} from '../../../../dev/modeling/sampleSolids';
+import {
   findButton,
   queryButton,
   renderSharedDesign,
@@ -32,6 +37,20 @@ test.each([
   await renderSharedDesign({ sceneText });
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(queryButton('Try again')).toBeNull();
+});
+
+test('keeps the thumbnail of a scene with too many holes to cut', async () => {
+  const scene = createShaperScene([
+    createShape('sphere', [0, 5, 0], [10, 10, 10]),
+    ...Array.from({ length: 499 }, () =>
+      createHole('sphere', [0, 5, 0], [10, 10, 10]),
+    ),
+  ]);
+  await renderSharedDesign({ sceneText: JSON.stringify(scene) });
+
+  expect(await screen.findByText(/too much detail/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('design-viewer')).toBeNull();
   expect(queryButton('Try again')).toBeNull();
 });
 

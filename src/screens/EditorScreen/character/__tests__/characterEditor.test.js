@@ -136,3 +136,11 @@ test('a locked accessory that came with a design stays on', async () => {
   chooseOptions('Extras');
   expect(screen.getByRole('checkbox', { name: 'Crown' })).toBeChecked();
 });
+
+test('has the view cube of the editor shell', async () => {
+  await renderEditor();
+
+  expect(
+    screen.getByLabelText(strings.editor.camera.viewCube),
+  ).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../../dev/fakes/renderWithProviders';
 import {
   createHole,
@@ -42,3 +42,19 @@ test('explains a hole that removes everything', async () => {
     await screen.findByText(/holes cut everything away/),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['smallest', [2000, 100, 100], '1', 'Width 2 mm'],
+  ['largest', [0.05, 0.01, 0.01], '1000', 'Width 500 mm'],
+])(
+  'a size past the %s export scale becomes the nearest possible',
+  async (_, sizeMm, typedText, expectedLabel) => {
+    await renderSheet([createShape('cube', [0, 0, 0], sizeMm)]);
+    const field = await screen.findByLabelText('Longest side');
+
+    fireEvent.changeText(field, typedText);
+    fireEvent(field, 'submitEditing');
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);

@@ -127,3 +127,52 @@ test('a group that its hole removes is reported, and is still drawn', async () =
   expect(cuts.getProblem()).toBe('everythingRemoved');
   expect(listParts().solids).toHaveLength(1);
 });
+
+test('an ungrouped hole that removes everything is reported without Show cut', async () => {
+  const { cuts, listParts } = startScheduler([
+    createShape('cube', [0, 5, 0], [4, 4, 4]),
+    createHole('cube', [0, 5, 0], [10, 10, 10]),
+  ]);
+  await waitUntilIdle(cuts);
+
+  expect(cuts.getProblem()).toBe('everythingRemoved');
+  expect(listParts().holes).toHaveLength(1);
+});
+
+test('a hole that only has the bounds of the solid is not reported', async () => {
+  const { cuts, listParts } = startScheduler([
+    createShape('cube', [0, 5, 0], [10, 10, 10]),
+    createHole('cylinder', [0, 5, 0], [10, 10, 10]),
+  ]);
+  await waitUntilIdle(cuts);
+
+  expect(cuts.getProblem()).toBeNull();
+  expect(listParts().holes).toHaveLength(1);
+});
+
+describe('getBounds', () => {
+  const createTrimmedNodes = () => [
+    createShape('cube', [0, 10, 0], [20, 20, 20]),
+    createHole('cube', [0, 20, 0], [30, 10, 30]),
+  ];
+
+  test('measures a group after its cut, in the frame of the scene', async () => {
+    const group = createGroup(createTrimmedNodes(), { scale: 2 });
+    const { cuts } = startScheduler([group]);
+    expect(cuts.getBounds().max).toEqual([20, 40, 20]);
+
+    await waitUntilIdle(cuts);
+
+    expect(cuts.getBounds().max).toEqual([20, 30, 20]);
+  });
+
+  test('keeps the size of a shown cut after Show cut is turned off', async () => {
+    const { cuts } = startScheduler(createTrimmedNodes());
+    cuts.setSceneCutEnabled(true);
+    await waitUntilIdle(cuts);
+
+    cuts.setSceneCutEnabled(false);
+
+    expect(cuts.getBounds().max).toEqual([10, 15, 10]);
+  });
+});

@@ -1,13 +1,16 @@
 import { act, create } from '@react-three/test-renderer';
 import { Profiler } from 'react';
+import { Box3, Color } from 'three';
 import {
   createShape,
   createShaperScene,
 } from '../../../../../dev/modeling/sampleSolids';
 import { createTestCamera } from '../../../../modeling/camera/__tests__/createTestCamera';
 import { GestureArbiter } from '../../../../modeling/camera/GestureArbiter';
+import { analyzePrint, runAllSteps } from '../../../../modeling/export';
 import { ShaperDocument } from '../../../../modeling/solid/editing/ShaperDocument';
 import { ShaperTool } from '../../../../modeling/solid/editing/ShaperTool';
+import { colors } from '../../../../theme';
 import { CutScheduler } from '../CutScheduler';
 import { ShaperScene } from '../scene/ShaperScene';
 
@@ -64,4 +67,28 @@ test('dragging one of 200 shapes changes one matrix, builds no geometry and comm
 
   await act(async () => arbiter.handleTouchesUp(createTouches(15)));
   expect(describeMeshes()).toEqual([{ ...dragged, x: 15 }, ...others]);
+});
+
+test('the loose parts of a print analysis are highlighted', async () => {
+  const scene = createShaperScene([
+    createShape('cube', [0, 10, 0], [20, 20, 20]),
+    createShape('cube', [30, 2, 0], [4, 4, 4]),
+  ]);
+  const document = new ShaperDocument(scene);
+  const cuts = new CutScheduler(document, jest.fn());
+  const renderer = await create(
+    <ShaperScene
+      document={document}
+      tools={{ cuts, isModelPresented: true }}
+      looseParts={runAllSteps(analyzePrint(scene)).looseParts}
+    />,
+  );
+
+  const highlightedBox = new Box3();
+  renderer.scene.instance.traverse(object => {
+    if (object.material?.color?.equals(new Color(colors.looseParts))) {
+      highlightedBox.expandByObject(object);
+    }
+  });
+  expect(highlightedBox.min.toArray()).toEqual([28, 0, -2]);
 });

@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  createGroup,
+  createHole,
+  createShape,
+  createShaperScene,
+} from '../../../../../dev/modeling/sampleSolids';
+import {
   advanceTime,
   DESIGN_ID,
   pressButton,
   renderNewDesign,
+  renderStack,
   sendTouch,
   SKY_POINT,
   tapViewport,
@@ -161,4 +168,22 @@ test('orbiting round a selected shape causes no React commit', async () => {
     await advanceTime(16);
   }
   expect(onCommit).not.toHaveBeenCalled();
+});
+
+test('the size chip shows what remains once a group is cut', async () => {
+  const { services, openEditor } = await renderStack();
+  const scene = createShaperScene([
+    createGroup([
+      createShape('cube', [0, 10, 0], [20, 20, 20]),
+      createHole('cube', [0, 20, 0], [30, 10, 30]),
+    ]),
+  ]);
+  await act(() =>
+    services.library.saveDesign({ id: DESIGN_ID, module: 'shaper', scene }),
+  );
+
+  await openEditor({ module: 'shaper' });
+  await advanceTime(1000);
+
+  expectSize('20 × 20 × 15 mm');
 });

@@ -38,7 +38,10 @@ export function ShaperScene({ document, tools, looseParts }) {
       <primitive object={stage.root} />
       {looseParts && (
         <SolidParts
-          parts={[{ color: colors.looseParts, matrix: null, mesh: looseParts }]}
+          parts={looseParts.map(part => ({
+            ...part,
+            color: colors.looseParts,
+          }))}
           createMaterial={createLoosePartMaterial}
         />
       )}

@@ -1,5 +1,4 @@
 import {
-  getNodeMatrix,
   isNodeSubtractive,
   listPrimitives,
 } from '../../../../modeling/solid/nodeTransform';
@@ -21,22 +20,6 @@ function getUncutParts(node) {
   return uncutPartsByNode.get(node);
 }
 
-/** A group whose holes remove everything is drawn uncut, so that it can still be found. */
-function getNodeParts(node, cuts) {
-  const cutParts =
-    node.type === 'group' &&
-    !isNodeSubtractive(node) &&
-    cuts.getParts(node.children);
-  if (!cutParts?.length) {
-    return getUncutParts(node);
-  }
-  const groupMatrix = getNodeMatrix(node);
-  return cutParts.map(part => ({
-    ...part,
-    matrix: part.matrix?.clone().premultiply(groupMatrix) ?? groupMatrix,
-  }));
-}
-
 /**
  * Returns the display parts to draw. While the whole cut is shown, only selected holes are drawn;
  * during a drag, or until that cut is ready, all of them are.
@@ -52,7 +35,9 @@ export function listEditorParts(document, cuts, { isSelectionVisible }) {
       holes: selectedNodes.filter(isNodeSubtractive).flatMap(getUncutParts),
     };
   }
-  const parts = nodes.flatMap(node => getNodeParts(node, cuts));
+  const parts = nodes.flatMap(
+    node => cuts.getGroupParts(node) ?? getUncutParts(node),
+  );
   return {
     solids: parts.filter(part => !part.isSubtractive),
     holes: parts.filter(part => part.isSubtractive),
