@@ -3,6 +3,8 @@ from uuid import uuid4
 import pytest
 
 from shapeshore.designs import service
+from shapeshore.scenes.shaper import MAX_LENGTH_MM
+from shapeshore.scenes.validation import MAX_EXPORT_SCALE
 from tests.support import assert_error, assert_field_error, run_concurrently
 
 
@@ -147,3 +149,9 @@ class TestDesignLimit:
 )
 def test_invalid_field_is_named(account, field_name, value):
     assert_field_error(account.save_design(**{field_name: value}), field_name)
+
+
+def test_bounds_of_a_long_shape_at_the_largest_export_scale_are_saved(account):
+    bounds = {"x": MAX_LENGTH_MM * MAX_EXPORT_SCALE, "y": 1, "z": 1}
+
+    assert account.create_design(boundsMm=bounds)["boundsMm"] == bounds

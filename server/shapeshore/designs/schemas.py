@@ -23,7 +23,8 @@ MAX_TAG_COUNT = 5
 MIN_TAG_LENGTH = 2
 MAX_TAG_LENGTH = 20
 
-_EXTENT_RANGE = validate.Range(0, 1_000_000)
+# Above the extent of any valid scene at the largest export scale, so that no save is refused.
+_EXTENT_RANGE = validate.Range(0, 10**12)
 _MEDIA_KEY_MESSAGE = "Not a valid media key."
 
 
