@@ -16,6 +16,7 @@ from gallery_activity import seed_gallery
 from maker_history import seed_history
 from maze_activity import seed_mazes
 from sample_designs import SCENE_PATHS, seed_design
+
 from shapeshore import create_app
 from shapeshore.accounts.models import Role, User
 from shapeshore.accounts.service import Registration, create_user, find_user_by_email
