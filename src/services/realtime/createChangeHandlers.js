@@ -1,5 +1,6 @@
 import { getCompetitionsKey } from '../../api/competitions';
 import { getClassListQuery, getClassQueryKey } from '../../api/dashboard';
+import { friendKeys } from '../../api/friends';
 import { galleryKeys } from '../../api/gallery';
 import { getMeQueryKey } from '../../api/me';
 import { getNotificationsQuery } from '../../api/notifications';
@@ -34,7 +35,9 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
     },
     assignment: () => invalidateKey([userId, 'challenges']),
     competition: () => invalidateKey(getCompetitionsKey(userId)),
+    friends: () => invalidateKey(friendKeys.all(userId)),
     membership() {
+      invalidateKey(friendKeys.all(userId));
       invalidateKey(getMeQueryKey(userId));
       invalidateKey([userId, 'challenges']);
       handleGalleryChange(queryClient, null);

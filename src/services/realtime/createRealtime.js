@@ -51,6 +51,7 @@ export function createRealtime({ platform, queryClient }) {
       invalidateKey([services.userId, 'notifications']);
       invalidateKey([services.userId, 'classes']);
       handlers.moderation();
+      handlers.friends();
       handlers.gallery(null);
       handlers.own_design();
       // The session's start has just requested the user and the challenges.
