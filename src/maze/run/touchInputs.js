@@ -3,6 +3,8 @@ import { getDominantDirection } from './headings';
 // Both classes take the touches of a `TouchSurface`: `{ id, x, y }` in points from its corner.
 
 const PAD_DEAD_ZONE = 14;
+/** A sliding finger must pass a diagonal by this many points, so that a tremor does not switch controls. */
+const PAD_HYSTERESIS = 10;
 export const SWIPE_DISTANCE = 26;
 
 /** Presses the control under each finger, and switches it when the finger slides to another. */
@@ -23,9 +25,13 @@ export class PadInput {
       const x = touch.x - this.center;
       const y = touch.y - this.center;
       const control = getDominantDirection(x, y);
+      const heldControl = this.controlsByTouchId.get(touch.id);
+      const isNearDiagonal =
+        Math.abs(Math.abs(x) - Math.abs(y)) < PAD_HYSTERESIS;
       if (
         Math.hypot(x, y) > PAD_DEAD_ZONE &&
-        control !== this.controlsByTouchId.get(touch.id)
+        control !== heldControl &&
+        !(heldControl && isNearDiagonal)
       ) {
         this.releaseTouch(touch.id);
         this.controlsByTouchId.set(touch.id, control);

@@ -6,10 +6,11 @@ import { dampAngle, dampValue, getHeadingYaw, wrapAngle } from './motion';
 const { clamp, degToRad, lerp, radToDeg } = MathUtils;
 
 const TOP_DOWN = { pitch: degToRad(60), fov: 30 };
-const FIRST_PERSON = { pitch: 0.1, distance: 0.3, eyeY: 0.58 };
+const FIRST_PERSON = { pitch: 0, distance: 0.3, eyeY: 0.58 };
 const HORIZONTAL_FOV = degToRad(70);
 /** Points per cell. A maze that does not fit at the minimum is followed. */
-const MIN_CELL_SIZE = 46;
+const MIN_CELL_SIZE = 33;
+const FOLLOWING_CELL_SIZE = 44;
 const MAX_CELL_SIZE = 84;
 /** The border and a margin, in cells. */
 const PADDING_CELLS = 2.5;
@@ -54,7 +55,10 @@ export class RunCamera {
     if (finishedSeconds !== null && motionScale > 0) {
       return { ...position, cellSize: MAX_CELL_SIZE };
     }
-    const cellSize = Math.max(fittedSize, isOverview ? 1 : MIN_CELL_SIZE);
+    const cellSize =
+      isOverview || fittedSize >= MIN_CELL_SIZE
+        ? Math.max(fittedSize, 1)
+        : FOLLOWING_CELL_SIZE;
     return {
       x: clampToGrid(position.x, width, viewport.width / cellSize),
       y: clampToGrid(position.y, height, freeDepth / cellSize),
@@ -115,6 +119,13 @@ export class RunCamera {
     // Android's depth buffer has 16 bits, so the near plane is as far away as it can be.
     camera.near = distance * lerp(0.6, 0.25, weight);
     camera.far = distance + 2 * BACKDROP_RADIUS;
-    camera.setViewOffset(width, height, 0, (bottom - top) / 2, width, height);
+    camera.setViewOffset(
+      width,
+      height,
+      0,
+      ((bottom - top) / 2) * (1 - weight),
+      width,
+      height,
+    );
   }
 }

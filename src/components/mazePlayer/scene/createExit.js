@@ -1,7 +1,8 @@
 import {
   Color,
   Float32BufferAttribute,
-  CylinderGeometry,
+  LatheGeometry,
+  Vector2,
   Group,
   Mesh,
 } from 'three';
@@ -15,10 +16,14 @@ import { overlayMaterial } from '../../viewport/shapes/createSoftDiscs';
 import { buildMesh } from '../../viewport/shapes/ShapeBatch';
 
 const { exit, exitEdge } = MAZE_MARKER_COLORS;
-const { gold, pink, white, yellow } = sceneColors;
+const { pink, white, yellow } = sceneColors;
 const PORTAL_RADIUS = 0.37;
 const PORTAL_Y = 0.54;
-const BEAM_HEIGHT = 9;
+const BEAM_RINGS = [
+  { radius: 0.12, y: 1.3, opacity: 0 },
+  { radius: 0.25, y: 2.2, opacity: 0.85 },
+  { radius: 0.6, y: 11, opacity: 0 },
+];
 
 function addFrame(batch) {
   batch.addTorus([exit, '#B18CFF'], {
@@ -50,31 +55,33 @@ function addSwirl(batch) {
   batch.addPrism(white, { outline: SPARKLE_OUTLINE, depth: 1.2, scale: 0.13 });
 }
 
-/** A column of light that fades upwards, which shows above the walls in first person. */
+/** A column of light that fades at both ends, and shows above the walls in first person. */
 function createBeam() {
-  const geometry = new CylinderGeometry(0.5, 0.3, BEAM_HEIGHT, 14, 1, true);
-  const { position } = geometry.attributes;
-  const { r, g, b } = new Color('#FFE680');
-  const colors = Array.from({ length: position.count }, (_, vertex) => [
-    r,
-    g,
-    b,
-    position.getY(vertex) < 0 ? 0.75 : 0,
-  ]).flat();
+  const profile = BEAM_RINGS.map(({ radius, y }) => new Vector2(radius, y));
+  const geometry = new LatheGeometry(profile, 14);
+  const { r, g, b } = new Color('#FFF3A8');
+  const colors = Array.from(
+    { length: geometry.attributes.position.count },
+    (_, vertex) => [r, g, b, BEAM_RINGS[vertex % BEAM_RINGS.length].opacity],
+  ).flat();
   geometry.setAttribute('color', new Float32BufferAttribute(colors, 4));
-  geometry.translate(0, BEAM_HEIGHT / 2 + 1.1, 0);
   return new Mesh(geometry, overlayMaterial);
 }
 
 /** A portal that faces the camera, under a star. */
 export function createExit(layout) {
-  const base = buildMesh(batch =>
-    batch.addDisc([exitEdge, exit], { radius: 0.46, height: 0.06 }),
+  const base = buildMesh(
+    batch => batch.addDisc([exitEdge, exit], { radius: 0.46, height: 0.06 }),
+    { detail: 2 },
   );
   const swirl = buildMesh(addSwirl, { isLit: false, detail: 1.6 });
   const portal = new Group().add(buildMesh(addFrame, { detail: 1.6 }), swirl);
   const star = buildMesh(batch =>
-    batch.addPrism(gold, { outline: STAR_OUTLINE, depth: 0.4, scale: 0.24 }),
+    batch.addPrism(['#FFD23F', '#FFF6A8'], {
+      outline: STAR_OUTLINE,
+      depth: 0.4,
+      scale: 0.24,
+    }),
   );
   const beam = createBeam();
   const root = new Group().add(base, portal.add(star), beam);

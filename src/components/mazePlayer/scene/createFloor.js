@@ -27,7 +27,7 @@ export function createFloor(layout) {
   const { floor, floorLine } = MAZE_THEMES[layout.theme];
   const tileColors = [
     new Color(floor),
-    new Color(floor).lerp(new Color(floorLine), 0.45),
+    new Color(floor).lerp(new Color(floorLine), 0.6),
   ];
   const rowLength = OFFSETS.length;
   const positions = [];

@@ -16,7 +16,7 @@ import { SCENE_THEMES } from './themes';
 
 const BUMP_DURATION_MS = 180;
 /** Walls are low from above, so that they hide little, and taller than the hero in first person. */
-const FIRST_PERSON_WALL_GROWTH = 0.8;
+const FIRST_PERSON_WALL_GROWTH = 1;
 const MIN_REPLAY_DISTANCE_CELLS = 0.7;
 
 function getHeroPosition({ simulation, timeMs, endMs }, isMotionReduced) {

@@ -18,8 +18,8 @@ function makeTranslucent(root) {
   const material = new MeshLambertMaterial({
     vertexColors: true,
     transparent: true,
-    opacity: 0.5,
-    emissive: '#3C64A8',
+    opacity: 0.6,
+    emissive: '#1F5FB8',
   });
   root.traverse(object => {
     if (object.isMesh) {

@@ -5,12 +5,12 @@ import { getNoise, GROUND_Y } from './themes/themeShapes';
 export const BACKDROP_RADIUS = 34;
 const PROP_SPACING = 2.1;
 
-/** Two rows beyond the top and bottom borders, which a portrait screen shows, and one on each side. */
+/** Three rows beyond the top and bottom borders, which a portrait screen shows, and one on each side. */
 function listPropPositions({ width, height }) {
   const positions = [];
   for (let x = -2.4; x < width + 2; x += PROP_SPACING) {
-    positions.push([x, -2.4], [x + 1, -4.4]);
-    positions.push([x, height + 2], [x + 1, height + 4]);
+    positions.push([x, -2.4], [x + 1, -4.4], [x, -6.6]);
+    positions.push([x, height + 2], [x + 1, height + 3.8], [x, height + 5.6]);
   }
   for (let z = 0; z < height; z += PROP_SPACING) {
     positions.push([-2.6, z], [width + 1.6, z]);

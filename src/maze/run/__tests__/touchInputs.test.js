@@ -26,6 +26,11 @@ describe('PadInput', () => {
     ]);
   });
 
+  test('a finger just past a diagonal keeps its control', () => {
+    input.handleTouchesMove(createTouches(84, 20));
+    expect(events).toEqual(['press up']);
+  });
+
   test('a cancelled gesture releases its control', () => {
     input.cancelGesture();
     expect(events).toEqual(['press up', 'release up']);

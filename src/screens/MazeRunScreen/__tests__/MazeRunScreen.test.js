@@ -183,7 +183,7 @@ describe('the options', () => {
     const { fakeApi, maze } = await renderMaze();
     await pressButtons('Report or block', 'Report maze');
     fireEvent.press(await screen.findByRole('radio', { name: "It's rude" }));
-    await pressButtons('Send report');
+    fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
     await findHeading('Thank you for telling us');
     const { body } = await waitForRequest(fakeApi, 'POST /reports');
     expect(body).toEqual({

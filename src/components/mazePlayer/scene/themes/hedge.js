@@ -1,20 +1,23 @@
 import { MAZE_THEMES } from '../../../../config/mazeThemes';
 import { sceneColors } from '../../../../modeling/shapes/sceneColors';
-import { addClouds, addGround, addPerSide, WALL_HEIGHT } from './themeShapes';
+import {
+  addClouds,
+  addGround,
+  addPanel,
+  addPerSide,
+  WALL_HEIGHT,
+} from './themeShapes';
 
 const { wallSide, wallTop, wallDetail } = MAZE_THEMES.hedge;
 const { darkWood, pink, white, yellow } = sceneColors;
-const LEAF_OUTLINE = [
-  [0, 1],
-  [-0.55, 0],
-  [0, -1],
-  [0.55, 0],
-];
-/** [x, y, roll] on a side face. */
-const SIDE_LEAVES = [
-  [-0.27, 0.36, 0.6],
-  [-0.17, 0.37, -0.7],
-  [0.24, 0.2, -0.5],
+const LEAF_COLORS = ['#4CC26E', '#6FD466', '#35AD6C'];
+/** [x, y] of each pair of leaves on a side face. */
+const SPRIG_POSITIONS = [
+  [-0.3, 0.3],
+  [0, 0.22],
+  [0.3, 0.31],
+  [-0.22, 0.09],
+  [0.27, 0.11],
 ];
 const CROWN_COLORS = [
   ['#17915A', '#52D27A'],
@@ -22,8 +25,28 @@ const CROWN_COLORS = [
   ['#2FA84F', '#A4E673'],
 ];
 
+/** Two leaves that face +Z. Each is a square, turned and stretched into a rhombus. */
+function addSprig(batch, color, transform) {
+  batch.addGroup(transform, () =>
+    [-1, 1].forEach(side =>
+      batch.addGroup(
+        {
+          position: [side * 0.05, 0, 0],
+          rotation: [0, 0, side * 0.45],
+          scale: [1, 0.5, 1],
+        },
+        () =>
+          addPanel(batch, color, {
+            size: [0.08, 0.08],
+            rotation: [0, 0, Math.PI / 4],
+          }),
+      ),
+    ),
+  );
+}
+
 function addWall(batch) {
-  batch.addBox(['#13705F', wallSide], {
+  batch.addBox(['#157A62', '#2BA877'], {
     size: [1, WALL_HEIGHT - 0.1, 1],
     radius: 0.03,
     position: [0, WALL_HEIGHT / 2 - 0.08, 0],
@@ -33,26 +56,33 @@ function addWall(batch) {
     radius: 0.09,
     position: [0, WALL_HEIGHT - 0.12, 0],
   });
-  addPerSide(batch, () =>
-    SIDE_LEAVES.forEach(([x, y, roll]) =>
-      batch.addPrism('#45B96A', {
-        outline: LEAF_OUTLINE,
-        depth: 0.5,
-        scale: 0.07,
-        position: [x, y - 0.08, 0.505],
-        rotation: [0, 0, roll],
+  addPerSide(batch, side => {
+    SPRIG_POSITIONS.forEach(([x, y], index) =>
+      addSprig(batch, LEAF_COLORS[(index + side) % LEAF_COLORS.length], {
+        position: [x, y, 0.52],
       }),
-    ),
-  );
-  [0.7, -0.6].forEach(yaw =>
-    batch.addPrism(wallDetail, {
-      outline: LEAF_OUTLINE,
-      depth: 0.5,
-      scale: 0.1,
-      position: [0.16 - yaw * 0.1, WALL_HEIGHT, 0.17],
-      rotation: [Math.PI / 2, yaw, 0],
-    }),
-  );
+    );
+    batch.addGroup(
+      { position: [side * 0.06 - 0.08, 0.32, 0.53], scale: [1, 0.55, 1] },
+      () => {
+        [0, Math.PI / 4].forEach(roll =>
+          addPanel(batch, side % 2 === 0 ? pink : white, {
+            size: [0.09, 0.09],
+            rotation: [0, 0, roll],
+          }),
+        );
+        addPanel(batch, yellow, {
+          size: [0.04, 0.04],
+          position: [0, 0, 0.015],
+        });
+      },
+    );
+  });
+  addSprig(batch, wallDetail, {
+    position: [0.14, WALL_HEIGHT + 0.02, 0.17],
+    rotation: [-Math.PI / 2, 0.4, 0],
+    scale: 1.9,
+  });
 }
 
 function addFlower(batch, color, position) {
@@ -82,12 +112,12 @@ function addCorner(batch) {
 }
 
 function addBackdrop(batch, radius) {
-  addGround(batch, '#A9E27C');
+  addGround(batch, '#C6EE9B');
   addClouds(batch, radius);
 }
 
 export const hedgeTheme = {
-  skyColors: ['#58B9F2', '#E4F6FF', '#A9E27C'],
+  skyColors: ['#58B9F2', '#E4F6FF', '#C6EE9B'],
   statusBarStyle: 'dark-content',
   addWall,
   addCorner,

@@ -38,6 +38,12 @@ function addWall(batch) {
       size: [0.46, 0.18],
       position: [-0.12, 0.25, 0.52],
     });
+    [0.04, 0.09, 0.06, 0.12].forEach((height, index) =>
+      addPanel(batch, '#7DF5C8', {
+        size: [0.06, height],
+        position: [index * 0.1 - 0.27, 0.19 + height / 2, 0.535],
+      }),
+    );
     [pink, yellow].forEach((color, index) =>
       addPanel(batch, color, {
         size: [0.1, 0.05],

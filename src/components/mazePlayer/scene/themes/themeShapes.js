@@ -20,10 +20,12 @@ export function addPanel(batch, color, { size, ...transform }) {
   batch.addTemplate(PANEL_TEMPLATE, color, transform, [...size, 1]);
 }
 
-/** Repeats the shapes of the +Z side on all four sides. */
+/** Calls `addShapes(sideIndex)` for each of the four sides, turned to face +Z. */
 export function addPerSide(batch, addShapes) {
   for (let side = 0; side < 4; side += 1) {
-    batch.addGroup({ rotation: [0, (side * Math.PI) / 2, 0] }, addShapes);
+    batch.addGroup({ rotation: [0, (side * Math.PI) / 2, 0] }, () =>
+      addShapes(side),
+    );
   }
 }
 
