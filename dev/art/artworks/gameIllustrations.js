@@ -6,7 +6,7 @@ import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { addMaze } from '../../../src/screens/WorldScreen/scene/landmarks/maze';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { addQuestionMark } from '../props/galleryProps';
-import { addHeart, addStar } from '../props/reliefs';
+import { addStar } from '../props/reliefs';
 import { addBuildPlate, addHero, addSparkles } from '../props/stage';
 
 const { red, violet, white } = sceneColors;
@@ -109,10 +109,10 @@ function addFriends(assembler) {
     yaw: -0.3,
     pose: MIRRORED_WAVE,
   });
-  addHeart(batch, {
+  addStar(batch, {
     position: [0, 3.7, 0],
     rotation: [-0.25, 0, 0],
-    scale: 0.5,
+    scale: 0.6,
   });
   addSparkles(batch, [
     [1.2, 3.9, 0, 0.22],

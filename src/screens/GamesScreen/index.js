@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { CountButton } from '../../components/CountButton';
 import { MyMazesList } from '../../components/maze/MyMazesList';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useFriends, useMazeChallenges } from '../../hooks/useFriends';
-import { colors } from '../../theme';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { MazeChallengeList } from './components/MazeChallengeList';
 import { PlayTab } from './components/PlayTab';
@@ -15,6 +17,7 @@ const text = strings.games;
 export function GamesScreen({ navigation, route }) {
   const tab = route.params?.tab ?? 'play';
   const selectTab = id => navigation.setParams({ tab: id });
+  const { isOffline } = useSyncStatus();
   const { lists } = useFriends();
   const challenges = useMazeChallenges();
   const requestCount = lists?.incoming.length ?? 0;
@@ -41,6 +44,11 @@ export function GamesScreen({ navigation, route }) {
       </ScreenHeader>
       <UnderlineTabs tabs={tabs} selectedId={tab} onSelect={selectTab} />
       {tab === 'play' && <PlayTab />}
+      {tab === 'mine' && isOffline && (
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
+      )}
       {tab === 'mine' && <MyMazesList />}
       {tab === 'challenges' && (
         <MazeChallengeList
@@ -53,4 +61,7 @@ export function GamesScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -69,7 +69,9 @@ test('leaves out a badge that the app does not know', async () => {
   }));
   await renderProfile();
 
-  expect(await screen.findByText('0 of 16')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`0 of ${createFakeBadges().length}`),
+  ).toBeOnTheScreen();
 });
 
 test('a failed section has a retry, and its totals are not shown as zero', async () => {
@@ -117,4 +119,16 @@ test('the hero opens the picker, which saves the choice', async () => {
     expect(screen.getByRole('radio', { name: 'Hero 4' })).toBeChecked(),
   );
   expect(fakeApi.database.users.get(USER_ID).defaultHeroIndex).toBe(3);
+});
+
+test('shows the friend code and friends, and leads to the requests', async () => {
+  fakeApi.database.addFriend({ displayName: 'Leo' });
+  fakeApi.database.addFriend({ listName: 'incoming' });
+  const { navigation } = await renderProfile();
+
+  await screen.findByText('Leo');
+  expect(screen.getByText('ABCD 2345')).toBeOnTheScreen();
+  expect(screen.getByText('1 request')).toBeOnTheScreen();
+  fireEvent.press(await findButton('See all friends'));
+  expect(navigation.getCurrentRoute().name).toBe('Friends');
 });
