@@ -8,6 +8,7 @@ import {
   requestApi,
   test,
 } from '../support';
+import { openAppAsStudent } from '../support/classAccounts';
 import { createClass, createTeacher, joinClass } from '../support/classes';
 import { createPublishedMaze, listMazes, startMazeRun } from '../support/mazes';
 import { findQueueItem, openModerationQueue } from '../support/moderationQueue';
@@ -37,9 +38,11 @@ test("a teacher's view of mazes", async ({ page }) => {
   await openAppSignedIn(page, teacher);
   await openClassDashboard(page);
   await getButton(page, /report to look at/).tap();
-  await getButton(page, 'Hide').tap();
-  await getButton(page, 'Restore').waitFor();
+  await getButton(page, 'Hide').waitFor();
   await captureScreenshot(page, 'class-reports', 'maze');
+  await getButton(page, 'Hide').tap();
+  await page.getByText('Hidden from the class').waitFor();
+  await page.getByText('Hidden from the class').waitFor({ state: 'hidden' });
   await getButton(page, 'Back').tap();
 
   await getStudentRow(page, 'Brave Otter').tap();
@@ -71,7 +74,7 @@ test("a maze's owner is notified", async ({ page }) => {
   await sendDecision(moderator, 'maze', maze.id, 'remove');
   const route = `/classes/${schoolClass.id}/hidden-mazes/${otherMaze.id}`;
   await requestApi('PUT', route, { account: teacher });
-  await openAppSignedIn(page, author);
+  await openAppAsStudent(page, author);
   await getButton(page, /^Notifications/).tap();
   await page.getByTestId('maze-thumbnail').first().waitFor();
   await captureScreenshot(page, 'notifications', 'mazes');
