@@ -34,7 +34,6 @@ test('goals: Shaper on a small phone', async ({ page }) => {
   await startFromBrief(page, await openAssignedBrief(page, 'snow-friend'));
   await addShape(page, 'sphere');
   await addShape(page, 'cone');
-  await captureState(page, 'shaper-small-building');
   await openExportSheet(page);
   await page.getByText(/Loose parts/).waitFor();
   await captureState(page, 'shaper-small-loose-parts');
