@@ -6,7 +6,6 @@ import {
   openAppSignedIn,
   requestApi,
   test,
-  uploadSampleDesign,
 } from './support';
 import {
   closeEntries,
@@ -16,19 +15,20 @@ import {
   openModeratorCompetitions,
   openMonth,
   sendPlacement,
+  uploadPicturedDesign,
 } from './support/competitions';
 import { openNotifications } from './support/notifications';
 
 test('an entry is judged, and its maker sees the podium', async ({
   page,
   account,
-  browser,
+  openDevice,
 }) => {
   const [competition, moderator, rival] = await Promise.all([
     createOpenCompetition(account),
     createModerator(),
     createAccount({ displayName: 'Sam' }),
-    uploadSampleDesign(account, 'homework-bot', 'Tidy bot'),
+    uploadPicturedDesign(account, 'homework-bot', 'Tidy bot'),
   ]);
   const rivalEntry = await enterSampleDesign(
     rival,
@@ -48,8 +48,7 @@ test('an entry is judged, and its maker sees the podium', async ({
   await expect(getButton(page, /^Your entry: Tidy bot/)).toBeVisible();
   expect((await requestApi('GET', '/me', { account })).xp).toBe(50);
 
-  const moderatorPage = await (await browser.newContext()).newPage();
-  await openAppSignedIn(moderatorPage, moderator);
+  const moderatorPage = await openDevice(moderator);
   await openModeratorCompetitions(moderatorPage);
   await openMonth(moderatorPage, competition);
   await closeEntries(moderatorPage);
@@ -63,7 +62,7 @@ test('an entry is judged, and its maker sees the podium', async ({
   await getButton(moderatorPage, 'Announce results').tap();
   await getButton(moderatorPage, 'Yes, announce them').tap();
   await moderatorPage.getByText('The results are out!').waitFor();
-  await moderatorPage.context().close();
+  await moderatorPage.close();
 
   await getButton(page, 'Back').tap();
   await getButton(page, 'Back').tap();

@@ -66,8 +66,6 @@ export function createFakeCommentRoutes(database) {
       remixCount: 0,
       remixOf: null,
       challenge: null,
-      competition: null,
-      placement: null,
       ...fields,
       permissions: {
         isOwner: false,

@@ -11,7 +11,6 @@ import {
   selectDesignOption,
   selectTab,
   test,
-  uploadSampleDesign,
 } from '../support';
 import { openAppAsStudent } from '../support/classAccounts';
 import { createClass, createTeacher, joinClass } from '../support/classes';
@@ -23,6 +22,7 @@ import {
   openModeratorCompetitions,
   openMonth,
   sendPlacement,
+  uploadPicturedDesign,
 } from '../support/competitions';
 import { openNotifications } from '../support/notifications';
 import { captureAllSizes, holdThenFailRequests } from '../support/screenshots';
@@ -31,9 +31,9 @@ const createStudent = async () =>
   joinClass(await createClass(await createTeacher()));
 
 test('entering', async ({ page, account }) => {
-  await uploadSampleDesign(account, 'homework-bot', 'Homework bot');
-  await uploadSampleDesign(account, 'tiny-house', 'Tiny house');
-  await uploadSampleDesign(account, 'bath-duck', 'A duck with a long name');
+  await uploadPicturedDesign(account, 'homework-bot', 'Homework bot');
+  await uploadPicturedDesign(account, 'tiny-house', 'Tiny house');
+  await uploadPicturedDesign(account, 'bath-duck', 'A duck with a long name');
   await openAppSignedIn(page, account);
   await openCompetitions(page);
   await getButton(page, 'Take part').waitFor();
@@ -78,6 +78,8 @@ test('an under-13 with no designs', async ({ page }) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreenshot(page, 'competitions', 'error');
   await page.unroute(url);
+  await getButton(page, 'Back').tap();
+  await openCompetitions(page);
   await getButton(page, 'Take part').tap();
   await page.getByText(/No entries yet/).waitFor();
   await captureScreenshot(page, 'competition', 'empty');
@@ -85,7 +87,7 @@ test('an under-13 with no designs', async ({ page }) => {
   await captureScreenshot(page, 'competition', 'no-designs');
 });
 
-test('judging and results', async ({ page, account, browser }) => {
+test('judging and results', async ({ page, account, openDevice }) => {
   const [competition, moderator, rival, student] = await Promise.all([
     createOpenCompetition(account),
     createModerator(),
@@ -97,8 +99,7 @@ test('judging and results', async ({ page, account, browser }) => {
     enterSampleDesign(rival, competition, 'tiny-house', 'Tiny house'),
     enterSampleDesign(student, competition, 'bath-duck', 'Bath duck'),
   ]);
-  const judgePage = await (await browser.newContext()).newPage();
-  await openAppSignedIn(judgePage, moderator);
+  const judgePage = await openDevice(moderator);
   await openModeratorCompetitions(judgePage);
   await getButton(judgePage, 'New competition').tap();
   await captureAllSizes(judgePage, 'edit-competition', 'new');
@@ -118,7 +119,7 @@ test('judging and results', async ({ page, account, browser }) => {
   await captureScreenshot(judgePage, 'competition', 'confirm-results');
   await getButton(judgePage, 'Yes, announce them').tap();
   await judgePage.getByText('The results are out!').waitFor();
-  await judgePage.context().close();
+  await judgePage.close();
 
   await openAppSignedIn(page, account);
   await openNotifications(page);

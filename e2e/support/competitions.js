@@ -4,6 +4,8 @@ import { promisify } from 'node:util';
 
 import { requestApi } from './api';
 import { uploadSampleDesign } from './designs';
+import { expect } from './fixtures';
+import { uploadSampleCover } from './gallery';
 import { getButton } from './screens';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
@@ -22,8 +24,18 @@ export async function createOpenCompetition(account) {
   return requestApi('GET', `/competitions/${stdout.trim()}`, { account });
 }
 
-export async function enterSampleDesign(account, competition, sample, title) {
+export async function uploadPicturedDesign(account, sample, title) {
   const designId = await uploadSampleDesign(account, sample, title);
+  const thumbnailKey = await uploadSampleCover(account, sample);
+  await requestApi('PUT', `/designs/${designId}/thumbnail`, {
+    account,
+    body: { revision: 1, thumbnailKey },
+  });
+  return designId;
+}
+
+export async function enterSampleDesign(account, competition, sample, title) {
+  const designId = await uploadPicturedDesign(account, sample, title);
   const route = `/competitions/${competition.id}/entry`;
   const body = { designId, title };
   return (await requestApi('PUT', route, { account, body })).entry;
@@ -37,7 +49,7 @@ export function sendPlacement(moderator, { id, version }, placement) {
 }
 
 export async function openCompetitions(page) {
-  await getButton(page, /^Competitions/).tap();
+  await getButton(page, 'Visit Competitions').tap();
 }
 
 export async function openModeratorCompetitions(page) {
@@ -47,10 +59,18 @@ export async function openModeratorCompetitions(page) {
 
 /** Opens `competition` from its row in the list of months. */
 export async function openMonth(page, { theme, month }) {
-  await getButton(
+  const row = getButton(
     page,
     new RegExp(`^${theme}, \\w+ ${month.slice(0, 4)}`),
-  ).tap();
+  );
+  // FlashList mounts only the rows near the viewport.
+  await expect(async () => {
+    await page.getByTestId('competition-list').evaluate(list => {
+      list.scrollTop += list.clientHeight / 2;
+    });
+    await expect(row).toBeVisible({ timeout: 300 });
+  }).toPass();
+  await row.tap();
 }
 
 /** Closes entries from the competition's screen, as a moderator. */

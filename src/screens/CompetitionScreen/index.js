@@ -14,7 +14,7 @@ import {
   useIsJudge,
   useRefreshCompetitions,
 } from '../../hooks/useCompetitions';
-import { useDesign } from '../../hooks/useDesign';
+import { useDesigns } from '../../hooks/useDesigns';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useUserServices } from '../../hooks/useUserServices';
@@ -32,7 +32,7 @@ function LoadedCompetition({ competition, list, navigation }) {
   const isJudge = useIsJudge();
   const refreshCompetitions = useRefreshCompetitions();
   const { openSheet, closeSheet, getSheetProps } = useNamedSheets();
-  const enteredDesign = useDesign(myEntry?.designId);
+  const { designs } = useDesigns();
 
   const announceResults = () =>
     runWithToast(text.judge.announced, () =>
@@ -43,7 +43,7 @@ function LoadedCompetition({ competition, list, navigation }) {
 
   return (
     <View style={styles.fill}>
-      {enteredDesign && <ThumbnailRenderer designs={[enteredDesign]} />}
+      {canEnter && <ThumbnailRenderer designs={designs} />}
       <View style={styles.page}>
         <EntryGrid competition={competition} list={list} />
         {canEnter && (
@@ -51,7 +51,6 @@ function LoadedCompetition({ competition, list, navigation }) {
             variant={myEntry ? 'secondary' : 'primary'}
             icon={myEntry ? 'swap-horizontal' : 'trophy'}
             label={myEntry ? text.enter.swap : text.enter.action}
-            isDisabled={isOffline}
             onPress={() => openSheet('enter')}
           />
         )}

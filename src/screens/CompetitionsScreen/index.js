@@ -75,6 +75,7 @@ export function CompetitionsScreen({ navigation }) {
     <TitledPage title={text.title} testID="competitions">
       <View style={styles.list}>
         <PagedList
+          testID="competition-list"
           list={{ ...list, items: listRows(list.items) }}
           text={text}
           keyExtractor={({ competition }) => competition.id}

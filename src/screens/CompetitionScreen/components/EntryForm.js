@@ -7,6 +7,7 @@ import { DesignThumbnail } from '../../../components/DesignThumbnail';
 import { Notice } from '../../../components/Notice';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useRefreshCompetitions } from '../../../hooks/useCompetitions';
+import { useDesign } from '../../../hooks/useDesign';
 import { useUserServices } from '../../../hooks/useUserServices';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -17,6 +18,8 @@ const text = strings.competitions.enter;
 /** Asks for the entry's title, says who will see it, and sends it. */
 export function EntryForm({ competition, design, onEntered, onPickAnother }) {
   const services = useUserServices();
+  // Its picture may still be rendering.
+  const currentDesign = useDesign(design.id) ?? design;
   const refreshCompetitions = useRefreshCompetitions();
   const { control, submitForm, submitError, formState } = useApiForm({
     schema: entrySchema,
@@ -40,7 +43,7 @@ export function EntryForm({ competition, design, onEntered, onPickAnother }) {
   return (
     <>
       <View style={styles.summary}>
-        <DesignThumbnail design={design} style={styles.thumbnail} />
+        <DesignThumbnail design={currentDesign} style={styles.thumbnail} />
         <ControlledTextField
           control={control}
           name="title"

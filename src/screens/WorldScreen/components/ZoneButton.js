@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
@@ -6,7 +7,15 @@ import { colors, radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 /** Holds the longest zone name at the largest text size. */
-const MIN_WIDTH = 164;
+const MAX_LABEL_WIDTH = 164;
+
+/** The label's centre: under the landmark, but on its own half of the island. */
+function getLabelCenter(bounds, labelWidth, windowWidth) {
+  const middle = windowWidth / 2;
+  const offset = bounds.left + bounds.width / 2 - middle;
+  const minOffset = labelWidth / 2 + spacing.xs;
+  return middle + Math.sign(offset) * Math.max(Math.abs(offset), minOffset);
+}
 
 /** One touch target over a landmark's `bounds` and the label at its foot. */
 export function ZoneButton({
@@ -17,9 +26,11 @@ export function ZoneButton({
   isHighlighted = false,
   onPress,
 }) {
-  const width = Math.max(bounds.width, MIN_WIDTH);
+  const { width: windowWidth } = useWindowDimensions();
+  const [labelWidth, setLabelWidth] = useState(0);
+  const width = Math.max(bounds.width, labelWidth);
   const placement = {
-    left: bounds.left - (width - bounds.width) / 2,
+    left: getLabelCenter(bounds, labelWidth, windowWidth) - width / 2,
     top: bounds.top,
     width,
     height: bounds.height,
@@ -31,15 +42,22 @@ export function ZoneButton({
       onPress={onPress}
       style={[styles.target, placement]}
     >
-      <View style={[styles.label, isHighlighted && styles.highlightedLabel]}>
-        <Icon
-          name={icon}
-          size={17}
-          color={isHighlighted ? colors.text : colors.primary}
-        />
-        <AppText variant="captionBold" numberOfLines={1}>
-          {name}
-        </AppText>
+      <View pointerEvents="box-none" style={styles.labelArea}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            setLabelWidth(nativeEvent.layout.width)
+          }
+          style={[styles.label, isHighlighted && styles.highlightedLabel]}
+        >
+          <Icon
+            name={icon}
+            size={17}
+            color={isHighlighted ? colors.text : colors.primary}
+          />
+          <AppText variant="captionBold" numberOfLines={1}>
+            {name}
+          </AppText>
+        </View>
       </View>
     </PressableScale>
   );
@@ -52,6 +70,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     transformOrigin: 'bottom',
   },
+  // Wider than the target, so that the label's measured width does not depend on it.
+  labelArea: { width: MAX_LABEL_WIDTH, alignItems: 'center' },
   label: {
     flexDirection: 'row',
     alignItems: 'center',
