@@ -18,6 +18,7 @@ class NotificationType(StrEnum):
     HIDDEN = "hidden"
     RESTORED = "restored"
     STUDENT_JOINED = "student_joined"
+    STUDENT_JOINED_ELSEWHERE = "student_joined_elsewhere"
     JOIN_REQUESTED = "join_requested"
     JOIN_APPROVED = "join_approved"
     ASSIGNMENT = "assignment"
