@@ -135,8 +135,8 @@ def _get_time_ms(run: MazeRun) -> int:
 
 
 def _check_target(maze: Maze, target_ms: int) -> None:
-    path = find_shortest_path(Grid.from_layout(maze.layout)) or []
-    if target_ms < len(path) * MIN_MOVE_MS:
+    path = find_shortest_path(Grid.from_layout(maze.layout))
+    if path and target_ms < len(path) * MIN_MOVE_MS:
         message = "Nobody can run it that fast! Choose a slower time."
         raise ApiError(422, "target_too_fast", message, field_errors={"targetMs": message})
 
