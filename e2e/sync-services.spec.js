@@ -1,8 +1,11 @@
 // The app's storage and sync services against the real server, in Node and without a browser.
+import { randomUUID } from 'node:crypto';
+
 import { AxiosError, getAdapter } from 'axios';
 
 import { createPng } from '../dev/fakes/createPng';
 import { createTestDevice } from '../dev/fakes/createTestDevice';
+import { buildSolution, MAZE_LAYOUT } from '../dev/fakes/mazeFixtures';
 import { fetchChallenges } from '../src/api/challenges';
 import { getLocalDate } from '../src/config/localDate';
 import { API_URL, expect, requestApi, test } from './support';
@@ -255,4 +258,54 @@ test.describe('a submission', () => {
       10 + challenge.xpReward,
     );
   });
+});
+
+test('a maze edited offline while another device publishes it becomes a copy', async () => {
+  const id = randomUUID();
+  const saveMaze = (device, theme) =>
+    device.services.mazes.library.saveMaze({
+      id,
+      title: 'Hedges',
+      layout: { ...MAZE_LAYOUT, theme },
+    });
+  await saveMaze(tablet, 'hedge');
+  await tablet.synchronize();
+  await phone.synchronize();
+
+  phone.link.isOffline = true;
+  await saveMaze(phone, 'space');
+  tablet.link.shouldDropSaveReply = true;
+  const { library } = tablet.services.mazes;
+  const moves = buildSolution(MAZE_LAYOUT, 4000);
+  await library.saveTestRun(id, MAZE_LAYOUT, { moves, timeMs: 4000 });
+  await library.publishMaze(id, { title: 'Twisty', classId: null });
+  await tablet.services.waitUntilIdle();
+  await tablet.start();
+
+  for (const device of [tablet, phone, tablet]) {
+    Object.assign(device.link, {
+      isOffline: false,
+      shouldDropSaveReply: false,
+    });
+    await device.synchronize();
+  }
+  for (const device of [tablet, phone]) {
+    expect(device.services.mazes.listSummaries()).toMatchObject([
+      {
+        title: 'Hedges copy',
+        status: 'draft',
+        syncState: 'synced',
+        layout: { theme: 'space' },
+      },
+      {
+        title: 'Twisty',
+        status: 'published',
+        syncState: 'synced',
+        layout: { theme: 'hedge' },
+      },
+    ]);
+  }
+  expect(tablet.progressEvents).toMatchObject([
+    { reason: 'maze', xpAwarded: 30 },
+  ]);
 });

@@ -66,11 +66,14 @@ test('maze builder: drawing', async ({ signedInPage: page }) => {
   await selectRadio(page, 'Castle');
   await expect(page.getByText('Now make it your own!')).toHaveCount(0);
   await capture('largest');
+  await getButton(page, 'Zoom in').waitFor();
   await pinchFingers(page, await getPoint(getBoard(page)), 60, 180);
+  await expect(getButton(page, 'Zoom in')).toHaveCount(0);
   await capture('zoomed');
 });
 
 test('maze builder: publishing', async ({ page, account }) => {
+  test.slow();
   const capture = state => captureScreenshot(page, 'maze-builder', state);
   await createMazeDraft(account, { title: 'Rainy day' });
   await createMazeDraft(account);
@@ -89,6 +92,8 @@ test('maze builder: publishing', async ({ page, account }) => {
   await capture('test-run');
   await getButton(page, 'Start test run').tap();
   await runMaze(page, MAZE_LAYOUT);
+  await getButton(page, 'I promise').waitFor();
+  await capture('rules');
   await getButton(page, 'I promise').tap();
   await capture('form');
   await getField(page, 'Title').fill('Call 07700 900123');

@@ -5,13 +5,11 @@ import { images } from '../../assets';
 import { useMazeNavigation } from '../../hooks/useMazeNavigation';
 import { useMazes } from '../../hooks/useMazes';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { colors, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { Button } from '../Button';
 import { LibraryGrid, LibraryGridSkeleton } from '../library/LibraryGrid';
 import { MessageState } from '../MessageState';
-import { OfflineBanner } from '../OfflineBanner';
 import { RetryState } from '../RetryState';
 import { OwnMazeCard } from './OwnMazeCard';
 import { OwnMazeSheets } from './OwnMazeSheets';
@@ -23,7 +21,6 @@ const RESERVED_HEIGHT = 480;
 /** The content of the My Games tab. It fills its parent. */
 export function MyMazesList() {
   const { mazes, isLoading, error, refresh } = useMazes();
-  const { isOffline } = useSyncStatus();
   const { startMaze, openMaze } = useMazeNavigation();
   const sheets = useNamedSheets();
   const showOptions = maze => sheets.openSheet('options', maze);
@@ -100,7 +97,6 @@ export function MyMazesList() {
 
   return (
     <View style={styles.container}>
-      {isOffline && <OfflineBanner style={styles.banner} />}
       {renderContent()}
       {sheets.subject && <OwnMazeSheets sheets={sheets} />}
     </View>
@@ -109,7 +105,6 @@ export function MyMazesList() {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   newButton: {
     position: 'absolute',
     right: spacing.lg,

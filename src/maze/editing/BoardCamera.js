@@ -78,6 +78,9 @@ export class BoardCamera {
     this.transform({ deltaX: 0, deltaY: 0, scale, center });
   }
 
+  isZoomedIn = () =>
+    this.pose !== null && this.pose.cellSize > this.getFittedCellSize();
+
   getFittedCellSize() {
     const cellSizes = ['width', 'height'].map(
       axis =>

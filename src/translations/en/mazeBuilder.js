@@ -73,7 +73,7 @@ export const mazeBuilder = {
     },
     testRun: {
       title: 'Run it first!',
-      message: 'Reach the exit once, to show that your maze can be done.',
+      message: 'Reach the exit once to show it can be done.',
       coinsBlocked: coinCount =>
         `Nobody can reach ${coinCount} of your coins. You can still publish.`,
       action: 'Start test run',

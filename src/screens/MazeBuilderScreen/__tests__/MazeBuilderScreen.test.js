@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -6,7 +7,6 @@ import { createErrorReply } from '../../../../dev/fakes/createErrorReply';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { createFakeOwnMaze } from '../../../../dev/fakes/fakeMazeRoutes';
 import { MAZE_LAYOUT } from '../../../../dev/fakes/mazeFixtures';
-import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
 import { MyMazesList } from '../../../components/maze/MyMazesList';
 import { MazeBuilderScreen } from '..';
@@ -49,6 +49,17 @@ async function renderMyGames(mazeFields, userFields) {
   };
 }
 
+/** Presses each button in turn, and lets the save that it may start finish. */
+async function pressButtons(...names) {
+  for (const name of names) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => {
+      fireEvent.press(button);
+      await setImmediate();
+    });
+  }
+}
+
 const selectRadio = async name =>
   fireEvent.press(await screen.findByRole('radio', { name }));
 const finishTestRun = () =>
@@ -57,7 +68,6 @@ const finishTestRun = () =>
 test('an untouched new maze is not stored', async () => {
   const { listMazes } = await renderMyGames();
   await pressButtons('Build a maze', 'Back');
-  await act(async () => {});
   expect(listMazes()).toEqual([]);
 });
 
@@ -154,6 +164,22 @@ test('an under-13 without a class is asked to join one', async () => {
   await renderMyGames({}, { isMinor: true });
   await pressButtons('Open Hedges', 'Publish');
   expect(await screen.findByText('Join a class to share')).toBeOnTheScreen();
+});
+
+test('an under-13 can publish only to their class', async () => {
+  const classes = [{ id: randomUUID(), name: 'Year 4', status: 'active' }];
+  const { getServerMaze } = await renderMyGames({}, { isMinor: true, classes });
+  await pressButtons('Open Hedges');
+  await finishTestRun();
+  await pressButtons('I promise');
+  expect(screen.queryByText('Everyone')).toBeNull();
+
+  await pressButtons('Publish maze');
+  await screen.findByText('Your class can run it now.');
+  expect(getServerMaze()).toMatchObject({
+    visibility: 'class',
+    classId: classes[0].id,
+  });
 });
 
 test('editing a published maze makes a new draft', async () => {

@@ -65,5 +65,5 @@ export function Crosshair({ layout, cell }) {
   const column = `M${cell.x * CELL_SIZE} 0h${CELL_SIZE}v${
     layout.height * CELL_SIZE
   }h-${CELL_SIZE}z`;
-  return <Path d={row + column} fill={colors.card} opacity={0.35} />;
+  return <Path d={row + column} fill={colors.card} opacity={0.22} />;
 }

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
-import { EditorControls } from '../../../components/editor/EditorControls';
 import { EditorNotices } from '../../../components/editor/EditorNotices';
 import { EditorTitle } from '../../../components/editor/EditorTitle';
 import { HintBubble } from '../../../components/editor/HintBubble';
@@ -12,7 +11,6 @@ import { useHint } from '../../../components/editor/useHint';
 import { Gradient } from '../../../components/Gradient';
 import { IconButton } from '../../../components/IconButton';
 import { MazePlayer } from '../../../components/mazePlayer';
-import { ZoomControls } from '../../../components/viewport/ZoomControls';
 import { useOwnMaze } from '../../../hooks/useMazes';
 import { useNamedSheets } from '../../../hooks/useNamedSheets';
 import { BoardCamera } from '../../../maze/editing/BoardCamera';
@@ -143,19 +141,16 @@ export function MazeBuilder({ initialMaze: { id, title, layout }, isNew }) {
           />
         </View>
       </View>
-      <EditorControls
-        document={document}
-        actions={
-          <View style={styles.zoomControls}>
-            <ZoomControls camera={camera} onFrame={() => camera.frameBoard()} />
-          </View>
-        }
-      />
       <BuilderToolbar
+        document={document}
+        camera={camera}
         toolId={toolId}
         onSelectTool={selectTool}
-        onGenerate={generateLayout}
-        onOpenSheet={sheets.openSheet}
+        onAction={actionId =>
+          actionId === 'generate'
+            ? generateLayout()
+            : sheets.openSheet(actionId)
+        }
       />
       <SizeSheet
         {...sheets.getSheetProps('size')}
@@ -191,5 +186,4 @@ const styles = StyleSheet.create({
     left: spacing.md,
     gap: spacing.sm,
   },
-  zoomControls: { marginLeft: 'auto' },
 });

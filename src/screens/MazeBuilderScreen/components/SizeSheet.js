@@ -15,7 +15,7 @@ import { strings } from '../../../translations';
 
 const text = strings.mazeBuilder.size;
 const PRESETS = [
-  { id: 'small', sideLength: MIN_SIDE_LENGTH, icon: 'square-small' },
+  { id: 'small', sideLength: MIN_SIDE_LENGTH, icon: 'square-outline' },
   { id: 'medium', sideLength: 9, icon: 'grid-large' },
   { id: 'large', sideLength: 15, icon: 'grid' },
   { id: 'huge', sideLength: MAX_SIDE_LENGTH, icon: 'view-comfy' },
