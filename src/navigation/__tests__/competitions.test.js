@@ -1,22 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { CompetitionScreen } from '..';
-import { pressButtons } from '../../../../dev/fakes/pressButtons';
-import { renderWithSocket } from '../../../../dev/fakes/renderWithSocket';
-import { ToastHost } from '../../../components/ToastHost';
-import { createEmptyScene } from '../../../modeling/scene';
-import { CompetitionEntryScreen } from '../../CompetitionEntryScreen';
-import { CompetitionsScreen } from '../../CompetitionsScreen';
-import { EditCompetitionScreen } from '../../EditCompetitionScreen';
-import { describeNotification } from '../../NotificationsScreen/describeNotification';
+import { CompetitionScreen } from '../../screens/CompetitionScreen';
+import { pressButtons } from '../../../dev/fakes/pressButtons';
+import { renderWithSocket } from '../../../dev/fakes/renderWithSocket';
+import { ToastHost } from '../../components/ToastHost';
+import { createEmptyScene } from '../../modeling/scene';
+import { CompetitionEntryScreen } from '../../screens/CompetitionEntryScreen';
+import { CompetitionsScreen } from '../../screens/CompetitionsScreen';
+import { EditCompetitionScreen } from '../../screens/EditCompetitionScreen';
+import { describeNotification } from '../../screens/NotificationsScreen/describeNotification';
 
 // FlashList draws nothing until it has measured native views.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
-jest.mock('../../../components/thumbnails/ThumbnailRenderer', () => ({
+jest.mock('../../components/thumbnails/ThumbnailRenderer', () => ({
   ThumbnailRenderer: () => null,
 }));
-jest.mock('../../../components/viewport/DesignViewer', () => ({
+jest.mock('../../components/viewport/DesignViewer', () => ({
   DesignViewer: () => null,
 }));
 
