@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import * as classApi from '../api/classes';
-import { getCompetitionsKey } from '../api/competitions';
 import {
   getClassListQuery,
   getClassQuery,
@@ -12,7 +11,11 @@ import { galleryKeys } from '../api/gallery';
 import { getMeQueryKey } from '../api/me';
 import { runWithToast } from '../components/runWithToast';
 import { getStudentName } from '../components/teaching/describeStudent';
-import { evictComments, evictDesign } from '../services/gallery/evictContent';
+import {
+  evictComments,
+  evictDesign,
+  evictEntries,
+} from '../services/gallery/evictContent';
 import { strings } from '../translations';
 import { useUserServices } from './useUserServices';
 
@@ -93,9 +96,7 @@ export function useClassActions(classId) {
     if (targetType === 'maze') {
       queryClient.invalidateQueries({ queryKey: [services.userId, 'mazes'] });
     } else if (targetType === 'entry') {
-      queryClient.invalidateQueries({
-        queryKey: getCompetitionsKey(services.userId),
-      });
+      evictEntries(queryClient, services);
     } else if (!isHidden) {
       queryClient.invalidateQueries({
         queryKey: galleryKeys.all(services.userId),

@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { getCompetitionsKey } from '../../api/competitions';
 import { describeRequestFailure } from '../../api/describeRequestFailure';
 import { createReport } from '../../api/safety';
 import { images } from '../../assets';
@@ -10,6 +9,7 @@ import { useUserServices } from '../../hooks/useUserServices';
 import {
   evictComments,
   evictDesign,
+  evictEntries,
   evictMazes,
 } from '../../services/gallery/evictContent';
 import { colors } from '../../theme';
@@ -23,10 +23,7 @@ import { ReasonPicker } from './ReasonPicker';
 const text = strings.sharedDesign.report;
 
 const EVICTORS_BY_TYPE = {
-  // Not awaited: the entry's own refetch is now a 404.
-  entry(queryClient, { userId }) {
-    queryClient.invalidateQueries({ queryKey: getCompetitionsKey(userId) });
-  },
+  entry: evictEntries,
   design: evictDesign,
   comment: (queryClient, services, commentId) =>
     evictComments(queryClient, services, ({ id }) => id === commentId),

@@ -1,3 +1,4 @@
+import { getCompetitionsKey } from '../../api/competitions';
 import { ApiError } from '../../api/ApiError';
 import { friendKeys } from '../../api/friends';
 import { galleryKeys } from '../../api/gallery';
@@ -78,12 +79,18 @@ export function evictMazes(queryClient, { userId }) {
   );
 }
 
+/** Refetches the competitions on screen, without waiting: an open entry's refetch is now a 404. */
+export function evictEntries(queryClient, { userId }) {
+  queryClient.invalidateQueries({ queryKey: getCompetitionsKey(userId) });
+}
+
 /** Drops everything by a maker who has just been blocked. */
 export function evictMaker(queryClient, services, makerId) {
   const { userId } = services;
   const isByMaker = ({ author }) => author.id === makerId;
   evictDesigns(queryClient, services, isByMaker);
   evictComments(queryClient, services, isByMaker);
+  evictEntries(queryClient, services);
   evictMazes(queryClient, services);
   queryClient.resetQueries({ queryKey: galleryKeys.maker(userId, makerId) });
   // Other details may credit the maker, or count their remixes.
