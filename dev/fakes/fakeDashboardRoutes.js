@@ -77,6 +77,7 @@ function createStudentRow(member) {
   const { student, status, label, joinedAt, loginCode } = member;
   return {
     ...student,
+    accountType: member.accountType ?? 'class',
     status,
     label,
     joinedAt,

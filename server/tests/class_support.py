@@ -1,6 +1,9 @@
 """Requests for the tests that need a class."""
 
+from io import BytesIO
 from uuid import uuid4
+
+from pypdf import PdfReader
 
 from tests.support import Account, build_sign_up_body
 
@@ -72,6 +75,30 @@ def enrol_account(teacher, school_class, account):
     assert request_membership(account, school_class).status_code == 200
     assert update_student(teacher, school_class, account, status="active").status_code == 200
     return account
+
+
+def list_cards(teacher, school_class):
+    return teacher.send_request("GET", f"/classes/{school_class['id']}/sign-in-cards").json["cards"]
+
+
+def reset_pictures(teacher, school_class, student):
+    return teacher.send_request("POST", f"{get_student_path(school_class, student)}/pictures")
+
+
+def clear_login_delay(teacher, school_class, student):
+    return teacher.send_request("DELETE", f"{get_student_path(school_class, student)}/login-delay")
+
+
+def list_student_rows(teacher, school_class):
+    return teacher.send_request("GET", f"/classes/{school_class['id']}/students").json["students"]
+
+
+def get_printable_cards(teacher, school_class):
+    return teacher.send_request("GET", f"/classes/{school_class['id']}/printable-cards")
+
+
+def read_page_texts(response):
+    return [page.extract_text() for page in PdfReader(BytesIO(response.data)).pages]
 
 
 def _build_account(client, response):

@@ -19,6 +19,7 @@ from shapeshore.database import db
 from shapeshore.mazes import starters as maze_starters
 from shapeshore.realtime.events import EventPublisher
 from shapeshore.starters.service import IS_LOADED_KEY
+from tests.assignment_support import Classroom
 from tests.challenge_support import Library
 from tests.class_support import create_class, create_teacher, join_class
 from tests.moderation_support import make_moderator
@@ -131,10 +132,25 @@ def student(client, school_class):
 
 
 @pytest.fixture
+def classmate(client, school_class):
+    return join_class(client, school_class)
+
+
+@pytest.fixture
 def library(app, client, tmp_path, monkeypatch):
     """32 test templates, in place of the library that ships with the server."""
     monkeypatch.setitem(app.config, "CHALLENGE_CONTENT_DIRECTORY", tmp_path)
     return Library(app, tmp_path)
+
+
+@pytest.fixture
+def classroom(client, library):
+    return Classroom(client)
+
+
+@pytest.fixture
+def assignment(classroom):
+    return classroom.create_assignment()
 
 
 @pytest.fixture

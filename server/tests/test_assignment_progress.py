@@ -4,21 +4,11 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.assignment_support import Classroom, list_class_challenges, submit_assignment
+from tests.assignment_support import list_class_challenges, submit_assignment
 from tests.class_support import enrol_account, request_membership, update_class, update_student
 from tests.support import build_scene
 
 AFTER_DUE_DATE = datetime(2030, 6, 21, tzinfo=UTC)
-
-
-@pytest.fixture
-def classroom(client, library):
-    return Classroom(client)
-
-
-@pytest.fixture
-def assignment(classroom):
-    return classroom.create_assignment()
 
 
 def test_status_follows_the_work(classroom, assignment):
@@ -54,6 +44,27 @@ def test_submission_records_lateness(classroom, assignment, clock, offset_minute
     clock.shift(timedelta(days=1))
     progress = classroom.get_progress(assignment)
     assert (progress["status"], progress["submission"]["isLate"]) == ("submitted", is_late)
+
+
+@pytest.mark.parametrize(
+    ("submitted_at", "expected_time", "is_late"),
+    [
+        ("2030-06-20T23:59:00Z", "2030-06-20T23:59:00.000Z", False),
+        ("2030-06-21T00:00:00Z", "2030-06-21T00:00:00.000Z", True),
+        ("9999-12-31T23:59:59-12:00", "2030-06-22T00:00:00.000Z", True),
+        ("0001-01-01T00:00:00+14:00", "2030-06-16T12:00:00.000Z", False),
+    ],
+    ids=["on_time", "late", "after_upload", "before_assignment"],
+)
+def test_lateness_uses_the_clamped_device_time(
+    classroom, clock, submitted_at, expected_time, is_late
+):
+    clock.shift(timedelta(days=1))
+    assignment = classroom.create_assignment()
+    clock.move_to(AFTER_DUE_DATE + timedelta(days=1))
+    assert submit_assignment(classroom.student, submittedAt=submitted_at).status_code == 200
+    submission = classroom.get_progress(assignment)["submission"]
+    assert (submission["submittedAt"], submission["isLate"]) == (expected_time, is_late)
 
 
 def test_student_who_joins_after_the_due_date_is_not_late(classroom, assignment, clock):

@@ -3,7 +3,8 @@
 import pytest
 
 from shapeshore.assignments.units import UNITS
-from tests.assignment_support import Classroom, list_class_challenges, list_notifications
+from tests.assignment_support import Classroom, list_class_challenges
+from tests.moderation_support import list_notifications
 from tests.support import assert_error, assert_field_error
 
 UNIT = UNITS[0]

@@ -13,21 +13,11 @@ from tests.assignment_support import (
     DUE_DATE,
     Classroom,
     list_class_challenges,
-    list_notifications,
     submit_assignment,
 )
 from tests.class_support import remove_student, update_class
+from tests.moderation_support import list_notifications
 from tests.support import assert_error, assert_field_error, count_rows, run_concurrently
-
-
-@pytest.fixture
-def classroom(client, library):
-    return Classroom(client)
-
-
-@pytest.fixture
-def assignment(classroom):
-    return classroom.create_assignment()
 
 
 def test_student_gets_the_challenge_with_its_due_date(classroom, assignment):

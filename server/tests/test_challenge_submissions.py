@@ -6,6 +6,7 @@ from shapeshore.badges.models import BadgeAward
 from shapeshore.challenges import submissions
 from shapeshore.challenges.models import ChallengeSubmission
 from shapeshore.designs.models import DesignSnapshot
+from tests.challenge_support import build_criteria
 from tests.support import assert_error, assert_field_error, count_rows, run_concurrently
 
 
@@ -140,7 +141,10 @@ def test_empty_design_is_refused(account, challenge):
 
 
 def test_design_of_another_module_is_refused(account, library, challenge):
-    library.write_template(challenge["slug"], module="shaper")
+    criteria = build_criteria()
+    # The library skips a template with a rule that its module lacks, such as flatBase in Shaper.
+    criteria[1]["rule"] = {"type": "size", "axis": "width", "min": 5}
+    library.write_template(challenge["slug"], module="shaper", criteria=criteria)
     library.run_job()
 
     assert_error(account.submit_challenge(challenge), 422, "wrong_module")

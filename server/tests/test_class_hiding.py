@@ -8,7 +8,6 @@ from tests.class_support import (
     create_class,
     create_teacher,
     enrol_account,
-    join_class,
     request_membership,
     set_hidden,
 )
@@ -28,11 +27,6 @@ from tests.moderation_support import (
     send_decision,
 )
 from tests.support import assert_error
-
-
-@pytest.fixture
-def classmate(client, school_class):
-    return join_class(client, school_class)
 
 
 @pytest.fixture

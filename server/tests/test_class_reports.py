@@ -2,15 +2,10 @@
 
 import pytest
 
-from tests.class_support import create_class, enrol_account, join_class, set_hidden
+from tests.class_support import create_class, enrol_account, set_hidden
 from tests.gallery_support import post_report, share_new_design
 from tests.moderation_support import add_comment, list_queue, send_decision
 from tests.social_support import feature_design
-
-
-@pytest.fixture
-def classmate(client, school_class):
-    return join_class(client, school_class)
 
 
 @pytest.fixture

@@ -5,30 +5,20 @@ import pytest
 from tests.class_support import (
     PICTURE_IDS,
     WRONG_PICTURE_IDS,
+    clear_login_delay,
     create_class,
     enrol_account,
-    get_student_path,
     join_class,
+    list_cards,
     post_class_login,
     remove_student,
     request_membership,
+    reset_pictures,
     update_student,
 )
 from tests.gallery_support import get_media, list_ids, post_action, put_share, share_new_design
 from tests.moderation_support import list_audit_entries, list_notifications
 from tests.support import assert_error, assert_field_error
-
-
-def list_cards(teacher, school_class):
-    return teacher.send_request("GET", f"/classes/{school_class['id']}/sign-in-cards").json["cards"]
-
-
-def reset_pictures(teacher, school_class, student):
-    return teacher.send_request("POST", f"{get_student_path(school_class, student)}/pictures")
-
-
-def clear_login_delay(teacher, school_class, student):
-    return teacher.send_request("DELETE", f"{get_student_path(school_class, student)}/login-delay")
 
 
 def test_email_account_sees_the_class_only_once_approved(teacher, school_class, student, account):

@@ -1,8 +1,6 @@
 from datetime import timedelta
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 
 from shapeshore.class_accounts.pictures import PICTURE_IDS as ALL_PICTURE_IDS
 from shapeshore.dashboard.card_sheet import PICTURE_DIRECTORY
@@ -11,9 +9,12 @@ from tests.class_support import (
     create_class,
     create_teacher,
     enrol_account,
+    get_printable_cards,
     get_student_path,
     join_class,
+    list_student_rows,
     post_class_login,
+    read_page_texts,
     remove_student,
     request_membership,
     update_student,
@@ -30,21 +31,9 @@ ACCESS_ENDPOINTS = {
 }
 
 
-def list_rows(teacher, school_class):
-    return teacher.send_request("GET", f"/classes/{school_class['id']}/students").json["students"]
-
-
 def get_list(teacher, school_class, student, list_name, **query):
     path = f"{get_student_path(school_class, student)}/{list_name}"
     return teacher.send_request("GET", path, query_string=query).json
-
-
-def get_cards(teacher, school_class):
-    return teacher.send_request("GET", f"/classes/{school_class['id']}/printable-cards")
-
-
-def read_page_texts(response):
-    return [page.extract_text() for page in PdfReader(BytesIO(response.data)).pages]
 
 
 def create_current_design(owner, **overrides):
@@ -98,7 +87,7 @@ def test_a_row_describes_a_student(teacher, school_class, student, challenge):
     update_student(teacher, school_class, student, label="Amira")
     student.submit_challenge(challenge)
 
-    [row] = list_rows(teacher, school_class)
+    [row] = list_student_rows(teacher, school_class)
 
     expected = {
         "id": student.user["id"],
@@ -118,7 +107,7 @@ def test_a_pending_row_has_no_activity(teacher, school_class, account, challenge
     account.submit_challenge(challenge)
     request_membership(account, school_class)
 
-    [row] = list_rows(teacher, school_class)
+    [row] = list_student_rows(teacher, school_class)
 
     assert (row["status"], row["completedCount"], row["lastActiveAt"]) == ("pending", 0, None)
 
@@ -126,11 +115,11 @@ def test_a_pending_row_has_no_activity(teacher, school_class, account, challenge
 def test_a_row_shows_a_login_delay_until_it_ends(client, clock, teacher, school_class, student):
     for _ in range(5):
         post_class_login(client, student.user["loginCode"], WRONG_PICTURE_IDS)
-    assert list_rows(teacher, school_class)[0]["loginDelayedUntil"] is not None
+    assert list_student_rows(teacher, school_class)[0]["loginDelayedUntil"] is not None
 
     clock.shift(timedelta(minutes=2))
 
-    assert list_rows(teacher, school_class)[0]["loginDelayedUntil"] is None
+    assert list_student_rows(teacher, school_class)[0]["loginDelayedUntil"] is None
 
 
 def test_the_query_count_does_not_grow_with_the_class(
@@ -138,8 +127,8 @@ def test_the_query_count_does_not_grow_with_the_class(
 ):
     def count_queries():
         statements.clear()
-        list_rows(teacher, school_class)
-        get_cards(teacher, school_class)
+        list_student_rows(teacher, school_class)
+        get_printable_cards(teacher, school_class)
         return len(statements)
 
     baseline_count = count_queries()
@@ -282,7 +271,7 @@ def test_comments_have_their_hidden_state(client, teacher, school_class, student
 def test_cards_fill_a_second_page_after_eight(client, teacher, school_class):
     codes = [join_class(client, school_class).user["loginCode"] for _ in range(9)]
 
-    response = get_cards(teacher, school_class)
+    response = get_printable_cards(teacher, school_class)
 
     assert (response.mimetype, response.headers["Cache-Control"]) == ("application/pdf", "no-store")
     page_texts = read_page_texts(response)
@@ -304,7 +293,7 @@ def test_cards_fill_a_second_page_after_eight(client, teacher, school_class):
 def test_a_label_stays_text_on_its_card(teacher, school_class, student, label, expected):
     update_student(teacher, school_class, student, label=label)
 
-    [text] = read_page_texts(get_cards(teacher, school_class))
+    [text] = read_page_texts(get_printable_cards(teacher, school_class))
 
     assert expected in text.splitlines()
 
@@ -317,7 +306,7 @@ def test_a_card_says_that_letters_of_its_label_are_missing(
 ):
     update_student(teacher, school_class, student, label=label)
 
-    [text] = read_page_texts(get_cards(teacher, school_class))
+    [text] = read_page_texts(get_printable_cards(teacher, school_class))
 
     assert ("Please write it in" in text) is has_notice
 
@@ -325,7 +314,7 @@ def test_a_card_says_that_letters_of_its_label_are_missing(
 def test_a_class_without_class_accounts_has_no_cards(teacher, school_class, account):
     enrol_account(teacher, school_class, account)
 
-    assert_error(get_cards(teacher, school_class), 409, "no_class_accounts")
+    assert_error(get_printable_cards(teacher, school_class), 409, "no_class_accounts")
 
 
 def test_every_login_picture_has_a_card_picture():

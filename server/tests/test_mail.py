@@ -9,6 +9,7 @@ from shapeshore.mail.delivery import deliver_due_messages
 from shapeshore.mail.service import enqueue_mail
 from tests.class_support import create_class, create_teacher
 from tests.mail_support import SmtpServer, list_outbox
+from tests.social_support import update_row
 
 
 @pytest.fixture
@@ -75,7 +76,9 @@ def test_subject_stays_one_header(app, account, smtp_server):
 
 @pytest.mark.parametrize("email", ["zoë@example.com", f"a@{'ü' * 60}.com"], ids=["local", "domain"])
 def test_unencodable_address_does_not_block_the_outbox(app, client, account, smtp_server, email):
-    create_class(create_teacher(client, email=email))
+    teacher = create_teacher(client)
+    update_row(teacher, User, teacher.user["id"], email=email)
+    create_class(teacher)
     add_message(app, account)
 
     deliver_messages(app)

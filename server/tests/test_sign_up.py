@@ -149,3 +149,14 @@ def test_age_uses_the_year_in_the_users_time_zone(client, clock):
 )
 def test_invalid_field_is_named(client, field_name, value):
     assert_field_error(sign_up(client, **{field_name: value}), field_name)
+
+
+@pytest.mark.parametrize("email", ["zoë@example.com", f"a@{'ü' * 60}.com"], ids=["local", "domain"])
+def test_address_that_mail_cannot_reach_is_refused(client, email):
+    assert_field_error(client.post("/auth/signup", json=build_sign_up_body(email=email)), "email")
+
+
+def test_internationalised_domain_is_accepted(client):
+    response = client.post("/auth/signup", json=build_sign_up_body(email="zoe@bücher.example"))
+
+    assert response.status_code == 201

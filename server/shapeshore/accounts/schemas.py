@@ -1,7 +1,8 @@
 import unicodedata
 from typing import Any
 
-from marshmallow import fields, post_load, validate
+from flask_mail import sanitize_address
+from marshmallow import ValidationError, fields, post_load, validate
 
 from shapeshore.accounts.models import DEFAULT_HERO_COUNT, AccountType, Role, User
 from shapeshore.accounts.service import Registration
@@ -24,6 +25,23 @@ class EmailAddress(Text):
 
     def normalize_text(self, text: str) -> str:
         return super().normalize_text(text).lower()
+
+
+def _check_deliverable(email: str) -> None:
+    """Refuse an address that Flask-Mail cannot encode, since it would never receive mail."""
+    try:
+        sanitize_address(email)
+    except UnicodeError as error:
+        raise ValidationError(
+            "We can't send email to that address. Please use one without accents or other "
+            "special letters."
+        ) from error
+
+
+class NewEmailAddress(EmailAddress):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.validators.append(_check_deliverable)
 
 
 class Password(Text):
@@ -57,7 +75,7 @@ class BirthYear(fields.Integer):
 
 
 class SignUpRequestSchema(CamelCaseSchema):
-    email = EmailAddress(required=True)
+    email = NewEmailAddress(required=True)
     password = NewPassword(required=True)
     display_name = VisibleText(2, 24, required=True, message="Your name needs 2 to 24 characters.")
     birth_year = BirthYear(required=True)

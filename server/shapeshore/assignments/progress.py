@@ -25,14 +25,19 @@ def select_progress(school_class: SchoolClass) -> Select[*tuple[Any, ...]]:
     """Select one row for each active student and each assignment that is not withdrawn.
 
     Columns: `assignment_id`, `user_id`, `status` (the value of an AssignmentStatus),
-    `submission_id` (nullable) and `is_submitted_late`. Work on any challenge of the assigned
-    template counts. A student who joined after the due date is never late.
+    `submission_id` and `submitted_at` (both nullable) and `is_submitted_late`. Work on any
+    challenge of the assigned template counts. A student who joined after the due date is never
+    late.
     """
     time_zone = school_class.teacher.time_zone
     answered = aliased(Challenge)
     has_same_template = answered.template_id == Challenge.template_id
     submission = (
-        select(ChallengeSubmission.id, ChallengeSubmission.submitted_at)
+        select(
+            ChallengeSubmission.id,
+            ChallengeSubmission.submitted_at,
+            ChallengeSubmission.device_submitted_at,
+        )
         .join(answered, answered.id == ChallengeSubmission.challenge_id)
         .where(ChallengeSubmission.user_id == ClassMember.user_id, has_same_template)
         .order_by((answered.id == Challenge.id).desc(), ChallengeSubmission.id)
@@ -44,9 +49,15 @@ def select_progress(school_class: SchoolClass) -> Select[*tuple[Any, ...]]:
         Design.challenge_id == answered.id,
         has_same_template,
     )
+    # The device's time, clamped to between the assignment's creation and the upload.
+    uploaded_at, device_time = submission.c.submitted_at, submission.c.device_submitted_at
+    submitted_at = case(
+        (device_time.is_(None), uploaded_at),
+        else_=func.least(uploaded_at, func.greatest(device_time, Assignment.created_at)),
+    )
     joined_on, submitted_on = (
         cast(func.timezone(time_zone, timestamp), Date)
-        for timestamp in (ClassMember.joined_at, submission.c.submitted_at)
+        for timestamp in (ClassMember.joined_at, submitted_at)
     )
     is_late = and_(
         joined_on <= Assignment.due_date,
@@ -65,6 +76,7 @@ def select_progress(school_class: SchoolClass) -> Select[*tuple[Any, ...]]:
             ClassMember.user_id,
             status.label("status"),
             submission.c.id.label("submission_id"),
+            submitted_at.label("submitted_at"),
             and_(is_submitted, is_late).label("is_submitted_late"),
         )
         .select_from(Assignment)

@@ -92,6 +92,7 @@ def _select_students(school_class: SchoolClass, assignment: Assignment) -> Selec
             ClassMember.label,
             teaching.build_submission_filter(school_class.id).label("is_work_visible"),
             progress.c.status,
+            progress.c.submitted_at,
             progress.c.is_submitted_late,
             ChallengeSubmission,
             DesignSnapshot,
@@ -104,7 +105,13 @@ def _select_students(school_class: SchoolClass, assignment: Assignment) -> Selec
             and_(ClassMember.class_id == school_class.id, ClassMember.user_id == User.id),
         )
         .outerjoin(ChallengeSubmission, ChallengeSubmission.id == progress.c.submission_id)
-        .outerjoin(DesignSnapshot, DesignSnapshot.id == ChallengeSubmission.snapshot_id)
+        .outerjoin(
+            DesignSnapshot,
+            and_(
+                DesignSnapshot.id == ChallengeSubmission.snapshot_id,
+                teaching.build_submitted_design_filter(school_class.id),
+            ),
+        )
         .outerjoin(
             AssignmentFeedback,
             and_(
@@ -135,14 +142,14 @@ def _present_submission(row: Row[*tuple[Any, ...]]) -> SubmittedWork:
     submission, snapshot = row.ChallengeSubmission, row.DesignSnapshot
     is_before_joining = not row.is_work_visible
     design = None
-    if snapshot and submission.design_id and not is_before_joining:
+    if snapshot:
         design = SubmittedDesign(
             snapshot.title,
             build_media_path(snapshot.scene_file_key),
             build_media_path(snapshot.thumbnail_key),
         )
     return SubmittedWork(
-        submitted_at=submission.submitted_at,
+        submitted_at=row.submitted_at,
         is_late=row.is_submitted_late,
         is_before_joining=is_before_joining,
         has_star=submission.has_star,

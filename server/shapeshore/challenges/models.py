@@ -119,6 +119,8 @@ class ChallengeSubmission(Model):
     reflection_preset_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
     reflection_text: Mapped[str]
     submitted_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
+    # The time of the hand-in on the device, if it sent one. Never after `submitted_at`.
+    device_submitted_at: Mapped[datetime.datetime | None]
 
     # Copied from the template, so that a library update changes no submission.
     criteria: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)

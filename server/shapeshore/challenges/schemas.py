@@ -140,6 +140,9 @@ class SubmitChallengeRequestSchema(CamelCaseSchema):
     )
     idea_id = fields.String(required=True, allow_none=True)
     reflection = fields.Nested(ReflectionSchema, required=True)
+    submitted_at = Timestamp(
+        metadata={"description": "The device's time of the hand-in. It decides only lateness."}
+    )
 
     @post_load
     def build_request(self, values: dict[str, Any], **kwargs: Any) -> SubmitRequest:

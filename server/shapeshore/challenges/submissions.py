@@ -1,5 +1,6 @@
 """Handing in a design. A submission, its XP and its badges commit in one transaction."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -21,7 +22,7 @@ from shapeshore.challenges.rewards import compute_xp_rewards
 from shapeshore.challenges.service import is_challenge_open
 from shapeshore.challenges.types import SubmissionPage, SubmitRequest, SubmitResult
 from shapeshore.classes.events import publish_student_changed
-from shapeshore.clock import get_local_date
+from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
 from shapeshore.designs.models import Design
 from shapeshore.designs.remix_hash import is_unchanged_remix
@@ -96,6 +97,7 @@ def _insert_submission(
         idea_id=request.idea_id,
         reflection_preset_ids=list(dict.fromkeys(request.reflection["preset_ids"])),
         reflection_text=request.reflection["text"],
+        device_submitted_at=_clamp_device_time(user, request.submitted_at),
         criteria=template.criteria,
         difficulty=template.difficulty,
         curriculum_tag=template.curriculum_tag,
@@ -104,6 +106,10 @@ def _insert_submission(
     db.session.add(submission)
     db.session.flush()
     return submission
+
+
+def _clamp_device_time(user: User, time: datetime | None) -> datetime | None:
+    return min(max(time, user.created_at), get_current_time()) if time else None
 
 
 def _get_submittable_challenge(user: User, challenge_id: UUID) -> Challenge:

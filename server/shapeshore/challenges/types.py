@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
@@ -68,6 +68,7 @@ class SubmitRequest:
     results: list[dict[str, Any]]
     idea_id: str | None
     reflection: dict[str, Any]
+    submitted_at: datetime | None = None
 
 
 @dataclass(frozen=True)

@@ -23,6 +23,7 @@ from shapeshore.classes.models import (
     MemberStatus,
     SchoolClass,
 )
+from shapeshore.classes.sign_in_management import find_managing_class
 from shapeshore.clock import get_local_date
 from shapeshore.database import db
 from shapeshore.errors import ApiError, MutationIdReusedError
@@ -70,6 +71,7 @@ def join_class(user: User, join_code: str) -> User:
         _check_can_join(school_class)
         if user.account_type is AccountType.CLASS:
             _resolve_name_conflict(user, school_class)
+            _notify_managing_teacher(user, school_class)
             _add_member(school_class, user, MemberStatus.ACTIVE)
         else:
             _add_member(school_class, user, MemberStatus.PENDING)
@@ -155,6 +157,17 @@ def _resolve_name_conflict(user: User, school_class: SchoolClass) -> None:
     if user.display_name in names.list_taken_names([school_class.id]):
         class_ids = [school_class.id, *(user_class.id for user_class in list_user_classes(user))]
         user.display_name = names.resolve_name(user.display_name, names.list_taken_names(class_ids))
+
+
+def _notify_managing_teacher(user: User, joined_class: SchoolClass) -> None:
+    managing_class = find_managing_class(user.id)
+    if managing_class and managing_class.teacher_id != joined_class.teacher_id:
+        add_notification(
+            managing_class.teacher_id,
+            NotificationType.STUDENT_JOINED_ELSEWHERE,
+            actor_id=user.id,
+            class_id=managing_class.id,
+        )
 
 
 def _add_member(school_class: SchoolClass, user: User, status: MemberStatus) -> None:

@@ -8,6 +8,7 @@ from shapeshore.audit.models import AuditAction
 from shapeshore.audit.service import record_action
 from shapeshore.classes.events import publish_class_changed
 from shapeshore.classes.models import SchoolClass
+from shapeshore.classes.service import check_not_archived
 from shapeshore.comments.models import Comment, CommentStatus
 from shapeshore.database import db
 from shapeshore.designs import sharing
@@ -33,6 +34,7 @@ def set_design_hidden(school_class: SchoolClass, design_id: UUID, is_hidden: boo
         raise NotFoundError
     if is_hidden != (design.status is DesignStatus.HIDDEN):
         if is_hidden:
+            check_not_archived(school_class)
             sharing.hide_design(design, school_class.teacher_id)
         else:
             sharing.restore_design(design)
@@ -50,6 +52,7 @@ def set_maze_hidden(school_class: SchoolClass, maze_id: UUID, is_hidden: bool) -
         raise NotFoundError
     if is_hidden != (maze.status is MazeStatus.HIDDEN):
         if is_hidden:
+            check_not_archived(school_class)
             publishing.hide_maze(maze, school_class.teacher_id)
         else:
             publishing.restore_maze(maze)

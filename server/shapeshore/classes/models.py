@@ -30,6 +30,8 @@ class SchoolClass(Model):
     # Null once the teacher has closed joining or archived the class.
     joining_closes_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]
+    # When the class was last unarchived.
+    restored_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     teacher: Mapped[User] = relationship()

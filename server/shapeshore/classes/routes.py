@@ -135,7 +135,7 @@ def list_sign_in_cards(id: UUID) -> dict[str, list[SignInCard]]:
 
 @blueprint.put("/classes/<uuid:id>/hidden-designs/<uuid:designId>")
 @jwt_required()
-@blueprint.operation("hideStudentDesign", errors=_NOT_FOUND)
+@blueprint.operation("hideStudentDesign", errors=_NOT_FOUND | {409: "class_archived"})
 @blueprint.response(204)
 def hide_design(id: UUID, designId: UUID) -> None:
     """Hide a student's post and notify the student."""
@@ -153,7 +153,7 @@ def restore_design(id: UUID, designId: UUID) -> None:
 
 @blueprint.put("/classes/<uuid:id>/hidden-mazes/<uuid:mazeId>")
 @jwt_required()
-@blueprint.operation("hideStudentMaze", errors=_NOT_FOUND)
+@blueprint.operation("hideStudentMaze", errors=_NOT_FOUND | {409: "class_archived"})
 @blueprint.response(204)
 def hide_maze(id: UUID, mazeId: UUID) -> None:
     """Hide a student's published maze and notify the student."""

@@ -67,9 +67,15 @@ class PicturePasswordSchema(CamelCaseSchema):
 class SignInCardSchema(CamelCaseSchema):
     student = fields.Nested(MakerSchema, required=True)
     label = fields.String(required=True)
-    login_code = fields.String(required=True)
+    login_code = fields.String(
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null unless the caller manages this student's sign-in."},
+    )
     picture_ids = PictureIds(
-        required=True, allow_none=True, metadata={"description": "Null if they need a reset."}
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null if loginCode is null, or if they need a reset."},
     )
 
 

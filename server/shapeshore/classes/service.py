@@ -11,6 +11,7 @@ from shapeshore.accounts.service import lock_user
 from shapeshore.audit.models import AuditAction, AuditTargetType
 from shapeshore.audit.service import record_action
 from shapeshore.classes.events import publish_class_changed, publish_membership_changed
+from shapeshore.classes.hidden_posts import release_hidden_posts
 from shapeshore.classes.memberships import IS_ACTIVE_MEMBER, IS_UNARCHIVED
 from shapeshore.classes.models import JOIN_CODE_LENGTH, ClassMember, SchoolClass
 from shapeshore.classes.types import ClassSummary
@@ -140,12 +141,22 @@ def _rename_class(school_class: SchoolClass, name: str) -> None:
 
 
 def _set_archived(school_class: SchoolClass, is_archived: bool) -> None:
-    if not is_archived:
+    if is_archived:
+        school_class.archived_at = get_current_time()
+        _release_hidden_posts(school_class)
+    else:
         _check_class_limit(school_class.teacher)
-    school_class.archived_at = get_current_time() if is_archived else None
+        school_class.archived_at, school_class.restored_at = None, get_current_time()
     school_class.joining_closes_at = None
     _record_change(school_class, AuditAction.ARCHIVE if is_archived else AuditAction.RESTORE)
     _publish_to_everyone_in_class(school_class)
+
+
+def _release_hidden_posts(school_class: SchoolClass) -> None:
+    # Ordered, so that two classes with the same students take their row locks in one order.
+    students = select(User).join(ClassMember).filter_by(class_id=school_class.id).order_by(User.id)
+    for student in db.session.scalars(students).all():
+        release_hidden_posts(school_class.teacher, student)
 
 
 def _set_joining_open(school_class: SchoolClass, is_open: bool) -> None:

@@ -10,7 +10,9 @@ from shapeshore.audit.models import AuditAction, AuditTargetType
 from shapeshore.audit.service import record_action
 from shapeshore.class_accounts.pictures import generate_pictures, hash_pictures
 from shapeshore.classes.events import publish_class_changed, publish_membership_changed
+from shapeshore.classes.hidden_posts import release_hidden_posts
 from shapeshore.classes.models import ClassMember, MemberStatus
+from shapeshore.classes.sign_in_management import find_managing_class
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.designs import sharing
@@ -42,7 +44,10 @@ def remove_member(member: ClassMember) -> None:
     _delete_class_notifications(member)
     _record_change(member, AuditAction.REMOVE)
     publish_membership_changed(member.user_id)
+    teacher, student = member.school_class.teacher, member.user
     db.session.delete(member)
+    db.session.flush()
+    release_hidden_posts(teacher, student)
     db.session.commit()
 
 
@@ -78,6 +83,9 @@ def _lock_class_account(member: ClassMember) -> None:
         raise ApiError(
             409, "not_class_account", "This student signs in with an email and a password."
         )
+    managing_class = find_managing_class(member.user_id)
+    if managing_class is None or managing_class.teacher_id != member.school_class.teacher_id:
+        raise NotFoundError
 
 
 def _approve_member(member: ClassMember) -> None:

@@ -24,7 +24,8 @@ class ClassSummary:
 class SignInCard:
     student: Maker
     label: str
-    login_code: str
+    # None, like `picture_ids`, unless the class's teacher manages this sign-in.
+    login_code: str | None
     picture_ids: list[str] | None = field(repr=False)
 
 

@@ -30,6 +30,8 @@ _BADGE_COLOR = "#FFC233"
 
 _INSTRUCTION = "Shapeshore: tap “Join class with code”, then “Yes”. Keep this card safe."
 _NO_PICTURES = "Ask your teacher for new pictures."
+_NOT_MANAGED = "Your first teacher looks after your sign-in."
+_NOT_MANAGED_HINT = "Ask them for your maker code and pictures."
 _UNPRINTABLE_LABEL = "Some letters of this name cannot be printed. Please write it in."
 
 
@@ -62,6 +64,10 @@ def _draw_card(pdf: FPDF, left: float, top: float, class_name: str, card: SignIn
     _draw_text(pdf, x, top + 15.5, card.student.display_name, size=20, color=_PRIMARY_COLOR)
     _draw_label(pdf, x, top + 22, card.label)
 
+    if card.login_code is None:
+        _draw_text(pdf, x, top + 40, _NOT_MANAGED, size=11)
+        _draw_text(pdf, x, top + 47, _NOT_MANAGED_HINT, size=11, style="")
+        return
     _draw_text(pdf, x, top + 32.5, "Maker code", size=9, color=_SECONDARY_COLOR)
     _draw_text(pdf, x + 20, top + 33.5, f"{card.login_code[:4]} {card.login_code[4:]}", size=20)
     if card.picture_ids:

@@ -10,6 +10,7 @@ from flask_jwt_extended import jwt_required
 from shapeshore.api.blueprint import Blueprint
 from shapeshore.api.pagination import PageQuerySchema
 from shapeshore.classes.authorization import get_class_student, get_taught_class
+from shapeshore.classes.service import check_not_archived
 from shapeshore.classes.sign_in_cards import list_sign_in_cards
 from shapeshore.dashboard import student_work
 from shapeshore.dashboard.card_sheet import render_card_sheet
@@ -101,11 +102,14 @@ def list_comments(query: dict[str, Any], id: UUID, userId: UUID) -> Page[Student
 
 @blueprint.get("/classes/<uuid:id>/printable-cards")
 @jwt_required()
-@blueprint.operation("downloadSignInCards", errors={404: "not_found", 409: "no_class_accounts"})
+@blueprint.operation(
+    "downloadSignInCards", errors={404: "not_found", 409: "class_archived, no_class_accounts"}
+)
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="application/pdf")
 def download_sign_in_cards(id: UUID) -> Response:
     """Download a PDF with a sign-in card for each class account."""
     school_class = get_taught_class(id)
+    check_not_archived(school_class)
     cards = list_sign_in_cards(school_class)
     if not cards:
         raise ApiError(

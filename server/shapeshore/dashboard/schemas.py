@@ -1,5 +1,6 @@
 from marshmallow import fields
 
+from shapeshore.accounts.models import AccountType
 from shapeshore.api.fields import Timestamp
 from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.challenges.schemas import CriterionResultSchema, ReflectionSchema
@@ -11,13 +12,16 @@ from shapeshore.visibility.schemas import MakerSchema
 
 
 class StudentRowSchema(MakerSchema):
+    account_type = fields.Enum(AccountType, by_value=fields.String, required=True)
     status = fields.Enum(MemberStatus, by_value=fields.String, required=True)
     label = fields.String(required=True)
     joined_at = Timestamp(required=True)
     completed_count = fields.Integer(required=True, metadata={"description": "0 while pending."})
     last_active_at = Timestamp(required=True, allow_none=True)
     login_code = fields.String(
-        required=True, allow_none=True, metadata={"description": "Null for an email account."}
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null unless the caller manages this class account's sign-in."},
     )
     login_delayed_until = Timestamp(
         required=True, allow_none=True, metadata={"description": "Null unless it is in the future."}

@@ -49,7 +49,13 @@ def list_submissions(
         select(ChallengeSubmission, ChallengeTemplate.title, DesignSnapshot)
         .join(Challenge, Challenge.id == ChallengeSubmission.challenge_id)
         .join(ChallengeTemplate, ChallengeTemplate.id == Challenge.template_id)
-        .outerjoin(DesignSnapshot, DesignSnapshot.id == ChallengeSubmission.snapshot_id)
+        .outerjoin(
+            DesignSnapshot,
+            and_(
+                DesignSnapshot.id == ChallengeSubmission.snapshot_id,
+                teaching.build_submitted_design_filter(member.class_id),
+            ),
+        )
         .where(
             ChallengeSubmission.user_id == member.user_id,
             teaching.build_submission_filter(member.class_id),

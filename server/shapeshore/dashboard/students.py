@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from shapeshore.accounts.models import User
 from shapeshore.challenges.models import ChallengeSubmission
 from shapeshore.classes.models import ClassMember, MemberStatus, SchoolClass
+from shapeshore.classes.sign_in_management import build_managed_filter
 from shapeshore.clock import get_current_time
 from shapeshore.dashboard.types import StudentRow
 from shapeshore.database import db
@@ -21,7 +22,7 @@ def list_student_rows(school_class: SchoolClass) -> list[StudentRow]:
         select(func.count()).where(ChallengeSubmission.user_id == User.id).scalar_subquery()
     )
     rows = db.session.execute(
-        select(ClassMember, User, completed_count)
+        select(ClassMember, User, completed_count, build_managed_filter(school_class.teacher_id))
         .join(User, User.id == ClassMember.user_id)
         .where(ClassMember.class_id == school_class.id)
         .order_by(ClassMember.joined_at, User.id)
@@ -29,22 +30,26 @@ def list_student_rows(school_class: SchoolClass) -> list[StudentRow]:
     return [_build_row(viewer, *row) for row in rows]
 
 
-def _build_row(viewer: Viewer, member: ClassMember, user: User, completed_count: int) -> StudentRow:
+def _build_row(
+    viewer: Viewer, member: ClassMember, user: User, completed_count: int, is_managed: bool
+) -> StudentRow:
     row = StudentRow(
         **vars(present_maker(viewer, user)),
+        account_type=user.account_type,
         status=member.status,
         label=member.label,
         joined_at=member.joined_at,
     )
     if member.status is MemberStatus.PENDING:
         return row
-    # A teacher can clear only a class account's delay.
-    delayed_until = user.login_delayed_until if user.login_code else None
+    login_code = user.login_code if is_managed else None
+    # Shown only to the teacher who can clear it.
+    delayed_until = user.login_delayed_until if login_code else None
     is_delayed = delayed_until is not None and delayed_until > get_current_time()
     return replace(
         row,
         completed_count=completed_count,
         last_active_at=user.last_active_at,
-        login_code=user.login_code,
+        login_code=login_code,
         login_delayed_until=delayed_until if is_delayed else None,
     )

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
+from shapeshore.accounts.models import AccountType
 from shapeshore.classes.models import MemberStatus
 from shapeshore.mazes.layout import LayoutJson
 from shapeshore.scenes.types import Module
@@ -16,6 +17,7 @@ Item = TypeVar("Item")
 class StudentRow(Maker):
     """A pending member is not yet a student, so their row keeps the default values."""
 
+    account_type: AccountType
     status: MemberStatus
     label: str
     joined_at: datetime

@@ -61,6 +61,8 @@ class Report(Model):
     snapshot_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("design_snapshots.id", ondelete="SET NULL"), index=True
     )
+    # The class that the post was shared with when it was reported. Null if it was public.
+    class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id"))
     comment_body: Mapped[str | None]
     # The reported maze, and a copy of its title and layout.
     maze_id: Mapped[UUID | None] = mapped_column(

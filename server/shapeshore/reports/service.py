@@ -66,7 +66,12 @@ def _read_content(viewer: Viewer, target_type: TargetType, target_id: UUID) -> d
     if target_type is TargetType.MAZE:
         maze = get_visible_maze(viewer, target_id)
         content = {"title": maze.title, "layout": maze.layout}
-        return {"author_id": maze.owner_id, "maze_id": maze.id, "maze_content": content}
+        return {
+            "author_id": maze.owner_id,
+            "class_id": maze.class_id,
+            "maze_id": maze.id,
+            "maze_content": content,
+        }
     if target_type is TargetType.ENTRY:
         entry = get_visible_entry(viewer, target_id)
         return {
@@ -78,6 +83,7 @@ def _read_content(viewer: Viewer, target_type: TargetType, target_id: UUID) -> d
     design = get_visible_design(viewer, comment.design_id if comment else target_id)
     return {
         "author_id": comment.author_id if comment else design.owner_id,
+        "class_id": design.class_id,
         "design_id": design.id,
         "snapshot_id": design.shared_snapshot_id,
         "comment_body": comment.body if comment else None,

@@ -46,14 +46,16 @@ def build_since_joining_filter(
     )
 
 
-def build_work_filter(class_id: IdOperand) -> Predicate:
-    """Match the designs, drafts too, that a student has created or edited since joining.
+def _build_remix_filter(class_id: IdOperand, design: type[Design]) -> Predicate:
+    """Exclude a remix of another class's post: it contains the work of that class's student."""
+    return or_(design.remix_class_id.is_(None), design.remix_class_id == class_id)
 
-    A remix of another class's post is excluded: it contains the work of that class's student.
-    """
+
+def build_work_filter(class_id: IdOperand) -> Predicate:
+    """Match the designs, drafts too, that a student has created or edited since joining."""
     return and_(
         Design.status != DesignStatus.REMOVED,
-        or_(Design.remix_class_id.is_(None), Design.remix_class_id == class_id),
+        _build_remix_filter(class_id, Design),
         build_since_joining_filter(class_id, Design.owner_id, Design.saved_at),
     )
 
@@ -62,6 +64,15 @@ def build_submission_filter(class_id: IdOperand) -> Predicate:
     return build_since_joining_filter(
         class_id, ChallengeSubmission.user_id, ChallengeSubmission.submitted_at
     )
+
+
+def build_submitted_design_filter(class_id: IdOperand) -> Predicate:
+    """Match the submissions whose snapshot the teacher may also see."""
+    design = aliased(Design)
+    is_design_visible = exists().where(
+        design.id == ChallengeSubmission.design_id, _build_remix_filter(class_id, design)
+    )
+    return and_(build_submission_filter(class_id), is_design_visible.correlate_except(design))
 
 
 def build_post_filter(class_id: IdOperand) -> Predicate:
@@ -166,7 +177,10 @@ def build_report_filter(class_id: IdOperand, teacher_id: UUID) -> Predicate:
         exists()
         .where(
             post.id == post_id,
+            # A report holds a copy of the content, so it does not follow a post to another class.
+            or_(Report.class_id.is_(None), Report.class_id == class_id),
             or_(
+                Report.class_id == class_id,
                 post.class_id == class_id,
                 and_(post.visibility == Visibility.PUBLIC, involves_student),
             ),
@@ -205,7 +219,7 @@ def build_media_filter(teacher_id: UUID) -> Predicate:
         build_any_class_filter(build_work_filter(class_id)),
     )
     snapshot_conditions = [
-        (ChallengeSubmission.snapshot_id, build_submission_filter(class_id)),
+        (ChallengeSubmission.snapshot_id, build_submitted_design_filter(class_id)),
         (Design.shared_snapshot_id, build_post_filter(class_id)),
         (CompetitionEntry.snapshot_id, build_entry_filter(class_id)),
         (Report.snapshot_id, build_report_filter(class_id, teacher_id)),

@@ -5,11 +5,13 @@ import { colors } from '../../theme';
 import { strings } from '../../translations';
 import { Button } from '../Button';
 import { MessageState } from '../MessageState';
-import { STATE_RESERVED_HEIGHT } from '../teaching/QueryFallback';
+import {
+  QueryFallback,
+  STATE_RESERVED_HEIGHT,
+} from '../teaching/QueryFallback';
 import { AssignmentCard } from './AssignmentCard';
 import { CardGrid } from './CardGrid';
 import { countDaysUntil } from './dueDates';
-import { PageFallback } from './PageFallback';
 import { ScrollPage } from './ScrollPage';
 import { useAssignments } from './useAssignments';
 
@@ -23,7 +25,13 @@ export function AssignmentsTab({ classId }) {
   const { data: assignments } = resource;
 
   if (!assignments) {
-    return <PageFallback resource={resource} errorText={text.list.error} />;
+    return (
+      <QueryFallback
+        query={resource}
+        rowHeight={96}
+        errorText={text.list.error}
+      />
+    );
   }
   const assignButton = !schoolClass?.isArchived && (
     <Button

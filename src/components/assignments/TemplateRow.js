@@ -3,7 +3,6 @@ import { colors, radii, shadows, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ChallengeIllustration } from '../challenges/ChallengeIllustration';
 import { PressableScale } from '../PressableScale';
-import { Skeleton } from '../Skeleton';
 
 const IMAGE_WIDTH = 96;
 
@@ -40,18 +39,6 @@ export function TemplateRow({
   );
 }
 
-export function TemplateRowSkeleton() {
-  return (
-    <View style={styles.card}>
-      <Skeleton style={styles.image} />
-      <View style={[styles.details, styles.skeletonDetails]}>
-        <Skeleton style={styles.skeletonTitle} />
-        <Skeleton style={styles.skeletonLine} />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: {
     minHeight: IMAGE_WIDTH,
@@ -63,7 +50,4 @@ const styles = StyleSheet.create({
   },
   image: { width: IMAGE_WIDTH, borderRadius: 0 },
   details: { flex: 1, justifyContent: 'center', gap: 6, padding: spacing.md },
-  skeletonDetails: { gap: spacing.md },
-  skeletonTitle: { width: '70%', height: 18 },
-  skeletonLine: { height: 12 },
 });

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { images } from '../../assets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { radii, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { strings } from '../../translations';
+import { Button } from '../Button';
+import { MessageState } from '../MessageState';
 import { Notice } from '../Notice';
 import { RetryState } from '../RetryState';
 import { Skeleton } from '../Skeleton';
@@ -17,15 +21,41 @@ export function RowSkeletons({ rowCount = 6, rowHeight = 64 }) {
   ));
 }
 
-/** Stands for a query with no data: a retry after an error, and otherwise rows of skeletons. */
-export function QueryFallback({ query, ...skeletonProps }) {
+function MissingState({ title, message, action = text.goBack }) {
+  const navigation = useNavigation();
+  return (
+    <MessageState
+      image={images.contentGone}
+      tint={colors.tints.violet}
+      title={title}
+      message={message}
+    >
+      <Button icon="arrow-left" label={action} onPress={navigation.goBack} />
+    </MessageState>
+  );
+}
+
+/**
+ * Stands for a query that lacks the data to show: rows of skeletons, or a retry with `errorText`.
+ * `missingText`, if given, is shown after a 404 or when the loaded data lacks the item.
+ */
+export function QueryFallback({
+  query,
+  errorText = text.error,
+  missingText,
+  ...skeletonProps
+}) {
   const { isOffline } = useSyncStatus();
+  const isMissing = query.error ? query.error.status === 404 : !query.isLoading;
+  if (missingText && isMissing) {
+    return <MissingState {...missingText} />;
+  }
   if (query.error) {
     return (
       <RetryState
         reservedHeight={STATE_RESERVED_HEIGHT}
-        title={text.error.title}
-        message={isOffline ? text.error.offlineMessage : text.error.message}
+        title={errorText.title}
+        message={isOffline ? errorText.offlineMessage : errorText.message}
         onRetry={query.refresh}
       />
     );

@@ -1,12 +1,12 @@
 import { AssignButton } from '../../components/assignments/AssignButton';
 import { CardGrid } from '../../components/assignments/CardGrid';
-import { PageFallback } from '../../components/assignments/PageFallback';
 import { ScrollPage } from '../../components/assignments/ScrollPage';
 import { TemplateCard } from '../../components/assignments/TemplateCard';
 import { TitledPage } from '../../components/assignments/TitledPage';
 import { listUnitLessons } from '../../components/assignments/unitLessons';
 import { useLessonLibrary } from '../../components/assignments/useAssignments';
 import { Button } from '../../components/Button';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { strings } from '../../translations';
 import { TemplateBrowser } from './components/TemplateBrowser';
 import { UnitCard } from './components/UnitCard';
@@ -72,7 +72,7 @@ export function AssignChallengeScreen({ navigation, route }) {
       {resource.data ? (
         renderLibrary(resource.data)
       ) : (
-        <PageFallback resource={resource} errorText={text.error} />
+        <QueryFallback query={resource} errorText={text.error} rowHeight={96} />
       )}
     </TitledPage>
   );

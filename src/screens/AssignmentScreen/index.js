@@ -1,6 +1,5 @@
 import { deleteAssignment, patchDueDate } from '../../api/assignments';
 import { DueDateSheet } from '../../components/assignments/DueDateSheet';
-import { PageFallback } from '../../components/assignments/PageFallback';
 import { TitledPage } from '../../components/assignments/TitledPage';
 import {
   useAssignment,
@@ -10,6 +9,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { ClassPrintSheet } from '../../components/insights/ClassPrintSheet';
 import { runWithToast } from '../../components/runWithToast';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { colors } from '../../theme';
 import { strings } from '../../translations';
@@ -61,7 +61,11 @@ export function AssignmentScreen({ navigation, route }) {
           onPrint={() => openSheet('print')}
         />
       ) : (
-        <PageFallback resource={resource} errorText={text.error} />
+        <QueryFallback
+          query={resource}
+          errorText={text.error}
+          missingText={text.missing}
+        />
       )}
       {detail && (
         <ClassPrintSheet {...getSheetProps('print')} detail={detail} />

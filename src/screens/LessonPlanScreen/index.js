@@ -1,7 +1,6 @@
 import { AppText } from '../../components/AppText';
 import { AssignButton } from '../../components/assignments/AssignButton';
 import { CardGrid } from '../../components/assignments/CardGrid';
-import { PageFallback } from '../../components/assignments/PageFallback';
 import { ScrollPage } from '../../components/assignments/ScrollPage';
 import { TemplateCard } from '../../components/assignments/TemplateCard';
 import { TitledPage } from '../../components/assignments/TitledPage';
@@ -9,6 +8,7 @@ import { useLessonLibrary } from '../../components/assignments/useAssignments';
 import { CurriculumNotes } from '../../components/challenges/CurriculumNotes';
 import { GoalList } from '../../components/challenges/GoalList';
 import { SectionCard } from '../../components/challenges/SectionCard';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { strings } from '../../translations';
 import { LessonOutline } from './components/LessonOutline';
 import { Rubric } from './components/Rubric';
@@ -55,8 +55,8 @@ export function LessonPlanScreen({ route }) {
       {template ? (
         <LessonPlan classId={classId} template={template} />
       ) : (
-        <PageFallback
-          resource={resource}
+        <QueryFallback
+          query={resource}
           errorText={library.error}
           missingText={library.retired}
         />

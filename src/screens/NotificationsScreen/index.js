@@ -44,7 +44,11 @@ export function NotificationsScreen({ navigation }) {
       return () =>
         navigation.navigate('Challenge', { challengeId: challenge.id });
     }
-    if (type === 'student_joined' || type === 'join_requested') {
+    if (
+      ['student_joined', 'student_joined_elsewhere', 'join_requested'].includes(
+        type,
+      )
+    ) {
       return () => navigation.navigate('Class', { classId });
     }
     if (type === 'join_approved') {

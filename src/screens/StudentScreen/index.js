@@ -1,9 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { images } from '../../assets';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { MessageState } from '../../components/MessageState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getStudentName } from '../../components/teaching/describeStudent';
 import { QueryFallback } from '../../components/teaching/QueryFallback';
@@ -32,24 +29,8 @@ export function StudentScreen({ navigation, route }) {
   lastStudentRef.current = student ?? lastStudentRef.current;
 
   function renderContent() {
-    if (!query.students) {
-      return <QueryFallback query={query} />;
-    }
     if (!student) {
-      return (
-        <MessageState
-          image={images.contentGone}
-          tint={colors.tints.violet}
-          title={text.goneTitle}
-          message={text.goneMessage}
-        >
-          <Button
-            icon="arrow-left"
-            label={text.backToClass}
-            onPress={navigation.goBack}
-          />
-        </MessageState>
-      );
+      return <QueryFallback query={query} missingText={text.missing} />;
     }
     return (
       <>

@@ -1,4 +1,3 @@
-import { PageFallback } from '../../components/assignments/PageFallback';
 import {
   getProgressName,
   groupByStatus,
@@ -6,6 +5,7 @@ import {
 import { TitledPage } from '../../components/assignments/TitledPage';
 import { useAssignment } from '../../components/assignments/useAssignments';
 import { IconButton } from '../../components/IconButton';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { colors } from '../../theme';
 import { strings } from '../../translations';
 import { WorkPage } from './components/WorkPage';
@@ -24,7 +24,11 @@ export function StudentWorkScreen({ navigation, route }) {
   if (index < 0) {
     return (
       <TitledPage title={detail.title}>
-        <PageFallback resource={resource} errorText={detail.error} />
+        <QueryFallback
+          query={resource}
+          errorText={detail.error}
+          missingText={detail.missing}
+        />
       </TitledPage>
     );
   }

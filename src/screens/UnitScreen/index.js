@@ -3,7 +3,6 @@ import { putUnit } from '../../api/assignments';
 import { AppText } from '../../components/AppText';
 import { CardGrid } from '../../components/assignments/CardGrid';
 import { DueDateSheet } from '../../components/assignments/DueDateSheet';
-import { PageFallback } from '../../components/assignments/PageFallback';
 import { returnToClass } from '../../components/assignments/returnToClass';
 import { ScrollPage } from '../../components/assignments/ScrollPage';
 import { TemplateRow } from '../../components/assignments/TemplateRow';
@@ -16,6 +15,7 @@ import {
 } from '../../components/assignments/useAssignments';
 import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/challenges/SectionCard';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { colors } from '../../theme';
 import { strings } from '../../translations';
 
@@ -104,10 +104,11 @@ export function UnitScreen({ navigation, route }) {
           lessons={listUnitLessons(unit, resource.data.templates)}
         />
       ) : (
-        <PageFallback
-          resource={resource}
+        <QueryFallback
+          query={resource}
           errorText={library.error}
           missingText={library.retired}
+          rowHeight={96}
         />
       )}
     </TitledPage>

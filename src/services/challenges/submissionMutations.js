@@ -31,11 +31,11 @@ export function createSubmissionHandler({
         requestSync();
         return null;
       }
-      const { results, ideaId, reflection } = record.submission;
+      const { results, ideaId, reflection, submittedAt } = record.submission;
       const designId = design?.conflictCopyId ?? entityId;
       return {
         challengeId: record.id,
-        body: { designId, results, ideaId, reflection },
+        body: { designId, results, ideaId, reflection, submittedAt },
       };
     },
 

@@ -115,7 +115,6 @@ export const assignments = {
     missing: {
       title: 'This isn’t here any more',
       message: 'The assignment was withdrawn, or the student left the class.',
-      action: 'Go back',
     },
   },
 
@@ -127,7 +126,8 @@ export const assignments = {
     seeDesigns: 'See their designs',
     reflectionTitle: 'Their reflection',
     notSubmitted: 'Nothing handed in yet. A kind word may help.',
-    designDeleted: 'This design was deleted after it was handed in.',
+    designUnavailable:
+      'This design was deleted, or is a remix from another class.',
     beforeJoining:
       'They finished this before joining, so the design is private.',
   },

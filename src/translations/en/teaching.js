@@ -11,6 +11,7 @@ export const teaching = {
     message: 'Nothing is lost. Please try again.',
     offlineMessage: 'Connect to the internet to see it.',
   },
+  goBack: 'Go back',
   loadMore: 'Show more',
   className: {
     label: 'Class name',
@@ -136,9 +137,11 @@ export const teaching = {
   student: {
     title: 'Student',
     options: 'Student options',
-    goneTitle: 'No longer in this class',
-    goneMessage: 'They keep their account and designs.',
-    backToClass: 'Back to the class',
+    missing: {
+      title: 'No longer in this class',
+      message: 'They keep their account and designs.',
+      action: 'Back to the class',
+    },
     tabs: {
       designs: 'Designs',
       submissions: 'Handed in',
@@ -175,7 +178,8 @@ export const teaching = {
     goalCount: (metCount, count) => `${metCount} of ${count} goals`,
     playCount: count => countOf(count, 'play'),
     reflection: 'Reflection',
-    designDeleted: 'The design has been deleted.',
+    designUnavailable:
+      'The design was deleted, or is a remix from another class.',
     commentedOn: title =>
       title ? `On ${title}` : "On a design that isn't shared",
     editLabel: 'Private label',
@@ -205,6 +209,10 @@ export const teaching = {
     delayed: 'Too many wrong tries, so signing in is paused.',
     clearDelay: 'Let them try now',
     delayCleared: 'They can try again now',
+    managedElsewhere:
+      "This student's first teacher looks after their sign-in. Ask that teacher for the maker code or new pictures.",
+    archived:
+      "This class is archived, so it can't help with signing in. The student's first current teacher can. If they have none, restore this class.",
     needsReset: "The pictures can't be shown. Choose new ones below.",
     reset: 'Choose new pictures',
     confirmReset: {

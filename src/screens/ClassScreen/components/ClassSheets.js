@@ -27,12 +27,13 @@ export function ClassSheets({ schoolClass, sheets }) {
       tone: 'info',
       onPress: () => replaceSheet('joining'),
     },
-    schoolClass.studentCount > 0 && {
-      label: text.cards,
-      icon: 'printer',
-      tone: 'info',
-      onPress: () => closeSheet(shareCards),
-    },
+    !isArchived &&
+      schoolClass.studentCount > 0 && {
+        label: text.cards,
+        icon: 'printer',
+        tone: 'info',
+        onPress: () => closeSheet(shareCards),
+      },
     {
       label: text.reports,
       icon: 'flag',

@@ -64,6 +64,10 @@ test.each([
   ],
   ['Moon rocket is back in the gallery!', { type: 'restored' }],
   ['Maya joined Otters', { type: 'student_joined', ...CLASS_FIELDS }],
+  [
+    'Maya from Otters joined another teacher’s class',
+    { type: 'student_joined_elsewhere', ...CLASS_FIELDS },
+  ],
   ['Maya asked to join Otters', { type: 'join_requested', ...CLASS_FIELDS }],
   ['Welcome to Otters!', { type: 'join_approved', ...CLASS_FIELDS }],
 ])('shows "%s"', async (expectedText, notification) => {
@@ -96,6 +100,10 @@ test('a tap opens the design', async () => {
 
 test.each([
   ['student_joined', { name: 'Class', params: { classId: 'otters' } }],
+  [
+    'student_joined_elsewhere',
+    { name: 'Class', params: { classId: 'otters' } },
+  ],
   ['join_requested', { name: 'Class', params: { classId: 'otters' } }],
   ['join_approved', { name: 'Gallery', params: { tab: 'class' } }],
   ['assignment', { name: 'Challenge', params: { challengeId: 'bridge' } }],

@@ -15,6 +15,7 @@ const APPEARANCES = {
   hidden: { icon: 'eye-off', fill: colors.modules.shaper },
   restored: { icon: 'eye', fill: colors.success },
   student_joined: { icon: 'school', fill: colors.success },
+  student_joined_elsewhere: { icon: 'school', fill: colors.accentText },
   join_requested: { icon: 'account-plus', fill: colors.accentText },
   join_approved: { icon: 'school', fill: colors.success },
   assignment: { icon: 'lightbulb-on', fill: colors.accentText },

@@ -8,8 +8,9 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
 
-function renderStudent({ member, listName, item } = {}) {
+function renderStudent({ member, listName, item, classFields } = {}) {
   return renderTeacherScreen('Student', StudentScreen, {
+    classFields,
     members: [
       { student: { displayName: 'Brave Otter' }, label: 'Amira', ...member },
     ],
@@ -40,7 +41,7 @@ test('a submission shows its goals and reflection, also once its design is delet
   });
   await selectTab('Handed in');
   expect(await screen.findByTestId('student-submission')).toHaveTextContent(
-    /1 of 2 goals.*has been deleted.*I'm proud of it.*It stood up\./,
+    /1 of 2 goals.*was deleted.*I'm proud of it.*It stood up\./,
   );
   expect(screen.getByLabelText('Wide enough: not met')).toBeOnTheScreen();
 });
@@ -88,10 +89,23 @@ test('a sign-in delay can be cleared', async () => {
 });
 
 test('an email account has no sign-in help', async () => {
-  await renderStudent({ member: { loginCode: null } });
+  await renderStudent({ member: { accountType: 'email', loginCode: null } });
   await pressButtons('Student options');
   expect(screen.queryByLabelText('Help signing in')).toBeNull();
 });
+
+test.each([
+  [{}, /first teacher looks after their sign-in/],
+  [{ isArchived: true }, /This class is archived/],
+])(
+  'sign-in help without a login code explains why, for class %j',
+  async (classFields, expectedText) => {
+    await renderStudent({ classFields, member: { loginCode: null } });
+    await pressButtons('Help signing in');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText('Choose new pictures')).toBeNull();
+  },
+);
 
 test('a removed student has no page', async () => {
   await renderStudent();

@@ -9,7 +9,7 @@ import { AsyncButton } from '../../../components/teaching/AsyncButton';
 import { isLoginDelayed } from '../../../components/teaching/describeStudent';
 import { formatLoginCode } from '../../../config/classCodes';
 import { useClassActions } from '../../../hooks/useClassActions';
-import { useSignInPictures } from '../../../hooks/useClasses';
+import { useClass, useSignInPictures } from '../../../hooks/useClasses';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
@@ -70,7 +70,18 @@ function ResetControls({ onReset }) {
 /** What a class account needs to sign in on a new device. */
 export function SignInHelp({ classId, student }) {
   const actions = useClassActions(classId);
+  const { schoolClass } = useClass(classId);
 
+  if (!student.loginCode) {
+    return (
+      <Notice
+        icon="lock"
+        message={
+          schoolClass?.isArchived ? text.archived : text.managedElsewhere
+        }
+      />
+    );
+  }
   return (
     <>
       {isLoginDelayed(student) && (

@@ -23,7 +23,7 @@ export function StudentSheets({ classId, student, sheets }) {
       tone: 'feature',
       onPress: () => replaceSheet('label'),
     },
-    student.loginCode && {
+    student.accountType === 'class' && {
       label: helpText.title,
       icon: 'key-variant',
       tone: 'info',

@@ -32,7 +32,7 @@ export function StudentSummary({ student, onOpenSignInHelp }) {
           {isDelayed ? text.table.delayed : formatStudentSummary(student)}
         </AppText>
       </View>
-      {student.loginCode && (
+      {student.accountType === 'class' && (
         <IconButton
           icon={isDelayed ? 'lock' : 'key-variant'}
           label={text.signInHelp.title}

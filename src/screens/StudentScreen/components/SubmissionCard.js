@@ -34,7 +34,7 @@ export function SubmissionCard({ item: submission, studentName }) {
       }
     >
       {!design && (
-        <AppText color={colors.textSecondary}>{text.designDeleted}</AppText>
+        <AppText color={colors.textSecondary}>{text.designUnavailable}</AppText>
       )}
       <GoalList criteria={criteria} results={results} />
       {Boolean(hasReflection) && (

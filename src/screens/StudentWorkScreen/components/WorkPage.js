@@ -25,7 +25,9 @@ function explainMissingDesign(submission) {
   if (!submission) {
     return text.notSubmitted;
   }
-  return submission.isBeforeJoining ? text.beforeJoining : text.designDeleted;
+  return submission.isBeforeJoining
+    ? text.beforeJoining
+    : text.designUnavailable;
 }
 
 function describeSubmission({ submittedAt, isLate }) {

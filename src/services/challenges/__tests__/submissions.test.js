@@ -1,4 +1,5 @@
 import { dropReply } from '../../designs/__tests__/setUpDevice';
+import { createSubmissionHandler } from '../submissionMutations';
 import {
   listChallengeXp,
   PUT_SUBMISSION,
@@ -139,4 +140,30 @@ test('sign-out names a queued submission, also once its design is deleted', asyn
   expect(await device.services.listUnsentTitles()).toEqual(['Bookend']);
   await device.library.deleteDesign(designId);
   expect(await device.services.listUnsentTitles()).toEqual(['A bookend']);
+});
+
+test('an offline submission sends the time at which it was handed in', async () => {
+  const { fakeApi, submit, reconnect, getView } = await setUpChallenge();
+  await submit();
+  const { submittedAt } = getView().submission;
+  await reconnect();
+  expect(fakeApi.listRequests(PUT_SUBMISSION)[0].body.submittedAt).toBe(
+    submittedAt,
+  );
+});
+
+test('a stored request without submittedAt is sent unchanged', async () => {
+  const { challenge, designId } = await setUpChallenge();
+  const client = { put: jest.fn().mockResolvedValue({ data: {} }) };
+  const body = { designId, results: [], ideaId: null, reflection: {} };
+  await createSubmissionHandler({ client }).sendRequest({
+    request: {
+      mutationId: 'stored',
+      content: { challengeId: challenge.id, body },
+    },
+  });
+  expect(client.put.mock.calls[0][1]).toEqual({
+    mutationId: 'stored',
+    ...body,
+  });
 });
