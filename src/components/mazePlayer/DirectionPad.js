@@ -5,11 +5,13 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { DIRECTIONS } from '../../maze/grid';
+import { rotateHeading } from '../../maze/run/headings';
 import { PadInput } from '../../maze/run/touchInputs';
 import { colors, radii, shadows } from '../../theme';
 import { strings } from '../../translations';
 import { Icon } from '../Icon';
 import { TouchSurface } from '../viewport/TouchSurface';
+import { useRunState } from './useRunState';
 
 export const PAD_SIZE = 176;
 const BUTTON_SIZE = 58;
@@ -21,7 +23,13 @@ const RELATIVE_ICONS = {
   left: 'arrow-left-top-bold',
 };
 
-function PadButton({ control, isRelative, pressedControl, onActivate }) {
+function PadButton({
+  control,
+  isRelative,
+  isBlocked,
+  pressedControl,
+  onActivate,
+}) {
   const { x, y } = DIRECTIONS[control];
   const { relativeControls, controls } = strings.mazeRun.player;
   const animatedStyle = useAnimatedStyle(() => {
@@ -48,13 +56,25 @@ function PadButton({ control, isRelative, pressedControl, onActivate }) {
       <Icon
         name={isRelative ? RELATIVE_ICONS[control] : `arrow-${control}-bold`}
         size={28}
+        color={isBlocked ? colors.secondaryEdge : colors.text}
       />
     </Animated.View>
   );
 }
 
-/** Four buttons under one touch surface, so that a thumb can slide from one to the next. */
+/**
+ * Four buttons under one touch surface, so that a thumb can slide from one to the next. At rest,
+ * arrows that point at a wall fade, because first person cannot see to either side.
+ */
 export function DirectionPad({ controller, isRelative }) {
+  const cell = useRunState(controller, 'restingCell');
+  const heading = useRunState(controller, 'restingHeading');
+  const isBlocked = control =>
+    cell !== null &&
+    !controller.simulation.canMove(
+      isRelative ? rotateHeading(heading, control) : control,
+      cell,
+    );
   const pressedControl = useSharedValue(null);
   const input = useMemo(
     () =>
@@ -80,6 +100,7 @@ export function DirectionPad({ controller, isRelative }) {
           key={control}
           control={control}
           isRelative={isRelative}
+          isBlocked={isBlocked(control)}
           pressedControl={pressedControl}
           onActivate={() => controller.swipeControl(control, { isRelative })}
         />

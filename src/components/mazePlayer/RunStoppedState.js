@@ -11,7 +11,7 @@ const text = strings.mazeRun;
 export function RunStoppedState({ phase, onRestart, onQuit }) {
   return (
     <View style={styles.container}>
-      <MessageState image={images.allClear} {...text.player[phase]}>
+      <MessageState image={images.mazeRace} {...text.player[phase]}>
         <Button icon="replay" label={text.runAgain} onPress={onRestart} />
         <Button
           variant="secondary"

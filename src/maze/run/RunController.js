@@ -25,7 +25,9 @@ export class RunController {
       phase: 'countdown',
       countdownNumber: 3,
       coinCount: 0,
+      /** Both are null while the hero moves. */
       restingCell: layout.start,
+      restingHeading: this.simulation.heading,
     };
   }
 
@@ -105,6 +107,7 @@ export class RunController {
       countdownNumber: Math.max(0, Math.ceil(-timeMs / COUNTDOWN_STEP_MS)),
       coinCount: simulation.collectionTimesByCoinIndex.size,
       restingCell: simulation.activeMove ? null : simulation.cell,
+      restingHeading: simulation.activeMove ? null : simulation.heading,
     });
   }
 

@@ -5,7 +5,7 @@ export const mazeRun = {
   send: 'Send',
   sendLabel: 'Send to a friend',
   playCount: count => countOf(count, 'play'),
-  instructions: 'Swipe, or hold the arrows, to race to the purple portal!',
+  instructions: 'Swipe or use the arrows to reach the portal!',
   offline: "You can still run. We'll send your time when you're online.",
   stats: {
     none: '–',

@@ -86,7 +86,6 @@ export function createExit(layout) {
   const beam = createBeam();
   const root = new Group().add(base, portal.add(star), beam);
   root.position.set(layout.exit.x, 0, layout.exit.y);
-  portal.position.y = PORTAL_Y;
 
   function update({
     animationSeconds,
@@ -97,7 +96,8 @@ export function createExit(layout) {
     root.rotation.y = cameraYaw;
     portal.rotation.x = -0.65 * (1 - firstPersonWeight);
     // It moves behind the hero, who celebrates in its cell.
-    portal.position.z = simulation.isFinished ? -0.4 : 0;
+    portal.position.y = simulation.isFinished ? 2 * PORTAL_Y : PORTAL_Y;
+    portal.position.z = simulation.isFinished ? -0.95 : 0;
     swirl.rotation.z = -animationSeconds * 3;
     star.position.y = 0.74 + Math.sin(animationSeconds * 3) * 0.05;
     star.rotation.y = Math.sin(animationSeconds * 2) * 0.6;

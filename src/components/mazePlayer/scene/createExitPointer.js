@@ -33,8 +33,9 @@ export function createExitPointer({ exit }) {
     { isLit: false },
   );
 
-  function update({ position: { x, y }, firstPersonWeight }) {
+  function update({ position: { x, y }, firstPersonWeight, timeMs }) {
     root.visible =
+      timeMs >= 0 &&
       firstPersonWeight < 0.1 &&
       Math.hypot(exit.x - x, exit.y - y) > MIN_DISTANCE_CELLS;
     root.position.set(x, 0.85, y);

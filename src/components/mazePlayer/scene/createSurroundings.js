@@ -3,6 +3,7 @@ import { buildMesh } from '../../viewport/shapes/ShapeBatch';
 import { getNoise, GROUND_Y } from './themes/themeShapes';
 
 export const BACKDROP_RADIUS = 34;
+const PROP_VARIANT_COUNT = 30;
 const PROP_SPACING = 2.1;
 
 /** Three rows beyond the top and bottom borders, which a portrait screen shows, and one on each side. */
@@ -28,7 +29,11 @@ export function createSurroundings(layout, theme) {
             position: [x + getNoise(index) * 0.5, GROUND_Y, z],
             scale: 0.8 + getNoise(-index) * 0.35,
           },
-          () => theme.addProp(batch, index),
+          () =>
+            theme.addProp(
+              batch,
+              Math.floor(getNoise(index + 0.5) * PROP_VARIANT_COUNT),
+            ),
         ),
       ),
     { detail: 0.8 },

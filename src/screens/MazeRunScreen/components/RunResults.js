@@ -159,5 +159,5 @@ export function RunResults({
 }
 
 const styles = StyleSheet.create({
-  headline: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
+  headline: { paddingHorizontal: spacing.lg },
 });
