@@ -26,6 +26,9 @@ test('a friend is added by code, and their answer arrives live', async ({
   await codeField.fill(` ${friend.user.friendCode.toLowerCase()} `);
   await getButton(page, 'Ask to be friends').tap();
   await expect(
+    page.getByText('You asked Sunny Fox to be friends'),
+  ).toBeVisible();
+  await expect(
     getButton(page, 'Cancel your request to Sunny Fox'),
   ).toBeVisible();
 

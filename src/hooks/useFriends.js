@@ -4,7 +4,6 @@ import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import * as friendApi from '../api/friends';
 import { runWithToast } from '../components/runWithToast';
-import { showToast } from '../components/toast';
 import { strings } from '../translations';
 import { usePagedQuery } from './usePagedQuery';
 import { useQueryStatus } from './useQueryStatus';
@@ -33,7 +32,7 @@ export function useMazeChallenges() {
 
 /**
  * Changes are sent at once and never queued. `addByCode` and `sendChallenge` reject, for their
- * forms. The others show their outcome in a toast.
+ * forms, or resolve with a message to show once the sheet has hidden. The others show a toast.
  */
 export function useFriendActions() {
   const services = useUserServices();
@@ -75,7 +74,7 @@ export function useFriendActions() {
         friendCode,
       );
       const getMessage = isAccepted ? text.accepted : text.requested;
-      showToast({ type: 'success', message: getMessage(friend.displayName) });
+      return getMessage(friend.displayName);
     },
 
     async sendChallenge(body) {
@@ -89,10 +88,7 @@ export function useFriendActions() {
         body,
       );
       unconfirmedChallengeRef.current = null;
-      showToast({
-        type: 'success',
-        message: text.challengeSent(friend.displayName),
-      });
+      return text.challengeSent(friend.displayName);
     },
   };
 }

@@ -52,7 +52,7 @@ export function FriendTileSkeletons() {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 76, alignItems: 'center', gap: 2 },
+  tile: { width: 76, marginRight: spacing.sm, alignItems: 'center', gap: 2 },
   ring: {
     padding: 2,
     borderWidth: 3,

@@ -62,14 +62,14 @@ export function SendMazeForm({
       targetMs: String(shownTimeMs / 1000),
     },
     async sendValues({ toUserId, targetMs }) {
-      await sendChallenge({
+      const message = await sendChallenge({
         mazeId,
         toUserId,
         runId,
         // The field shows tenths, so an unchanged value stands for the exact time.
         targetMs: targetMs === shownTimeMs ? timeMs : targetMs,
       });
-      onSent();
+      onSent(message);
     },
   });
   const otherFriends = friends.filter(friend => friend !== defaultFriend);

@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { MazeThumbnail } from '../MazeThumbnail';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { showToast } from '../toast';
 import { FriendTileSkeletons } from './FriendTile';
 import { SendMazeForm } from './SendMazeForm';
 
@@ -78,25 +79,24 @@ export function SendMazeSheet({
   ...sheetProps
 }) {
   const navigation = useNavigation();
-  const shouldOpenFriendsRef = useRef(false);
+  const nextStepRef = useRef(null);
 
-  function closeForFriends() {
-    shouldOpenFriendsRef.current = true;
+  /** A toast or a screen must wait until the sheet has hidden. */
+  function closeSheet(nextStep = null) {
+    nextStepRef.current = nextStep;
     onClose();
   }
 
   function handleHidden() {
     onHidden?.();
-    if (shouldOpenFriendsRef.current) {
-      shouldOpenFriendsRef.current = false;
-      navigation.navigate('Friends');
-    }
+    nextStepRef.current?.();
+    nextStepRef.current = null;
   }
 
   return (
     <Sheet
       title={text.title}
-      onClose={onClose}
+      onClose={() => closeSheet()}
       onHidden={handleHidden}
       {...sheetProps}
     >
@@ -116,8 +116,10 @@ export function SendMazeSheet({
         timeMs={timeMs}
         runId={runId}
         friendId={friendId}
-        onSent={onClose}
-        onAddFriend={closeForFriends}
+        onSent={message =>
+          closeSheet(() => showToast({ type: 'success', message }))
+        }
+        onAddFriend={() => closeSheet(() => navigation.navigate('Friends'))}
       />
     </Sheet>
   );

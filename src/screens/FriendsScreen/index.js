@@ -12,6 +12,7 @@ import {
   RowSkeletons,
   STATE_RESERVED_HEIGHT,
 } from '../../components/teaching/QueryFallback';
+import { showToast } from '../../components/toast';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFriendActions, useFriends } from '../../hooks/useFriends';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
@@ -96,7 +97,13 @@ export function FriendsScreen({ navigation }) {
         label={text.add.open}
         onPress={() => sheets.openSheet('add')}
       />
-      <AddFriendSheet isMinor={isMinor} {...sheets.getSheetProps('add')} />
+      <AddFriendSheet
+        isMinor={isMinor}
+        onSent={message =>
+          sheets.closeSheet(() => showToast({ type: 'success', message }))
+        }
+        {...sheets.getSheetProps('add')}
+      />
       {sheets.subject && (
         <ConfirmSheet
           text={text.confirmRemoval(sheets.subject.displayName)}

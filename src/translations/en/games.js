@@ -41,7 +41,7 @@ export const games = {
     },
     class: {
       title: 'No class mazes yet',
-      message: 'Build a maze and publish it for your class to race.',
+      message: 'Build a maze for your class to race.',
     },
   },
   playFeatured: 'Play a Featured maze',

@@ -15,8 +15,7 @@ function CodeForm({ isMinor, onSent }) {
     schema: friendCodeSchema,
     defaultValues: { friendCode: '' },
     async sendValues({ friendCode }) {
-      await addByCode(friendCode);
-      onSent();
+      onSent(await addByCode(friendCode));
     },
   });
   return (
@@ -40,10 +39,10 @@ function CodeForm({ isMinor, onSent }) {
   );
 }
 
-export function AddFriendSheet({ isMinor, ...sheetProps }) {
+export function AddFriendSheet({ isMinor, onSent, ...sheetProps }) {
   return (
     <Sheet title={text.title} {...sheetProps}>
-      <CodeForm isMinor={isMinor} onSent={sheetProps.onClose} />
+      <CodeForm isMinor={isMinor} onSent={onSent} />
     </Sheet>
   );
 }
