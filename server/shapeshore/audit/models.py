@@ -33,6 +33,11 @@ class AuditAction(StrEnum):
     EDIT = "edit"
     AWARD = "award"
     ANNOUNCE = "announce"
+    SCHEDULE = "schedule"
+    SUSPEND = "suspend"
+    LIFT_SUSPENSION = "lift_suspension"
+    DELETE = "delete"
+    EXPORT_DATA = "export_data"
 
 
 class AuditTargetType(StrEnum):
@@ -46,6 +51,7 @@ class AuditTargetType(StrEnum):
     CLASS = "class"
     USER = "user"
     ASSIGNMENT = "assignment"
+    CHALLENGE = "challenge"
 
 
 class AuditEntry(Model):
@@ -54,9 +60,12 @@ class AuditEntry(Model):
     __tablename__ = "audit_entries"
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # Null once the actor's account is deleted.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[AuditAction]
     target_type: Mapped[AuditTargetType]
-    # Not a foreign key: the entry outlives its target.
-    target_id: Mapped[UUID] = mapped_column(index=True)
+    # Not a foreign key: the entry outlives its target. Null once its owner's account is deleted.
+    target_id: Mapped[UUID | None] = mapped_column(index=True)
+    # A date or a preset reason code, and never free text.
+    detail: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

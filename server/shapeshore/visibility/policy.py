@@ -31,6 +31,7 @@ from shapeshore.competitions.models import Competition, CompetitionEntry, EntryS
 from shapeshore.designs.models import Design, DesignSnapshot, DesignStatus, Visibility
 from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
+from shapeshore.privacy.models import AccountDeletion
 from shapeshore.reports.models import Report, ReportStatus, TargetType
 from shapeshore.visibility import teaching
 from shapeshore.visibility.viewer import Viewer
@@ -158,7 +159,15 @@ def build_not_blocked_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) 
     """Match a non-null `user_id` that has no block with `viewer`, in either direction.
 
     A block hides nothing from a moderator, or between a teacher and their own student.
+    An account that is being deleted counts as blocked for every viewer, moderators included.
     """
+    deleted_ids = (
+        select(AccountDeletion.user_id).where(AccountDeletion.user_id.is_not(None)).correlate(None)
+    )
+    return and_(user_id.not_in(deleted_ids), _build_no_block_filter(viewer, user_id))
+
+
+def _build_no_block_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) -> Predicate:
     if viewer.is_moderator:
         return true()
     blocked_ids = union_all(

@@ -1,0 +1,1 @@
+"""Data exports, and the deletion of accounts and classes."""
