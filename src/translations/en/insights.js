@@ -88,7 +88,8 @@ export const insights = {
       loose_parts: 'Loose parts: not all joined together',
     },
     failures: {
-      design_unavailable: 'Left out: deleted, or handed in before joining',
+      design_unavailable:
+        'Left out: deleted, from another class, or handed in before joining',
       download_failed:
         "Left out: couldn't be downloaded. Check your connection",
       scene_version_unsupported:
