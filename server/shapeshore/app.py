@@ -40,6 +40,7 @@ from shapeshore.moderation import routes as moderation_routes
 from shapeshore.moderation.commands import create_moderator
 from shapeshore.notifications import routes as notification_routes
 from shapeshore.password_reset import routes as password_reset_routes
+from shapeshore.privacy import routes as privacy_routes
 from shapeshore.realtime.events import init_event_publisher
 from shapeshore.realtime.server import init_socket_server
 from shapeshore.reports import routes as report_routes
@@ -73,6 +74,7 @@ BLUEPRINTS = (
     friend_routes.blueprint,
     maze_challenge_routes.blueprint,
     competition_routes.blueprint,
+    privacy_routes.blueprint,
 )
 
 

@@ -14,6 +14,7 @@ from shapeshore.designs.tasks import purge_expired_mutations
 from shapeshore.mail.tasks import deliver_mail
 from shapeshore.media.tasks import purge_unreferenced_media
 from shapeshore.notifications.tasks import deliver_notifications
+from shapeshore.privacy.tasks import build_exports, delete_accounts
 
 PERIODIC_TASKS = (
     (purge_expired_sessions, crontab(hour=3, minute=0)),
@@ -21,6 +22,8 @@ PERIODIC_TASKS = (
     (purge_unreferenced_media, crontab(minute=20)),
     (schedule_daily_challenges, crontab(minute=40)),
     (advance_competitions, crontab()),
+    (build_exports, crontab()),
+    (delete_accounts, crontab()),
     (deliver_mail, crontab()),
     (deliver_notifications, crontab()),
 )

@@ -15,6 +15,7 @@ PUBLIC_OPERATIONS = {
     ("POST", "/auth/join-class/preview"),
     ("POST", "/auth/password-reset"),
     ("POST", "/auth/password-reset/confirm"),
+    ("POST", "/account-deletions/lookup"),
     ("GET", "/challenge-images/{hash}.png"),
 }
 
