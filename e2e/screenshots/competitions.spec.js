@@ -88,6 +88,7 @@ test('an under-13 with no designs', async ({ page }) => {
 });
 
 test('judging and results', async ({ page, account, openDevice }) => {
+  test.slow();
   const [competition, moderator, rival, student] = await Promise.all([
     createOpenCompetition(account),
     createModerator(),

@@ -14,7 +14,7 @@ const text = strings.competitions;
 const AVATAR_SIZE = 34;
 const STEPS = [
   { placement: 2, height: 58, fill: '#DDE3F0', edge: '#AEB6D6' },
-  { placement: 1, height: 82, fill: colors.xp, edge: colors.xpEdge },
+  { placement: 1, height: 92, fill: colors.xp, edge: colors.xpEdge },
   { placement: 3, height: 44, fill: '#F7B183', edge: '#D9824A' },
 ];
 
