@@ -7,6 +7,7 @@ import { COMPETITION_ARTWORKS } from './artworks/competitions';
 import { DESIGN_STEP_ARTWORKS } from './artworks/designSteps';
 import { GALLERY_ILLUSTRATION_ARTWORKS } from './artworks/galleryIllustrations';
 import { GAME_ILLUSTRATION_ARTWORKS } from './artworks/gameIllustrations';
+import { PRIVACY_ILLUSTRATION_ARTWORKS } from './artworks/privacyIllustrations';
 import { ILLUSTRATION_ARTWORKS } from './artworks/illustrations';
 import { PORTRAIT_ARTWORKS } from './artworks/portraits';
 import { REWARD_ARTWORKS } from './artworks/rewards';
@@ -31,6 +32,7 @@ export const ARTWORKS = [
   ...ILLUSTRATION_ARTWORKS,
   ...GALLERY_ILLUSTRATION_ARTWORKS,
   ...GAME_ILLUSTRATION_ARTWORKS,
+  ...PRIVACY_ILLUSTRATION_ARTWORKS,
   ...CLASS_ACCOUNT_ARTWORKS,
   ...BRANDING_ARTWORKS,
   ...REWARD_ARTWORKS,
