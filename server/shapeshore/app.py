@@ -9,6 +9,7 @@ from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shapeshore import models  # noqa: F401
+from shapeshore.account_settings import routes as account_settings_routes
 from shapeshore.accounts import routes as account_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
@@ -41,6 +42,7 @@ from shapeshore.moderation.commands import create_moderator
 from shapeshore.notifications import routes as notification_routes
 from shapeshore.password_reset import routes as password_reset_routes
 from shapeshore.privacy import routes as privacy_routes
+from shapeshore.push import routes as push_routes
 from shapeshore.realtime.events import init_event_publisher
 from shapeshore.realtime.server import init_socket_server
 from shapeshore.reports import routes as report_routes
@@ -75,6 +77,8 @@ BLUEPRINTS = (
     maze_challenge_routes.blueprint,
     competition_routes.blueprint,
     privacy_routes.blueprint,
+    account_settings_routes.blueprint,
+    push_routes.blueprint,
 )
 
 

@@ -1,6 +1,7 @@
 """Flask configuration, read from environment variables."""
 
 from collections.abc import Mapping
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Any
 from urllib.parse import unquote, urlsplit
@@ -46,6 +47,9 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "PROPAGATE_EXCEPTIONS": False,
         **_parse_smtp_url(environment["SMTP_URL"]),
         "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
+        "CONTACT_EMAIL": _parse_contact_email(
+            environment.get("CONTACT_EMAIL") or environment["MAIL_SENDER"]
+        ),
         "CORS_ORIGINS": _parse_list(environment.get("CORS_ORIGINS", "")),
         "CORS_EXPOSE_HEADERS": ["ETag", "Retry-After"],
         "CORS_MAX_AGE": 7200,
@@ -99,6 +103,15 @@ def _parse_smtp_url(value: str) -> dict[str, Any]:
         "MAIL_USERNAME": unquote(url.username or ""),
         "MAIL_PASSWORD": unquote(url.password or ""),
     }
+
+
+def _parse_contact_email(value: str) -> str:
+    _, address = parseaddr(value)
+    if "@" not in address:
+        raise ConfigurationError(
+            f"CONTACT_EMAIL, or else MAIL_SENDER, must be an email address, got {value!r}."
+        )
+    return address
 
 
 def _parse_proxy_count(value: str) -> int:

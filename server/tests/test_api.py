@@ -8,6 +8,7 @@ from tests.support import assert_error
 
 PUBLIC_OPERATIONS = {
     ("GET", "/health"),
+    ("GET", "/contact"),
     ("POST", "/auth/signup"),
     ("POST", "/auth/login"),
     ("POST", "/auth/class-login"),

@@ -1,12 +1,31 @@
 """Age rules. Only the birth year is collected, so a boundary year needs `has_had_birthday`."""
 
 from datetime import date
+from enum import StrEnum
 
-from shapeshore.accounts.models import Role
+from shapeshore.accounts.models import AccountType, Role, User
+from shapeshore.clock import get_local_date
 from shapeshore.errors import ApiError, InvalidRequestError
 
 MIN_EMAIL_ACCOUNT_AGE = 13
 MIN_TEACHER_AGE = 18
+
+
+class EmailEligibility(StrEnum):
+    NONE = "none"
+    AFTER_BIRTHDAY = "after_birthday"
+    ELIGIBLE = "eligible"
+
+
+def get_email_eligibility(user: User) -> EmailEligibility:
+    """Whether `user` is a class account that is old enough to add an email."""
+    if user.account_type is not AccountType.CLASS:
+        return EmailEligibility.NONE
+    if not user.is_under_thirteen:
+        return EmailEligibility.ELIGIBLE
+    if get_local_date(user.time_zone).year == user.birth_year + MIN_EMAIL_ACCOUNT_AGE:
+        return EmailEligibility.AFTER_BIRTHDAY
+    return EmailEligibility.NONE
 
 
 def check_birth_year(birth_year: int, today: date) -> None:

@@ -94,5 +94,7 @@ class LoginSession(Model):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # Set while the user has opted in on this device; see push.service.
+    push_token: Mapped[str | None] = mapped_column(unique=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

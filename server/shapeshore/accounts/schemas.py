@@ -4,6 +4,7 @@ from typing import Any
 from flask_mail import sanitize_address
 from marshmallow import ValidationError, fields, post_load, validate
 
+from shapeshore.accounts.age import EmailEligibility, get_email_eligibility
 from shapeshore.accounts.models import DEFAULT_HERO_COUNT, AccountType, Role, User
 from shapeshore.accounts.service import Registration
 from shapeshore.accounts.time_zones import resolve_time_zone
@@ -12,6 +13,7 @@ from shapeshore.api.schemas import CamelCaseSchema
 from shapeshore.classes.memberships import list_user_classes
 from shapeshore.classes.models import MemberStatus
 from shapeshore.heroes.schemas import HeroSchema
+from shapeshore.push.service import is_push_allowed
 
 _BIRTH_YEAR_MESSAGE = "Please choose the year you were born."
 HERO_INDEX_RANGE = validate.Range(0, DEFAULT_HERO_COUNT - 1)
@@ -55,6 +57,16 @@ class NewPassword(Password):
         super().__init__(8, 128, message="Your password needs 8 to 128 characters.", **kwargs)
 
 
+class CurrentPassword(Password):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(1, 128, message="Please check your password.", **kwargs)
+
+
+class DisplayName(VisibleText):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(2, 24, message="Your name needs 2 to 24 characters.", **kwargs)
+
+
 class TimeZone(fields.String):
     def __init__(self, **kwargs: Any) -> None:
         description = "IANA name or UTC offset. Any other text means UTC."
@@ -77,7 +89,7 @@ class BirthYear(fields.Integer):
 class SignUpRequestSchema(CamelCaseSchema):
     email = NewEmailAddress(required=True)
     password = NewPassword(required=True)
-    display_name = VisibleText(2, 24, required=True, message="Your name needs 2 to 24 characters.")
+    display_name = DisplayName(required=True)
     birth_year = BirthYear(required=True)
     has_had_birthday = StrictBoolean(
         allow_none=True,
@@ -93,7 +105,7 @@ class SignUpRequestSchema(CamelCaseSchema):
 
 class LoginRequestSchema(CamelCaseSchema):
     email = EmailAddress(required=True)
-    password = Password(1, 128, required=True, message="Please check your password.")
+    password = CurrentPassword(required=True)
 
 
 class UpdateUserRequestSchema(CamelCaseSchema):
@@ -119,6 +131,16 @@ class UserClasses(fields.List[Any]):
         return list_user_classes(obj)
 
 
+class UserEmailEligibility(fields.Enum[EmailEligibility]):
+    def get_value(self, obj: User, *args: Any, **kwargs: Any) -> Any:
+        return get_email_eligibility(obj)
+
+
+class UserPushPermission(fields.Boolean):
+    def get_value(self, obj: User, *args: Any, **kwargs: Any) -> Any:
+        return is_push_allowed(obj)
+
+
 class UserSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
     display_name = fields.String(required=True)
@@ -134,6 +156,13 @@ class UserSchema(CamelCaseSchema):
     is_minor = fields.Boolean(
         required=True, metadata={"description": "Whether the under-13 rules apply."}
     )
+    email_eligibility = UserEmailEligibility(
+        EmailEligibility,
+        by_value=fields.String,
+        required=True,
+        metadata={"description": "Whether this is a class account that may add an email."},
+    )
+    is_push_allowed = UserPushPermission(required=True)
     level = fields.Integer(required=True, attribute="level_progress.level")
     xp = fields.Integer(required=True)
     xp_into_level = fields.Integer(required=True, attribute="level_progress.xp_into_level")

@@ -20,6 +20,11 @@ from shapeshore.text_filter import check_display_name
 FRIEND_CODE_LENGTH = 8
 
 
+class EmailTakenError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(409, "email_taken", message, field_errors={"email": message})
+
+
 @dataclass(frozen=True)
 class Registration:
     email: str
@@ -72,8 +77,7 @@ def create_user(registration: Registration) -> User:
         if user is not None:
             return user
         if find_user_by_email(registration.email):
-            message = "That email already has an account. Try signing in instead."
-            raise ApiError(409, "email_taken", message, field_errors={"email": message})
+            raise EmailTakenError("That email already has an account. Try signing in instead.")
 
 
 def log_in(email: str, password: str) -> AuthResult:

@@ -22,6 +22,8 @@ class AuditAction(StrEnum):
     OPEN_JOINING = "open_joining"
     CLOSE_JOINING = "close_joining"
     ROTATE_JOIN_CODE = "rotate_join_code"
+    ENABLE_PUSH = "enable_push"
+    DISABLE_PUSH = "disable_push"
     APPROVE = "approve"
     LABEL = "label"
     RESET_PICTURES = "reset_pictures"

@@ -29,6 +29,8 @@ class SchoolClass(Model):
     join_code: Mapped[str] = mapped_column(unique=True)
     # Null once the teacher has closed joining or archived the class.
     joining_closes_at: Mapped[datetime | None]
+    # Whether members under the under-13 rules may opt in to push.
+    is_push_enabled: Mapped[bool] = mapped_column(default=False, server_default="false")
     archived_at: Mapped[datetime | None]
     # When the class was last unarchived.
     restored_at: Mapped[datetime | None]

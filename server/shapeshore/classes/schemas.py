@@ -26,6 +26,7 @@ class UpdateClassRequestSchema(CamelCaseSchema):
     name = ClassName()
     is_archived = StrictBoolean(metadata={"description": "Archiving also closes joining."})
     is_joining_open = StrictBoolean(metadata={"description": "True restarts the 7 days."})
+    is_push_enabled = StrictBoolean(metadata={"description": "Lets minors opt in to push."})
 
 
 class ClassSchema(CamelCaseSchema):
@@ -37,6 +38,7 @@ class ClassSchema(CamelCaseSchema):
     )
     is_joining_open = fields.Boolean(required=True)
     is_archived = fields.Boolean(required=True)
+    is_push_enabled = fields.Boolean(required=True)
     student_count = fields.Integer(required=True)
     pending_count = fields.Integer(required=True)
     created_at = Timestamp(required=True)

@@ -1,5 +1,6 @@
 """Creating and changing classes. Each change commits with its audit entry."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from shapeshore.clock import get_current_time
 from shapeshore.database import db
 from shapeshore.errors import ApiError, MutationIdReusedError
 from shapeshore.mail.messages import enqueue_class_created_mail
+from shapeshore.push.service import delete_disallowed_tokens
 from shapeshore.text_filter import check_text_fields
 
 JOINING_DURATION = timedelta(days=7)
@@ -67,6 +69,7 @@ def update_class(
     name: str | None = None,
     is_archived: bool | None = None,
     is_joining_open: bool | None = None,
+    is_push_enabled: bool | None = None,
 ) -> SchoolClass:
     lock_class(school_class)
     if name is not None and name != school_class.name:
@@ -75,6 +78,8 @@ def update_class(
         _set_archived(school_class, is_archived)
     if is_joining_open is not None:
         _set_joining_open(school_class, is_joining_open)
+    if is_push_enabled is not None and is_push_enabled != school_class.is_push_enabled:
+        _set_push_enabled(school_class, is_push_enabled)
     db.session.commit()
     return school_class
 
@@ -127,6 +132,7 @@ def _build_summary(
         joining_closes_at=school_class.joining_closes_at if is_joining_open else None,
         is_joining_open=is_joining_open,
         is_archived=school_class.is_archived,
+        is_push_enabled=school_class.is_push_enabled,
         student_count=student_count,
         pending_count=pending_count,
         created_at=school_class.created_at,
@@ -143,7 +149,10 @@ def _rename_class(school_class: SchoolClass, name: str) -> None:
 def _set_archived(school_class: SchoolClass, is_archived: bool) -> None:
     if is_archived:
         school_class.archived_at = get_current_time()
-        _release_hidden_posts(school_class)
+        students = _list_members(school_class)
+        for student in students:
+            release_hidden_posts(school_class.teacher, student)
+        delete_disallowed_tokens(students)
     else:
         _check_class_limit(school_class.teacher)
         school_class.archived_at, school_class.restored_at = None, get_current_time()
@@ -152,11 +161,20 @@ def _set_archived(school_class: SchoolClass, is_archived: bool) -> None:
     _publish_to_everyone_in_class(school_class)
 
 
-def _release_hidden_posts(school_class: SchoolClass) -> None:
+def _list_members(school_class: SchoolClass) -> Sequence[User]:
     # Ordered, so that two classes with the same students take their row locks in one order.
     students = select(User).join(ClassMember).filter_by(class_id=school_class.id).order_by(User.id)
-    for student in db.session.scalars(students).all():
-        release_hidden_posts(school_class.teacher, student)
+    return db.session.scalars(students).all()
+
+
+def _set_push_enabled(school_class: SchoolClass, is_enabled: bool) -> None:
+    school_class.is_push_enabled = is_enabled
+    if not is_enabled:
+        delete_disallowed_tokens(_list_members(school_class))
+    _record_change(
+        school_class, AuditAction.ENABLE_PUSH if is_enabled else AuditAction.DISABLE_PUSH
+    )
+    _publish_to_everyone_in_class(school_class)
 
 
 def _set_joining_open(school_class: SchoolClass, is_open: bool) -> None:

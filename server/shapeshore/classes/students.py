@@ -22,6 +22,7 @@ from shapeshore.mazes.models import Maze
 from shapeshore.mazes.publishing import hide_maze
 from shapeshore.notifications.models import Notification, NotificationType
 from shapeshore.notifications.service import add_notification, publish_notification_change
+from shapeshore.push.service import delete_disallowed_tokens
 
 
 def update_member(
@@ -48,6 +49,7 @@ def remove_member(member: ClassMember) -> None:
     db.session.delete(member)
     db.session.flush()
     release_hidden_posts(teacher, student)
+    delete_disallowed_tokens([student])
     db.session.commit()
 
 

@@ -15,6 +15,7 @@ class ClassSummary:
     joining_closes_at: datetime | None
     is_joining_open: bool
     is_archived: bool
+    is_push_enabled: bool
     student_count: int
     pending_count: int
     created_at: datetime

@@ -1,0 +1,1 @@
+"""Changes to a name or to credentials, and the operator's contact address."""

@@ -1,0 +1,1 @@
+"""Device tokens, and who may receive push notifications."""
