@@ -8,6 +8,7 @@ import {
 
 const PUBLIC_OPERATIONS = [
   'GET /health',
+  'POST /account-deletions/lookup',
   'POST /auth/signup',
   'POST /auth/login',
   'POST /auth/class-login',
@@ -84,6 +85,7 @@ export function createFakeApi() {
     return {
       ...matchOperation(Object.keys(routes), method, url),
       query: params ?? {},
+      headers,
       body: typeof data === 'string' ? JSON.parse(data) : data,
       token,
       user: database.users.get(database.userIdsByToken.get(token)),

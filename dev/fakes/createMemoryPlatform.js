@@ -5,6 +5,7 @@ const TOTAL_MEMORY_BYTES = 4 * 1024 ** 3;
 
 function createMemoryKeyValueStore(values, faults) {
   return {
+    getAllKeys: async () => [...values.keys()],
     getItem: async key => values.get(key) ?? null,
     async setItem(key, value) {
       if (typeof value !== 'string') {

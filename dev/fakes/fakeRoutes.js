@@ -40,6 +40,10 @@ import {
 } from './fakeInsightRoutes';
 import { createFakeHeroRoutes } from './fakeHeroRoutes';
 import { createFakePasswordResetRoutes } from './fakePasswordResetRoutes';
+import {
+  createFakePrivacyRoutes,
+  createFakePrivacyTables,
+} from './fakePrivacyRoutes';
 import { createFakeMazeRoutes, createFakeMazeTables } from './fakeMazeRoutes';
 import {
   createFakeFriendRoutes,
@@ -91,6 +95,7 @@ export function createFakeDatabase() {
     ...createFakeDashboardTables(),
     ...createFakeInsightTables(),
     ...createFakeMazeTables(),
+    ...createFakePrivacyTables(),
     ...createFakeFriendTables(),
     ...createFakeCompetitionTables(),
     users: new Map(),
@@ -148,6 +153,7 @@ export function createFakeRoutes(database) {
     ...createFakeHeroRoutes(database),
     ...createFakePasswordResetRoutes(database),
     ...createFakeMazeRoutes(database),
+    ...createFakePrivacyRoutes(database),
     ...createFakeFriendRoutes(database),
     ...createFakeCompetitionRoutes(database),
     ...createFakeInboxRoutes(database),

@@ -2,11 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
 import { SheetSuppressionContext } from '../components/SheetSuppressionContext';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useIdentityCheck } from '../hooks/useIdentityCheck';
+import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
 import { StillYouScreen } from '../screens/StillYouScreen';
+import { selectDeletedUserId } from '../state/accountDeletionSlice';
 import { colors } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { SIGNED_IN_ROUTES_BY_ROLE, SIGNED_OUT_ROUTES } from './routes';
@@ -33,6 +36,7 @@ function renderRoute(route) {
 export function RootStack() {
   const user = useCurrentUser();
   const { isPending, confirmIdentity } = useIdentityCheck(user);
+  const deletedUserId = useSelector(selectDeletedUserId);
 
   return (
     <NavigationContainer
@@ -41,7 +45,11 @@ export function RootStack() {
       onReady={SplashScreen.hide}
     >
       <SheetSuppressionContext.Provider value={isPending}>
-        <View aria-hidden={isPending} collapsable={false} style={styles.stack}>
+        <View
+          aria-hidden={isPending || Boolean(deletedUserId)}
+          collapsable={false}
+          style={styles.stack}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {user ? (
               <Stack.Group navigationKey={user.id}>
@@ -55,6 +63,7 @@ export function RootStack() {
         </View>
       </SheetSuppressionContext.Provider>
       {isPending && <StillYouScreen user={user} onConfirm={confirmIdentity} />}
+      {deletedUserId && <AccountDeletedScreen userId={deletedUserId} />}
       {user && <ProgressAnnouncer key={user.id} />}
     </NavigationContainer>
   );

@@ -27,6 +27,7 @@ import {
 import { createKeyedLock } from '../storage/keyedLock';
 import { strings } from '../translations';
 import { createUserServices } from './createUserServices';
+import { createAccountDeletion } from './privacy/createAccountDeletion';
 import { startUserQueries } from './queries/startUserQueries';
 import { restoreQueryCache } from './queries/restoreQueryCache';
 import { createRealtime } from './realtime/createRealtime';
@@ -41,6 +42,21 @@ export function createSession({ platform, store, persistor, queryClient }) {
   const runExclusive = createKeyedLock();
   const runTransition = task => runExclusive('session', task);
   let active = null;
+  const accountDeletion = createAccountDeletion({
+    platform,
+    store,
+    persistor,
+    anonymousClient,
+    async endUserSession(userId) {
+      if (active?.services.userId === userId) {
+        await endSession(active.token, { wasExpired: false });
+      }
+    },
+    async discardServices(userId) {
+      await servicesByUserId.get(userId)?.waitUntilIdle();
+      servicesByUserId.delete(userId);
+    },
+  });
 
   function handleProgress(userId, { reason, xpAwarded, user }) {
     const previousUser = selectCurrentUser(store.getState());
@@ -116,10 +132,14 @@ export function createSession({ platform, store, persistor, queryClient }) {
   function endSession(token, { wasExpired }) {
     return runTransition(async () => {
       if (active?.token === token) {
+        const { userId } = active.services;
         deactivate();
         store.dispatch(sessionEnded({ wasExpired }));
         await clearCredentials(platform);
         await persistor.flush();
+        if (wasExpired) {
+          accountDeletion.removeDeletedAccounts(userId);
+        }
       }
     });
   }
@@ -148,6 +168,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
       } else if (user) {
         store.dispatch(sessionEnded({ wasExpired: true }));
       }
+      accountDeletion.removeDeletedAccounts();
     });
   }
 
@@ -178,6 +199,22 @@ export function createSession({ platform, store, persistor, queryClient }) {
     return user;
   }
 
+  async function signInWithPictures(body) {
+    try {
+      return await startSession(await postClassLogin(anonymousClient, body));
+    } catch (error) {
+      if (error.code === 'login_code_not_found') {
+        accountDeletion.removeDeletedAccounts();
+      }
+      throw error;
+    }
+  }
+
+  function synchronize() {
+    accountDeletion.removeDeletedAccounts();
+    return active?.services.synchronize();
+  }
+
   /** Lists the new account on this device. Its session starts when the result's `signIn` is called. */
   async function createClassAccount(body) {
     const credentials = await postJoinClass(anonymousClient, {
@@ -190,6 +227,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
 
   return {
     realtime,
+    accountDeletion,
     getUserServices,
     restoreSession,
     signUp: async body =>
@@ -198,8 +236,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
       ),
     signIn: async ({ email, password }) =>
       startSession(await postLogin(anonymousClient, { email, password })),
-    signInWithPictures: async body =>
-      startSession(await postClassLogin(anonymousClient, body)),
+    signInWithPictures,
     previewClass: joinCode => postJoinPreview(anonymousClient, joinCode),
     createClassAccount,
     joinClass: joinCode => changeUser(client => postMyClass(client, joinCode)),
@@ -208,7 +245,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
     signOut,
     updateProfile: changes => changeUser(client => patchMe(client, changes)),
     listUnsentTitles: async () => active?.services.listUnsentTitles() ?? [],
-    synchronize: () => active?.services.synchronize(),
+    synchronize,
     /** Stops all network use and keeps the stored session. */
     suspend: () => runTransition(deactivate),
     subscribeToXpAwards(listener) {

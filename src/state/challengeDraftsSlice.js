@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { accountDeleted, removeUserEntry } from './accountDeletionSlice';
+
 export const EMPTY_CHALLENGE_DRAFT = { ideaId: null, checkedCriterionIds: [] };
 
 /** The choices made while building for a challenge, by user id and then by design id. */
@@ -22,6 +24,7 @@ export const challengeDraftsSlice = createSlice({
       }
     },
   },
+  extraReducers: builder => builder.addCase(accountDeleted, removeUserEntry),
 });
 
 export const { challengeDraftChanged, challengeDraftsPruned } =

@@ -7,6 +7,7 @@ import {
   REHYDRATE,
 } from 'redux-persist';
 
+import { accountDeletionSlice } from './accountDeletionSlice';
 import { challengeDraftsSlice } from './challengeDraftsSlice';
 import { currentUserSlice } from './currentUserSlice';
 import { deviceAccountsSlice } from './deviceAccountsSlice';
@@ -40,6 +41,7 @@ export function createStore(keyValueStore) {
         settingsSlice,
         challengeDraftsSlice,
         syncStatusSlice,
+        accountDeletionSlice,
       ),
     ),
     middleware: getDefaultMiddleware =>

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { deletionAnnounced } from './accountDeletionSlice';
+
 // XP is never taken back, so a lower figure comes from a late or repeated reply.
 function selectLatestProgress(storedUser, receivedUser) {
   const { xp, level, xpIntoLevel, xpForNextLevel } =
@@ -39,6 +41,10 @@ export const currentUserSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addCase(deletionAnnounced, state => {
+      state.wasSessionExpired = false;
+    }),
 });
 
 export const {

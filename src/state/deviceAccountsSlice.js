@@ -1,5 +1,6 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
+import { accountDeleted, removeUserEntry } from './accountDeletionSlice';
 import { sessionStarted, userReceived } from './currentUserSlice';
 
 /** What the sign-in screens need, and nothing else: they show it to whoever holds the device. */
@@ -19,12 +20,12 @@ export const deviceAccountsSlice = createSlice({
   initialState: {},
   reducers: {
     deviceAccountCreated: storeAccount,
-    deviceAccountRemoved(state, { payload: userId }) {
-      delete state[userId];
-    },
+    deviceAccountRemoved: removeUserEntry,
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(sessionStarted, userReceived), storeAccount),
+    builder
+      .addCase(accountDeleted, removeUserEntry)
+      .addMatcher(isAnyOf(sessionStarted, userReceived), storeAccount),
 });
 
 export const { deviceAccountCreated, deviceAccountRemoved } =

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { accountDeleted, removeUserEntry } from './accountDeletionSlice';
+
 /** The highest level celebrated on this device, which the server may not know yet. */
 export const CELEBRATED_LEVEL_SETTING = 'celebratedLevel';
 
@@ -12,6 +14,7 @@ export const settingsSlice = createSlice({
       state[userId] = { ...state[userId], [name]: value };
     },
   },
+  extraReducers: builder => builder.addCase(accountDeleted, removeUserEntry),
 });
 
 export const { settingChanged } = settingsSlice.actions;

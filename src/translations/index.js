@@ -26,6 +26,7 @@ import { friends } from './en/friends';
 import { games } from './en/games';
 import { mazeBuilder } from './en/mazeBuilder';
 import { mazeRun } from './en/mazeRun';
+import { privacy } from './en/privacy';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
 
@@ -59,6 +60,7 @@ export const strings = {
   games,
   mazeBuilder,
   mazeRun,
+  privacy,
   workshop,
   world,
 };

@@ -35,6 +35,7 @@ import { callDashboardRoutes } from './callDashboardRoutes';
 import { callInsightRoutes } from './callInsightRoutes';
 import { callHeroRoutes } from './callHeroRoutes';
 import { callPasswordResetRoutes } from './callPasswordResetRoutes';
+import { callPrivacyRoutes } from './callPrivacyRoutes';
 import { callMazeRoutes } from './callMazeRoutes';
 import { callFriendRoutes } from './callFriendRoutes';
 import { callCompetitionRoutes } from './callCompetitionRoutes';
@@ -147,6 +148,7 @@ beforeAll(async () => {
   await callFriendRoutes(client, fakeApi.database);
   await callMazeRoutes(client, fakeApi.database);
   await callPasswordResetRoutes(client, fakeApi.database);
+  await callPrivacyRoutes(client, fakeApi.database);
   await callHeroRoutes(client, fakeApi.database);
   await callInsightRoutes(client, fakeApi.database);
   await callDashboardRoutes(client, fakeApi.database);

@@ -7,6 +7,7 @@ const BYTES_PER_GIBIBYTE = 2 ** 30;
 const DEFAULT_MEMORY_GIBIBYTES = 8;
 
 const keyValueStore = {
+  getAllKeys: async () => Object.keys(localStorage),
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

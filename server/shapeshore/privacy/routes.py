@@ -25,7 +25,6 @@ from shapeshore.privacy.schemas import (
 _STUDENT_PATH = "/classes/<uuid:id>/students/<uuid:userId>"
 _ARCHIVE_TYPE = "application/zip"
 _BINARY_SCHEMA = {"type": "string", "format": "binary"}
-_RANGE_DESCRIPTION = "The bytes that the Range header names."
 _NOT_FOUND = {404: "not_found"}
 _RATE_LIMITED = {429: "rate_limited"}
 _CREDENTIAL_ERRORS = _RATE_LIMITED | {403: "invalid_credentials", 422: "validation_failed"}
@@ -63,9 +62,9 @@ def request_export() -> dict[str, DataExport]:
 @jwt_required()
 @blueprint.operation("downloadDataExport", errors=_NOT_FOUND)
 @blueprint.response(200, _BINARY_SCHEMA, content_type=_ARCHIVE_TYPE)
-@blueprint.alt_response(206, description=_RANGE_DESCRIPTION)
+@blueprint.alt_response(206, schema=_BINARY_SCHEMA, content_type=_ARCHIVE_TYPE, success=True)
 def download_export(exportId: UUID) -> Response:
-    """Download a ready export."""
+    """Download a ready export, or the part that the Range header names."""
     return _send_archive(get_current_user(), exportId)
 
 
@@ -94,7 +93,7 @@ def request_student_export(id: UUID, userId: UUID) -> dict[str, DataExport]:
 @jwt_required()
 @blueprint.operation("downloadStudentDataExport", errors=_NOT_FOUND)
 @blueprint.response(200, _BINARY_SCHEMA, content_type=_ARCHIVE_TYPE)
-@blueprint.alt_response(206, description=_RANGE_DESCRIPTION)
+@blueprint.alt_response(206, schema=_BINARY_SCHEMA, content_type=_ARCHIVE_TYPE, success=True)
 def download_student_export(id: UUID, userId: UUID, exportId: UUID) -> Response:
     """Download the teacher's ready export of a class account."""
     return _send_archive(get_managed_student(id, userId), exportId)

@@ -5,6 +5,7 @@ import { MAKER_ROUTES } from './makerRoutes';
 import { MAZE_ROUTES } from './mazeRoutes';
 import { MAZE_RUN_ROUTES } from './mazeRunRoutes';
 import { MODERATOR_ROUTES } from './moderatorRoutes';
+import { PRIVACY_ROUTES } from './privacyRoutes';
 import { TEACHER_ROUTES } from './teacherRoutes';
 
 export { SIGNED_OUT_ROUTES } from './signedOutRoutes';
@@ -15,6 +16,7 @@ const COMMON_ROUTES = [
   ...GAME_ROUTES,
   ...MAZE_ROUTES,
   ...MAZE_RUN_ROUTES,
+  ...PRIVACY_ROUTES,
 ];
 
 export const SIGNED_IN_ROUTES_BY_ROLE = {

@@ -7,10 +7,12 @@ import { AsyncButton } from '../../../components/teaching/AsyncButton';
 import { ClassNameSheet } from '../../../components/teaching/ClassNameSheet';
 import { JoiningNotice } from '../../../components/teaching/JoiningNotice';
 import { useClassActions } from '../../../hooks/useClassActions';
+import { useDeleteClass } from '../../../hooks/useDeleteClass';
 import { strings } from '../../../translations';
 import { useSignInCardSharing } from '../useSignInCardSharing';
 
 const { settings: text, joining: joiningText } = strings.teaching;
+const deleteText = strings.privacy.deleteClass;
 
 /** The class's settings, and the sheets that follow from them. */
 export function ClassSheets({ schoolClass, sheets }) {
@@ -18,6 +20,7 @@ export function ClassSheets({ schoolClass, sheets }) {
   const { getSheetProps, closeSheet, replaceSheet } = sheets;
   const navigation = useNavigation();
   const actions = useClassActions(classId);
+  const deleteClass = useDeleteClass(classId);
   const shareCards = useSignInCardSharing(classId);
 
   const options = [
@@ -58,6 +61,12 @@ export function ClassSheets({ schoolClass, sheets }) {
       icon: 'archive',
       tone: 'danger',
       onPress: () => replaceSheet('archive'),
+    },
+    {
+      label: deleteText.option,
+      icon: 'delete',
+      tone: 'danger',
+      onPress: () => replaceSheet('delete'),
     },
   ].filter(Boolean);
 
@@ -100,6 +109,12 @@ export function ClassSheets({ schoolClass, sheets }) {
         text={text.confirmArchive}
         confirmIcon="archive"
         onConfirm={() => actions.setArchived(true)}
+      />
+      <ConfirmSheet
+        {...getSheetProps('delete')}
+        text={deleteText.confirm(name)}
+        confirmIcon="delete"
+        onConfirm={deleteClass}
       />
     </>
   );

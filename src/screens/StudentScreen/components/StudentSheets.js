@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { OptionsSheet } from '../../../components/OptionsSheet';
 import { Sheet } from '../../../components/Sheet';
@@ -12,9 +13,19 @@ const { student: text, signInHelp: helpText } = strings.teaching;
 
 /** The student's options, and the sheets that follow from them. */
 export function StudentSheets({ classId, student, sheets }) {
-  const { getSheetProps, replaceSheet } = sheets;
+  const { getSheetProps, closeSheet, replaceSheet } = sheets;
+  const navigation = useNavigation();
   const actions = useClassActions(classId);
   const name = getStudentName(student);
+
+  // The server sends the code only to the teacher who manages the student's sign-in.
+  const isManaged = Boolean(student.loginCode);
+  const openPrivacyScreen = routeName =>
+    closeSheet(() =>
+      navigation.navigate(routeName, {
+        student: { id: student.id, classId, name },
+      }),
+    );
 
   const options = [
     {
@@ -29,11 +40,23 @@ export function StudentSheets({ classId, student, sheets }) {
       tone: 'info',
       onPress: () => replaceSheet('signInHelp'),
     },
+    isManaged && {
+      label: strings.privacy.download.title(name),
+      icon: 'download',
+      tone: 'info',
+      onPress: () => openPrivacyScreen('DataDownload'),
+    },
     {
       label: text.remove,
       icon: 'account-remove',
       tone: 'danger',
       onPress: () => replaceSheet('remove'),
+    },
+    isManaged && {
+      label: strings.privacy.deletion.title(name),
+      icon: 'delete',
+      tone: 'danger',
+      onPress: () => openPrivacyScreen('DeleteAccount'),
     },
   ].filter(Boolean);
 
