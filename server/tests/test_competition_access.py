@@ -2,7 +2,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.class_support import create_class, create_teacher, join_class
+from tests.class_support import (
+    create_class,
+    create_teacher,
+    join_class,
+    remove_student,
+    request_membership,
+    update_class,
+)
 from tests.competition_support import (
     EDITABLE_FIELDS,
     announce_winners,
@@ -206,3 +213,31 @@ def test_class_only_remix_cannot_be_entered_publicly(teacher, student, competiti
     remix_id = str(uuid4())
     post_remix(teacher, original["id"], designId=remix_id)
     assert_error(put_entry(teacher, competition, remix_id), 403, "audience_not_allowed")
+
+
+def test_entered_remix_does_not_follow_its_maker_to_another_class(
+    client, teacher, school_class, student, classmate, moderator, competition
+):
+    original = share_new_design(classmate, visibility="class", allowRemix=True)
+    remix = post_remix(student, original["id"], designId=str(uuid4())).json["design"]
+    entry = put_entry(student, competition, student.add_thumbnail(remix)["id"]).json["entry"]
+    assert list_readers({"classmate": classmate}, competition, entry) == {"classmate"}
+    new_teacher = create_teacher(client)
+    new_class = create_class(new_teacher)
+
+    remove_student(teacher, school_class, student)
+    assert request_membership(student, new_class).status_code == 200
+
+    callers = {
+        "entrant": student,
+        "moderator": moderator,
+        "new_teacher": new_teacher,
+        "new_classmate": join_class(client, new_class),
+    }
+    assert list_readers(callers, competition, entry) == {"entrant", "moderator"}
+
+
+def test_teacher_of_an_archived_class_cannot_hide(teacher, school_class, student, competition):
+    entry = create_entry(student, competition)
+    update_class(teacher, school_class, isArchived=True)
+    assert_error(set_entry_hidden(teacher, school_class, entry), 409, "class_archived")

@@ -92,7 +92,7 @@ def get_entry(id: UUID) -> EntryView:
 
 @blueprint.put("/classes/<uuid:id>/hidden-entries/<uuid:entryId>")
 @jwt_required()
-@blueprint.operation("hideStudentEntry", errors=_NOT_FOUND)
+@blueprint.operation("hideStudentEntry", errors=_NOT_FOUND | {409: "class_archived"})
 @blueprint.response(204)
 def hide_entry(id: UUID, entryId: UUID) -> None:  # noqa: N803
     """Hide a student's entry and notify the student."""

@@ -9,6 +9,7 @@ from shapeshore.audit.models import AuditAction
 from shapeshore.audit.service import record_action
 from shapeshore.classes.events import publish_class_changed
 from shapeshore.classes.models import SchoolClass
+from shapeshore.classes.service import check_not_archived
 from shapeshore.competitions.events import publish_competition_change
 from shapeshore.competitions.models import CompetitionEntry, EntryStatus
 from shapeshore.database import db
@@ -37,6 +38,8 @@ def set_entry_hidden(school_class: SchoolClass, entry_id: UUID, is_hidden: bool)
         raise NotFoundError
     status = EntryStatus.HIDDEN if is_hidden else EntryStatus.VISIBLE
     if entry.status is not status:
+        if is_hidden:
+            check_not_archived(school_class)
         _set_status(entry, status, school_class.teacher)
         action = AuditAction.HIDE if is_hidden else AuditAction.RESTORE
         record_action(school_class.teacher, action, TargetType.ENTRY, entry.id)

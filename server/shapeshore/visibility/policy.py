@@ -98,7 +98,9 @@ def build_class_maze_filter(viewer: Viewer) -> Predicate:
 
 def build_entry_filter(viewer: Viewer) -> Predicate:
     """Match the competition entries whose snapshot `viewer` may see."""
-    return and_(build_entrant_filter(viewer), IS_ENTRY_DESIGN_AVAILABLE)
+    return and_(
+        build_entrant_filter(viewer), IS_ENTRY_DESIGN_AVAILABLE, _build_entry_remix_filter(viewer)
+    )
 
 
 def build_entrant_filter(viewer: Viewer) -> Predicate:
@@ -291,6 +293,20 @@ def _build_entry_audience_filter(viewer: Viewer) -> Predicate:
             CompetitionEntry.competition_id.in_(announced_ids.correlate(None)),
         ]
     return or_(CompetitionEntry.user_id.in_(viewer.classmate_ids | {viewer.id}), and_(*conditions))
+
+
+def _build_entry_remix_filter(viewer: Viewer) -> Predicate:
+    """Keep a remix of a class-only design in that class after its entrant has joined another."""
+    if viewer.is_moderator:
+        return true()
+    design = aliased(Design)
+    is_from_other_class = exists().where(
+        design.id == CompetitionEntry.design_id,
+        design.owner_id != viewer.id,
+        design.remix_class_id.is_not(None),
+        design.remix_class_id.not_in(viewer.class_ids),
+    )
+    return ~is_from_other_class.correlate_except(design)
 
 
 def _build_comment_audience_filter(viewer: Viewer) -> Predicate:

@@ -127,7 +127,10 @@ def build_entry_filter(class_id: IdOperand) -> Predicate:
 
     They are a student's class-only entries, and the public ones made since joining.
     """
-    member = aliased(ClassMember)
+    design, member = aliased(Design), aliased(ClassMember)
+    is_design_visible = exists().where(
+        design.id == CompetitionEntry.design_id, _build_remix_filter(class_id, design)
+    )
     is_student_entry = exists().where(
         member.class_id == class_id,
         member.user_id == CompetitionEntry.user_id,
@@ -136,7 +139,7 @@ def build_entry_filter(class_id: IdOperand) -> Predicate:
     )
     return and_(
         CompetitionEntry.status != EntryStatus.REMOVED,
-        CompetitionEntry.design_id.is_not(None),
+        is_design_visible.correlate_except(design),
         is_student_entry.correlate_except(member),
     )
 
