@@ -128,6 +128,22 @@ def test_teacher_hides_and_restores(app, teacher, school_class, student, class_m
     assert list_maze_actions(app) == ["hide", "restore"]
 
 
+def test_teachers_hiding_covers_a_copy_with_the_same_layout(
+    teacher, school_class, student, class_maze
+):
+    set_hidden(teacher, school_class, "maze", class_maze["id"])
+
+    response = put_publication(student, create_draft(student), visibility="class")
+
+    assert_error(response, 409, "maze_hidden")
+
+
+def test_owners_hiding_does_not_cover_a_copy(student, class_maze):
+    post_maze_action(student, class_maze, "hide")
+
+    assert put_publication(student, create_draft(student), visibility="class").status_code == 200
+
+
 def test_teacher_cannot_undo_the_owners_hiding(teacher, school_class, student, class_maze):
     post_maze_action(student, class_maze, "hide")
 

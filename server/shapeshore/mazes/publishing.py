@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import or_, select
 
 from shapeshore.clock import get_current_time, get_local_date
 from shapeshore.database import db
@@ -91,17 +91,24 @@ def _allocate_list_sequence() -> int:
 
 
 def _check_not_taken_down(maze: Maze, layout_key: UUID | None) -> None:
-    """A removal also covers the owner's other mazes with the same layout."""
-    is_removed = exists().where(
-        Maze.owner_id == maze.owner_id,
-        Maze.layout_key == layout_key,
-        Maze.status == MazeStatus.REMOVED,
+    """A removal or a teacher's hiding also covers the owner's other mazes with the same layout."""
+    statuses = set(
+        db.session.scalars(
+            select(Maze.status).where(
+                Maze.owner_id == maze.owner_id,
+                Maze.layout_key == layout_key,
+                or_(
+                    Maze.status == MazeStatus.REMOVED,
+                    Maze.hidden_by_user_id.is_distinct_from(Maze.owner_id),
+                ),
+            )
+        )
     )
-    if db.session.scalar(select(is_removed)):
+    if MazeStatus.REMOVED in statuses:
         raise ApiError(
             409, "maze_removed", "A moderator removed this maze, so it can't be published again."
         )
-    if maze.status is MazeStatus.HIDDEN and not maze.can_owner_unhide:
+    if MazeStatus.HIDDEN in statuses:
         raise ApiError(409, "maze_hidden", "Your teacher hid this maze. Ask them about it.")
 
 
