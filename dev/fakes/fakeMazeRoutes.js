@@ -213,7 +213,11 @@ export function createFakeMazeRoutes(database) {
       return { body: { outcome: 'saved', maze, conflictCopy: null } };
     },
 
-    'DELETE /mazes/{id}': ({ user, params: { id } }) => {
+    'DELETE /mazes/{id}': ({ user, params: { id }, query }) => {
+      const maze = database.getMaze(id);
+      if (maze && maze.revision !== query.baseRevision) {
+        return { body: { outcome: 'ignored', maze } };
+      }
       publishedMazes.delete(id);
       return {
         body: { outcome: 'deleted', maze: database.putMaze(user.id, id, null) },

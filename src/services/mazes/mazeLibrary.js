@@ -145,8 +145,9 @@ export function createMazeLibrary({
   }
 
   const setIntent = (id, action, fields) =>
-    updateMaze(id, () => ({
+    updateMaze(id, record => ({
       intent: { id: createUuid(), action, fields },
+      hasRequestedPublish: record.hasRequestedPublish || action === 'publish',
       failure: null,
     }));
 

@@ -10,7 +10,7 @@ import {
   enqueueUnsentRecords,
 } from '../sync/entityMutations';
 import { hasUnsentEdits } from '../sync/localEdits';
-import { isPublishPending } from './mazeRecord';
+import { isOwnPublication, isPublishPending } from './mazeRecord';
 
 export const SAVE_MAZE = 'saveMaze';
 export const DELETE_MAZE = 'deleteMaze';
@@ -178,21 +178,31 @@ function createShareHandler({
   };
 }
 
+function createDeleteHandler({ client, repository, requestSync }) {
+  return createDeletionHandler({
+    withRecord: repository.withMaze,
+    sendDeletion: (id, params) => deleteMaze(client, id, params),
+    async finishDeletion(record, reply) {
+      if (reply?.outcome !== 'ignored') {
+        await repository.removeEntity(record.id);
+      } else if (isOwnPublication(record, reply.maze)) {
+        // The next push repeats the deletion, with the published revision.
+        await repository.updateRecord(record, {
+          revision: reply.maze.revision,
+        });
+        requestSync();
+      } else {
+        await repository.restoreMaze(reply.maze);
+      }
+    },
+  });
+}
+
 export function registerMazeHandlers(dependencies) {
-  const { client, repository, queue } = dependencies;
+  const { queue } = dependencies;
   queue.registerHandler(SAVE_MAZE, createSaveHandler(dependencies));
   queue.registerHandler(SHARE_MAZE, createShareHandler(dependencies));
-  queue.registerHandler(
-    DELETE_MAZE,
-    createDeletionHandler({
-      withRecord: repository.withMaze,
-      sendDeletion: (id, params) => deleteMaze(client, id, params),
-      finishDeletion: (record, reply) =>
-        reply?.outcome === 'ignored'
-          ? repository.restoreMaze(reply.maze)
-          : repository.removeEntity(record.id),
-    }),
-  );
+  queue.registerHandler(DELETE_MAZE, createDeleteHandler(dependencies));
 }
 
 /** Queues each unsent record and each intent. A publish goes behind its maze's save. */

@@ -15,6 +15,7 @@ import { describeSyncState, hasUnsentEdits } from '../sync/localEdits';
  * @property {boolean} hasTombstone Deleted on another device.
  * @property {boolean} isDeleted Deleted here; the server has not acknowledged it yet.
  * @property {{ moves: Array, timeMs: number } | null} testRun A finished run of `layout`.
+ * @property {boolean} hasRequestedPublish The server may have published `revision`, which increments it.
  * @property {MazeIntent | null} intent The latest action that the server has not answered.
  * @property {(MazeIntent & { code: string, userMessage: string, fieldErrors: object }) | null} failure
  *
@@ -34,6 +35,7 @@ export const createRecord = fields => ({
   hasTombstone: false,
   isDeleted: false,
   testRun: null,
+  hasRequestedPublish: false,
   intent: null,
   failure: null,
   ...fields,
@@ -56,6 +58,12 @@ export const isPublishPending = record => record.intent?.action === 'publish';
 export const isSavedAsCopy = record =>
   record.hasTombstone || getServerStatus(record) !== 'draft';
 
+/** Whether `serverMaze` differs from the record only by this device's unacknowledged publish. */
+export const isOwnPublication = (record, serverMaze) =>
+  record.hasRequestedPublish &&
+  serverMaze.status !== 'draft' &&
+  serverMaze.revision === record.revision + 1;
+
 /** The changes that replace the record's content with that of `serverMaze`. */
 export function getServerContent(record, serverMaze) {
   const isSame =
@@ -65,6 +73,7 @@ export function getServerContent(record, serverMaze) {
     layout: serverMaze.layout,
     updatedAt: new Date(serverMaze.updatedAt).toISOString(),
     revision: serverMaze.revision,
+    hasRequestedPublish: false,
     testRun: isSame && serverMaze.status === 'draft' ? record.testRun : null,
   };
 }

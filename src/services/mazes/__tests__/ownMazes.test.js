@@ -254,6 +254,33 @@ test("a deletion names the published revision and reaches the user's other devic
   expect(describeMazes(otherDevice)).toEqual([]);
 });
 
+test('a deletion removes a maze whose publish reply was lost', async () => {
+  const {
+    device,
+    fakeApi,
+    id,
+    runAction,
+    getServerMaze,
+    publishMaze,
+    reconnect,
+  } = await setUpMaze();
+  fakeApi.overrideOnce(PUT_PUBLICATION, dropReply);
+  await publishMaze();
+  fakeApi.isOffline = true;
+  await runAction('deleteMaze', id);
+
+  await reconnect();
+  expect(describeMazes(device)).toEqual([]);
+  expect(getServerMaze()).toBeFalsy();
+});
+
+test('a deletion spares a maze that another device published', async () => {
+  const { id, runAction, getMaze, updateServerMaze } = await setUpMaze();
+  updateServerMaze({ status: 'published', revision: 2 });
+  await runAction('deleteMaze', id);
+  expect(getMaze().status).toBe('published');
+});
+
 test('a deletion that the server ignores restores its version', async () => {
   const { device, fakeApi, id, runAction, getServerMaze } = await setUpMaze();
   fakeApi.overrideOnce('DELETE /mazes/{id}', () => ({
