@@ -23,12 +23,16 @@ function RunAttempt({
   /** @type {['hidden' | 'visible' | 'closing', Function]} */
   const [sheetState, setSheetState] = useState('hidden');
   const isActive = phase === 'countdown' || phase === 'running';
+  // One update can take a short run from the countdown to the exit.
+  const hasStarted = phase === 'running' || phase === 'finished';
 
   function requestQuit() {
-    if (phase === 'running') {
-      controller.clearInputs();
+    // This advances the run, which may end it. A sheet that never opens never calls `onHidden`.
+    controller.clearInputs();
+    const { phase: currentPhase } = controller.getState();
+    if (currentPhase === 'running') {
       setSheetState('visible');
-    } else if (phase !== 'finished') {
+    } else if (currentPhase !== 'finished') {
       onQuit();
     }
     return true;
@@ -39,10 +43,10 @@ function RunAttempt({
   const handleBackPress = useEffectEvent(requestQuit);
 
   useEffect(() => {
-    if (phase === 'running') {
+    if (hasStarted) {
       reportStart();
     }
-  }, [phase]);
+  }, [hasStarted]);
 
   // `onFinish` may unmount the player, which iOS does not allow while a modal is visible.
   useEffect(() => {

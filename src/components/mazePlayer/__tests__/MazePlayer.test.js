@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+/* global performance */
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { MazePlayer } from '..';
 import { MAZE_LAYOUT } from '../../../../dev/fakes/mazeFixtures';
@@ -10,14 +11,15 @@ import {
 import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
 import { COUNTDOWN_MS } from '../../../maze/run/RunController';
+import { CELEBRATION_MS } from '../MazePlayer';
 
-async function renderPlayer() {
+async function renderPlayer(layout = MAZE_LAYOUT) {
   const callbacks = {
     onStart: jest.fn(),
     onFinish: jest.fn(),
     onQuit: jest.fn(),
   };
-  const Screen = () => <MazePlayer layout={MAZE_LAYOUT} {...callbacks} />;
+  const Screen = () => <MazePlayer layout={layout} {...callbacks} />;
   await renderWithNavigation({ screens: { MazeRun: Screen } });
   return callbacks;
 }
@@ -87,6 +89,35 @@ test('quitting a run asks first', async () => {
   await advanceTime(1000);
   await advanceTime(1000);
   expect(onQuit).toHaveBeenCalledTimes(1);
+});
+
+/** Advances the clock without running a timer, as a blocked JavaScript thread does. */
+function stallThread(durationMs) {
+  const getNowMs = performance.now.bind(performance);
+  jest
+    .spyOn(performance, 'now')
+    .mockImplementation(() => getNowMs() + durationMs);
+}
+
+test('a run that ends just before the stop button is handled is reported', async () => {
+  const { onFinish } = await renderPlayer();
+  await advanceTime(COUNTDOWN_MS);
+  activateControl('Go right');
+  activateControl('Go down');
+  stallThread(2000);
+  fireEvent.press(screen.getByRole('button', { name: 'Stop running' }));
+  await advanceTime(1000);
+  await advanceTime(CELEBRATION_MS);
+  expect(onFinish).toHaveBeenCalledTimes(1);
+});
+
+test('a run that ends within one update is reported as started', async () => {
+  const layout = { ...MAZE_LAYOUT, exit: { x: 1, y: 0 } };
+  const { onStart } = await renderPlayer(layout);
+  activateControl('Go right');
+  stallThread(COUNTDOWN_MS + 500);
+  await advanceTime(100);
+  expect(onStart).toHaveBeenCalledTimes(1);
 });
 
 test('first person has relative controls, and is remembered for the next run', async () => {

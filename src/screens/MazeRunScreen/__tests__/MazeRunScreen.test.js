@@ -142,6 +142,20 @@ describe('a finished run', () => {
     });
   });
 
+  test('takes no credit for a challenge that an earlier run beat', async () => {
+    const { fakeApi, challenge } = await renderMaze({
+      challengeFields: { targetMs: 1200 },
+    });
+    await pressButtons('Run!');
+    fakeApi.override(RESULT_OPERATION, async (request, runRoute) => {
+      const { body } = await runRoute();
+      const mazeChallenge = { ...challenge, status: 'beaten', resultMs: 1100 };
+      return { body: { ...body, mazeChallenge } };
+    });
+    await playMaze();
+    expect(await findHeading('New personal best!')).toBeTruthy();
+  });
+
   test('misses a challenge with a faster target', async () => {
     await renderMaze({ challengeFields: { targetMs: 1200 } });
     await finishRun();

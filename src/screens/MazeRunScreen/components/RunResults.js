@@ -47,7 +47,7 @@ function ResultHeader({ headline, timeMs }) {
 }
 
 function chooseHeadline(result) {
-  if (result?.mazeChallenge?.status === 'beaten') {
+  if (result?.mazeChallenge && result.timeMs < result.mazeChallenge.targetMs) {
     return text.headlines.challengeBeaten;
   }
   return result?.isPersonalBest
