@@ -18,6 +18,8 @@ export const images = {
   hardMaze: require('./games/hard-maze.png'),
   mazeRace: require('./games/maze-race.png'),
   friends: require('./games/friends.png'),
+  packedData: require('./privacy/packed-data.png'),
+  farewell: require('./privacy/farewell.png'),
   askGrownUp: require('./classAccounts/ask-grown-up.png'),
   classmates: require('./classAccounts/classmates.png'),
   classCode: require('./classAccounts/class-code.png'),
