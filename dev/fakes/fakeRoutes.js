@@ -53,6 +53,10 @@ import {
   createFakeCompetitionRoutes,
   createFakeCompetitionTables,
 } from './fakeCompetitionRoutes';
+import {
+  createFakeAdminRoutes,
+  createFakeAdminTables,
+} from './fakeAdminRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
@@ -98,6 +102,7 @@ export function createFakeDatabase() {
     ...createFakePrivacyTables(),
     ...createFakeFriendTables(),
     ...createFakeCompetitionTables(),
+    ...createFakeAdminTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -156,6 +161,7 @@ export function createFakeRoutes(database) {
     ...createFakePrivacyRoutes(database),
     ...createFakeFriendRoutes(database),
     ...createFakeCompetitionRoutes(database),
+    ...createFakeAdminRoutes(database),
     ...createFakeInboxRoutes(database),
     ...createFakeCommentRoutes(database),
 

@@ -5,7 +5,8 @@ const SCROLL_STEP_PX = 500;
 /** Opens the queue from the World, as a moderator. */
 export async function openModerationQueue(page) {
   await page.getByRole('button', { name: /^Moderation/ }).tap();
-  await page.getByRole('heading', { name: 'Moderation' }).waitFor();
+  await page.getByRole('button', { name: 'Reports', exact: true }).tap();
+  await page.getByRole('heading', { name: 'Reports', exact: true }).waitFor();
 }
 
 /** Scrolls to the card that contains `text`. Other tests' reports may precede it. */

@@ -11,6 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from shapeshore import models  # noqa: F401
 from shapeshore.account_settings import routes as account_settings_routes
 from shapeshore.accounts import routes as account_routes
+from shapeshore.admin import routes as admin_routes
 from shapeshore.api.error_handlers import register_error_handlers
 from shapeshore.api.openapi import create_api
 from shapeshore.assignments import routes as assignment_routes
@@ -76,6 +77,7 @@ BLUEPRINTS = (
     friend_routes.blueprint,
     maze_challenge_routes.blueprint,
     competition_routes.blueprint,
+    admin_routes.blueprint,
     privacy_routes.blueprint,
     account_settings_routes.blueprint,
     push_routes.blueprint,

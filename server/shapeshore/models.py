@@ -1,6 +1,7 @@
 """Imports every model, so that the metadata is complete for migrations and media retention."""
 
 from shapeshore.accounts import models as accounts
+from shapeshore.admin import models as admin
 from shapeshore.assignments import models as assignments
 from shapeshore.audit import models as audit
 from shapeshore.badges import models as badges
@@ -20,12 +21,15 @@ from shapeshore.mazes import models as mazes
 from shapeshore.media import models as media
 from shapeshore.notifications import models as notifications
 from shapeshore.password_reset import models as password_reset
+from shapeshore.privacy import models as privacy
 from shapeshore.reports import models as reports
+from shapeshore.suspensions import models as suspensions
 from shapeshore.sync import models as sync
 from shapeshore.xp import models as xp
 
 __all__ = [
     "accounts",
+    "admin",
     "assignments",
     "audit",
     "badges",
@@ -45,7 +49,9 @@ __all__ = [
     "media",
     "notifications",
     "password_reset",
+    "privacy",
     "reports",
+    "suspensions",
     "sync",
     "xp",
 ]

@@ -7,6 +7,7 @@ from celery.schedules import crontab
 from flask import Flask
 
 from shapeshore.accounts.tasks import purge_expired_sessions
+from shapeshore.admin.tasks import send_moderator_digests
 from shapeshore.app import create_app
 from shapeshore.challenges.tasks import schedule_daily_challenges
 from shapeshore.competitions.tasks import advance_competitions
@@ -24,6 +25,7 @@ PERIODIC_TASKS = (
     (advance_competitions, crontab()),
     (build_exports, crontab()),
     (delete_accounts, crontab()),
+    (send_moderator_digests, crontab(minute="*/5")),
     (deliver_mail, crontab()),
     (deliver_notifications, crontab()),
 )

@@ -85,7 +85,7 @@ function isApiResponse({ config, data, headers }) {
  * @param {{ apiBaseUrl: string, httpAdapter?: import('axios').AxiosAdapter }} options.platform
  * @param {() => string | null} [options.getToken] Makes every call authenticated. While it
  *   returns null, calls reject without being sent.
- * @param {(token: string) => void} [options.onUnauthorized] Receives the refused token.
+ * @param {(token: string, error: ApiError) => void} [options.onUnauthorized]
  * @param {(isReachable: boolean) => void} [options.onReachabilityChange]
  */
 export function createApiClient({
@@ -131,7 +131,7 @@ export function createApiClient({
       const apiError = convertError(error);
       onReachabilityChange?.(!apiError.isNetworkFailure);
       if (apiError.status === 401 && !apiError.isNetworkFailure) {
-        onUnauthorized?.(error.config.bearerToken);
+        onUnauthorized?.(error.config.bearerToken, apiError);
       }
       throw apiError;
     },

@@ -86,7 +86,12 @@ export function createSession({ platform, store, persistor, queryClient }) {
       const services = createUserServices({
         platform,
         userId,
-        onUnauthorized: token => endSession(token, { wasExpired: true }),
+        onUnauthorized: (token, { code, userMessage }) =>
+          endSession(token, {
+            wasExpired: true,
+            suspensionMessage:
+              code === 'account_suspended' ? userMessage : undefined,
+          }),
         onProgress: progress => handleProgress(userId, progress),
       });
       servicesByUserId.set(userId, services);
@@ -129,12 +134,12 @@ export function createSession({ platform, store, persistor, queryClient }) {
   }
 
   /** Ends the session of `token` only: a late 401 must not end a later session. */
-  function endSession(token, { wasExpired }) {
+  function endSession(token, { wasExpired, suspensionMessage }) {
     return runTransition(async () => {
       if (active?.token === token) {
         const { userId } = active.services;
         deactivate();
-        store.dispatch(sessionEnded({ wasExpired }));
+        store.dispatch(sessionEnded({ wasExpired, suspensionMessage }));
         await clearCredentials(platform);
         await persistor.flush();
         if (wasExpired) {

@@ -24,6 +24,7 @@ export const currentUserSlice = createSlice({
     sessionEnded: (state, { payload }) => ({
       user: null,
       wasSessionExpired: payload.wasExpired,
+      suspensionMessage: payload.suspensionMessage,
     }),
     userReceived(state, { payload: user }) {
       if (state.user?.id === user.id) {
@@ -56,5 +57,7 @@ export const {
 } = currentUserSlice.actions;
 
 export const selectCurrentUser = state => state.currentUser.user ?? null;
+export const selectSuspensionMessage = state =>
+  state.currentUser.suspensionMessage;
 export const selectWasSessionExpired = state =>
   state.currentUser.wasSessionExpired;

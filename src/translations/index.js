@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { admin } from './en/admin';
 import { auth } from './en/auth';
 import { challenges } from './en/challenges';
 import { common } from './en/common';
@@ -33,6 +34,7 @@ import { world } from './en/world';
 /** Every text that users see. An entry that takes values is a function. */
 export const strings = {
   account,
+  admin,
   auth,
   challenges,
   common,

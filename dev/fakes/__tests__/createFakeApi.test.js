@@ -38,6 +38,7 @@ import { callPasswordResetRoutes } from './callPasswordResetRoutes';
 import { callPrivacyRoutes } from './callPrivacyRoutes';
 import { callMazeRoutes } from './callMazeRoutes';
 import { callFriendRoutes } from './callFriendRoutes';
+import { callAdminRoutes } from './callAdminRoutes';
 import { callCompetitionRoutes } from './callCompetitionRoutes';
 import { callSharedDesignRoutes } from './callSharedDesignRoutes';
 import { createFakeApi } from '../createFakeApi';
@@ -145,6 +146,7 @@ beforeAll(async () => {
 
   await callSharedDesignRoutes(client, fakeApi.database);
   await callCompetitionRoutes(client, fakeApi.database);
+  await callAdminRoutes(client, fakeApi.database);
   await callFriendRoutes(client, fakeApi.database);
   await callMazeRoutes(client, fakeApi.database);
   await callPasswordResetRoutes(client, fakeApi.database);

@@ -11,6 +11,9 @@ from shapeshore.accounts.models import LoginSession, User
 from shapeshore.api.error_handlers import build_error_response
 from shapeshore.errors import ApiError
 from shapeshore.extensions import jwt
+from shapeshore.suspensions.errors import find_suspension_error
+
+_CHALLENGE_HEADERS = {"WWW-Authenticate": "Bearer"}
 
 
 def get_current_session() -> LoginSession:
@@ -28,13 +31,20 @@ def _load_session(header: dict[str, Any], claims: dict[str, Any]) -> LoginSessio
     return sessions.resume_session(UUID(session_id)) if session_id else None
 
 
+@jwt.user_lookup_error_loader
+def _build_revoked_response(header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    """The token's signature is valid, so its holder may learn of the account's suspension."""
+    error = find_suspension_error(UUID(claims["sub"]), 401)
+    if error is None:
+        return _build_unauthorized_response()
+    error.headers = _CHALLENGE_HEADERS
+    return build_error_response(error)
+
+
 @jwt.unauthorized_loader
 @jwt.invalid_token_loader
 @jwt.expired_token_loader
-@jwt.user_lookup_error_loader
 def _build_unauthorized_response(*details: object) -> Response:
     return build_error_response(
-        ApiError(
-            401, "unauthorized", "Please sign in again.", headers={"WWW-Authenticate": "Bearer"}
-        )
+        ApiError(401, "unauthorized", "Please sign in again.", headers=_CHALLENGE_HEADERS)
     )

@@ -18,6 +18,10 @@ def generate_code(length: int) -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(length))
 
 
+def normalize_code(text: str) -> str:
+    return _SEPARATORS.sub("", unicodedata.normalize("NFKC", text)).upper()
+
+
 class Code(fields.String):
     """Loads a typed code of `length` characters, ignoring case, spaces and hyphens."""
 
@@ -31,8 +35,7 @@ class Code(fields.String):
         self._pattern = re.compile(f"[0-9A-Z]{{{length}}}")
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        text = unicodedata.normalize("NFKC", super()._deserialize(value, *args, **kwargs))
-        code = _SEPARATORS.sub("", text).upper()
+        code = normalize_code(super()._deserialize(value, *args, **kwargs))
         if not self._pattern.fullmatch(code):
             raise self.make_error("invalid")
         return code

@@ -9,6 +9,7 @@ from sqlalchemy import delete, select, update
 from shapeshore.accounts.models import LoginSession, User
 from shapeshore.clock import get_current_time
 from shapeshore.database import db
+from shapeshore.suspensions.errors import find_suspension_error
 
 SESSION_ID_CLAIM = "sid"
 SESSION_LIFETIME = timedelta(days=30)
@@ -17,7 +18,9 @@ ACTIVITY_INTERVAL = timedelta(minutes=5)
 
 
 def start_session(user: User) -> str:
-    """Add a session to the current transaction and return its token."""
+    """Add a session to the current transaction and return its token, unless suspended."""
+    if error := find_suspension_error(user.id, 403):
+        raise error
     session = LoginSession(id=uuid4(), user=user, expires_at=get_current_time() + SESSION_LIFETIME)
     db.session.add(session)
     user.last_active_at = get_current_time()

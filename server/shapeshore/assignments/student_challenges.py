@@ -21,7 +21,8 @@ def list_class_challenges(user: User) -> list[UserChallenge]:
 
     An assignment is listed as the challenge of its template on which the user is furthest, so
     that work on the daily challenge continues and counts. The remaining items have no
-    `assignment`: it was withdrawn, or the class is archived or no longer the user's.
+    `assignment`: it was withdrawn, or the class is archived or no longer the user's, or the item
+    is a daily challenge that a moderator replaced.
     """
     assigned = _list_assigned(user)
     template_ids = {item.template.id for item in assigned}
@@ -38,7 +39,10 @@ def list_class_challenges(user: User) -> list[UserChallenge]:
     items = [_substitute_started_challenge(item, started) for item in assigned]
     listed_ids: set[UUID] = {item.challenge.id for item in items}
     return items + [
-        item for item in started if item.challenge.class_id and item.challenge.id not in listed_ids
+        item
+        for item in started
+        if (item.challenge.class_id or item.challenge.is_replaced)
+        and item.challenge.id not in listed_ids
     ]
 
 

@@ -9,7 +9,11 @@ from shapeshore.reports.models import TargetType
 
 
 def record_action(
-    actor: User, action: AuditAction, target_type: AuditTargetType | TargetType, target_id: UUID
+    actor: User,
+    action: AuditAction,
+    target_type: AuditTargetType | TargetType,
+    target_id: UUID,
+    detail: str | None = None,
 ) -> None:
     """Add an entry to the current transaction, so that it commits only with the action."""
     db.session.add(
@@ -18,5 +22,6 @@ def record_action(
             action=action,
             target_type=AuditTargetType(target_type),
             target_id=target_id,
+            detail=detail,
         )
     )

@@ -16,19 +16,28 @@ from shapeshore.database import db
 _LIBRARY_LOCK_KEY = 1
 
 
-def load_library() -> list[ChallengeTemplate]:
-    """Insert, update and retire templates to match the files; return those not retired.
-
-    An invalid file is logged and leaves its row unchanged. The caller commits, and until then
-    holds a lock that serialises all loading and scheduling.
-    """
+def lock_library() -> None:
+    """Serialise all loading, editing and scheduling until the transaction ends."""
     db.session.execute(select(func.pg_advisory_xact_lock(_LIBRARY_LOCK_KEY)))
+
+
+def load_library() -> list[ChallengeTemplate]:
+    """Insert, update and retire templates to match the files; return those to rotate.
+
+    An invalid file is logged and leaves its row unchanged. A row that a moderator edited is never
+    changed, and rotates only while it has a file. The caller commits, which releases the lock.
+    """
+    lock_library()
     templates = {
         template.slug: template for template in db.session.scalars(select(ChallengeTemplate))
     }
     paths = list_template_paths(current_app.config["CHALLENGE_CONTENT_DIRECTORY"])
+    edited_slugs = {slug for slug, template in templates.items() if template.is_edited}
+    file_slugs = {path.stem for path in paths}
 
     for path in paths:
+        if path.stem in edited_slugs:
+            continue
         try:
             file = read_template_file(path)
         except InvalidTemplateError as error:
@@ -44,7 +53,11 @@ def load_library() -> list[ChallengeTemplate]:
             setattr(template, name, value)
         db.session.add(template)
 
-    for slug in templates.keys() - {path.stem for path in paths}:
+    for slug in templates.keys() - file_slugs - edited_slugs:
         templates[slug].is_retired = True
     db.session.flush()
-    return [template for template in templates.values() if not template.is_retired]
+    return [
+        template
+        for slug, template in templates.items()
+        if slug in file_slugs and not template.is_retired
+    ]

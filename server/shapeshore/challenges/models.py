@@ -32,7 +32,7 @@ class ChallengeImage(Model):
 
 
 class ChallengeTemplate(Model):
-    """A brief. `library.load_library` keeps each row equal to its file."""
+    """A brief. `library.load_library` keeps each row equal to its file until it is edited."""
 
     __tablename__ = "challenge_templates"
 
@@ -57,6 +57,16 @@ class ChallengeTemplate(Model):
     portrait_hash: Mapped[str] = mapped_column(ForeignKey("challenge_images.content_hash"))
     # True once its file is gone: it is not scheduled again, and its challenges stay open.
     is_retired: Mapped[bool]
+    # True once a moderator has created or changed it. Loading then leaves the row alone.
+    is_edited: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Each earlier value of `criteria`, oldest first, for submissions that were queued offline.
+    earlier_criteria: Mapped[list[list[dict[str, Any]]]] = mapped_column(
+        JSONB, server_default="[]", deferred=True
+    )
+
+    def archive_criteria(self) -> None:
+        """Call it before assigning different `criteria`."""
+        self.earlier_criteria = [*self.earlier_criteria, self.criteria]
 
     @property
     def xp_reward(self) -> int:
@@ -77,7 +87,10 @@ class Challenge(Model):
     __tablename__ = "challenges"
     __table_args__ = (
         Index(
-            "ix_challenges_daily", "date", unique=True, postgresql_where=text("class_id IS NULL")
+            "ix_challenges_daily",
+            "date",
+            unique=True,
+            postgresql_where=text("class_id IS NULL AND NOT is_replaced"),
         ),
         UniqueConstraint("class_id", "template_id"),
     )
@@ -87,11 +100,13 @@ class Challenge(Model):
     date: Mapped[datetime.date]
     # Null for a daily challenge.
     class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id"))
+    # True for a former daily challenge. It stays open, and is listed for those who started it.
+    is_replaced: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     template: Mapped[ChallengeTemplate] = relationship(lazy="joined", innerjoin=True)
 
 
-IS_DAILY = Challenge.class_id.is_(None)
+IS_DAILY = Challenge.class_id.is_(None) & ~Challenge.is_replaced
 
 
 class ChallengeSubmission(Model):

@@ -78,7 +78,9 @@ def _insert_submission(
     challenge = _get_submittable_challenge(user, challenge_id)
     template = challenge.template
     design = _get_submittable_design(user, request.design_id, template)
-    results = _order_results(request.results, template)
+    criteria = _get_evaluated_criteria(request.results, template)
+    criterion_ids = [criterion["id"] for criterion in criteria]
+    results = sorted(request.results, key=lambda item: criterion_ids.index(item["criterion_id"]))
     if request.idea_id not in {None, *(idea["id"] for idea in template.ideas)}:
         raise InvalidRequestError({"ideaId": "Must be null or the id of one of the ideas."})
     if user.is_minor and request.reflection["text"]:
@@ -98,7 +100,7 @@ def _insert_submission(
         reflection_preset_ids=list(dict.fromkeys(request.reflection["preset_ids"])),
         reflection_text=request.reflection["text"],
         device_submitted_at=_clamp_device_time(user, request.submitted_at),
-        criteria=template.criteria,
+        criteria=criteria,
         difficulty=template.difficulty,
         curriculum_tag=template.curriculum_tag,
         xp_reward=compute_xp_rewards(user, [challenge])[challenge.id],
@@ -161,14 +163,16 @@ def _get_submittable_design(user: User, design_id: UUID, template: ChallengeTemp
     return design
 
 
-def _order_results(
+def _get_evaluated_criteria(
     results: list[dict[str, Any]], template: ChallengeTemplate
 ) -> list[dict[str, Any]]:
-    """Check that `results` name each criterion once, and return them in the criteria's order."""
+    """Return the newest version of the template's criteria of which `results` name each once."""
+    result_ids = sorted(result["criterion_id"] for result in results)
+    for criteria in reversed([*template.earlier_criteria, template.criteria]):
+        if result_ids == sorted(criterion["id"] for criterion in criteria):
+            return criteria
     expected_ids = [criterion["id"] for criterion in template.criteria]
-    if sorted(result["criterion_id"] for result in results) != sorted(expected_ids):
-        raise InvalidRequestError({"results": f"Must name each of {expected_ids} once."})
-    return sorted(results, key=lambda result: expected_ids.index(result["criterion_id"]))
+    raise InvalidRequestError({"results": f"Must name each of {expected_ids} once."})
 
 
 def _has_submission(**column_values: UUID) -> bool:

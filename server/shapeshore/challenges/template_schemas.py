@@ -79,6 +79,15 @@ def _check_unique_ids(items: list[dict[str, Any]]) -> None:
         raise ValidationError(f"ids must be unique, got {ids}")
 
 
+def check_rule_types(template: dict[str, Any]) -> None:
+    allowed_types = _RULE_TYPES_BY_MODULE[template["module"]]
+    types = {item["rule"]["type"] for item in template["criteria"] if item["rule"]}
+    if not types <= allowed_types:
+        raise ValidationError(
+            f"rule types must be in {sorted(allowed_types)}, got {sorted(types)}", "criteria"
+        )
+
+
 class RuleSchema(CamelCaseSchema):
     type = fields.String(required=True, validate=validate.OneOf(list(_PARAMETERS_BY_RULE_TYPE)))
     axis = fields.String(validate=validate.OneOf(["height", "length", "width"]))
@@ -168,10 +177,5 @@ class TemplateFileSchema(CamelCaseSchema):
     )
 
     @validates_schema
-    def check_rule_types(self, template: dict[str, Any], **kwargs: Any) -> None:
-        allowed_types = _RULE_TYPES_BY_MODULE[template["module"]]
-        types = {item["rule"]["type"] for item in template["criteria"] if item["rule"]}
-        if not types <= allowed_types:
-            raise ValidationError(
-                f"rule types must be in {sorted(allowed_types)}, got {sorted(types)}", "criteria"
-            )
+    def check_rules(self, template: dict[str, Any], **kwargs: Any) -> None:
+        check_rule_types(template)

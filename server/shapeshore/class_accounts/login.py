@@ -7,8 +7,8 @@ from sqlalchemy import select
 from shapeshore.accounts import login_delay
 from shapeshore.accounts.models import User
 from shapeshore.accounts.service import AuthResult, lock_user
-from shapeshore.accounts.sessions import start_session
-from shapeshore.class_accounts.pictures import verify_pictures
+from shapeshore.accounts.sessions import revoke_user_sessions, start_session
+from shapeshore.class_accounts.pictures import generate_pictures, hash_pictures, verify_pictures
 from shapeshore.classes.events import publish_student_changed
 from shapeshore.database import db
 from shapeshore.errors import ApiError
@@ -25,6 +25,15 @@ def log_in_with_pictures(login_code: str, picture_ids: Sequence[str]) -> AuthRes
     if result := start_picture_session(user, picture_ids):
         return result
     raise ApiError(401, "invalid_credentials", "Those aren't quite your pictures. Have another go!")
+
+
+def replace_pictures(user: User) -> list[str]:
+    """Set new random pictures, clear any login delay and revoke the sessions of a locked user."""
+    picture_ids = generate_pictures()
+    user.picture_hash = hash_pictures(user.id, picture_ids)
+    login_delay.clear_login_delay(user)
+    revoke_user_sessions(user.id)
+    return picture_ids
 
 
 def start_picture_session(user: User, picture_ids: Sequence[str]) -> AuthResult | None:

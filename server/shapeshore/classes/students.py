@@ -5,10 +5,9 @@ from sqlalchemy import delete, select, update
 from shapeshore.accounts import login_delay
 from shapeshore.accounts.models import AccountType
 from shapeshore.accounts.service import lock_user
-from shapeshore.accounts.sessions import revoke_user_sessions
 from shapeshore.audit.models import AuditAction, AuditTargetType
 from shapeshore.audit.service import record_action
-from shapeshore.class_accounts.pictures import generate_pictures, hash_pictures
+from shapeshore.class_accounts.login import replace_pictures
 from shapeshore.classes.events import publish_class_changed, publish_membership_changed
 from shapeshore.classes.hidden_posts import release_hidden_posts
 from shapeshore.classes.models import ClassMember, MemberStatus
@@ -54,12 +53,8 @@ def remove_member(member: ClassMember) -> None:
 
 
 def reset_pictures(member: ClassMember) -> list[str]:
-    """Set new random pictures, clear any login delay and revoke the student's sessions."""
     _lock_class_account(member)
-    picture_ids = generate_pictures()
-    member.user.picture_hash = hash_pictures(member.user_id, picture_ids)
-    login_delay.clear_login_delay(member.user)
-    revoke_user_sessions(member.user_id)
+    picture_ids = replace_pictures(member.user)
     _record_change(member, AuditAction.RESET_PICTURES)
     db.session.commit()
     return picture_ids

@@ -26,6 +26,7 @@ class EventType(StrEnum):
     ASSIGNMENT = "assignment"
     COMPETITION = "competition"
     FRIENDS = "friends"
+    CHALLENGES = "challenges"
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -67,6 +68,9 @@ class EventPublisher:
     def publish_event(self, event_type: str, room: str, item_id: str | None) -> None:
         self._manager.emit("change", {"type": event_type, "id": item_id}, to=room)
 
+    def close_room(self, room: str) -> None:
+        self._manager.close_room(room, namespace="/")
+
 
 def init_event_publisher(app: Flask) -> None:
     app.extensions[_EXTENSION_KEY] = EventPublisher(app)
@@ -75,6 +79,11 @@ def init_event_publisher(app: Flask) -> None:
 def get_event_publisher() -> EventPublisher:
     publisher: EventPublisher = current_app.extensions[_EXTENSION_KEY]
     return publisher
+
+
+def close_room_after_commit(room: str) -> None:
+    """Remove every socket from `room`, after the events that were published before this call."""
+    call_after_commit(get_event_publisher().close_room, room)
 
 
 def publish_after_commit(event_type: EventType, room: str, item_id: UUID | None = None) -> None:

@@ -61,7 +61,10 @@ test('a 4xx carries the server’s message and field errors', async () => {
 
 test('a 401 reports the token that was refused', async () => {
   await fetchError(createErrorReply(401, 'unauthorized'));
-  expect(onUnauthorized).toHaveBeenCalledWith(token);
+  expect(onUnauthorized).toHaveBeenCalledWith(
+    token,
+    expect.objectContaining({ status: 401 }),
+  );
 });
 
 test.each([

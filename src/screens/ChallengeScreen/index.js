@@ -1,12 +1,12 @@
 import { isChallengeCompleted } from '../../components/challenges/challengeState';
 import { useChallengeResult } from '../../hooks/useChallenge';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
-import { BriefPage } from './components/BriefPage';
+import { BriefPage } from '../../components/challengeBrief/BriefPage';
 import { ChallengeSkeleton } from './components/ChallengeSkeleton';
-import { IdeasPage } from './components/IdeasPage';
+import { IdeasPage } from '../../components/challengeBrief/IdeasPage';
 import { LoadFailure } from './components/LoadFailure';
 import { ResultPage } from './components/ResultPage';
-import { useIdeasPage } from './hooks/useIdeasPage';
+import { useIdeasPage } from '../../components/challengeBrief/useIdeasPage';
 
 /**
  * Empathise is one page, and Define and Ideate share a second, so that building starts on the

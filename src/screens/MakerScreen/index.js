@@ -63,6 +63,7 @@ export function MakerScreen({ navigation, route }) {
   });
   const { error, refresh } = useQueryStatus(query);
   const [isBlockSheetVisible, setIsBlockSheetVisible] = useState(false);
+  const isModerator = useCurrentUser()?.role === 'moderator';
   const maker = query.data;
   // The server's 404 overrides a cached copy.
   const isGone = isNotFound(query.error);
@@ -104,6 +105,15 @@ export function MakerScreen({ navigation, route }) {
             icon="account-cancel-outline"
             label={text.blockMaker(maker.displayName)}
             onPress={() => setIsBlockSheetVisible(true)}
+          />
+        )}
+        {maker && isModerator && (
+          <IconButton
+            icon="account-cog"
+            label={strings.admin.account.open(maker.displayName)}
+            onPress={() =>
+              navigation.navigate('AdminAccount', { userId: maker.id })
+            }
           />
         )}
       </ScreenHeader>

@@ -5,7 +5,6 @@ import { images } from '../../assets';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
 import { MessageState } from '../../components/MessageState';
 import { PagedList } from '../../components/PagedList';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -47,6 +46,9 @@ export function ModerationScreen({ navigation }) {
         onView={() =>
           navigation.navigate('ReportedDesign', { design: item.design })
         }
+        onOpenAuthor={() =>
+          navigation.navigate('AdminAccount', { userId: item.author.id })
+        }
         onDismiss={() => sendDecision(item, 'dismiss')}
         onRemove={() => setRemoval({ item, isVisible: true })}
       />
@@ -59,13 +61,6 @@ export function ModerationScreen({ navigation }) {
         {waitingCount > 0 && (
           <Chip tone="plain" label={text.waitingCount(waitingCount)} />
         )}
-        <IconButton
-          isPlain
-          icon="trophy"
-          label={strings.competitions.judge.manage}
-          color={colors.textInverse}
-          onPress={() => navigation.navigate('Competitions')}
-        />
       </ScreenHeader>
       <PagedList
         testID="moderation-queue"

@@ -4,18 +4,16 @@ import { images } from '../../assets';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Gradient';
-import { Notice } from '../../components/Notice';
 import { PressableScale } from '../../components/PressableScale';
 import { useDeviceAccounts } from '../../hooks/useDeviceAccounts';
-import { useSession } from '../../hooks/useSession';
 import { colors, gradients, radii, sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
+import { SessionEndNotice } from './SessionEndNotice';
 import { Cloud } from './components/Cloud';
 import { DeviceAccountsButton } from './components/DeviceAccountsButton';
 
 export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
-  const { wasSessionExpired } = useSession();
   const deviceAccounts = useDeviceAccounts();
   const openClassStart = () => navigation.navigate('ClassStart');
 
@@ -48,9 +46,7 @@ export function WelcomeScreen({ navigation }) {
       <View
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}
       >
-        {wasSessionExpired && (
-          <Notice icon="shield-check" message={strings.auth.sessionExpired} />
-        )}
+        <SessionEndNotice />
         {deviceAccounts.length > 0 && (
           <DeviceAccountsButton
             accounts={deviceAccounts}

@@ -34,6 +34,10 @@ export function createChangeHandlers({ services, queryClient, invalidateKey }) {
       invalidateKey(getClassListQuery(services).queryKey);
     },
     assignment: () => invalidateKey([userId, 'challenges']),
+    challenges() {
+      invalidateKey([userId, 'challenges']);
+      invalidateKey([userId, 'moderation']);
+    },
     competition: () => invalidateKey(getCompetitionsKey(userId)),
     friends: () => invalidateKey(friendKeys.all(userId)),
     membership() {

@@ -100,7 +100,6 @@ export const competitions = {
     back: 'Back to the competition',
   },
   judge: {
-    manage: 'Manage competitions',
     draftWinners: 'Places so far',
     instructions:
       'Open an entry to see it in 3D and give it a place. Only moderators see places until you announce them.',

@@ -8,7 +8,7 @@ const removalMessages = {
 };
 
 export const moderation = {
-  title: 'Moderation',
+  title: 'Reports',
   open: count => (count > 0 ? `Moderation, ${count} waiting` : 'Moderation'),
   waitingCount: count => `${count} waiting`,
   targets: {

@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Skeleton } from '../../../components/Skeleton';
 import { radii, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { useBannerHeight } from './IllustrationBanner';
+import { useBannerHeight } from '../../../components/challengeBrief/IllustrationBanner';
 
 export function ChallengeSkeleton() {
   const navigation = useNavigation();

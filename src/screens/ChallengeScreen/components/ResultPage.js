@@ -11,16 +11,19 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDesign } from '../../../hooks/useDesign';
 import { colors, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ChallengeSummary } from './ChallengeSummary';
+import { ChallengeSummary } from '../../../components/challengeBrief/ChallengeSummary';
 import {
   GoalList,
   isCriterionMet,
 } from '../../../components/challenges/GoalList';
-import { IllustrationBanner, useBannerHeight } from './IllustrationBanner';
-import { PageLayout } from './PageLayout';
+import {
+  IllustrationBanner,
+  useBannerHeight,
+} from '../../../components/challengeBrief/IllustrationBanner';
+import { PageLayout } from '../../../components/challengeBrief/PageLayout';
 import { Reflection } from '../../../components/challenges/Reflection';
 import { SectionCard } from '../../../components/challenges/SectionCard';
-import { TeachingNotes } from './TeachingNotes';
+import { TeachingNotes } from '../../../components/challengeBrief/TeachingNotes';
 
 const text = strings.challenges.result;
 const MEDAL_SIZE = 56;

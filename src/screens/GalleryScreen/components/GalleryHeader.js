@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { MAX_FONT_SIZE_MULTIPLIER, sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { SearchField } from './SearchField';
+import { SearchField } from '../../../components/SearchField';
 
 const SMALL_PHONE_MAX_WIDTH = 375;
 const TITLE_WIDTH = 106;
@@ -24,6 +24,7 @@ export function GalleryHeader({ searchText, onChangeSearchText }) {
   );
   const field = (
     <SearchField
+      label={strings.gallery.search}
       value={searchText}
       onChangeText={onChangeSearchText}
       style={isSingleRow ? { width: fieldWidth } : styles.fullWidthField}

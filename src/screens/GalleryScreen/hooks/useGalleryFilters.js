@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-
-export const SEARCH_DEBOUNCE_MS = 300;
+import { useDebouncedText } from '../../../hooks/useDebouncedText';
 
 /** New lists every public design, so a search of the public gallery starts there if it can. */
 function getInitialSearchTab(browseTab, tabIds) {
@@ -8,17 +7,6 @@ function getInitialSearchTab(browseTab, tabIds) {
 }
 
 const normalizeSearchText = text => text.trim().replace(/^#+/, '').trim();
-
-/** `value` once it has stopped changing. An empty value takes effect at once. */
-function useDebouncedText(value) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const delayMs = value ? SEARCH_DEBOUNCE_MS : 0;
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return value ? debouncedValue : '';
-}
 
 /**
  * The Gallery's tab, search text, tag and module. A search has a tab of its own, so ending it

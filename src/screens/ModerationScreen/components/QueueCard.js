@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { RelativeTime } from '../../../components/RelativeTime';
 import { Skeleton } from '../../../components/Skeleton';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
@@ -24,6 +25,7 @@ export function QueueCard({
   isOffline,
   isLocked,
   onView,
+  onOpenAuthor,
   onDismiss,
   onRemove,
 }) {
@@ -46,6 +48,16 @@ export function QueueCard({
           {text.targets[item.targetType]} · {text.reportCount(item.reportCount)}
         </AppText>
         <RelativeTime timestamp={item.firstReportedAt} />
+        {item.author.id && (
+          <IconButton
+            isPlain
+            icon="account-cog"
+            label={strings.admin.account.open(item.author.displayName)}
+            color={colors.primary}
+            onPress={onOpenAuthor}
+            style={styles.authorButton}
+          />
+        )}
       </View>
       <ReportedContent item={item} onView={onView} />
       <View style={styles.reasons}>
@@ -109,6 +121,7 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  authorButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
   heading: { flex: 1 },
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -49,7 +49,7 @@ test('without an event, the count updates on return to the World', async () => {
 test('a moderator sees the waiting count and opens the queue', async () => {
   const { navigation } = await renderWorld({ user: { role: 'moderator' } });
   fireEvent.press(await findButton('Moderation, 1 waiting'));
-  expect(navigation.getCurrentRoute().name).toBe('Moderation');
+  expect(navigation.getCurrentRoute().name).toBe('Admin');
 });
 
 test('a maker has no moderation button, and requests no count', async () => {

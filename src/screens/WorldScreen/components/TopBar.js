@@ -61,7 +61,7 @@ export function TopBar({ user }) {
         />
       </View>
       {user.role === 'moderator' && (
-        <ModerationButton onPress={() => navigate('Moderation')} />
+        <ModerationButton onPress={() => navigate('Admin')} />
       )}
       {user.role === 'teacher' && <ClassesButton classes={user.classes} />}
       <NotificationsButton onPress={() => navigate('Notifications')} />

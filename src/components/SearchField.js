@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import {
   colors,
   fonts,
@@ -8,23 +8,29 @@ import {
   radii,
   sizes,
   spacing,
-} from '../../../theme';
-import { strings } from '../../../translations';
+} from '../theme';
+import { strings } from '../translations';
 
 const text = strings.gallery;
 const MAX_SEARCH_LENGTH = 40;
 
-export function SearchField({ value, onChangeText, style }) {
+export function SearchField({
+  label,
+  maxLength = MAX_SEARCH_LENGTH,
+  value,
+  onChangeText,
+  style,
+}) {
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" color={colors.textSecondary} style={styles.icon} />
       <TextInput
-        aria-label={text.search}
-        placeholder={text.search}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChangeText}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={maxLength}
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"

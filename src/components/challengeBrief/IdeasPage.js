@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
-import { GoalList } from '../../../components/challenges/GoalList';
+import { AppText } from '../AppText';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
+import { GoalList } from '../challenges/GoalList';
 import { IdeaPicker } from './IdeaPicker';
 import { IllustrationBanner } from './IllustrationBanner';
 import { PageLayout } from './PageLayout';
 import { PersonQuote } from './PersonQuote';
-import { SectionCard } from '../../../components/challenges/SectionCard';
+import { SectionCard } from '../challenges/SectionCard';
 import { StarHint } from './StarHint';
 import { StepHeading } from './StepHeading';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { CurriculumNotes } from '../../../components/challenges/CurriculumNotes';
-import { Icon } from '../../../components/Icon';
-import { PressableScale } from '../../../components/PressableScale';
-import { colors, radii, sizes, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { AppText } from '../AppText';
+import { CurriculumNotes } from '../challenges/CurriculumNotes';
+import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 const text = strings.challenges.teaching;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { ChallengeTags } from '../../../components/challenges/ChallengeTags';
-import { colors, spacing } from '../../../theme';
+import { AppText } from '../AppText';
+import { ChallengeTags } from '../challenges/ChallengeTags';
+import { colors, spacing } from '../../theme';
 
 export function ChallengeSummary({ challenge, hasTags = true }) {
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { RemoteImage } from '../../../components/RemoteImage';
-import { colors, radii, spacing } from '../../../theme';
+import { AppText } from '../AppText';
+import { RemoteImage } from '../RemoteImage';
+import { colors, radii, spacing } from '../../theme';
 
 const PORTRAIT_SIZE = 84;
 const TAIL_SIZE = 16;

@@ -1,9 +1,9 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { images } from '../../../assets';
-import { AppText } from '../../../components/AppText';
-import { DESIGN_STEPS } from '../../../config/designSteps';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { images } from '../../assets';
+import { AppText } from '../AppText';
+import { DESIGN_STEPS } from '../../config/designSteps';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 /** A design step's image, number and name, above `title`. */
 export function StepHeading({ stepId, title }) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getChallengeTint } from '../../../components/challenges/ChallengeIllustration';
-import { XpRewardChip } from '../../../components/challenges/XpRewardChip';
-import { DesignStepIndicator } from '../../../components/DesignStepIndicator';
-import { IconButton } from '../../../components/IconButton';
-import { PressableScale } from '../../../components/PressableScale';
-import { colors, radii, shadows, sizes, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { getChallengeTint } from '../challenges/ChallengeIllustration';
+import { XpRewardChip } from '../challenges/XpRewardChip';
+import { DesignStepIndicator } from '../DesignStepIndicator';
+import { IconButton } from '../IconButton';
+import { PressableScale } from '../PressableScale';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 /**
  * The frame of a challenge's pages: a bar with the step and the reward, `banner` on the

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { PressableScale } from '../../../components/PressableScale';
-import { colors, radii, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
+import { colors, radii, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 const APPEARANCES = [
   { fill: colors.tints.blue, accent: colors.primary },

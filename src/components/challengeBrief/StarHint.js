@@ -1,8 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { images } from '../../../assets';
-import { AppText } from '../../../components/AppText';
-import { colors, spacing } from '../../../theme';
-import { strings } from '../../../translations';
+import { images } from '../../assets';
+import { AppText } from '../AppText';
+import { colors, spacing } from '../../theme';
+import { strings } from '../../translations';
 
 export function StarHint() {
   return (

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { ChallengeIllustration } from '../../../components/challenges/ChallengeIllustration';
+import { ChallengeIllustration } from '../challenges/ChallengeIllustration';
 
 const MIN_HEIGHT = 110;
 const MAX_HEIGHT = 340;

@@ -1,0 +1,1 @@
+"""The moderator's calendar, accounts, audit log and mail digest."""

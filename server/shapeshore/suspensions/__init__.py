@@ -1,0 +1,1 @@
+"""Suspended accounts. `admin.accounts` suspends them, and sessions and the policy enforce it."""
