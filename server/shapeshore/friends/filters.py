@@ -4,13 +4,12 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, exists, or_, select
+from sqlalchemy import Select, and_, case, or_, select
 
 from shapeshore.accounts.models import User
-from shapeshore.blocks.models import Block
 from shapeshore.clock import get_current_time
 from shapeshore.friends.models import Friendship, FriendshipStatus
-from shapeshore.visibility.policy import Predicate
+from shapeshore.visibility.policy import Predicate, select_blocked_ids
 from shapeshore.visibility.viewer import Viewer
 
 # The time zone in which a date starts last.
@@ -28,13 +27,7 @@ def build_eligible_filter(viewer: Viewer) -> Predicate:
     if not viewer.is_minor:
         earliest_date = (get_current_time() + _LATEST_UTC_OFFSET).date()
         conditions.append(and_(User.login_code.is_(None), User.minor_until <= earliest_date))
-    is_blocked = exists().where(
-        or_(
-            and_(Block.blocker_id == viewer.id, Block.blocked_id == User.id),
-            and_(Block.blocker_id == User.id, Block.blocked_id == viewer.id),
-        )
-    )
-    return and_(or_(*conditions), ~is_blocked.correlate(User))
+    return and_(or_(*conditions), User.id.not_in(select_blocked_ids(viewer)))
 
 
 def select_friendships(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ...]]:

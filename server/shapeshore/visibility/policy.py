@@ -11,6 +11,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    CompoundSelect,
     SQLColumnExpression,
     and_,
     exists,
@@ -169,13 +170,18 @@ def build_not_blocked_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) 
     return and_(user_id.not_in(deleted_ids), _build_no_block_filter(viewer, user_id))
 
 
-def _build_no_block_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) -> Predicate:
-    if viewer.is_moderator:
-        return true()
-    blocked_ids = union_all(
+def select_blocked_ids(viewer: Viewer) -> CompoundSelect[tuple[UUID]]:
+    """Select the users who have a block with `viewer`, in either direction, with no exemption."""
+    return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer.id).correlate(None),
         select(Block.blocker_id).where(Block.blocked_id == viewer.id).correlate(None),
     )
+
+
+def _build_no_block_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) -> Predicate:
+    if viewer.is_moderator:
+        return true()
+    blocked_ids = select_blocked_ids(viewer)
     if exempt_ids := viewer.teacher_ids | viewer.student_ids:
         return or_(user_id.in_(exempt_ids), user_id.not_in(blocked_ids))
     return user_id.not_in(blocked_ids)
