@@ -4,7 +4,7 @@ import {
   useAdminQuery,
   useAdminWrite,
 } from '../../components/admin/useAdminQuery';
-import { PageFallback } from '../../components/assignments/PageFallback';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { ScrollPage } from '../../components/assignments/ScrollPage';
 import { TitledPage } from '../../components/assignments/TitledPage';
 import { Button } from '../../components/Button';
@@ -30,8 +30,8 @@ export function AdminAccountScreen({ navigation, route }) {
   if (!account) {
     return (
       <TitledPage title={text.title}>
-        <PageFallback
-          resource={status}
+        <QueryFallback
+          query={status}
           errorText={strings.admin.accounts.error}
           missingText={text.missing}
         />

@@ -8,7 +8,7 @@ import { useAdminQuery } from '../../components/admin/useAdminQuery';
 import { AppText } from '../../components/AppText';
 import { CardGrid } from '../../components/assignments/CardGrid';
 import { MonthCalendar } from '../../components/assignments/MonthCalendar';
-import { PageFallback } from '../../components/assignments/PageFallback';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { ScrollPage } from '../../components/assignments/ScrollPage';
 import { TitledPage } from '../../components/assignments/TitledPage';
 import { Button } from '../../components/Button';
@@ -112,8 +112,8 @@ export function ChallengeCalendarScreen({ navigation }) {
           <CardGrid>{calendar.data.map(renderDay)}</CardGrid>
         </ScrollPage>
       ) : (
-        <PageFallback
-          resource={calendar}
+        <QueryFallback
+          query={calendar}
           errorText={strings.admin.library.error}
         />
       )}

@@ -1,6 +1,6 @@
 import { getTemplatesQuery } from '../../api/admin';
 import { useAdminQuery } from '../../components/admin/useAdminQuery';
-import { PageFallback } from '../../components/assignments/PageFallback';
+import { QueryFallback } from '../../components/teaching/QueryFallback';
 import { TitledPage } from '../../components/assignments/TitledPage';
 import { strings } from '../../translations';
 import { ChallengeForm } from './components/ChallengeForm';
@@ -18,7 +18,7 @@ export function EditChallengeScreen({ route }) {
       {templates ? (
         <ChallengeForm templates={templates} {...route.params} />
       ) : (
-        <PageFallback resource={status} errorText={library.error} />
+        <QueryFallback query={status} errorText={library.error} />
       )}
     </TitledPage>
   );
