@@ -1,4 +1,7 @@
-import { WAVING_POSE } from '../../../src/components/viewport/hero/poseHero';
+import {
+  STANDING_POSE,
+  WAVING_POSE,
+} from '../../../src/components/viewport/hero/poseHero';
 import { sceneColors } from '../../../src/modeling/shapes/sceneColors';
 import { defineSceneArtwork } from '../defineSceneArtwork';
 import { addHeart, addStar } from '../props/reliefs';
@@ -16,6 +19,10 @@ function addOpenBox(batch) {
     size: [2.2, 1.5, 1.8],
     radius: 0.1,
     position: [0, 0.75, 0],
+  });
+  batch.addBox(sceneColors.darkWood, {
+    size: [1.95, 0.08, 1.55],
+    position: [0, 1.5, 0],
   });
   batch.addBox(cream, { size: [1, 0.6, 0.06], position: [0, 0.75, 0.92] });
   addStar(batch, { position: [0, 0.75, 0.98], scale: 0.22 });
@@ -37,17 +44,18 @@ function addOpenBox(batch) {
 function addPackedData(assembler) {
   const { batch } = assembler;
   addFloor(batch);
-  batch.addGroup({ position: [0.85, 0, 0.5], rotation: [0, -0.35, 0] }, () =>
-    addOpenBox(batch),
+  batch.addGroup(
+    { position: [1.15, 0, 0.4], rotation: [0, -0.2, 0], scale: 0.8 },
+    () => addOpenBox(batch),
   );
   addHero(assembler, 3, {
-    position: [-1.55, 0, 0.1],
-    yaw: 0.35,
-    pose: WAVING_POSE,
+    position: [-1.25, 0, 0.6],
+    yaw: 0.3,
+    pose: { ...STANDING_POSE, rightArmLift: 2.3, headRoll: 0.08 },
   });
   addSparkles(batch, [
-    [2.2, 3.4, 0, 0.26],
-    [0.2, 3.7, 0, 0.17],
+    [2.2, 2.9, 0, 0.26],
+    [0.5, 3.1, 0, 0.17],
   ]);
 }
 

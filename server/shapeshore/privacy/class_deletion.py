@@ -15,12 +15,14 @@ from shapeshore.classes.service import lock_class, update_class
 from shapeshore.classes.students import remove_member
 from shapeshore.database import db
 from shapeshore.notifications.models import Notification
+from shapeshore.privacy.stored_responses import erase_class
 
 
 def delete_class(school_class: SchoolClass) -> None:
     """Commit after each member. An interruption leaves an archived class, and a repeat finishes."""
     update_class(school_class, is_archived=True)
     for member in db.session.scalars(select(ClassMember).filter_by(class_id=school_class.id)).all():
+        erase_class(member.user_id, school_class.id)
         remove_member(member)
 
     lock_class(school_class)

@@ -12,6 +12,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, Text, delete, exists, func, select, update
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
+from shapeshore.accounts.models import User
 from shapeshore.accounts.system_account import SYSTEM_USER_ID
 from shapeshore.audit.models import AuditEntry
 from shapeshore.challenges.models import ChallengeSubmission
@@ -30,6 +31,7 @@ from shapeshore.media.models import Media
 from shapeshore.notifications.models import Notification
 from shapeshore.privacy.class_deletion import delete_class
 from shapeshore.privacy.counters import withdraw_likes, withdraw_maze_activity
+from shapeshore.privacy.stored_responses import erase_remix_credits
 from shapeshore.reports.models import Report, ReportStatus
 from shapeshore.sync.models import Mutation
 
@@ -106,9 +108,10 @@ def _build_report_steps(user_id: UUID) -> list[Step]:
 
 def _build_reference_steps(user_id: UUID) -> list[Step]:
     """Rows that stay, and lose their reference to the user or to the user's content."""
-    content_ids = [
+    target_ids = [
         select(key).where(owner_id == user_id)
         for key, owner_id in (
+            (User.id, User.id),
             (Design.id, Design.owner_id),
             (DesignTombstone.design_id, DesignTombstone.owner_id),
             (Maze.id, Maze.owner_id),
@@ -121,11 +124,9 @@ def _build_reference_steps(user_id: UUID) -> list[Step]:
         _build_update_step(AuditEntry.id, AuditEntry.actor_id == user_id, actor_id=None),
         *(
             _build_update_step(AuditEntry.id, AuditEntry.target_id.in_(ids), target_id=None)
-            for ids in ([user_id], *content_ids)
+            for ids in target_ids
         ),
-        _build_update_step(
-            Design.id, Design.remix_of_author_id == user_id, remix_of_author_id=None
-        ),
+        Step(select(Design.id).filter_by(remix_of_author_id=user_id), _clear_remix_credits),
         # A takedown stays in force.
         *(
             _build_update_step(
@@ -171,6 +172,13 @@ def _build_update_step(key: Column, condition: ColumnElement[bool], **values: ob
 def _delete_classes(class_ids: Sequence[UUID]) -> None:
     for class_id in class_ids:
         delete_class(db.session.get_one(SchoolClass, class_id))
+
+
+def _clear_remix_credits(remix_ids: Sequence[UUID]) -> None:
+    erase_remix_credits(remix_ids)
+    db.session.execute(
+        update(Design).where(Design.id.in_(remix_ids)).values(remix_of_author_id=None)
+    )
 
 
 def _delete_designs(design_ids: Sequence[UUID]) -> None:

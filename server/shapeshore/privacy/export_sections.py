@@ -14,7 +14,6 @@ from shapeshore.challenges.models import Challenge, ChallengeSubmission, Challen
 from shapeshore.classes.models import ClassMember, SchoolClass
 from shapeshore.comments.models import Comment
 from shapeshore.competitions.models import Competition, CompetitionEntry
-from shapeshore.database import Model
 from shapeshore.designs.models import Design, DesignSnapshot
 from shapeshore.friends.filters import select_friendships
 from shapeshore.friends.models import Friendship, FriendshipStatus
@@ -25,6 +24,7 @@ from shapeshore.mazes.models import Maze
 from shapeshore.media.models import Media
 from shapeshore.notifications.models import Notification
 from shapeshore.reports.models import Report
+from shapeshore.suspensions.models import Suspension
 from shapeshore.visibility.viewer import load_viewer
 from shapeshore.xp.models import XpEntry
 
@@ -38,6 +38,7 @@ _SINGLE_TABLE_SECTIONS = {
         "default_hero_index hero hero_design_id created_at last_active_at",
     ),
     "signed-in-devices": (LoginSession.user_id, "expires_at"),
+    "suspension": (Suspension.user_id, "reason created_at"),
     "designs": (
         Design.owner_id,
         "id title module status visibility scene_file_key thumbnail_key bounds_mm like_count "
@@ -84,7 +85,7 @@ def build_sections(user: User, requester_id: UUID) -> dict[str, Query]:
     }
 
 
-def _select_columns(model: type[Model], column_names: str) -> Query:
+def _select_columns(model: Any, column_names: str) -> Query:
     return select(*(getattr(model, name) for name in column_names.split())).select_from(model)
 
 
