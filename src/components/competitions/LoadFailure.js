@@ -4,11 +4,11 @@ import { RetryState } from '../RetryState';
 
 const text = strings.competitions.error;
 
-export function LoadFailure({ onRetry }) {
+export function LoadFailure({ title = text.title, onRetry }) {
   const { isOffline } = useSyncStatus();
   return (
     <RetryState
-      title={text.title}
+      title={title}
       message={isOffline ? text.offlineMessage : text.message}
       onRetry={onRetry}
     />

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { postDecision } from '../../api/moderation';
 import { images } from '../../assets';
 import { TitledPage } from '../../components/assignments/TitledPage';
@@ -8,14 +7,13 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ReportSheet } from '../../components/gallery/ReportSheet';
 import { MessageState } from '../../components/MessageState';
 import { runWithToast } from '../../components/runWithToast';
-import { Skeleton } from '../../components/Skeleton';
 import { ViewerPage } from '../../components/viewport/ViewerPage';
 import { useEntry, useRefreshCompetitions } from '../../hooks/useCompetitions';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { useUserServices } from '../../hooks/useUserServices';
-import { radii, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { EntryDetails } from './components/EntryDetails';
+import { EntrySkeleton } from './components/EntrySkeleton';
 
 const text = strings.competitions.entry;
 
@@ -32,9 +30,9 @@ function Fallback({ query, onBack }) {
     );
   }
   return query.error ? (
-    <LoadFailure onRetry={query.refresh} />
+    <LoadFailure title={text.errorTitle} onRetry={query.refresh} />
   ) : (
-    <Skeleton style={styles.skeleton} />
+    <EntrySkeleton />
   );
 }
 
@@ -90,7 +88,3 @@ export function CompetitionEntryScreen({ navigation, route }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flex: 1, margin: spacing.lg, borderRadius: radii.card },
-});

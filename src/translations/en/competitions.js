@@ -95,6 +95,7 @@ export const competitions = {
     report: 'Report',
     remove: 'Remove',
     hidden: 'Hidden',
+    errorTitle: 'We couldn’t load this entry',
     goneTitle: 'This entry isn’t here any more',
     goneMessage: 'There are others to look at.',
     back: 'Back to the competition',
