@@ -86,7 +86,7 @@ def test_scheduling_the_replaced_template_again_reuses_its_challenge(
 
 def test_edit_changes_no_submission(moderator, account, challenge, template):
     account.submit_challenge(challenge)
-    before, xp = account.get_challenge(challenge["id"]).json, account.get_user()["xp"]
+    before, xp = account.get_challenge(challenge["id"]).json, account.get_user().json["xp"]
 
     assert (
         put_template(moderator, template, difficulty="hard", criteria=NEW_CRITERIA).status_code
@@ -94,7 +94,7 @@ def test_edit_changes_no_submission(moderator, account, challenge, template):
     )
 
     assert account.get_challenge(challenge["id"]).json == before
-    assert account.get_user()["xp"] == xp
+    assert account.get_user().json["xp"] == xp
 
 
 def test_submission_queued_before_two_edits_keeps_its_criteria(

@@ -34,6 +34,7 @@ from shapeshore.mazes.models import Maze, MazeStatus
 from shapeshore.media.models import Media
 from shapeshore.privacy.models import AccountDeletion
 from shapeshore.reports.models import Report, ReportStatus, TargetType
+from shapeshore.suspensions.models import Suspension
 from shapeshore.visibility import teaching
 from shapeshore.visibility.viewer import Viewer
 
@@ -163,11 +164,18 @@ def build_not_blocked_filter(viewer: Viewer, user_id: SQLColumnExpression[Any]) 
 
     A block hides nothing from a moderator, or between a teacher and their own student.
     An account that is being deleted counts as blocked for every viewer, moderators included.
+    A suspended one does too, except for moderators and its own teachers.
     """
     deleted_ids = (
         select(AccountDeletion.user_id).where(AccountDeletion.user_id.is_not(None)).correlate(None)
     )
-    return and_(user_id.not_in(deleted_ids), _build_no_block_filter(viewer, user_id))
+    conditions = [user_id.not_in(deleted_ids), _build_no_block_filter(viewer, user_id)]
+    if not viewer.is_moderator:
+        suspended_ids = select(Suspension.user_id).correlate(None)
+        if viewer.student_ids:
+            suspended_ids = suspended_ids.where(Suspension.user_id.not_in(viewer.student_ids))
+        conditions.append(user_id.not_in(suspended_ids))
+    return and_(*conditions)
 
 
 def select_blocked_ids(viewer: Viewer) -> CompoundSelect[tuple[UUID]]:

@@ -9,7 +9,6 @@ import {
   useAdminQuery,
   useAdminWrite,
 } from '../../components/admin/useAdminQuery';
-import { TemplateRowSkeleton } from '../../components/assignments/TemplateRow';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MessageState } from '../../components/MessageState';
@@ -17,12 +16,12 @@ import { PagedList } from '../../components/PagedList';
 import { runWithToast } from '../../components/runWithToast';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
+import { RowSkeletons } from '../../components/teaching/QueryFallback';
 import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';
 
 const text = strings.admin.library;
-const SKELETON_ROW_COUNT = 6;
 
 function isMatch({ title, curriculumTag, module, difficulty }, search) {
   const searchableText = [
@@ -88,9 +87,7 @@ export function ChallengeLibraryScreen({ navigation, route }) {
             onPress={() => sheets.openSheet('options', item)}
           />
         )}
-        skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <TemplateRowSkeleton key={index} />
-        ))}
+        skeleton={<RowSkeletons rowHeight={84} />}
         emptyState={
           <MessageState image={images.noResults} {...text.noMatch}>
             <Button icon="plus" label={text.create} onPress={createChallenge} />

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
+import { ContactRow } from '../../components/settings/ContactRow';
 import { useSession } from '../../hooks/useSession';
 import { selectSuspensionMessage } from '../../state/currentUserSlice';
 import { strings } from '../../translations';
@@ -9,7 +10,12 @@ export function SessionEndNotice() {
   const { wasSessionExpired } = useSession();
   const suspensionMessage = useSelector(selectSuspensionMessage);
   if (suspensionMessage) {
-    return <Notice icon="pause-circle" message={suspensionMessage} />;
+    return (
+      <>
+        <Notice icon="pause-circle" message={suspensionMessage} />
+        <ContactRow />
+      </>
+    );
   }
   return wasSessionExpired ? (
     <Notice icon="shield-check" message={strings.auth.sessionExpired} />

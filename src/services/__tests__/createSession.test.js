@@ -194,6 +194,23 @@ test('a 401 ends the session, and saves before and after it are kept', async () 
   expect(fakeApi.database.designRows.size).toBe(2);
 });
 
+test('a suspension ends the session with its reason, and keeps the unsent save', async () => {
+  await signIn(ada);
+  fakeApi.overrideOnce(PUT_DESIGN, () =>
+    createErrorReply(401, 'account_suspended', 'Taking a break.'),
+  );
+  await saveDesign(ada);
+  expect(app.store.getState().currentUser).toMatchObject({
+    user: null,
+    suspensionMessage: 'Taking a break.',
+  });
+
+  await startApp();
+  await signIn(ada);
+  expect(fakeApi.database.designRows.size).toBe(1);
+  expect(app.store.getState().currentUser.suspensionMessage).toBeUndefined();
+});
+
 test.each([
   ['the next user', () => ben],
   ['the same user’s next session', () => ada],
