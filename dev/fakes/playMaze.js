@@ -13,11 +13,16 @@ export function activateControl(name) {
   fireEvent(screen.getByRole('button', { name }), 'accessibilityTap');
 }
 
-/** Runs `MAZE_LAYOUT` in 1.5 s, starting `delayMs` after the countdown, until the player has closed. */
-export async function playMaze({ delayMs = 0 } = {}) {
+/** Runs `MAZE_LAYOUT` in 1.5 s, starting `delayMs` after the countdown. */
+export async function reachExit({ delayMs = 0 } = {}) {
   await advanceTime(COUNTDOWN_MS + delayMs);
   activateControl('Go right');
   activateControl('Go down');
   await advanceTime(2000);
+}
+
+/** As `reachExit`, and waits until the player has closed. */
+export async function playMaze(options) {
+  await reachExit(options);
   await advanceTime(CELEBRATION_MS);
 }

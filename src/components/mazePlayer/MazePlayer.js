@@ -8,11 +8,14 @@ import { RunView } from './RunView';
 import { useRunController } from './useRunController';
 import { useRunState } from './useRunState';
 
+/** @typedef {{ moves: [string, number][], timeMs: number, coinsCollected: number }} RunResult */
+
 export const CELEBRATION_MS = 1300;
 
 function RunAttempt({
   layout,
   onStart,
+  onExitReached,
   onFinish,
   onQuit,
   onRestart,
@@ -39,6 +42,9 @@ function RunAttempt({
   }
 
   const reportStart = useEffectEvent(() => onStart?.());
+  const reportExit = useEffectEvent(() =>
+    onExitReached?.(controller.getResult()),
+  );
   const reportFinish = useEffectEvent(() => onFinish(controller.getResult()));
   const handleBackPress = useEffectEvent(requestQuit);
 
@@ -47,6 +53,12 @@ function RunAttempt({
       reportStart();
     }
   }, [hasStarted]);
+
+  useEffect(() => {
+    if (phase === 'finished') {
+      reportExit();
+    }
+  }, [phase]);
 
   // `onFinish` may unmount the player, which iOS does not allow while a modal is visible.
   useEffect(() => {
@@ -94,7 +106,8 @@ function RunAttempt({
  * @param {{ moves: [string, number][], maker?: object }} [props.replay] Drawn as `maker`'s hero, or the user's.
  * @param {number} [props.targetMs] The time to beat.
  * @param {() => void} [props.onStart] Runs when a countdown ends, so again after a restart.
- * @param {(result: { moves: [string, number][], timeMs: number, coinsCollected: number }) => void} props.onFinish
+ * @param {(result: RunResult) => void} [props.onExitReached] Runs at once, so that the run can be stored.
+ * @param {(result: RunResult) => void} props.onFinish Runs after the celebration.
  * @param {() => void} props.onQuit
  */
 export function MazePlayer(props) {

@@ -53,7 +53,7 @@ function MazeRun({ navigation, mazeId, mazeChallengeId }) {
     services.mazeRuns.startRun(mazeId, runIdRef.current);
   }
 
-  function finishRun(result) {
+  function storeRun(result) {
     const run = {
       ...result,
       runId: runIdRef.current,
@@ -62,7 +62,6 @@ function MazeRun({ navigation, mazeId, mazeChallengeId }) {
     };
     submitRun(run);
     setFinishedRun(run);
-    setRace(null);
   }
 
   function renderContent() {
@@ -106,7 +105,8 @@ function MazeRun({ navigation, mazeId, mazeChallengeId }) {
           replay={race.replay}
           targetMs={race.targetMs}
           onStart={startRun}
-          onFinish={finishRun}
+          onExitReached={storeRun}
+          onFinish={() => setRace(null)}
           onQuit={() => setRace(null)}
         />
       ) : (

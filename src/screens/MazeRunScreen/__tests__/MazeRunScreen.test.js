@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MazeRunScreen } from '..';
 import { createErrorReply } from '../../../../dev/fakes/createErrorReply';
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { buildSolution, MAZE_LAYOUT } from '../../../../dev/fakes/mazeFixtures';
-import { playMaze } from '../../../../dev/fakes/playMaze';
+import { playMaze, reachExit } from '../../../../dev/fakes/playMaze';
 import { pressButtons } from '../../../../dev/fakes/pressButtons';
 import { renderWithNavigation } from '../../../../dev/fakes/renderWithNavigation';
 
@@ -94,6 +94,15 @@ describe('a finished run', () => {
     expect(fakeApi.listRequests(RESULT_OPERATION)).toMatchObject([
       { params: start.params },
     ]);
+  });
+
+  test('is sent even if the screen closes during the celebration', async () => {
+    const { fakeApi, navigation } = await renderMaze();
+    await pressButtons('Run!');
+    await reachExit();
+    act(() => navigation.goBack());
+    const { params } = await waitForRequest(fakeApi, RESULT_OPERATION);
+    expect(params).toEqual(fakeApi.listRequests(START_OPERATION)[0].params);
   });
 
   test('keeps a faster personal best', async () => {
