@@ -1,6 +1,7 @@
 const packagesToTransform = [
   '(jest-)?react-native',
   '@hookform',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@react-three',

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashScreen } from './components/CrashScreen';
+import { TextScaleProvider } from './components/TextScaleProvider';
 import { ToastHost } from './components/ToastHost';
 import { RootStack } from './navigation/RootStack';
 import { DataProvider } from './state/DataProvider';
@@ -18,14 +19,16 @@ export function App({ platform }) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="dark-content" />
       <DataProvider platform={platform}>
-        <ErrorBoundary
-          FallbackComponent={CrashScreen}
-          onError={SplashScreen.hide}
-        >
-          {(areFontsLoaded || fontError) && <RootStack />}
-        </ErrorBoundary>
+        <TextScaleProvider>
+          <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={SplashScreen.hide}
+          >
+            {(areFontsLoaded || fontError) && <RootStack />}
+          </ErrorBoundary>
+          <ToastHost />
+        </TextScaleProvider>
       </DataProvider>
-      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -10,6 +10,7 @@ const PUBLIC_OPERATIONS = [
   'GET /health',
   'POST /account-deletions/lookup',
   'POST /auth/signup',
+  'GET /contact',
   'POST /auth/login',
   'POST /auth/class-login',
   'POST /auth/join-class',

@@ -32,6 +32,7 @@ export function createFakeClassTables() {
         joinCode: 'K7M2QX',
         ...createJoiningFields(fields.isJoiningOpen ?? true),
         isArchived: false,
+        isPushEnabled: false,
         studentCount: 0,
         pendingCount: 0,
         createdAt: new Date().toISOString(),

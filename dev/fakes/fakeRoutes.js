@@ -57,6 +57,10 @@ import {
   createFakeAdminRoutes,
   createFakeAdminTables,
 } from './fakeAdminRoutes';
+import {
+  createFakeSettingsRoutes,
+  createFakeSettingsTables,
+} from './fakeSettingsRoutes';
 import { createFakeSharingRoutes } from './fakeSharingRoutes';
 
 export { createErrorReply };
@@ -73,6 +77,8 @@ export function createFakeUser(fields = {}) {
     heroDesignId: null,
     role: 'maker',
     isMinor: false,
+    emailEligibility: 'none',
+    isPushAllowed: !fields.isMinor,
     level: 1,
     xp: 0,
     xpIntoLevel: 0,
@@ -103,6 +109,7 @@ export function createFakeDatabase() {
     ...createFakeFriendTables(),
     ...createFakeCompetitionTables(),
     ...createFakeAdminTables(),
+    ...createFakeSettingsTables(),
     users: new Map(),
     userIdsByToken: new Map(),
     media: new Map(),
@@ -156,6 +163,7 @@ export function createFakeRoutes(database) {
     ...createFakeDashboardRoutes(database),
     ...createFakeInsightRoutes(database),
     ...createFakeHeroRoutes(database),
+    ...createFakeSettingsRoutes(database),
     ...createFakePasswordResetRoutes(database),
     ...createFakeMazeRoutes(database),
     ...createFakePrivacyRoutes(database),

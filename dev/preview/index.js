@@ -33,7 +33,11 @@ function PreviewRoot() {
   const [credentials, setCredentials] = useState(null);
 
   useEffect(() => {
-    window.shapeshorePreview = { accounts, signIn: setCredentials };
+    window.shapeshorePreview = {
+      accounts,
+      push: platform.push,
+      signIn: setCredentials,
+    };
     window.frameElement?.dispatchEvent(new Event('previewready'));
   }, []);
 

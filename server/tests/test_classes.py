@@ -41,6 +41,7 @@ def test_new_class_is_open_for_seven_days(school_class):
         "isJoiningOpen": True,
         "joiningClosesAt": "2030-06-22T12:00:00.000Z",
         "isArchived": False,
+        "isPushEnabled": False,
         "studentCount": 0,
         "pendingCount": 0,
         "createdAt": "2030-06-15T12:00:00.000Z",

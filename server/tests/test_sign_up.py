@@ -34,6 +34,8 @@ def test_new_user_starts_at_level_1(client):
         "heroDesignId": None,
         "role": "maker",
         "isMinor": False,
+        "emailEligibility": "none",
+        "isPushAllowed": True,
         "level": 1,
         "celebratedLevel": 1,
         "timeZone": "UTC",

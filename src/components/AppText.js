@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
-import { colors, MAX_FONT_SIZE_MULTIPLIER, textStyles } from '../theme';
+import { colors, textStyles } from '../theme';
+import { useScaledTextProps } from './TextScale';
 
 /** Text in one of the theme's `textStyles`, named by `variant`. */
 export function AppText({
@@ -9,11 +10,9 @@ export function AppText({
   style,
   ...textProps
 }) {
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-      style={[textStyles[variant], { color, textAlign: align }, style]}
-      {...textProps}
-    />
+  const scaledProps = useScaledTextProps(
+    [textStyles[variant], { color, textAlign: align }, style],
+    textProps.allowFontScaling,
   );
+  return <Text {...scaledProps} {...textProps} />;
 }

@@ -1,14 +1,8 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import {
-  colors,
-  fonts,
-  MAX_FONT_SIZE_MULTIPLIER,
-  radii,
-  sizes,
-  spacing,
-} from '../theme';
+import { useScaledTextProps } from './TextScale';
+import { colors, fonts, radii, sizes, spacing } from '../theme';
 import { strings } from '../translations';
 
 const text = strings.gallery;
@@ -21,6 +15,10 @@ export function SearchField({
   onChangeText,
   style,
 }) {
+  const scaledProps = useScaledTextProps([
+    styles.input,
+    value.length > 0 && styles.filledInput,
+  ]);
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" color={colors.textSecondary} style={styles.icon} />
@@ -34,8 +32,7 @@ export function SearchField({
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-        style={[styles.input, value.length > 0 && styles.filledInput]}
+        {...scaledProps}
       />
       {value.length > 0 && (
         <IconButton

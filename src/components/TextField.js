@@ -1,18 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import {
-  colors,
-  fonts,
-  MAX_FONT_SIZE_MULTIPLIER,
-  radii,
-  sizes,
-  spacing,
-} from '../theme';
+import { colors, fonts, radii, sizes, spacing } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useScaledTextProps } from './TextScale';
 
 /** A labelled text input with its hint or error. Other props go to the TextInput. */
 export function TextField({
@@ -30,6 +24,10 @@ export function TextField({
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const scaledProps = useScaledTextProps(
+    [styles.input, inputProps.multiline && styles.multilineInput, inputStyle],
+    inputProps.allowFontScaling,
+  );
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -56,16 +54,11 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}
-          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={isPassword && !isPasswordVisible}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multilineInput,
-            inputStyle,
-          ]}
+          {...scaledProps}
           {...inputProps}
         />
         {suffix && (

@@ -20,6 +20,7 @@ import { strings } from '../translations';
 import { useUserServices } from './useUserServices';
 
 const text = strings.teaching;
+const pushText = strings.settings.push.classSetting;
 
 /** Stores a class that the server returned, and refetches the two lists that name it. */
 function storeClass(queryClient, services, schoolClass) {
@@ -121,6 +122,12 @@ export function useClassActions(classId) {
         isJoiningOpen ? text.joining.opened : text.joining.closedToast,
         classApi.patchClass,
         { isJoiningOpen },
+      ),
+    setPushEnabled: isPushEnabled =>
+      updateWithToast(
+        isPushEnabled ? pushText.enabled : pushText.disabled,
+        classApi.patchClass,
+        { isPushEnabled },
       ),
     rotateJoinCode: () =>
       updateWithToast(text.joining.rotated, classApi.rotateJoinCode),

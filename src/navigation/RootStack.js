@@ -4,10 +4,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ProgressAnnouncer } from '../components/levelUp/ProgressAnnouncer';
+import { PushListener } from '../components/push/PushListener';
 import { SheetSuppressionContext } from '../components/SheetSuppressionContext';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useIdentityCheck } from '../hooks/useIdentityCheck';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
+import { usePlatform } from '../platform/PlatformContext';
 import { StillYouScreen } from '../screens/StillYouScreen';
 import { selectDeletedUserId } from '../state/accountDeletionSlice';
 import { colors } from '../theme';
@@ -35,6 +37,7 @@ function renderRoute(route) {
 /** Screens load through inline `require`, so start-up evaluates only the first one. */
 export function RootStack() {
   const user = useCurrentUser();
+  const { push } = usePlatform();
   const { isPending, confirmIdentity } = useIdentityCheck(user);
   const deletedUserId = useSelector(selectDeletedUserId);
 
@@ -65,6 +68,7 @@ export function RootStack() {
       {isPending && <StillYouScreen user={user} onConfirm={confirmIdentity} />}
       {deletedUserId && <AccountDeletedScreen userId={deletedUserId} />}
       {user && <ProgressAnnouncer key={user.id} />}
+      {push && <PushListener isPaused={isPending} />}
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import { getApiBaseUrl } from '../config/apiBaseUrl';
 import { captureView } from './captureView';
+import { createPushService } from './createPushService';
 import { createSocket } from './createSocket';
 import { fileSystem } from './fileSystem';
 import { createNetwork } from './network';
@@ -24,6 +25,7 @@ export function createNativePlatform() {
     network: createNetwork(apiBaseUrl),
     createSocket: token => createSocket(apiBaseUrl, token),
     device: { totalMemoryBytes: totalMemory },
+    push: createPushService(AsyncStorage),
     shareFile,
     captureView,
     LinearGradient,

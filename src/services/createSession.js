@@ -9,6 +9,7 @@ import {
 import { createApiClient } from '../api/client';
 import { getMeQueryKey, patchMe } from '../api/me';
 import { postPasswordReset, postResetCodeRequest } from '../api/passwordReset';
+import { fetchContact, putDisplayName, putEmail } from '../api/settings';
 import { getTimeZone } from '../config/localDate';
 import {
   progressReceived,
@@ -249,6 +250,10 @@ export function createSession({ platform, store, persistor, queryClient }) {
     resetPassword: body => postPasswordReset(anonymousClient, body),
     signOut,
     updateProfile: changes => changeUser(client => patchMe(client, changes)),
+    changeDisplayName: displayName =>
+      changeUser(client => putDisplayName(client, displayName)),
+    addEmail: body => changeUser(client => putEmail(client, body)),
+    fetchContact: () => fetchContact(anonymousClient),
     listUnsentTitles: async () => active?.services.listUnsentTitles() ?? [],
     synchronize,
     /** Stops all network use and keeps the stored session. */

@@ -17,3 +17,6 @@ export const textStyles = {
 };
 
 export const MAX_FONT_SIZE_MULTIPLIER = 1.4;
+
+/** By the value of the text size setting. None may exceed MAX_FONT_SIZE_MULTIPLIER. */
+export const TEXT_SCALES = { normal: 1, large: 1.15, largest: 1.3 };

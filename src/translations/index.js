@@ -28,6 +28,7 @@ import { games } from './en/games';
 import { mazeBuilder } from './en/mazeBuilder';
 import { mazeRun } from './en/mazeRun';
 import { privacy } from './en/privacy';
+import { settings } from './en/settings';
 import { workshop } from './en/workshop';
 import { world } from './en/world';
 
@@ -63,6 +64,7 @@ export const strings = {
   mazeBuilder,
   mazeRun,
   privacy,
+  settings,
   workshop,
   world,
 };

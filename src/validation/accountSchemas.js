@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import Joi from 'joi';
+import { PICTURE_PASSWORD_LENGTH } from '../config/loginPictures';
 import { strings } from '../translations';
 import { createTextSchema, limitCodePointCount } from './createTextSchema';
 
@@ -43,19 +44,25 @@ const newPasswordSchema = limitCodePointCount(Joi.string(), {
   tooLongMessage: text.password.tooLong(MAX_PASSWORD_LENGTH),
 });
 
+const currentPasswordSchema = Joi.string()
+  .required()
+  .messages({ '*': text.password.empty });
+
+export const displayNameSchema = createTextSchema({
+  minLength: MIN_DISPLAY_NAME_LENGTH,
+  maxLength: MAX_DISPLAY_NAME_LENGTH,
+  tooShortMessage: text.displayName.tooShort(MIN_DISPLAY_NAME_LENGTH),
+  tooLongMessage: text.displayName.tooLong(MAX_DISPLAY_NAME_LENGTH),
+});
+
 export const signInSchema = Joi.object({
   email: emailSchema,
-  password: Joi.string().required().messages({ '*': text.password.empty }),
+  password: currentPasswordSchema,
 });
 
 export const signUpSchema = Joi.object({
   role: Joi.valid('maker', 'teacher').required(),
-  displayName: createTextSchema({
-    minLength: MIN_DISPLAY_NAME_LENGTH,
-    maxLength: MAX_DISPLAY_NAME_LENGTH,
-    tooShortMessage: text.displayName.tooShort(MIN_DISPLAY_NAME_LENGTH),
-    tooLongMessage: text.displayName.tooLong(MAX_DISPLAY_NAME_LENGTH),
-  }),
+  displayName: displayNameSchema,
   birthYear: Joi.number()
     .integer()
     .min(MIN_BIRTH_YEAR)
@@ -78,4 +85,18 @@ export const passwordResetSchema = Joi.object({
     .required()
     .messages({ '*': text.passwordReset.code.empty }),
   password: newPasswordSchema,
+});
+
+export const changePasswordSchema = Joi.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const addEmailSchema = Joi.object({
+  hasHadBirthday: Joi.boolean(),
+  email: emailSchema,
+  password: newPasswordSchema,
+  pictureIds: Joi.array()
+    .length(PICTURE_PASSWORD_LENGTH)
+    .messages({ '*': strings.settings.addEmail.picturesMissing }),
 });

@@ -33,6 +33,7 @@ import { callClassAccountRoutes } from './callClassAccountRoutes';
 import { callAssignmentRoutes } from './callAssignmentRoutes';
 import { callDashboardRoutes } from './callDashboardRoutes';
 import { callInsightRoutes } from './callInsightRoutes';
+import { callSettingsRoutes } from './callSettingsRoutes';
 import { callHeroRoutes } from './callHeroRoutes';
 import { callPasswordResetRoutes } from './callPasswordResetRoutes';
 import { callPrivacyRoutes } from './callPrivacyRoutes';
@@ -151,6 +152,7 @@ beforeAll(async () => {
   await callMazeRoutes(client, fakeApi.database);
   await callPasswordResetRoutes(client, fakeApi.database);
   await callPrivacyRoutes(client, fakeApi.database);
+  await callSettingsRoutes(client);
   await callHeroRoutes(client, fakeApi.database);
   await callInsightRoutes(client, fakeApi.database);
   await callDashboardRoutes(client, fakeApi.database);

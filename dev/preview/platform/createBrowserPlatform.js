@@ -1,4 +1,5 @@
 import { createSocket } from '../../../src/platform/createSocket';
+import { FakePushService } from '../../fakes/FakePushService';
 import { BrowserLinearGradient } from './BrowserLinearGradient';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 
@@ -69,6 +70,7 @@ export function createBrowserPlatform({ apiBaseUrl }) {
         (navigator.deviceMemory ?? DEFAULT_MEMORY_GIBIBYTES) *
         BYTES_PER_GIBIBYTE,
     },
+    push: new FakePushService(),
     shareFile,
     captureView,
     LinearGradient: BrowserLinearGradient,

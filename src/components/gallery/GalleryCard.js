@@ -1,18 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useLikeToggle } from '../../hooks/useLikeToggle';
-import {
-  colors,
-  MAX_FONT_SIZE_MULTIPLIER,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { strings } from '../../translations';
 import { AppText } from '../AppText';
 import { DesignTile, FallbackPicture } from '../DesignThumbnail';
+import { useFontScale } from '../TextScale';
 import { HeroAvatar } from '../HeroAvatar';
 import { PressableScale } from '../PressableScale';
 import { RemoteImage } from '../RemoteImage';
@@ -47,13 +41,11 @@ function LikeCount({ card, isDisabled = false }) {
 }
 
 function CardContent({ card }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // The heart lies over the footer, because a button cannot contain another.
   const likeWidth =
     HEART_SIZE +
-    text.shortCount(card.likeCount).length *
-      DIGIT_WIDTH *
-      Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER);
+    text.shortCount(card.likeCount).length * DIGIT_WIDTH * fontScale;
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '../../config/limits';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -10,6 +10,7 @@ import { ControlledTextField } from '../ControlledTextField';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { PressableScale } from '../PressableScale';
+import { ToggleIndicator } from '../ToggleIndicator';
 import { AudienceField } from './AudienceField';
 import { SettingText } from './SettingText';
 import { TagField } from './TagField';
@@ -55,14 +56,7 @@ function RemixSwitch({ control }) {
         title={text.allowRemix}
         message={text.allowRemixMessage}
       />
-      <View aria-hidden pointerEvents="none">
-        <Switch
-          value={field.value}
-          thumbColor={colors.card}
-          activeThumbColor={colors.card}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
-        />
-      </View>
+      <ToggleIndicator isChecked={field.value} />
     </PressableScale>
   );
 }

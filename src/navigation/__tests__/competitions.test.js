@@ -7,7 +7,7 @@ import { createEmptyScene } from '../../modeling/scene';
 import { CompetitionEntryScreen } from '../../screens/CompetitionEntryScreen';
 import { CompetitionsScreen } from '../../screens/CompetitionsScreen';
 import { EditCompetitionScreen } from '../../screens/EditCompetitionScreen';
-import { describeNotification } from '../../screens/NotificationsScreen/describeNotification';
+import { describeNotification } from '../../services/notifications/describeNotification';
 
 // FlashList draws nothing until it has measured native views.
 jest.mock('@shopify/flash-list', () => ({

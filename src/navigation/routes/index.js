@@ -6,6 +6,7 @@ import { MAZE_ROUTES } from './mazeRoutes';
 import { MAZE_RUN_ROUTES } from './mazeRunRoutes';
 import { MODERATOR_ROUTES } from './moderatorRoutes';
 import { PRIVACY_ROUTES } from './privacyRoutes';
+import { SETTINGS_ROUTES } from './settingsRoutes';
 import { TEACHER_ROUTES } from './teacherRoutes';
 
 export { SIGNED_OUT_ROUTES } from './signedOutRoutes';
@@ -16,6 +17,7 @@ const COMMON_ROUTES = [
   ...GAME_ROUTES,
   ...MAZE_ROUTES,
   ...MAZE_RUN_ROUTES,
+  ...SETTINGS_ROUTES,
   ...PRIVACY_ROUTES,
 ];
 

@@ -1,3 +1,5 @@
+import { PRIVACY_NOTICE_ROUTE } from './settingsRoutes';
+
 /** The first route is the initial screen. */
 export const SIGNED_OUT_ROUTES = [
   {
@@ -37,4 +39,5 @@ export const SIGNED_OUT_ROUTES = [
     getComponent: () =>
       require('../../screens/AskGrownUpScreen').AskGrownUpScreen,
   },
+  PRIVACY_NOTICE_ROUTE,
 ];

@@ -6,6 +6,7 @@ import { StepLayout } from '../../components/classAccounts/StepLayout';
 import { StepPicture } from '../../components/classAccounts/StepPicture';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
+import { PrivacyNoticeLink } from '../../components/settings/PrivacyNoticeLink';
 import { useDeviceAccounts } from '../../hooks/useDeviceAccounts';
 import { deviceAccountRemoved } from '../../state/deviceAccountsSlice';
 import { colors } from '../../theme';
@@ -36,6 +37,7 @@ export function ClassStartScreen({ navigation }) {
         <StepPicture source={images.classmates} minHeight={140} />
         <AnswerCard isReturning onPress={() => openSignIn()} />
         <AnswerCard onPress={openJoin} />
+        <PrivacyNoticeLink />
       </StepLayout>
     );
   }
@@ -68,6 +70,7 @@ export function ClassStartScreen({ navigation }) {
         onSelect={isEditing ? requestRemoval : openSignIn}
         onSelectUnlisted={() => openSignIn()}
       />
+      <PrivacyNoticeLink />
       <ConfirmSheet
         isVisible={isConfirmingRemoval}
         text={text.confirmRemove(accountToRemove?.displayName)}

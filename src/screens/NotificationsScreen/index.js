@@ -4,12 +4,15 @@ import { Button } from '../../components/Button';
 import { MessageState } from '../../components/MessageState';
 import { PagedList } from '../../components/PagedList';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import {
+  getNotificationTarget,
+  openTarget,
+} from '../../services/notifications/notificationTargets';
 import { strings } from '../../translations';
 import {
   NotificationRow,
   NotificationRowSkeleton,
 } from './components/NotificationRow';
-import { isModeratedComment } from './describeNotification';
 import { useNotificationList } from './useNotificationList';
 import { useReadMarking } from './useReadMarking';
 
@@ -33,43 +36,9 @@ export function NotificationsScreen({ navigation }) {
   const { isNew, handleViewableItemsChanged } = useReadMarking(list.items);
   const openWorkshop = () => navigation.popTo('Tabs', { screen: 'Workshop' });
 
-  /** The user's own design is in the Workshop once it has left the gallery. */
   function getPressHandler(notification) {
-    const { type, designId, classId, challenge, maze } = notification;
-    if (notification.competition) {
-      const competitionId = notification.competition.id;
-      return () => navigation.navigate('Competition', { competitionId });
-    }
-    if (challenge) {
-      return () =>
-        navigation.navigate('Challenge', { challengeId: challenge.id });
-    }
-    if (
-      ['student_joined', 'student_joined_elsewhere', 'join_requested'].includes(
-        type,
-      )
-    ) {
-      return () => navigation.navigate('Class', { classId });
-    }
-    if (type === 'join_approved') {
-      return () =>
-        navigation.popTo('Tabs', {
-          screen: 'Gallery',
-          params: { tab: 'class' },
-        });
-    }
-    if (type === 'friend_request' || type === 'friend_accepted') {
-      return () => navigation.navigate('Friends');
-    }
-    if (maze) {
-      const tab = type.startsWith('maze_challenge') ? 'challenges' : 'mine';
-      return () =>
-        navigation.popTo('Tabs', { screen: 'Games', params: { tab } });
-    }
-    if (designId) {
-      return () => navigation.navigate('SharedDesign', { designId });
-    }
-    return isModeratedComment(notification) ? undefined : openWorkshop;
+    const target = getNotificationTarget(notification);
+    return target ? () => openTarget(navigation, target) : undefined;
   }
 
   return (

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { getNotificationsQuery } from '../../api/notifications';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useUserServices } from '../../hooks/useUserServices';
-import { isSupportedType } from './describeNotification';
+import { isSupportedType } from '../../services/notifications/describeNotification';
 
 const keepFirstPage = data =>
   data && {

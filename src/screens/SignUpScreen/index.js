@@ -1,12 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { AuthFormLayout } from '../../components/AuthFormLayout';
+import { BirthdayField } from '../../components/BirthdayField';
 import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/ChoiceField';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { EmailField } from '../../components/EmailField';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
+import { PrivacyNoticeLink } from '../../components/settings/PrivacyNoticeLink';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useSession } from '../../hooks/useSession';
 import { strings } from '../../translations';
@@ -16,7 +19,6 @@ import {
   MIN_PASSWORD_LENGTH,
   signUpSchema,
 } from '../../validation/accountSchemas';
-import { ChoiceField } from './components/ChoiceField';
 
 const text = strings.auth;
 
@@ -30,10 +32,6 @@ const DEFAULT_VALUES = {
 const ROLE_OPTIONS = [
   { value: 'maker', label: text.role.maker, icon: 'cube-outline' },
   { value: 'teacher', label: text.role.teacher, icon: 'school' },
-];
-const BIRTHDAY_OPTIONS = [
-  { value: true, label: text.birthday.yes, icon: 'cake-variant' },
-  { value: false, label: text.birthday.no, icon: 'calendar-clock' },
 ];
 
 export function SignUpScreen({ navigation, route }) {
@@ -94,12 +92,7 @@ export function SignUpScreen({ navigation, route }) {
         }
       />
       {isBoundaryBirthYear(watch('birthYear'), watch('role')) && (
-        <ChoiceField
-          control={control}
-          name="hasHadBirthday"
-          label={text.birthday.label}
-          options={BIRTHDAY_OPTIONS}
-        />
+        <BirthdayField control={control} />
       )}
       {needsClassCode ? (
         <>
@@ -136,6 +129,7 @@ export function SignUpScreen({ navigation, route }) {
           />
         </>
       )}
+      <PrivacyNoticeLink />
       <ConfirmSheet
         isVisible={isConfirmingLeave}
         text={text.discard}

@@ -10,6 +10,7 @@ import { createInvalidator } from './createInvalidator';
 export function createRealtime({ platform, queryClient }) {
   const subscriberCountsByDesignId = new Map();
   const { invalidateKey, cancelPending } = createInvalidator(queryClient);
+  const changeListeners = new Set();
   let isInBackground = false;
   let active = null;
 
@@ -41,7 +42,10 @@ export function createRealtime({ platform, queryClient }) {
       queryClient,
       invalidateKey,
     });
-    socket.on('change', ({ type, id }) => handlers[type]?.(id));
+    socket.on('change', change => {
+      handlers[change.type]?.(change.id);
+      changeListeners.forEach(listener => listener(change));
+    });
     let hasConnected = false;
     socket.on('connect', () => {
       // The server forgets subscriptions, and replays no event.
@@ -108,5 +112,17 @@ export function createRealtime({ platform, queryClient }) {
     };
   }
 
-  return { start, stop, setIsInBackground, subscribeToDesign };
+  /** Reports each `{ type, id }` event, until the returned function is called. */
+  function subscribeToChanges(listener) {
+    changeListeners.add(listener);
+    return () => changeListeners.delete(listener);
+  }
+
+  return {
+    start,
+    stop,
+    setIsInBackground,
+    subscribeToDesign,
+    subscribeToChanges,
+  };
 }

@@ -10,6 +10,7 @@ import { useClassActions } from '../../../hooks/useClassActions';
 import { useDeleteClass } from '../../../hooks/useDeleteClass';
 import { strings } from '../../../translations';
 import { useSignInCardSharing } from '../useSignInCardSharing';
+import { ClassPushSwitch } from './ClassPushSwitch';
 
 const { settings: text, joining: joiningText } = strings.teaching;
 const deleteText = strings.privacy.deleteClass;
@@ -76,7 +77,9 @@ export function ClassSheets({ schoolClass, sheets }) {
         {...getSheetProps('settings')}
         title={text.title}
         options={options}
-      />
+      >
+        {!isArchived && <ClassPushSwitch schoolClass={schoolClass} />}
+      </OptionsSheet>
       <Sheet {...getSheetProps('joining')} title={joiningText.title}>
         <JoiningNotice schoolClass={schoolClass} />
         <AsyncButton

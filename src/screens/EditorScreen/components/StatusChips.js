@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { useFontScale } from '../../../components/TextScale';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import {
   getDimensions,
@@ -34,7 +35,7 @@ export function StatusChips({
   hasSize,
 }) {
   const { isOffline } = useSyncStatus();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useFontScale() > 1;
   const subscribe = useCallback(
     listener => {
       const unsubscribeFromDocument = document.subscribe(listener);

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { MAX_FONT_SIZE_MULTIPLIER, sizes, spacing } from '../../../theme';
+import { useFontScale } from '../../../components/TextScale';
+import { sizes, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { SearchField } from '../../../components/SearchField';
 
@@ -13,11 +14,11 @@ const MAX_FIELD_WIDTH = 360;
  * width decides, because a keyboard can change the height, and moving the field would blur it.
  */
 export function GalleryHeader({ searchText, onChangeSearchText }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isSingleRow =
     width <= SMALL_PHONE_MAX_WIDTH || width >= sizes.tabletMinWidth;
-  const titleWidth =
-    TITLE_WIDTH * Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER);
+  const titleWidth = TITLE_WIDTH * fontScale;
   const fieldWidth = Math.min(
     MAX_FIELD_WIDTH,
     width - titleWidth - 2 * spacing.lg,

@@ -8,7 +8,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { useRelativeTime } from '../../../hooks/useRelativeTime';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { describeNotification } from '../describeNotification';
+import { describeNotification } from '../../../services/notifications/describeNotification';
 import { ICON_SIZE, NotificationIcon } from './NotificationIcon';
 
 const THUMBNAIL_SIZE = 60;

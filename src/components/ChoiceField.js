@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { FieldMessage } from '../../../components/FieldMessage';
-import { Icon } from '../../../components/Icon';
-import { PressableScale } from '../../../components/PressableScale';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { FieldMessage } from './FieldMessage';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { colors, radii, sizes, spacing } from '../theme';
 
 /** A radio group for the react-hook-form field `name`. */
 export function ChoiceField({ control, name, label, options }) {
