@@ -57,7 +57,7 @@ test('data download', async ({ page }) => {
   await stubReply(page, EXPORT_URL, () => ({ dataExport }));
   await getButton(page, 'Try again').dispatchEvent('click');
   await getButton(page, 'Pack the data').waitFor();
-  await captureAllSizes(page, 'data-download', 'start');
+  await capture('start');
   dataExport = { id: 'export', status: 'preparing', percent: 42 };
   await tapButtons(page, 'Pack the data');
   await capture('preparing');
@@ -109,7 +109,7 @@ test('deleting a class account', async ({ page }) => {
   await capture('done');
 });
 
-test("a teacher's deletions", async ({ page }) => {
+test("deleting a student and a class", async ({ page }) => {
   const capture = state => captureScreenshot(page, 'delete-account', state);
   const teacher = await createTeacher();
   const schoolClass = await createClass(teacher);
@@ -129,7 +129,7 @@ test("a teacher's deletions", async ({ page }) => {
   await tapButtons(page, 'Back', 'Continue');
   await submitDeletionPassword(page, 'not my password');
   await page.getByText('Nothing was deleted.').waitFor();
-  await captureAllSizes(page, 'delete-account', 'wrong-password');
+  await capture('wrong-password');
   await submitDeletionPassword(page, teacher.password);
   await getButton(page, 'Done').waitFor();
   await capture('student-done');
@@ -140,4 +140,15 @@ test("a teacher's deletions", async ({ page }) => {
   await tapButtons(page, 'Delete class');
   await page.getByText('Class deleted').waitFor();
   await captureScreenshot(page, 'classes', 'class-deleted');
+});
+
+test("a teacher's own deletion", async ({ page }) => {
+  await openAppSignedIn(page, await createTeacher());
+  await openAccountDeletion(page);
+  await captureScreenshot(page, 'delete-account', 'teacher');
+  await tapButtons(page, 'Continue');
+  await goOffline(page);
+  await submitDeletionPassword(page, 'a password');
+  await page.getByText("We couldn't reach Shapeshore").waitFor();
+  await captureAllSizes(page, 'delete-account', 'password-offline');
 });

@@ -12,10 +12,10 @@ const CATEGORY_STYLES = {
   device: { icon: 'cellphone', tint: green },
   classes: { icon: 'school', tint: violet },
 };
-const MIN_PICTURE_SIZE = 88;
+const MIN_PICTURE_SIZE = 72;
 const MAX_PICTURE_SIZE = 300;
 // The header, the heading, four rows and two buttons.
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 590;
 
 /** A picture and a heading above the kinds of data. `labels` has each row's text, by category. */
 export function DataSummary({ image, tint, title, message, labels }) {
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   picture: { alignSelf: 'center' },
   disc: { position: 'absolute', inset: '5%', borderRadius: radii.pill },
   card: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.card,

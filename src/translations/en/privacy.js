@@ -5,9 +5,7 @@ export const privacy = {
     prompt: name =>
       name ? `A copy of ${name}'s work` : 'Take a copy of everything',
     hint: name =>
-      `One ZIP file holds everything Shapeshore keeps about ${
-        name ? 'them' : 'you'
-      }.`,
+      `Everything we keep about ${name ? 'them' : 'you'}, in one file.`,
     contents: {
       designs: 'Designs, pictures and mazes',
       progress: 'Challenges, XP and badges',
@@ -40,7 +38,7 @@ export const privacy = {
     prompt: name => (name ? `Delete ${name}'s account?` : 'Leaving for good?'),
     hint: "All of this will go, and it can't be brought back.",
     consequences: {
-      designs: 'Designs and mazes, shared ones too',
+      designs: 'Every design and maze',
       progress: 'XP, level, badges and stars',
       social: 'Comments, likes and friends',
       device: 'Work saved on this device',

@@ -14,9 +14,13 @@ export function PicturesStep({ onConfirm, ...layoutProps }) {
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
 
+  function changePictures(newPictureIds) {
+    setPictureIds(newPictureIds);
+    setErrorMessage(null);
+  }
+
   async function submitPictures() {
     setIsSending(true);
-    setErrorMessage(null);
     try {
       await onConfirm({ pictureIds });
     } catch (error) {
@@ -49,7 +53,7 @@ export function PicturesStep({ onConfirm, ...layoutProps }) {
       <PicturePad
         pictureIds={pictureIds}
         isDisabled={isSending}
-        onChange={setPictureIds}
+        onChange={changePictures}
       />
     </StepLayout>
   );
