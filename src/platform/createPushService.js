@@ -66,6 +66,10 @@ export function createPushService(keyValueStore) {
     }
   }
 
+  async function emitInitialPress() {
+    emitPress((await notifee.getInitialNotification())?.notification);
+  }
+
   async function loadToken() {
     const token = (await keyValueStore.getItem(TOKEN_KEY)) ?? createUuid();
     await keyValueStore.setItem(TOKEN_KEY, token);
@@ -76,11 +80,8 @@ export function createPushService(keyValueStore) {
   notifee.onBackgroundEvent(handleEvent);
   // On iOS, the tap that started the app is a foreground event.
   if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then(
-      initial => emitPress(initial?.notification),
-      // The app then opens on its first screen.
-      () => {},
-    );
+    // After a failure, the app opens on its first screen.
+    emitInitialPress().catch(() => {});
   }
 
   return {
