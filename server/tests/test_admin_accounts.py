@@ -10,6 +10,7 @@ from tests.admin_support import (
     suspend_account,
 )
 from tests.class_support import post_class_login, remove_student
+from tests.friend_support import list_friend_ids, make_friends
 from tests.gallery_support import get_detail, get_maker, list_ids
 from tests.moderation_support import add_comment, create_shared_design, list_comments, send_decision
 from tests.support import assert_error, build_sign_up_body
@@ -78,6 +79,16 @@ def test_shared_content_is_hidden_until_the_suspension_is_lifted(moderator, acco
 
     lift_suspension(moderator, account)
     assert read_visibility() == [True] * 4
+
+
+def test_friend_is_hidden_until_the_suspension_is_lifted(moderator, account, other_account):
+    make_friends(account, other_account)
+
+    suspend_account(moderator, account)
+    assert list_friend_ids(other_account) == {}
+
+    lift_suspension(moderator, account)
+    assert list_friend_ids(other_account) == {"friends": [account.user["id"]]}
 
 
 def test_moderator_cannot_be_suspended(moderator):

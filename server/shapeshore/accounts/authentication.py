@@ -13,8 +13,6 @@ from shapeshore.errors import ApiError
 from shapeshore.extensions import jwt
 from shapeshore.suspensions.errors import find_suspension_error
 
-_CHALLENGE_HEADERS = {"WWW-Authenticate": "Bearer"}
-
 
 def get_current_session() -> LoginSession:
     """Return the session of a request that passed `jwt_required`."""
@@ -34,17 +32,17 @@ def _load_session(header: dict[str, Any], claims: dict[str, Any]) -> LoginSessio
 @jwt.user_lookup_error_loader
 def _build_revoked_response(header: dict[str, Any], claims: dict[str, Any]) -> Response:
     """The token's signature is valid, so its holder may learn of the account's suspension."""
-    error = find_suspension_error(UUID(claims["sub"]), 401)
-    if error is None:
-        return _build_unauthorized_response()
-    error.headers = _CHALLENGE_HEADERS
-    return build_error_response(error)
+    return _build_challenge_response(find_suspension_error(UUID(claims["sub"]), 401))
 
 
 @jwt.unauthorized_loader
 @jwt.invalid_token_loader
 @jwt.expired_token_loader
 def _build_unauthorized_response(*details: object) -> Response:
-    return build_error_response(
-        ApiError(401, "unauthorized", "Please sign in again.", headers=_CHALLENGE_HEADERS)
-    )
+    return _build_challenge_response()
+
+
+def _build_challenge_response(error: ApiError | None = None) -> Response:
+    response = build_error_response(error or ApiError(401, "unauthorized", "Please sign in again."))
+    response.headers["WWW-Authenticate"] = "Bearer"
+    return response

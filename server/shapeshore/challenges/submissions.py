@@ -168,7 +168,7 @@ def _get_evaluated_criteria(
 ) -> list[dict[str, Any]]:
     """Return the newest version of the template's criteria of which `results` name each once."""
     result_ids = sorted(result["criterion_id"] for result in results)
-    for criteria in reversed([*template.earlier_criteria, template.criteria]):
+    for criteria in [template.criteria, *template.earlier_criteria[::-1]]:
         if result_ids == sorted(criterion["id"] for criterion in criteria):
             return criteria
     expected_ids = [criterion["id"] for criterion in template.criteria]

@@ -9,6 +9,7 @@ from sqlalchemy import Select, and_, case, or_, select
 from shapeshore.accounts.models import User
 from shapeshore.clock import get_current_time
 from shapeshore.friends.models import Friendship, FriendshipStatus
+from shapeshore.suspensions.models import Suspension
 from shapeshore.visibility.policy import Predicate, select_blocked_ids
 from shapeshore.visibility.viewer import Viewer
 
@@ -27,7 +28,11 @@ def build_eligible_filter(viewer: Viewer) -> Predicate:
     if not viewer.is_minor:
         earliest_date = (get_current_time() + _LATEST_UTC_OFFSET).date()
         conditions.append(and_(User.login_code.is_(None), User.minor_until <= earliest_date))
-    return and_(or_(*conditions), User.id.not_in(select_blocked_ids(viewer)))
+    return and_(
+        or_(*conditions),
+        User.id.not_in(select_blocked_ids(viewer)),
+        User.id.not_in(select(Suspension.user_id).correlate(None)),
+    )
 
 
 def select_friendships(viewer: Viewer, *columns: Any) -> Select[*tuple[Any, ...]]:
