@@ -109,7 +109,7 @@ test('deleting a class account', async ({ page }) => {
   await capture('done');
 });
 
-test("deleting a student and a class", async ({ page }) => {
+test('deleting a student and a class', async ({ page }) => {
   const capture = state => captureScreenshot(page, 'delete-account', state);
   const teacher = await createTeacher();
   const schoolClass = await createClass(teacher);
