@@ -7,18 +7,33 @@ import {
   expect,
   getButton,
   openAppSignedIn,
+  openSettings,
   publishSampleDesign,
   requestApi,
   selectTab,
   submitSignInForm,
   test,
 } from './support';
+import { openAppAsStudent } from './support/classAccounts';
+import {
+  createClass,
+  createTeacher,
+  joinClass,
+  updateClass,
+} from './support/classes';
+import { sendLike } from './support/notifications';
 import {
   listDeviceTraces,
   openAccountDeletion,
   openDataDownload,
   submitDeletionPassword,
 } from './support/privacy';
+import {
+  getAlertsSwitch,
+  listDisplayedTitles,
+  pressFirstMessage,
+} from './support/push';
+import { publishToClass } from './support/teaching';
 
 const JOB_TIMEOUT_MS = 20_000;
 
@@ -84,4 +99,49 @@ test('a maker deletes their account, from the server and the device', async ({
   await getButton(page, 'Done').tap();
   await submitSignInForm(page, account);
   await expect(page.getByText("don't match")).toBeVisible();
+});
+
+test('a minor has push only while the teacher enables it', async ({ page }) => {
+  const teacher = await createTeacher();
+  const schoolClass = await createClass(teacher);
+  const student = await joinClass(schoolClass);
+  const classmate = await joinClass(schoolClass, { displayName: 'Brave Fox' });
+  const designId = await publishToClass(student, schoolClass, 'moon-rocket', {
+    title: 'Moon rocket',
+  });
+  await openAppAsStudent(page, student);
+  await openSettings(page);
+  await expect(getAlertsSwitch(page)).toBeDisabled();
+  await expect(
+    requestApi('PUT', '/me/push-token', {
+      account: student,
+      body: { token: 'a-device-push-token' },
+    }),
+  ).rejects.toThrow('push_not_allowed');
+
+  await updateClass(teacher, schoolClass, { isPushEnabled: true });
+  await expect(getAlertsSwitch(page)).toBeEnabled();
+  await expect(getAlertsSwitch(page)).not.toBeChecked();
+  await Promise.all([
+    page.waitForResponse(
+      response =>
+        response.url().endsWith('/me/push-token') &&
+        response.request().method() === 'PUT' &&
+        response.ok(),
+    ),
+    getAlertsSwitch(page).tap(),
+  ]);
+  await sendLike(classmate, designId);
+  await expect
+    .poll(() => listDisplayedTitles(page), { timeout: JOB_TIMEOUT_MS })
+    .toEqual([`${classmate.user.displayName} liked Moon rocket`]);
+  await pressFirstMessage(page);
+  await expect(
+    page.getByRole('heading', { name: 'Moon rocket' }),
+  ).toBeVisible();
+
+  await getButton(page, 'Back').tap();
+  await updateClass(teacher, schoolClass, { isPushEnabled: false });
+  await expect(getAlertsSwitch(page)).toBeDisabled();
+  await expect(getAlertsSwitch(page)).not.toBeChecked();
 });

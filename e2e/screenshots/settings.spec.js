@@ -13,6 +13,7 @@ import {
 } from '../support';
 import { openAppAsStudent } from '../support/classAccounts';
 import { createClass, createTeacher, joinClass } from '../support/classes';
+import { startNewDesign } from '../support/editor';
 import { getAlertsSwitch } from '../support/push';
 import { closeSheet, openClassDashboard } from '../support/teaching';
 
@@ -72,16 +73,7 @@ test('the largest text on a small phone', async ({ page }) => {
     await selectTab(page, name);
     await captureScreenshot(page, 'largest-text', name.toLowerCase());
   }
-  await page
-    .getByRole('button', { name: /design/i })
-    .last()
-    .tap();
-  await captureScreenshot(page, 'largest-text', 'new-design');
-  await page
-    .getByRole('button', { name: /^Blocker/ })
-    .last()
-    .tap();
-  await getButton(page, 'Undo').waitFor();
+  await startNewDesign(page);
   await captureScreenshot(page, 'largest-text', 'editor');
 });
 
@@ -93,9 +85,9 @@ test('a class account in the year that it turns 13', async ({ page }) => {
   await scrollToText(page, 'Text size');
   await captureScreenshot(page, 'settings', 'class-account');
   await getButton(page, 'Add an email').tap();
-  await page.getByRole('radio', { name: /^No/ }).tap();
+  await page.getByRole('radio', { name: 'Not yet' }).tap();
   await captureScreenshot(page, 'add-email', 'too-young');
-  await page.getByRole('radio', { name: /^Yes/ }).tap();
+  await page.getByRole('radio', { name: 'Yes' }).tap();
   await captureScreenshot(page, 'add-email', 'form');
   await getButton(page, 'Add my email').tap();
   await scrollToText(page, 'Add my email');

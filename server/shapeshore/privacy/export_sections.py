@@ -37,7 +37,7 @@ _SINGLE_TABLE_SECTIONS = {
         "id display_name email login_code friend_code role birth_year minor_until time_zone xp "
         "default_hero_index hero hero_design_id created_at last_active_at",
     ),
-    "signed-in-devices": (LoginSession.user_id, "expires_at"),
+    "signed-in-devices": (LoginSession.user_id, "expires_at push_token"),
     "suspension": (Suspension.user_id, "reason created_at"),
     "designs": (
         Design.owner_id,

@@ -89,8 +89,8 @@ export const settings = {
       audience: {
         title: 'Who can see it',
         points: [
-          'Other makers only see the designs and mazes that you share.',
-          'With a class account, you share with your class. Everyone else sees “A young maker”, not your name.',
+          'Other makers can see your maker name, hero and level, with your likes, comments, maze times and whatever you share.',
+          'With a class account, you share only with your class. Makers outside it see “A young maker”, not your name.',
           'Our safety team can look up your account and see what you share, to keep everyone safe.',
         ],
       },
