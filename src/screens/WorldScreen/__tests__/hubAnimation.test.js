@@ -2,6 +2,7 @@ import { useThree } from '@react-three/fiber';
 import renderer from '@react-three/test-renderer';
 import { useLayoutEffect } from 'react';
 import { PerspectiveCamera } from 'three';
+import { DEFAULT_HEROES } from '../../../components/viewport/hero/defaultHeroes';
 import { HubScene } from '../components/HubScene';
 
 const camera = new PerspectiveCamera();
@@ -17,7 +18,11 @@ async function mountHubScene({ isAnimated }) {
   const { unmount } = await renderer.create(
     <>
       <InvalidateSpy />
-      <HubScene heroIndex={0} camera={camera} isAnimated={isAnimated} />
+      <HubScene
+        character={DEFAULT_HEROES[0]}
+        camera={camera}
+        isAnimated={isAnimated}
+      />
     </>,
   );
   invalidate.mockClear();
