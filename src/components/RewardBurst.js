@@ -42,7 +42,7 @@ function Particle({ particle: { x, y, rotationDeg, color }, progress }) {
 }
 
 /** Springs `children` into view, and scatters confetti from behind them. */
-export function RewardBurst({ children }) {
+export function RewardBurst({ hasConfetti = true, children }) {
   const progress = useSharedValue(0);
   const rewardStyle = useAnimatedStyle(() => ({
     transform: [
@@ -58,9 +58,10 @@ export function RewardBurst({ children }) {
   return (
     <View aria-hidden style={styles.stage}>
       <View style={styles.halo} />
-      {PARTICLES.map((particle, index) => (
-        <Particle key={index} particle={particle} progress={progress} />
-      ))}
+      {hasConfetti &&
+        PARTICLES.map((particle, index) => (
+          <Particle key={index} particle={particle} progress={progress} />
+        ))}
       <Animated.View style={rewardStyle}>{children}</Animated.View>
     </View>
   );

@@ -144,6 +144,7 @@ test('a teacher hides an entry and can restore it', async () => {
   });
   await pressButtons('Tidy bot by Sam', /^Hide/);
   await screen.findByText('Restore');
+  expect(screen.getByText('Hidden')).toBeOnTheScreen();
   expect(app.fakeApi.database.competitionEntries[0].status).toBe('hidden');
 });
 

@@ -19,6 +19,7 @@ export const mazeRun = {
   headlines: {
     finished: 'You made it!',
     personalBest: 'New personal best!',
+    refused: "This run didn't count",
     challengeBeaten: 'Challenge beaten!',
   },
   challenge: {

@@ -27,6 +27,7 @@ export function EntryDetails({ entry, onReport, onRemove }) {
         {entry.placement && !canAward && (
           <Chip tone="xp" icon="trophy" label={text.place(entry.placement)} />
         )}
+        {isHidden && <Chip icon="eye-off-outline" label={text.entry.hidden} />}
         {isJudge && (
           <IconButton
             icon="trash-can-outline"
@@ -48,6 +49,7 @@ export function EntryDetails({ entry, onReport, onRemove }) {
           classId={entry.hideClassId}
           target={{ targetType: 'entry', targetId: entry.id }}
           isHidden={isHidden}
+          style={styles.hideButton}
         />
       )}
     </>
@@ -57,4 +59,5 @@ export function EntryDetails({ entry, onReport, onRemove }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   maker: { flex: 1 },
+  hideButton: { marginTop: spacing.sm },
 });

@@ -130,6 +130,7 @@ describe('a finished run', () => {
     );
     await finishRun();
     await screen.findByText("That run can't count.");
+    expect(await findHeading("This run didn't count")).toBeTruthy();
     expect(
       screen.getByRole('button', { name: 'Send to a friend' }),
     ).toBeDisabled();

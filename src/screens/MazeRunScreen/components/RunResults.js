@@ -19,14 +19,15 @@ import { UploadNotice } from './UploadNotice';
 
 const text = strings.mazeRun;
 
-function ResultHeader({ headline, timeMs }) {
+function ResultHeader({ upload, timeMs }) {
+  const headline = chooseHeadline(upload);
   const paddingTop = useSafeAreaInsets().top;
   const time = formatRunTime(timeMs);
   useAnnouncement(`${headline} ${time}`);
   return (
     <Gradient direction="diagonal" style={[pageStyles.header, { paddingTop }]}>
       <StatusBar barStyle="light-content" />
-      <RewardBurst>
+      <RewardBurst hasConfetti={upload.status !== 'refused'}>
         <HeroFigure maker={useCurrentUser()} height={160} />
       </RewardBurst>
       <View style={styles.headline}>
@@ -46,7 +47,10 @@ function ResultHeader({ headline, timeMs }) {
   );
 }
 
-function chooseHeadline(result) {
+function chooseHeadline({ status, result }) {
+  if (status === 'refused') {
+    return text.headlines.refused;
+  }
   if (result?.mazeChallenge && result.timeMs < result.mazeChallenge.targetMs) {
     return text.headlines.challengeBeaten;
   }
@@ -135,9 +139,7 @@ export function RunResults({
 
   return (
     <MazePage
-      header={
-        <ResultHeader headline={chooseHeadline(result)} timeMs={timeMs} />
-      }
+      header={<ResultHeader upload={upload} timeMs={timeMs} />}
       footer={footer}
     >
       <UploadNotice upload={upload} onRetry={onRetryUpload} />
