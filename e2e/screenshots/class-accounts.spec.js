@@ -21,13 +21,20 @@ import {
   createTeacher,
   joinClass,
   PICTURE_IDS,
+  requestMembership,
   updateStudent,
 } from '../support/classes';
-import { getGalleryCard, publishSampleDesign } from '../support/gallery';
+import {
+  getGalleryCard,
+  hideSharedDesign,
+  publishSampleDesign,
+} from '../support/gallery';
+import { sendRemix } from '../support/notifications';
 import { acceptRules, closeShareSheet } from '../support/sharing';
 
 const WRONG_PICTURE_IDS = ['apple', 'boat', 'duck'];
 const FAILURE_COUNT_BEFORE_DELAY = 5;
+const DEVICE_ACCOUNT_COUNT = 12;
 
 test('joining a class', async ({ page }) => {
   const schoolClass = await createClass(await createTeacher());
@@ -186,4 +193,54 @@ test('an email account joins a class', async ({
   await acceptRules(page);
   await page.getByRole('radio', { name: 'Everyone' }).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'class-share', 'audiences');
+});
+
+test('designs from a former class', async ({ page }) => {
+  const teacher = await createTeacher();
+  const schoolClass = await createClass(teacher);
+  const student = await joinClass(schoolClass);
+  const classmate = await joinClass(schoolClass);
+  const publishToClass = (account, sampleName, title) =>
+    publishSampleDesign(account, sampleName, { title, visibility: 'class' });
+  await sendRemix(
+    student,
+    await publishToClass(classmate, 'bath-duck', 'Duck'),
+  );
+  const designId = await publishToClass(student, 'tiny-house', 'Tiny house');
+  await hideSharedDesign(student, designId);
+  await requestMembership(student, await createClass(teacher, 'Year 5 Herons'));
+  const studentRoute = `/classes/${schoolClass.id}/students/${student.user.id}`;
+  await requestApi('DELETE', studentRoute, { account: teacher });
+  await openAppAsStudent(page, student);
+  await selectTab(page, 'Workshop');
+  await getButton(page, 'Options for Tiny house').tap();
+  await page.getByText('a class you are not in now').waitFor();
+  await captureScreenshot(page, 'class-share', 'former-class');
+  await closeShareSheet(page, 'Close');
+  await getButton(page, /^Options for .*Duck/).tap();
+  await getButton(page, 'Share').tap();
+  await page.getByText('This one stays with you').waitFor();
+  await captureScreenshot(page, 'class-share', 'former-class-remix');
+});
+
+test('a device with many accounts', async ({ page }) => {
+  const schoolClass = await createClass(await createTeacher());
+  const students = await Promise.all(
+    Array.from({ length: DEVICE_ACCOUNT_COUNT }, (_, index) =>
+      joinClass(schoolClass, { defaultHeroIndex: index % 6 }),
+    ),
+  );
+  const accountsById = Object.fromEntries(
+    students.map(({ user }) => [user.id, user]),
+  );
+  // redux-persist serializes each slice separately.
+  await page.addInitScript(
+    state => localStorage.setItem('persist:root', state),
+    JSON.stringify({ deviceAccounts: JSON.stringify(accountsById) }),
+  );
+  await openApp(page);
+  await getButton(page, 'Find your hero').waitFor();
+  await captureScreenshot(page, 'welcome', 'many-device-accounts');
+  await getButton(page, 'Find your hero').tap();
+  await captureAllSizes(page, 'class-start', 'many-device-accounts');
 });

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import {
   API_URL,
   captureScreenshot,
@@ -24,7 +26,7 @@ import {
   sendPlacement,
   uploadPicturedDesign,
 } from '../support/competitions';
-import { openNotifications } from '../support/notifications';
+import { openNotifications, sendDecision } from '../support/notifications';
 import { captureAllSizes, holdThenFailRequests } from '../support/screenshots';
 
 const createStudent = async () =>
@@ -138,4 +140,77 @@ test('judging and results', async ({ page, account, openDevice }) => {
   });
   await page.getByText(/isn’t here any more/).waitFor();
   await captureScreenshot(page, 'competition-entry', 'gone');
+});
+
+/** Enters a new student's design in this month's competition. */
+async function createClassEntry() {
+  const teacher = await createTeacher();
+  const schoolClass = await createClass(teacher);
+  const student = await joinClass(schoolClass);
+  const { competitions } = await requestApi('GET', '/competitions', {
+    account: student,
+  });
+  const currentMonth = dayjs().format('YYYY-MM');
+  const entry = await enterSampleDesign(
+    student,
+    competitions.find(({ month }) => month.startsWith(currentMonth)),
+    'homework-bot',
+    'Robot of doom',
+  );
+  return { teacher, schoolClass, student, entry };
+}
+
+test('a teacher hides an entry', async ({ page }) => {
+  const { teacher, entry } = await createClassEntry();
+  const entryUrl = `${API_URL}/competition-entries/${entry.id}`;
+  const failRequests = await holdThenFailRequests(page, entryUrl);
+  await openAppSignedIn(page, teacher);
+  await openCompetitions(page);
+  await getButton(page, 'Take part').tap();
+  await getButton(page, /^Robot of doom by/).tap();
+  await captureScreenshot(page, 'competition-entry', 'loading');
+  failRequests();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'competition-entry', 'error');
+  await page.unroute(entryUrl);
+  await getButton(page, 'Try again').tap();
+  await page.getByLabel(/^3D view/).waitFor();
+  await captureScreenshot(page, 'competition-entry', 'teacher');
+  await getButton(page, 'Hide').tap();
+  await getButton(page, 'Restore').waitFor();
+  await captureScreenshot(page, 'competition-entry', 'teacher-hidden');
+});
+
+test('an own entry, hidden and then removed', async ({ page }) => {
+  const [moderator, { teacher, schoolClass, student, entry }] =
+    await Promise.all([createModerator(), createClassEntry()]);
+  const route = `/classes/${schoolClass.id}/hidden-entries/${entry.id}`;
+  await requestApi('PUT', route, { account: teacher });
+  await openAppAsStudent(page, student);
+  await openCompetitions(page);
+  await getButton(page, /^(Take part|See the entries)$/)
+    .first()
+    .tap();
+  await page.getByText(/hidden for now/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'competition', 'own-entry-hidden');
+  await sendDecision(moderator, 'entry', entry.id, 'remove');
+  await page.getByText(/so it was taken down/).waitFor();
+  await captureScreenshot(page, 'competition', 'own-entry-removed');
+});
+
+test('an incomplete new competition', async ({ page }) => {
+  await openAppSignedIn(page, await createModerator());
+  await openModeratorCompetitions(page);
+  await getButton(page, 'New competition').tap();
+  await getField(page, 'Theme').fill('Treehouses');
+  await page
+    .getByText('Last day for entries')
+    .evaluate(element => element.scrollIntoView());
+  await captureScreenshot(page, 'edit-competition', 'deadline');
+  await getButton(page, 'Save competition').tap();
+  await page.getByText(/^Use at least/).waitFor();
+  await captureScreenshot(page, 'edit-competition', 'invalid');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Keep editing').waitFor();
+  await captureScreenshot(page, 'edit-competition', 'confirm-discard');
 });

@@ -3,6 +3,7 @@ import {
   getButton,
   getField,
   goOffline,
+  goOnline,
   openAppSignedIn,
   openProfile,
   test,
@@ -179,4 +180,25 @@ test('an under-13', async ({ page }) => {
   await captureScreenshot(page, 'games', 'empty-class');
   await openFriends(page);
   await captureScreenshot(page, 'friends', 'classmates');
+});
+
+test('challenges loading, failed and offline', async ({ page, account }) => {
+  const url = /\/maze-challenges\?/;
+  await seedFriends(account);
+  const failRequests = await holdThenFailRequests(page, url);
+  await openAppSignedIn(page, account);
+  await openGameZone(page, CHALLENGES_TAB);
+  await captureScreenshot(page, 'games', 'challenges-loading');
+  failRequests();
+  await page.getByText('We couldn’t load your challenges').waitFor();
+  await captureScreenshot(page, 'games', 'challenges-error');
+  await page.unroute(url);
+  await goOffline(page);
+  await page.getByText('Connect to the internet to see them.').waitFor();
+  await captureScreenshot(page, 'games', 'challenges-offline-first-visit');
+  await goOnline(page);
+  await getButton(page, /^Race: /).waitFor();
+  await goOffline(page);
+  await page.getByText('You can race when you’re back online.').waitFor();
+  await captureScreenshot(page, 'games', 'challenges-offline');
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { generateMaze } from '../../src/maze/generator';
 import {
   API_URL,
@@ -8,11 +10,15 @@ import {
   getField,
   getPoint,
   goOffline,
+  goOnline,
   holdThenFailRequests,
   openAppSignedIn,
   pinchFingers,
+  requestApi,
   test,
 } from '../support';
+import { openAppAsStudent } from '../support/classAccounts';
+import { createClass, createTeacher, joinClass } from '../support/classes';
 import {
   dragCells,
   getBoard,
@@ -26,6 +32,9 @@ import {
   createPublishedMaze,
   MAZE_LAYOUT,
 } from '../support/mazes';
+import { refuseRequests } from '../support/screenshots';
+import { simulateFullDisk } from '../support/storage';
+import { closeSheet } from '../support/teaching';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -170,4 +179,86 @@ test('maze builder: my games', async ({ page, account }) => {
   await getButton(page, 'Delete').tap();
   await getButton(page, 'Keep it').waitFor();
   await capture('delete');
+});
+
+test('maze builder: class audience and no class', async ({ page }) => {
+  const capture = state => captureScreenshot(page, 'maze-builder', state);
+  const teacher = await createTeacher();
+  const schoolClass = await createClass(teacher);
+  const student = await joinClass(schoolClass);
+  await createMazeDraft(student, { title: 'Rainy day' });
+  await createMazeDraft(student);
+  await openAppAsStudent(page, student);
+  await openMyGames(page);
+  await getButton(page, 'Open Twisty Garden').tap();
+  await getButton(page, 'Publish').tap();
+  await getButton(page, 'Start test run').tap();
+  await runMaze(page, MAZE_LAYOUT);
+  await getButton(page, 'I promise').waitFor();
+  await capture('class-rules');
+  await getButton(page, 'I promise').tap();
+  await captureAllSizes(page, 'maze-builder', 'class-form');
+  await getButton(page, 'Publish maze').tap();
+  await page.getByText('Your class can run it now.').waitFor();
+  await capture('class-published');
+  await getButton(page, 'Done').tap();
+
+  const studentRoute = `/classes/${schoolClass.id}/students/${student.user.id}`;
+  await requestApi('DELETE', studentRoute, { account: teacher });
+  await getButton(page, 'Open Rainy day').tap();
+  await getButton(page, 'Publish').tap();
+  await page.getByText('Join a class to share').waitFor();
+  await capture('no-class');
+});
+
+test('maze builder: hidden, not found and save failures', async ({
+  page,
+  account,
+}) => {
+  const capture = state => captureScreenshot(page, 'maze-builder', state);
+  await createPublishedMaze(account, { title: 'Moon base' });
+  await createMazeDraft(account);
+  const deletedMaze = await createMazeDraft(account, { title: 'Rainy day' });
+  await openAppSignedIn(page, account);
+  await openMyGames(page);
+  await getButton(page, 'Options for Rainy day').tap();
+  const query = new URLSearchParams({
+    mutationId: randomUUID(),
+    baseRevision: deletedMaze.revision,
+  });
+  await goOffline(page);
+  await requestApi('DELETE', `/mazes/${deletedMaze.id}?${query}`, { account });
+  // The reconnect starts a pull.
+  await goOnline(page);
+  await expect(page.getByTestId('own-maze-card')).toHaveCount(2);
+  await getButton(page, 'Keep building').tap();
+  await page.getByText('This maze has gone').waitFor();
+  await capture('not-found');
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, 'Options for Moon base').tap();
+  await getButton(page, 'Hide').tap();
+  await page.getByText('Hidden', { exact: true }).waitFor();
+  await getButton(page, 'Options for Moon base').tap();
+  await captureScreenshot(page, 'my-games', 'hidden-by-owner');
+  await closeSheet(page);
+
+  await refuseRequests(page, /\/mazes\/[0-9a-f-]{36}$/, {
+    code: 'maze_limit_reached',
+    message: 'My Games is full. Delete a maze first.',
+  });
+  await getButton(page, 'Options for Twisty Garden').tap();
+  await getButton(page, 'Duplicate').tap();
+  await page.getByText('Retry upload').waitFor();
+  await captureAllSizes(page, 'my-games', 'retry');
+
+  await getButton(page, 'Open Twisty Garden').tap();
+  await page.evaluate(simulateFullDisk);
+  await getButton(page, 'Surprise me').tap();
+  await getButton(page, 'Publish').tap();
+  await page.getByText("Your maze couldn't be saved").waitFor();
+  await capture('save-failure');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Leave without saving').waitFor();
+  await capture('leave-unsaved');
 });

@@ -21,11 +21,15 @@ import {
   runMaze,
   swipeAlong,
   swipeMaze,
+  waitForRunStart,
 } from '../support/mazeRun';
 import { createPublishedMaze, finishMazeRun, rateMaze } from '../support/mazes';
-import { holdThenFailRequests } from '../support/screenshots';
+import { holdThenFailRequests, refuseRequests } from '../support/screenshots';
+import { closeSheet } from '../support/teaching';
 
 const SCREEN = 'maze-run';
+const RESULT_URL = '**/runs/*/result';
+const HOUR_MS = 3_600_000;
 const FIRST_PERSON_LABEL = "See through your hero's eyes";
 const GARDEN_LAYOUT = {
   width: 7,
@@ -72,6 +76,13 @@ async function publishMaze(layout, fields) {
     author,
     maze: await createPublishedMaze(author, { title, layout, ...fields }),
   };
+}
+
+function advanceRunClock(page, durationMs) {
+  return page.evaluate(offsetMs => {
+    const getTime = performance.now.bind(performance);
+    performance.now = () => getTime() + offsetMs;
+  }, durationMs);
 }
 
 async function captureBothViews(page, state) {
@@ -187,4 +198,57 @@ test('loading, failure, offline results and removal', async ({ page }) => {
   await getButton(page, 'Remove').tap();
   await expect(getButton(page, 'Find another maze')).toBeVisible();
   await captureScreenshot(page, SCREEN, 'unavailable');
+});
+
+test('a missed challenge and a rematch', async ({ page, account }) => {
+  const { author, maze } = await publishMaze(undefined, { timeMs: 40_000 });
+  await makeFriends(account, author);
+  await sendMazeChallenge(author, maze, account, 40_000);
+  await openAppSignedIn(page, account);
+  await openMazeChallenge(page, maze.title);
+  await getButton(page, 'Run!').tap();
+  await waitForRunStart(page);
+  await advanceRunClock(page, 40_000);
+  await runMaze(page, maze.layout);
+  await getButton(page, 'Rematch').waitFor();
+  await captureScreenshot(page, SCREEN, 'results-missed');
+  await getButton(page, 'Rematch').tap();
+  await getButton(page, 'Send challenge').tap();
+  await page.getByText('Challenge sent to Sunny Fox!').waitFor();
+  await captureScreenshot(page, SCREEN, 'challenge-sent');
+});
+
+test('upload failures, no friends and an expired run', async ({
+  page,
+  account,
+}) => {
+  const { maze } = await publishMaze();
+  (await holdThenFailRequests(page, '**/leaderboard*'))();
+  (await holdThenFailRequests(page, RESULT_URL))();
+  await finishMazeRun(account, maze, 52_000);
+  await openAppSignedIn(page, account);
+  await openNewMaze(page, maze.title);
+  await getButton(page, 'Send to a friend').tap();
+  await getButton(page, 'Add a friend').waitFor();
+  await captureScreenshot(page, 'send-maze', 'no-friends');
+  await closeSheet(page);
+  await getButton(page, 'Load the times').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, SCREEN, 'leaderboard-error');
+  await page.unroute('**/leaderboard*');
+
+  await getButton(page, 'Run!').tap();
+  await runMaze(page, maze.layout);
+  await getButton(page, 'Send my time now').waitFor();
+  await captureScreenshot(page, SCREEN, 'results-waiting');
+  const message = 'That run is faster than anyone can go. Try again!';
+  await refuseRequests(page, RESULT_URL, { code: 'run_too_fast', message });
+  await getButton(page, 'Send my time now').dispatchEvent('click');
+  await page.getByText(message).waitFor();
+  await captureScreenshot(page, SCREEN, 'results-refused');
+
+  await getButton(page, 'Run again').tap();
+  await waitForRunStart(page);
+  await advanceRunClock(page, HOUR_MS);
+  await page.getByText('Time for a breather').waitFor();
+  await captureScreenshot(page, SCREEN, 'expired');
 });

@@ -8,6 +8,7 @@ import {
 import { createEmptyScene } from '../../src/modeling/scene';
 import {
   captureScreenshot,
+  createUniqueWord,
   expect,
   getButton,
   openAppSignedIn,
@@ -17,6 +18,8 @@ import {
   uploadDesign,
 } from '../support';
 import { openExportSheetForScene } from '../support/export';
+import { publishDesign } from '../support/gallery';
+import { openSharedDesign } from '../support/sharedDesign';
 import { acceptRules, submitShareForm } from '../support/sharing';
 
 const SCENES_BY_TITLE = {
@@ -62,4 +65,20 @@ test('exporting a design whose hole removes everything', async ({
   await openExportSheetForScene(page, account, 'Gone', scene);
   await page.getByText(/holes cut everything away/).waitFor();
   await captureScreenshot(page, 'export', 'holes-remove-everything');
+});
+
+test('a shared design past the display limits', async ({ page, account }) => {
+  const title = `Cheese ${createUniqueWord()}`;
+  const scene = createShaperScene([
+    createShape('cube', [0, 20, 0], [40, 40, 40]),
+    ...Array.from({ length: 400 }, (_, index) =>
+      createHole('sphere', [index / 20, 20, 0], [10, 10, 10]),
+    ),
+  ]);
+  const designId = await uploadDesign(account, title, scene);
+  await publishDesign(account, designId, 'cloud-castle', { title });
+  await openAppSignedIn(page, account);
+  await openSharedDesign(page, title);
+  await page.getByText('too much detail for the 3D view').waitFor();
+  await captureScreenshot(page, 'shared-design', 'past-display-limits');
 });

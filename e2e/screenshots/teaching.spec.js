@@ -29,6 +29,7 @@ import {
   updateClass,
   updateStudent,
 } from '../support/classes';
+import { openNotifications } from '../support/notifications';
 import {
   addSampleThumbnail,
   closeSheet,
@@ -319,4 +320,29 @@ test("a student's list and the reports loading, then an error", async ({
   failDesigns();
   await getButton(page, 'Try again').waitFor();
   await captureScreenshot(page, 'student', 'error');
+});
+
+test('a second teacher, and class notifications', async ({ page }) => {
+  const [{ students }, { teacher, schoolClass, students: ownStudents }] =
+    await Promise.all([createLabelledClass(3), createLabelledClass(2)]);
+  await requestMembership(students[2], schoolClass);
+  await requestMembership(
+    ownStudents[0],
+    await createClass(await createTeacher()),
+  );
+  await requestMembership(
+    await createAccount({ displayName: 'Captain Marvellous Maker' }),
+    schoolClass,
+  );
+  await updateStudent(teacher, schoolClass, students[2], { status: 'active' });
+  await openAppSignedIn(page, teacher);
+  await openNotifications(page);
+  await page.getByText('asked to join').first().waitFor();
+  await captureScreenshot(page, 'notifications', 'teacher');
+  await getButton(page, 'Back').tap();
+  await openClassDashboard(page);
+  await getStudentRow(page, 'Swift Panda').tap();
+  await getButton(page, 'Help signing in').tap();
+  await page.getByText('first teacher looks after').waitFor();
+  await captureScreenshot(page, 'student', 'sign-in-help-second-teacher');
 });

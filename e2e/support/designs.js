@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { getSceneBoundsMm, serializeScene } from '../../src/modeling/scene';
 import { requestApi } from './api';
+import { refuseRequests } from './screenshots';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/seed/designs');
 
@@ -56,15 +57,9 @@ export async function listServerTitles(account) {
 /** Answers this page's design saves with a 4xx. Returns a function that lets them through again. */
 export async function refuseDesignSaves(page) {
   const saveUrlPattern = /\/designs\/[0-9a-f-]{36}$/;
-  await page.route(saveUrlPattern, route =>
-    route.fulfill({
-      status: 409,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: {
-        code: 'design_limit_reached',
-        message: 'Your Workshop is full. Delete a design first.',
-      },
-    }),
-  );
+  await refuseRequests(page, saveUrlPattern, {
+    code: 'design_limit_reached',
+    message: 'Your Workshop is full. Delete a design first.',
+  });
   return () => page.unroute(saveUrlPattern);
 }

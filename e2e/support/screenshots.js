@@ -49,3 +49,14 @@ export async function holdThenFailRequests(page, url) {
   });
   return failRequests;
 }
+
+/** Answers the requests that match `url` with 409 and `error`, a `{ code, message }`. */
+export function refuseRequests(page, url, error) {
+  return page.route(url, route =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: error,
+    }),
+  );
+}
