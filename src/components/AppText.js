@@ -12,7 +12,7 @@ export function AppText({
 }) {
   const scaledProps = useScaledTextProps(
     [textStyles[variant], { color, textAlign: align }, style],
-    textProps.allowFontScaling,
+    textProps,
   );
-  return <Text {...scaledProps} {...textProps} />;
+  return <Text {...textProps} {...scaledProps} />;
 }

@@ -26,7 +26,7 @@ export function TextField({
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const scaledProps = useScaledTextProps(
     [styles.input, inputProps.multiline && styles.multilineInput, inputStyle],
-    inputProps.allowFontScaling,
+    inputProps,
   );
 
   function handleBlur(event) {
@@ -58,8 +58,8 @@ export function TextField({
           secureTextEntry={isPassword && !isPasswordVisible}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          {...scaledProps}
           {...inputProps}
+          {...scaledProps}
         />
         {suffix && (
           <AppText

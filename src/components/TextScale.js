@@ -7,12 +7,20 @@ export const TextScaleContext = createContext(1);
 
 /**
  * Returns the props of a Text or a TextInput with `style` at the user's text size. Together with
- * the system's size, text grows by at most MAX_FONT_SIZE_MULTIPLIER.
+ * the system's size, text grows by at most `maxFontSizeMultiplier`. Text that has to shrink to
+ * fit its box has no room to grow, and ignores the setting.
  */
-export function useScaledTextProps(style, allowFontScaling = true) {
-  const scale = useContext(TextScaleContext);
-  if (scale === 1 || !allowFontScaling) {
-    return { style, maxFontSizeMultiplier: MAX_FONT_SIZE_MULTIPLIER };
+export function useScaledTextProps(
+  style,
+  {
+    allowFontScaling = true,
+    adjustsFontSizeToFit = false,
+    maxFontSizeMultiplier = MAX_FONT_SIZE_MULTIPLIER,
+  } = {},
+) {
+  const scale = Math.min(useContext(TextScaleContext), maxFontSizeMultiplier);
+  if (scale === 1 || !allowFontScaling || adjustsFontSizeToFit) {
+    return { style, maxFontSizeMultiplier };
   }
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
   return {
@@ -21,7 +29,7 @@ export function useScaledTextProps(style, allowFontScaling = true) {
       { fontSize: fontSize * scale },
       lineHeight && { lineHeight: lineHeight * scale },
     ],
-    maxFontSizeMultiplier: MAX_FONT_SIZE_MULTIPLIER / scale,
+    maxFontSizeMultiplier: maxFontSizeMultiplier / scale,
   };
 }
 

@@ -109,6 +109,8 @@ describe('text size', () => {
     <TextScaleProvider>
       <TextSizeSetting />
       <AppText>Sample</AppText>
+      <AppText maxFontSizeMultiplier={1.1}>Limited</AppText>
+      <AppText adjustsFontSizeToFit>Fitted</AppText>
       <TextField label="Field" />
     </TextScaleProvider>
   );
@@ -122,6 +124,15 @@ describe('text size', () => {
     expect(sample).toHaveStyle({ fontSize: 15 * 1.3, lineHeight: 21 * 1.3 });
     expect(sample.props.maxFontSizeMultiplier * 1.3).toBeCloseTo(1.4);
     expect(screen.getByLabelText('Field')).toHaveStyle({ fontSize: 17 * 1.3 });
+  });
+
+  test('respects a lower limit, and skips text that shrinks to fit', async () => {
+    await renderWithProviders(element);
+
+    pressControl('Largest', 'radio');
+
+    expect(screen.getByText('Limited')).toHaveStyle({ fontSize: 15 * 1.1 });
+    expect(screen.getByText('Fitted')).toHaveStyle({ fontSize: 15 });
   });
 
   test('does not apply to the next user of the device', async () => {
