@@ -6,12 +6,16 @@ import { AppText } from '../AppText';
 
 const text = strings.classAccounts.loginCode;
 
-export function LoginCodeCard({ loginCode }) {
+export function LoginCodeCard({
+  loginCode,
+  title = text.yours,
+  hint = text.hint,
+}) {
   return (
     <View style={styles.card}>
       <View accessible aria-label={text.spoken(loginCode)}>
         <AppText variant="bodyBold" align="center">
-          {text.yours}
+          {title}
         </AppText>
         <AppText
           testID="login-code"
@@ -24,7 +28,7 @@ export function LoginCodeCard({ loginCode }) {
         </AppText>
       </View>
       <AppText variant="caption" color={colors.textSecondary} align="center">
-        {text.hint}
+        {hint}
       </AppText>
     </View>
   );

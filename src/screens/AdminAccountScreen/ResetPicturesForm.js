@@ -27,7 +27,11 @@ export function ResetPicturesForm({ userId }) {
 
   return credentials ? (
     <>
-      <LoginCodeCard loginCode={credentials.loginCode} />
+      <LoginCodeCard
+        loginCode={credentials.loginCode}
+        title={text.loginCode}
+        hint={text.loginCodeHint}
+      />
       <PictureSlots pictureIds={credentials.pictureIds} />
       <Notice icon="eye-off" message={text.resetDone} />
     </>

@@ -337,6 +337,8 @@ export const admin = {
     resetMessage:
       'This maker has no teacher. Go on only if you are sure who is asking: whoever has the new pictures can sign in. The old ones stop working.',
     confirmReset: 'Make new pictures',
+    loginCode: 'Their maker code',
+    loginCodeHint: 'They sign in with it and these pictures, in order.',
     resetDone: 'Pass these on now. They are not shown again.',
   },
 

@@ -81,6 +81,7 @@ export function BriefSection({ form, templates, isModuleLocked }) {
         name="brief"
         label={text.brief}
         hint={text.briefHint}
+        inputStyle={[styles.longInput, styles.briefInput]}
       />
       <ChoiceGroup
         {...moduleField}
@@ -216,5 +217,6 @@ const styles = StyleSheet.create({
   ideaIcon: { marginTop: spacing.xl },
   flexible: { flex: 1 },
   picture: { width: '92%', height: '92%' },
+  briefInput: { minHeight: 140 },
   longInput: { minHeight: 76, paddingTop: spacing.md },
 });
