@@ -1,4 +1,7 @@
-import { LENGTH_UNITS, parseMeasurement } from '../../modeling/parseMeasurement';
+import {
+  LENGTH_UNITS,
+  parseMeasurement,
+} from '../../modeling/parseMeasurement';
 
 /** The range that can be typed for the longest side. The slider covers part of it. */
 export const MIN_SIZE_MM = 1;
