@@ -26,7 +26,6 @@ import {
   startNewDesign,
   tapCubeFace,
 } from '../support/editor';
-import { simulateFullDisk } from '../support/storage';
 
 const SAMPLE_TITLE = 'Tiny house';
 
@@ -49,6 +48,13 @@ async function truncateNewestScene() {
   await getResult(
     store.put(new TextEncoder().encode('{"formatVer'), newestPath),
   );
+}
+
+/** Runs in the page. Makes every file write fail. */
+function simulateFullDisk() {
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('storage quota exceeded', 'QuotaExceededError');
+  };
 }
 
 /** Opens a sample on a new device, with `handleSceneRoute` answering every scene download. */

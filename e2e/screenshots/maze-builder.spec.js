@@ -33,7 +33,6 @@ import {
   MAZE_LAYOUT,
 } from '../support/mazes';
 import { refuseRequests } from '../support/screenshots';
-import { simulateFullDisk } from '../support/storage';
 import { closeSheet } from '../support/teaching';
 
 const SMALL_PHONE = { width: 360, height: 640 };
@@ -211,7 +210,7 @@ test('maze builder: class audience and no class', async ({ page }) => {
   await capture('no-class');
 });
 
-test('maze builder: hidden, not found and save failures', async ({
+test('maze builder: not found, hidden and a refused upload', async ({
   page,
   account,
 }) => {
@@ -251,9 +250,18 @@ test('maze builder: hidden, not found and save failures', async ({
   await getButton(page, 'Duplicate').tap();
   await page.getByText('Retry upload').waitFor();
   await captureAllSizes(page, 'my-games', 'retry');
+});
 
-  await getButton(page, 'Open Twisty Garden').tap();
-  await page.evaluate(simulateFullDisk);
+test('maze builder: a save failure', async ({ signedInPage: page }) => {
+  const capture = state => captureScreenshot(page, 'maze-builder', state);
+  await openMyGames(page);
+  await startFirstMaze(page);
+  // The preview stores maze records in localStorage.
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage quota exceeded', 'QuotaExceededError');
+    };
+  });
   await getButton(page, 'Surprise me').tap();
   await getButton(page, 'Publish').tap();
   await page.getByText("Your maze couldn't be saved").waitFor();
