@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy.orm import aliased
 
 from shapeshore.accounts.codes import normalize_code
 from shapeshore.accounts.models import AccountType, Role, User
@@ -13,8 +14,7 @@ from shapeshore.admin.types import AccountPage, AccountView
 from shapeshore.audit.models import AuditAction, AuditTargetType
 from shapeshore.audit.service import record_action
 from shapeshore.class_accounts.login import replace_pictures
-from shapeshore.classes.memberships import IS_ACTIVE_MEMBER, IS_UNARCHIVED
-from shapeshore.classes.models import ClassMember, SchoolClass
+from shapeshore.classes.sign_in_management import build_manager_id_column
 from shapeshore.database import db
 from shapeshore.errors import ApiError, NotFoundError
 from shapeshore.privacy.models import AccountDeletion
@@ -96,13 +96,10 @@ def reset_pictures(moderator: User, user_id: UUID) -> dict[str, object]:
 
 
 def _select_accounts() -> Select[User, Suspension, bool]:
+    manager = aliased(User)
     has_teacher = exists().where(
-        ClassMember.user_id == User.id,
-        IS_ACTIVE_MEMBER,
-        SchoolClass.id == ClassMember.class_id,
-        IS_UNARCHIVED,
-        SchoolClass.teacher_id.not_in(select(Suspension.user_id).correlate(None)),
-        SchoolClass.teacher_id.is_not(None),
+        manager.id == build_manager_id_column(User.id),
+        manager.id.not_in(select(Suspension.user_id).correlate(None)),
     )
     return (
         select(User, Suspension, has_teacher.correlate(User))

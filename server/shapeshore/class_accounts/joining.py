@@ -29,6 +29,7 @@ from shapeshore.database import db
 from shapeshore.errors import ApiError, MutationIdReusedError
 from shapeshore.notifications.models import NotificationType
 from shapeshore.notifications.service import add_notification
+from shapeshore.suspensions.models import Suspension
 
 NAME_OPTION_COUNT = 6
 
@@ -94,7 +95,8 @@ def _require_class(school_class: SchoolClass | None) -> SchoolClass:
 
 
 def _check_can_join(school_class: SchoolClass) -> None:
-    if not school_class.is_joining_open:
+    teacher_suspension = db.session.get(Suspension, school_class.teacher_id)
+    if not school_class.is_joining_open or teacher_suspension is not None:
         raise ApiError(
             409,
             "joining_closed",

@@ -21,8 +21,12 @@ def find_managing_class(user_id: UUID) -> SchoolClass | None:
 
 def build_managed_filter(teacher_id: UUID) -> ColumnElement[bool]:
     """Match the enclosing query's ClassMember if `teacher_id` manages that user's sign-in."""
-    manager_id = _select_managing_class(ClassMember.user_id, "teacher_id").scalar_subquery()
-    return manager_id.is_not_distinct_from(teacher_id)
+    return build_manager_id_column(ClassMember.user_id).is_not_distinct_from(teacher_id)
+
+
+def build_manager_id_column(user_id: SQLColumnExpression[UUID]) -> ColumnElement[Any]:
+    """Select the id of the teacher who manages the sign-in of `user_id`, or null."""
+    return _select_managing_class(user_id, "teacher_id").scalar_subquery()
 
 
 def _select_managing_class(
