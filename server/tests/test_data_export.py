@@ -9,6 +9,7 @@ from shapeshore.privacy import archive as archive_module
 from shapeshore.privacy import export_job
 from shapeshore.privacy.export_sections import build_sections
 from tests.class_support import get_student_path, update_student
+from tests.moderation_support import create_shared_design, send_report
 from tests.privacy_support import (
     SUBJECT_WORD,
     build_community,
@@ -191,3 +192,15 @@ def test_teacher_exports_a_class_account_with_an_audit_entry(app, teacher, schoo
     assert read_section(archive, "classes")[0]["teacherLabel"] == "Ada L"
     assert f"export_data,user,{student.user['id']}" in str(dump_tables(app)["audit_entries"])
     assert get_export(student) is None
+
+
+def test_teachers_export_omits_the_students_report_about_that_teacher(
+    teacher, school_class, student
+):
+    design_id = create_shared_design(teacher, visibility="class", classId=school_class["id"])
+    send_report(student, "design", design_id)
+
+    teachers_archive = export_archive(teacher, get_student_path(school_class, student))
+
+    assert read_section(teachers_archive, "reports-made") == []
+    assert len(read_section(export_archive(student), "reports-made")) == 1

@@ -51,7 +51,6 @@ _SINGLE_TABLE_SECTIONS = {
     "likes": (Like.user_id, "design_id created_at"),
     "comments": (Comment.author_id, "design_id body status created_at"),
     "notifications": (Notification.user_id, "type design_id maze_id created_at read_at"),
-    "reports-made": (Report.reporter_id, "target_type reason created_at"),
     "blocks-made": (Block.blocker_id, "created_at"),
     "mazes": (
         Maze.owner_id,
@@ -80,6 +79,7 @@ def build_sections(user: User, requester_id: UUID) -> dict[str, Query]:
         "classes": _select_memberships(user.id, requester_id),
         "feedback-received": _select_feedback(user.id),
         "assignments-set": _select_assignments(user.id),
+        "reports-made": _select_reports(user.id, requester_id),
         "friends": _select_friends(user),
         "maze-challenges": _select_maze_challenges(user.id),
     }
@@ -149,6 +149,13 @@ def _select_assignments(user_id: UUID) -> Query:
         .add_columns(SchoolClass.name.label("class_name"))
         .join(SchoolClass, SchoolClass.id == Challenge.class_id)
         .where(SchoolClass.teacher_id == user_id)
+    )
+
+
+def _select_reports(user_id: UUID, requester_id: UUID) -> Query:
+    """Exclude reports about the requester, which a teacher must never learn of."""
+    return _select_columns(Report, "target_type reason created_at").where(
+        Report.reporter_id == user_id, Report.author_id != requester_id
     )
 
 
