@@ -11,6 +11,12 @@ from tests.class_support import (
     post_join,
     set_hidden,
 )
+from tests.competition_support import (
+    create_entry,
+    get_competition,
+    get_current_competition,
+    set_entry_hidden,
+)
 from tests.gallery_support import get_media, put_share, share_new_design
 from tests.privacy_support import delete_account, dump_tables
 
@@ -74,3 +80,16 @@ def test_class_leaves_its_teachers_list_with_an_audit_entry(app, teacher, school
     assert teacher.send_request("GET", "/classes").json["classes"] == []
     assert teacher.send_request("DELETE", path).status_code == 404
     assert f"delete,class,{school_class['id']}" in str(dump_tables(app)["audit_entries"])
+
+
+@pytest.mark.parametrize("delete", [delete_class, delete_teacher])
+def test_student_replaces_a_hidden_competition_entry(client, library, delete):
+    classroom = Classroom(client)
+    student = classroom.student
+    competition = get_current_competition(student)
+    set_entry_hidden(classroom.teacher, classroom.school_class, create_entry(student, competition))
+
+    delete(classroom)
+
+    assert get_competition(student, competition)["canEnter"]
+    assert create_entry(student, competition, "Tidier bot")["status"] == "visible"

@@ -48,7 +48,7 @@ def enter_competition(user: User, competition_id: UUID, design_id: UUID, title: 
     xp_awarded = 0
     # Checked before the deadline, so that the retry of an accepted entry is not refused.
     if entry is None or not _is_unchanged(entry, design, title):
-        _check_entry_allowed(competition, entry)
+        _check_entry_allowed(viewer, competition, entry)
         _check_design(viewer, design, title)
         entry = _store_entry(viewer, competition, entry, design, title)
         today = get_local_date(user.time_zone)
@@ -67,7 +67,9 @@ def _is_unchanged(entry: CompetitionEntry, design: Design, title: str) -> bool:
     )
 
 
-def _check_entry_allowed(competition: Competition, entry: CompetitionEntry | None) -> None:
+def _check_entry_allowed(
+    viewer: Viewer, competition: Competition, entry: CompetitionEntry | None
+) -> None:
     if competition.status is not CompetitionStatus.OPEN:
         raise ApiError(
             409, "competition_closed", "Entries have closed. Your design is safe in your Workshop."
@@ -76,7 +78,7 @@ def _check_entry_allowed(competition: Competition, entry: CompetitionEntry | Non
         raise ApiError(
             409, "entry_removed", "A moderator removed your entry. You can enter next month."
         )
-    if entry and entry.status is EntryStatus.HIDDEN:
+    if entry and not policy.can_replace_entry(viewer, entry):
         raise ApiError(409, "entry_hidden", "Your teacher hid your entry. Ask them about it.")
 
 
@@ -109,6 +111,7 @@ def _store_entry(
     entry = entry or CompetitionEntry(competition_id=competition.id, user_id=viewer.id)
     previous_design_id, previous_snapshot_id = entry.design_id, entry.snapshot_id
     entry.design_id, entry.snapshot = design.id, snapshot
+    entry.status, entry.hidden_by_user_id = EntryStatus.VISIBLE, None
     entry.is_public, entry.entered_at = not viewer.is_minor, get_current_time()
     # A place that was awarded before the deadline was extended belongs to the previous snapshot.
     entry.placement = None

@@ -150,7 +150,7 @@ def _present_competition(
         ],
         can_enter=competition.status is CompetitionStatus.OPEN
         and policy.can_enter_competitions(viewer)
-        and (own_row is None or own_row.CompetitionEntry.status is EntryStatus.VISIBLE),
+        and (own_row is None or policy.can_replace_entry(viewer, own_row.CompetitionEntry)),
         entry_audience=_get_entry_audience(viewer),
     )
 

@@ -244,6 +244,13 @@ def can_enter_competitions(viewer: Viewer) -> bool:
     return not viewer.is_moderator
 
 
+def can_replace_entry(viewer: Viewer, own_entry: CompetitionEntry) -> bool:
+    """A hidden entry is replaceable once the teacher who hid it no longer teaches `viewer`."""
+    if own_entry.status is EntryStatus.HIDDEN:
+        return own_entry.hidden_by_user_id not in viewer.teacher_ids
+    return own_entry.status is EntryStatus.VISIBLE
+
+
 def can_enter_design(viewer: Viewer, design: Design) -> bool:
     """A remix of a class-only design can be entered only if the entry reaches no other class."""
     return design.remix_class_id is None or (
