@@ -81,7 +81,7 @@ export const settings = {
         title: 'What we keep for you',
         points: [
           'Your designs, mazes, maze times, challenge answers, competition entries, XP and badges.',
-          'Your likes, comments, ratings, notifications, friends and classes, and any blocks or reports.',
+          'Your likes, comments, ratings, notifications, friends, classes and teacher’s feedback, and any blocks or reports.',
           'If you switch on alerts, a random code for that device, until you sign out.',
           'Our computers see your internet address. They use it to slow down anyone guessing passwords.',
         ],
@@ -107,7 +107,7 @@ export const settings = {
         points: [
           'We keep your things for as long as you have an account.',
           'In Settings you can download a copy. We keep that file for 2 days.',
-          'You can also delete your account and everything in it.',
+          'You can also delete your account and everything in it. Other makers keep their remixes, without your name.',
           'Not sure about something? Ask a grown-up to write to us.',
         ],
       },
