@@ -6,16 +6,19 @@ import {
   getButton,
   getField,
   goOffline,
+  openApp,
   openAppSignedIn,
   requestApi,
   submitSignInForm,
   test,
 } from '../support';
 import { openAdminArea, selectChoice } from '../support/admin';
+import { submitLoginCode } from '../support/classAccounts';
 import {
   createClass,
   createTeacher,
   joinClass,
+  PICTURE_IDS,
   updateClass,
 } from '../support/classes';
 import { captureAllSizes, holdThenFailRequests } from '../support/screenshots';
@@ -172,4 +175,49 @@ test('loading, failed and offline states', async ({ page }) => {
   }
   await goOffline(page);
   await captureScreenshot(page, 'admin-home', 'offline');
+});
+
+test('a suspended student signs in with pictures', async ({ page }) => {
+  const student = await joinClass(await createClass(await createTeacher()));
+  await suspendAccount(await createModerator(), student);
+  await openApp(page);
+  await submitLoginCode(page, student.user.loginCode, PICTURE_IDS);
+  await page
+    .getByText(/taking a break/)
+    .last()
+    .waitFor();
+  await captureScreenshot(page, 'class-sign-in', 'suspended');
+});
+
+test('one account, the library and the form fail to load', async ({ page }) => {
+  async function captureFailure(screen, url, openScreen) {
+    const failRequests = await holdThenFailRequests(page, url);
+    await openScreen();
+    await captureScreenshot(page, screen, 'loading');
+    failRequests();
+    await getButton(page, 'Try again').waitFor();
+    await captureScreenshot(page, screen, 'error');
+    await goBack(page);
+  }
+
+  await openAppSignedIn(page, await createModerator());
+  await openAdminArea(page, 'Accounts');
+  await getField(page, 'Name, email or code').fill('gallery.maker1@');
+  await captureFailure(
+    'admin-account',
+    `${API_URL}/moderation/accounts/*`,
+    () => getButton(page, /gallery\.maker1@/).tap(),
+  );
+  await goBack(page);
+
+  await getButton(page, 'Calendar').tap();
+  const templatesUrl = /moderation\/challenge-templates/;
+  await captureFailure('admin-library', templatesUrl, () =>
+    getButton(page, 'All challenges').tap(),
+  );
+  await page.unroute(templatesUrl);
+  await getButton(page, /^Today · /).tap();
+  await captureFailure('admin-form', templatesUrl, () =>
+    getButton(page, 'Edit').tap(),
+  );
 });
