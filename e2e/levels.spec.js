@@ -67,7 +67,8 @@ test('several levels share one celebration, and Try it opens the new tool', asyn
   const celebration = getCelebration(page);
 
   await expect(celebration.getByText('Level 5!')).toBeVisible();
-  await expect(celebration.getByRole('radio')).toHaveCount(4);
+  // One reward for each of four levels, and the accessories of levels 2 and 4.
+  await expect(celebration.getByRole('radio')).toHaveCount(6);
   await getButton(page, 'Try it').tap();
 
   await expect(page.getByLabel('Mirror', { exact: true })).toBeChecked();
