@@ -44,9 +44,21 @@ export async function uploadSampleDesign(account, sampleName, title) {
   return uploadDesign(account, title, scene);
 }
 
+/** Reads the change feed to its end: a design that changes during one read is in the next. */
 export async function listServerDesigns(account) {
-  const { designs } = await requestApi('GET', '/designs/changes', { account });
-  return designs;
+  const designsById = new Map();
+  let cursor = '';
+  for (;;) {
+    const page = await requestApi('GET', `/designs/changes?cursor=${cursor}`, {
+      account,
+    });
+    page.designs.forEach(design => designsById.set(design.id, design));
+    page.deletedIds.forEach(id => designsById.delete(id));
+    if (page.nextCursor === cursor) {
+      return [...designsById.values()];
+    }
+    cursor = page.nextCursor;
+  }
 }
 
 export async function listServerTitles(account) {

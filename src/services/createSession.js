@@ -54,7 +54,7 @@ export function createSession({ platform, store, persistor, queryClient }) {
       }
     },
     async discardServices(userId) {
-      await servicesByUserId.get(userId)?.waitUntilIdle();
+      await servicesByUserId.get(userId)?.revokeWrites();
       servicesByUserId.delete(userId);
     },
   });

@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/client';
 import { createQueryCacheFiles } from '../storage/queryCacheFiles';
+import { createRevocableStorage } from '../storage/revocableStorage';
 import { createUserStorage } from '../storage/userStorage';
 import { strings } from '../translations';
 import { createChallengeActions } from './challenges/challengeActions';
@@ -83,8 +84,9 @@ export function createUserServices(options) {
     onReachabilityChange: isReachable =>
       updateState({ isOffline: !isReachable }),
   });
-  const userStorage = createUserStorage(platform, userId);
-  const { fileSystem } = platform;
+  const storage = createRevocableStorage(platform);
+  const userStorage = createUserStorage(storage, userId);
+  const { fileSystem } = storage;
   const submissions = createSubmissionStore(userStorage, notifyListeners);
   const shares = createShareStore(userStorage);
   const repository = createDesignRepository({
@@ -329,6 +331,7 @@ export function createUserServices(options) {
     requestMazePull: scheduler.requestMazePull,
     synchronize: scheduler.synchronize,
     waitUntilIdle: scheduler.waitUntilIdle,
+    revokeWrites: storage.revokeWrites,
     listUnsentTitles,
     listDesigns: summaries.listSummaries,
     getDesign: summaries.getSummary,

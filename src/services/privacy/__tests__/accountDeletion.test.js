@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../../dev/fakes/createFakeApi';
 import { createMemoryPlatform } from '../../../../dev/fakes/createMemoryPlatform';
+import { createPng } from '../../../../dev/fakes/createPng';
 import { FAKE_WRONG_PASSWORD } from '../../../../dev/fakes/fakePrivacyRoutes';
 import { fetchMe } from '../../../api/me';
 import { selectDeletedUserId } from '../../../state/accountDeletionSlice';
@@ -83,6 +84,26 @@ test("removes that user's data from the device, and no one else's", async () => 
   expect(hasWork(classmate)).toBe(true);
   expect(app.store.getState().deviceAccounts).toHaveProperty(classmate.userId);
   expect(selectDeletedUserId(app.store.getState())).toBe(services.userId);
+});
+
+test('a download that ends after the deletion leaves no file', async () => {
+  const services = await signInWithData('maker@example.com');
+  let sendReply;
+  fakeApi.overrideOnce(
+    'GET /media/{key}',
+    () =>
+      new Promise(resolve => {
+        sendReply = resolve;
+      }),
+  );
+  const download = services.images.loadImage('/media/picture');
+  await waitFor(() => expect(sendReply).toBeDefined());
+
+  await app.session.accountDeletion.deleteAccount(services, CREDENTIALS);
+  sendReply({ body: Buffer.from(createPng()), contentType: 'image/png' });
+
+  await expect(download).rejects.toThrow('after revokeWrites');
+  expect(listTraces(services)).toEqual([]);
 });
 
 test('a wrong password removes nothing', async () => {
