@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { BoardCamera } from '../../src/maze/editing/BoardCamera';
+import { getRestingRelease } from './editor';
 import { getButton, selectTab } from './screens';
 import { dragFinger } from './touch';
 
@@ -35,5 +36,9 @@ export async function dragCells(
     x: box.x + pose.x + (x + 0.5) * pose.cellSize,
     y: box.y + pose.y + (y + 0.5) * pose.cellSize,
   }));
-  await dragFinger(page, from, to, { stepCount: 2, ...options });
+  await dragFinger(page, from, to, {
+    stepCount: 2,
+    ...getRestingRelease(page),
+    ...options,
+  });
 }
